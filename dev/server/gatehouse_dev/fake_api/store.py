@@ -1,0 +1,94 @@
+"""The in-memory API's data, held as the server's response schemas."""
+
+from dataclasses import dataclass, field
+from datetime import timedelta
+from uuid import UUID
+
+from gatehouse.auth.schemas import CurrentMember, OrganizationSummary
+from gatehouse.catalog.schemas import ActivityResponse, TicketTypeResponse
+from gatehouse.core.clock import get_current_time, get_start_of_day, to_business_date
+from gatehouse.core.database import generate_id
+from gatehouse.core.permissions import Permission, Role
+from gatehouse.customers.schemas import CustomerResponse
+from gatehouse.daily_plan.schemas import SlotResponse
+from gatehouse.reservations.schemas import ReservationDetail
+from gatehouse.venues.schemas import LocationResponse
+
+TIMEZONE = "Europe/Paris"
+
+
+@dataclass
+class Store:
+    member: CurrentMember
+    location: LocationResponse
+    activity: ActivityResponse
+    slots: dict[UUID, SlotResponse]
+    customers: dict[UUID, CustomerResponse] = field(default_factory=dict)
+    reservations: dict[UUID, ReservationDetail] = field(default_factory=dict)
+
+
+def build_activity(location_id: UUID) -> ActivityResponse:
+    activity_id = generate_id()
+    return ActivityResponse(
+        id=activity_id,
+        location_id=location_id,
+        name="Treetop course",
+        duration_min=90,
+        capacity=24,
+        admission="timed",
+        online_sellable=True,
+        archived=False,
+        version=1,
+        ticket_types=[
+            TicketTypeResponse(
+                id=generate_id(),
+                activity_id=activity_id,
+                label=label,
+                price_cents=price_cents,
+                vat_rate="10",
+                staff_only=False,
+                archived=False,
+                version=1,
+            )
+            for label, price_cents in [("Adult", 2500), ("Child", 1800)]
+        ],
+    )
+
+
+def build_slot(activity: ActivityResponse, day_offset: int, hour: int) -> SlotResponse:
+    business_date = to_business_date(get_current_time(), TIMEZONE) + timedelta(days=day_offset)
+    starts_at = get_start_of_day(business_date, TIMEZONE) + timedelta(hours=hour)
+    return SlotResponse(
+        id=generate_id(),
+        location_id=activity.location_id,
+        activity_id=activity.id,
+        activity_name=activity.name,
+        admission=activity.admission,
+        starts_at=starts_at,
+        ends_at=starts_at + timedelta(minutes=activity.duration_min),
+        business_date=business_date,
+        status="open",
+        capacity=activity.capacity,
+        booked_count=0,
+        available_count=activity.capacity,
+        checked_in_count=0,
+        due_cents=0,
+        version=1,
+    )
+
+
+def create_store() -> Store:
+    location = LocationResponse(
+        id=generate_id(), name="Parc des Cimes", timezone=TIMEZONE, address="Sarlat", version=1
+    )
+    activity = build_activity(location.id)
+    slots = [build_slot(activity, offset, hour) for offset in range(7) for hour in (10, 14, 18, 23)]
+    member = CurrentMember(
+        id=generate_id(),
+        display_name="Claire Vasseur",
+        email="owner@example.org",
+        role=Role.OWNER,
+        permissions=list(Permission),
+        organization=OrganizationSummary(id=generate_id(), name="Vallée Aventures"),
+    )
+    return Store(member, location, activity, {slot.id: slot for slot in slots})

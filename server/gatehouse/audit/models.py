@@ -1,0 +1,49 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from gatehouse.core.database import OrganizationRecord, create_foreign_key
+
+
+class AuditAction(StrEnum):
+    """Each value is "<subject type>.<event>"."""
+
+    ACTIVITY_CREATED = "activity.created"
+    LOCATION_CREATED = "location.created"
+    MEMBER_CREATED = "member.created"
+
+    RESERVATION_CREATED = "reservation.created"
+    RESERVATION_CANCELLED = "reservation.cancelled"
+    RESERVATION_CAPACITY_OVERRIDDEN = "reservation.capacity_overridden"
+    RESERVATION_CHECKED_IN = "reservation.checked_in"
+    RESERVATION_CHECK_IN_UNDONE = "reservation.check_in_undone"
+    RESERVATION_MAIL_FAILED = "reservation.mail_failed"
+    RESERVATION_MARKED_NO_SHOW = "reservation.marked_no_show"
+    RESERVATION_MOVED = "reservation.moved"
+    RESERVATION_NOTE_CHANGED = "reservation.note_changed"
+    RESERVATION_PAYMENT_TAKEN = "reservation.payment_taken"
+    RESERVATION_QUANTITIES_CHANGED = "reservation.quantities_changed"
+    RESERVATION_TICKETS_SENT = "reservation.tickets_sent"
+
+    SLOT_CREATED = "slot.created"
+    SLOT_CAPACITY_CHANGED = "slot.capacity_changed"
+    SLOT_CLOSED = "slot.closed"
+    SLOT_OPENED = "slot.opened"
+
+    TICKET_TYPE_CREATED = "ticket_type.created"
+
+
+class AuditEntry(OrganizationRecord):
+    __tablename__ = "audit_entries"
+    __table_args__ = (Index(None, "organization_id", "id"),)
+
+    location_id: Mapped[UUID | None] = create_foreign_key("locations")
+    member_id: Mapped[UUID | None] = create_foreign_key("members")
+    action: Mapped[AuditAction]
+    subject_id: Mapped[UUID] = mapped_column(index=True)
+    details: Mapped[dict[str, Any]]
+    created_at: Mapped[datetime]

@@ -1,0 +1,54 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field, StrictBool
+
+from gatehouse.catalog.models import Admission
+from gatehouse.core.schemas import Capacity, Cents, Name, RequestModel, ResponseModel, VatRate
+
+DurationMinutes = Annotated[int, Field(strict=True, ge=1, le=24 * 60)]
+
+
+class ActivityCreate(RequestModel):
+    location_id: UUID
+    name: Name
+    duration_min: DurationMinutes
+    capacity: Capacity
+    online_sellable: StrictBool
+    admission: Admission = Admission.TIMED
+
+
+class ActivityQuery(RequestModel):
+    location_id: UUID
+
+
+class TicketTypeCreate(RequestModel):
+    activity_id: UUID
+    label: Name
+    price_cents: Cents
+    vat_rate: VatRate
+    staff_only: StrictBool = False
+
+
+class TicketTypeResponse(ResponseModel):
+    id: UUID
+    activity_id: UUID
+    label: str
+    price_cents: int
+    vat_rate: VatRate
+    staff_only: bool
+    archived: bool
+    version: int
+
+
+class ActivityResponse(ResponseModel):
+    id: UUID
+    location_id: UUID
+    name: str
+    duration_min: int
+    capacity: int
+    admission: Admission
+    online_sellable: bool
+    archived: bool
+    version: int
+    ticket_types: list[TicketTypeResponse]

@@ -1,0 +1,56 @@
+from collections import defaultdict
+from uuid import UUID
+
+from gatehouse.audit.models import AuditAction
+from gatehouse.audit.service import record_audit_entry
+from gatehouse.catalog.models import Activity, TicketType
+from gatehouse.catalog.schemas import ActivityCreate, ActivityResponse, TicketTypeCreate
+from gatehouse.core.changes import Entity
+from gatehouse.core.context import Context
+from gatehouse.organizations.service import get_location
+
+
+async def create_activity(context: Context, request: ActivityCreate) -> Activity:
+    location = await get_location(context, request.location_id)
+    activity = context.add_record(Activity(**request.model_dump()))
+    record_audit_entry(context, AuditAction.ACTIVITY_CREATED, activity.id, location.id)
+    context.publish_change(Entity.ACTIVITY, activity.id, location.id)
+    await context.db_session.flush()
+    return activity
+
+
+async def create_ticket_type(context: Context, request: TicketTypeCreate) -> TicketType:
+    activity = await context.get_record(Activity, request.activity_id)
+    ticket_type = context.add_record(
+        TicketType(**request.model_dump(), location_id=activity.location_id)
+    )
+    record_audit_entry(
+        context,
+        AuditAction.TICKET_TYPE_CREATED,
+        ticket_type.id,
+        activity.location_id,
+        price_cents=ticket_type.price_cents,
+    )
+    context.publish_change(Entity.ACTIVITY, activity.id, activity.location_id)
+    await context.db_session.flush()
+    return ticket_type
+
+
+async def list_activities(context: Context, location_id: UUID) -> list[ActivityResponse]:
+    await get_location(context, location_id)
+    ticket_types_by_activity: defaultdict[UUID, list[TicketType]] = defaultdict(list)
+    for ticket_type in await context.db_session.scalars(
+        context.select_records(TicketType)
+        .where(TicketType.location_id == location_id)
+        .order_by(TicketType.id)
+    ):
+        ticket_types_by_activity[ticket_type.activity_id].append(ticket_type)
+    activities = await context.db_session.scalars(
+        context.select_records(Activity)
+        .where(Activity.location_id == location_id)
+        .order_by(Activity.id)
+    )
+    return [
+        ActivityResponse.from_record(activity, ticket_types=ticket_types_by_activity[activity.id])
+        for activity in activities
+    ]

@@ -1,0 +1,108 @@
+"""What a use case runs in: one database transaction, and the actor that it acts for."""
+
+from dataclasses import dataclass, field
+from datetime import datetime
+from typing import Self, TypeVar
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
+
+from gatehouse.core.changes import Change, Entity
+from gatehouse.core.database import LocationRecord, OrganizationRecord
+from gatehouse.core.errors import LocationDeniedError, NotFoundError, PermissionDeniedError
+from gatehouse.core.permissions import Permission
+from gatehouse.core.services import Services
+from gatehouse.core.settings import Settings
+
+RecordT = TypeVar("RecordT", bound=OrganizationRecord)
+
+
+@dataclass(frozen=True)
+class Actor:
+    organization_id: UUID
+    # None when the server acts by itself, as in a job.
+    member_id: UUID | None
+    permissions: frozenset[Permission]
+    # None grants every location of the organization.
+    location_ids: frozenset[UUID] | None
+    auth_session_id: UUID | None = None
+
+    @classmethod
+    def create_system_actor(cls, organization_id: UUID) -> Self:
+        return cls(organization_id, None, frozenset(Permission), None)
+
+    def has_permission(self, permission: Permission) -> bool:
+        return permission in self.permissions
+
+    def has_location(self, location_id: UUID) -> bool:
+        return self.location_ids is None or location_id in self.location_ids
+
+    def check_permission(self, permission: Permission) -> None:
+        if not self.has_permission(permission):
+            raise PermissionDeniedError(permission=permission)
+
+    def check_location(self, location_id: UUID) -> None:
+        if not self.has_location(location_id):
+            raise LocationDeniedError(location_id=location_id)
+
+    def filter_amount(self, amount_cents: int) -> int | None:
+        return amount_cents if self.has_permission(Permission.AMOUNT_VIEW) else None
+
+
+@dataclass(frozen=True, kw_only=True)
+class Transaction:
+    db_session: AsyncSession
+    settings: Settings
+    services: Services
+    # Read once, so that every row of the transaction carries the same time.
+    now: datetime
+    # Both are dispatched after the commit.
+    changes: set[Change] = field(default_factory=set)
+    job_ids: list[UUID] = field(default_factory=list)
+
+    def bind_actor(self, actor: Actor) -> "Context":
+        return Context(**{**vars(self), "actor": actor})
+
+
+def create_transaction(engine: AsyncEngine, settings: Settings, services: Services) -> Transaction:
+    """The caller commits and closes `db_session`."""
+    return Transaction(
+        db_session=AsyncSession(engine, expire_on_commit=False),
+        settings=settings,
+        services=services,
+        now=services.get_current_time(),
+    )
+
+
+@dataclass(frozen=True, kw_only=True)
+class Context(Transaction):
+    actor: Actor
+
+    def select_records(self, model: type[RecordT]) -> Select[tuple[RecordT]]:
+        """Start a query that is limited to the actor's organization."""
+        return select(model).where(model.organization_id == self.actor.organization_id)
+
+    async def get_record(
+        self, model: type[RecordT], record_id: UUID, *, lock: bool = False
+    ) -> RecordT:
+        """Load a record that the actor may reach. Another organization's record is not found."""
+        statement = self.select_records(model).where(model.id == record_id)
+        if lock:
+            # FOR NO KEY UPDATE does not block the foreign key checks of other transactions.
+            statement = statement.with_for_update(key_share=True)
+            statement = statement.execution_options(populate_existing=True)
+        record = await self.db_session.scalar(statement)
+        if record is None:
+            raise NotFoundError(entity=model.__name__, id=record_id)
+        if isinstance(record, LocationRecord):
+            self.actor.check_location(record.location_id)
+        return record
+
+    def add_record(self, record: RecordT) -> RecordT:
+        record.organization_id = self.actor.organization_id
+        self.db_session.add(record)
+        return record
+
+    def publish_change(self, entity: Entity, record_id: UUID, location_id: UUID | None) -> None:
+        self.changes.add(Change(self.actor.organization_id, location_id, entity, record_id))

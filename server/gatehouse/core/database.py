@@ -1,0 +1,82 @@
+"""The declarative base, column helpers and the engine."""
+
+from datetime import datetime
+from enum import StrEnum
+from typing import Any, ClassVar
+from uuid import UUID
+
+from sqlalchemy import BigInteger, DateTime, Enum, ForeignKey, MetaData, Text
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, Mapped, MappedColumn, mapped_column
+from uuid_utils.compat import uuid7
+
+from gatehouse.core.settings import Settings
+
+
+def create_foreign_key(table_name: str, *, index: bool = False) -> MappedColumn[Any]:
+    """Declare a reference to `table_name.id`, checked at commit so flush order is irrelevant."""
+    foreign_key = ForeignKey(f"{table_name}.id", deferrable=True, initially="DEFERRED")
+    return mapped_column(foreign_key, index=index)
+
+
+def get_enum_values(enum_class: type[StrEnum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+def generate_id() -> UUID:
+    """Return a time-ordered UUID, so that ordering by id is ordering by creation."""
+    return uuid7()
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    type_annotation_map: ClassVar = {
+        int: BigInteger,
+        str: Text,
+        datetime: DateTime(timezone=True),
+        dict[str, Any]: JSONB,
+        StrEnum: Enum(StrEnum, native_enum=False, length=64, values_callable=get_enum_values),
+    }
+
+
+class Record(Base):
+    """A row whose id exists from construction, so other rows can refer to it before a flush."""
+
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-3)
+
+    def __init__(self, **values: Any) -> None:
+        super().__init__(**{"id": generate_id(), **values})
+
+
+class OrganizationRecord(Record):
+    __abstract__ = True
+
+    organization_id: Mapped[UUID] = create_foreign_key("organizations")
+
+
+class LocationRecord(OrganizationRecord):
+    __abstract__ = True
+
+    location_id: Mapped[UUID] = create_foreign_key("locations")
+
+
+def create_engine(settings: Settings) -> AsyncEngine:
+    return create_async_engine(
+        settings.sqlalchemy_url,
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        # Bound parameters hold customer data and must not appear in logged exceptions.
+        hide_parameters=True,
+        connect_args={"options": "-c timezone=UTC -c jit=off"},
+    )

@@ -1,0 +1,92 @@
+"""Replays the stored response when a POST is repeated with the same Idempotency-Key."""
+
+from datetime import datetime, timedelta
+from hashlib import sha256
+
+from fastapi import Request, Response
+from sqlalchemy import delete, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Mapped, mapped_column
+
+from gatehouse.core.context import Transaction
+from gatehouse.core.database import Base
+from gatehouse.core.errors import ApiError
+
+HEADER_NAME = "Idempotency-Key"
+RETENTION = timedelta(hours=24)
+
+
+class IdempotencyRecord(Base):
+    __tablename__ = "idempotency_records"
+
+    key_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    request_hash: Mapped[bytes]
+    response_status: Mapped[int | None]
+    response_body: Mapped[bytes | None]
+    created_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class IdempotencyKeyReusedError(ApiError):
+    code = "idempotency_key_reused"
+    template = "Idempotency-Key was already used with a different request body"
+    status = 422
+
+
+class RepeatedRequestError(Exception):
+    """Skips the handler of a request that already succeeded."""
+
+    def __init__(self, response: Response) -> None:
+        self.response = response
+
+
+async def claim_idempotency_key(transaction: Transaction, request: Request, scope: str) -> None:
+    """Reserve the request's key within `scope`, or raise with the first request's response."""
+    key = request.headers.get(HEADER_NAME)
+    if request.method != "POST" or not key:
+        return
+    key_hash = sha256(f"{scope}\n{request.url.path}\n{key}".encode()).digest()
+    request_hash = sha256(await request.body()).digest()
+    # A simultaneous repeat blocks on this INSERT until the first request commits or rolls back.
+    is_claimed = await transaction.db_session.scalar(
+        insert(IdempotencyRecord)
+        .values(key_hash=key_hash, request_hash=request_hash, created_at=transaction.now)
+        .on_conflict_do_nothing()
+        .returning(IdempotencyRecord.key_hash)
+    )
+    if is_claimed:
+        request.state.idempotency_key_hash = key_hash
+        return
+    records = await transaction.db_session.scalars(
+        select(IdempotencyRecord).where(IdempotencyRecord.key_hash == key_hash)
+    )
+    record = records.one()
+    if record.request_hash != request_hash:
+        raise IdempotencyKeyReusedError()
+    assert record.response_status is not None, "a committed record always has its response"
+    raise RepeatedRequestError(
+        Response(record.response_body, record.response_status, media_type="application/json")
+    )
+
+
+async def store_response(transaction: Transaction, request: Request, response: Response) -> None:
+    if key_hash := getattr(request.state, "idempotency_key_hash", None):
+        await transaction.db_session.execute(
+            update(IdempotencyRecord)
+            .where(IdempotencyRecord.key_hash == key_hash)
+            .values(response_status=response.status_code, response_body=response.body)
+            .execution_options(synchronize_session=False)
+        )
+
+
+async def release_idempotency_key(transaction: Transaction, request: Request) -> None:
+    """Drop the claim of a refused request whose transaction commits all the same."""
+    if key_hash := getattr(request.state, "idempotency_key_hash", None):
+        await transaction.db_session.execute(
+            delete(IdempotencyRecord).where(IdempotencyRecord.key_hash == key_hash)
+        )
+
+
+async def delete_expired_idempotency_records(transaction: Transaction) -> None:
+    await transaction.db_session.execute(
+        delete(IdempotencyRecord).where(IdempotencyRecord.created_at < transaction.now - RETENTION)
+    )

@@ -1,0 +1,80 @@
+"""Roles, the actions that can be permitted, and each role's defaults."""
+
+from collections.abc import Mapping
+from enum import StrEnum
+
+
+class Role(StrEnum):
+    OWNER = "owner"
+    MANAGER = "manager"
+    CASHIER = "cashier"
+    STAFF = "staff"
+
+
+class Permission(StrEnum):
+    SLOT_VIEW = "slot.view"
+    SLOT_MANAGE = "slot.manage"
+    SLOT_CLOSE = "slot.close"
+
+    RESERVATION_VIEW = "reservation.view"
+    RESERVATION_CREATE = "reservation.create"
+    RESERVATION_EDIT = "reservation.edit"
+    RESERVATION_CANCEL = "reservation.cancel"
+    RESERVATION_OVERRIDE_CAPACITY = "reservation.override_capacity"
+
+    TICKET_SCAN = "ticket.scan"
+    TICKET_UNDO_CHECK_IN = "ticket.undo_check_in"
+
+    AMOUNT_VIEW = "amount.view"
+    PAYMENT_TAKE = "payment.take"
+
+    CUSTOMER_VIEW = "customer.view"
+    CUSTOMER_EDIT = "customer.edit"
+
+    CATALOG_MANAGE = "catalog.manage"
+    LOCATION_MANAGE = "location.manage"
+    MEMBER_MANAGE = "member.manage"
+
+
+STAFF_PERMISSIONS = frozenset(
+    {
+        Permission.SLOT_VIEW,
+        Permission.RESERVATION_VIEW,
+        Permission.TICKET_SCAN,
+    }
+)
+CASHIER_PERMISSIONS = STAFF_PERMISSIONS | {
+    Permission.RESERVATION_CREATE,
+    Permission.RESERVATION_EDIT,
+    Permission.RESERVATION_CANCEL,
+    Permission.AMOUNT_VIEW,
+    Permission.PAYMENT_TAKE,
+    Permission.CUSTOMER_VIEW,
+    Permission.CUSTOMER_EDIT,
+}
+MANAGER_PERMISSIONS = CASHIER_PERMISSIONS | {
+    Permission.SLOT_MANAGE,
+    Permission.SLOT_CLOSE,
+    Permission.RESERVATION_OVERRIDE_CAPACITY,
+    Permission.TICKET_UNDO_CHECK_IN,
+    Permission.CATALOG_MANAGE,
+}
+DEFAULT_PERMISSIONS = {
+    Role.OWNER: frozenset(Permission),
+    Role.MANAGER: MANAGER_PERMISSIONS,
+    Role.CASHIER: CASHIER_PERMISSIONS,
+    Role.STAFF: STAFF_PERMISSIONS,
+}
+
+
+def resolve_permissions(
+    role: Role, role_overrides: Mapping[str, bool], member_overrides: Mapping[str, bool]
+) -> frozenset[Permission]:
+    """Apply the overrides to the role's defaults. Owners always hold every permission."""
+    defaults = DEFAULT_PERMISSIONS[role]
+    if role is Role.OWNER:
+        return defaults
+    overrides = {**role_overrides, **member_overrides}
+    return frozenset(
+        permission for permission in Permission if overrides.get(permission, permission in defaults)
+    )

@@ -1,0 +1,44 @@
+from datetime import date, datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from gatehouse.catalog.models import Admission
+from gatehouse.core.schemas import LocalDate, RequestModel, ResponseModel
+from gatehouse.scheduling.models import SlotStatus
+
+
+class SlotQuery(RequestModel):
+    location_id: UUID
+    date: LocalDate
+
+
+class SlotResponse(ResponseModel):
+    id: UUID
+    location_id: UUID
+    activity_id: UUID
+    activity_name: str
+    admission: Admission
+    starts_at: datetime
+    ends_at: datetime
+    business_date: date
+    status: SlotStatus
+    capacity: int
+    booked_count: int
+    available_count: int
+    checked_in_count: int
+    due_cents: Annotated[int | None, Field(description="Null without `amount.view`.")]
+    version: int
+
+
+class DayQuery(RequestModel):
+    location_id: UUID
+    start_date: LocalDate
+    day_count: Annotated[int, Field(ge=1, le=62)]
+
+
+class DaySummary(ResponseModel):
+    business_date: date
+    open_slot_count: int
+    available_count: int

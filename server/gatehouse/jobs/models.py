@@ -1,0 +1,20 @@
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from gatehouse.core.database import OrganizationRecord
+
+
+class Job(OrganizationRecord):
+    """An outbox row. It is deleted in the transaction that completes the job."""
+
+    __tablename__ = "jobs"
+
+    kind: Mapped[str]
+    # Ids only: a handler loads current data, so no personal data is stored here.
+    payload: Mapped[dict[str, Any]]
+    # None after the last attempt failed.
+    run_at: Mapped[datetime | None] = mapped_column(index=True)
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    last_error: Mapped[str | None]

@@ -1,0 +1,45 @@
+"""Hands job ids to Celery."""
+
+import logging
+from collections.abc import Sequence
+from concurrent.futures import ThreadPoolExecutor
+from uuid import UUID
+
+from celery import Celery
+from sqlalchemy import text
+
+from gatehouse.core.context import Transaction
+from gatehouse.core.settings import Settings
+
+RUN_JOB_TASK = "run_job"
+
+logger = logging.getLogger(__name__)
+
+
+def create_celery(settings: Settings) -> Celery:
+    celery = Celery("gatehouse", broker=settings.broker_url or f"sqla+{settings.sqlalchemy_url}")
+    celery.conf.update(task_ignore_result=True, broker_connection_max_retries=None)
+    return celery
+
+
+class CeleryJobQueue:
+    def __init__(self, settings: Settings) -> None:
+        self._celery = create_celery(settings)
+        # Celery's producer blocks, so it runs off the event loop.
+        self._executor = ThreadPoolExecutor(max_workers=1)
+
+    def enqueue_jobs(self, job_ids: Sequence[UUID]) -> None:
+        for job_id in job_ids:
+            self._executor.submit(self._send_task, job_id)
+
+    def _send_task(self, job_id: UUID) -> None:
+        try:
+            self._celery.send_task(RUN_JOB_TASK, args=[str(job_id)])
+        except Exception:
+            logger.warning("broker refused job_id=%s; beat will enqueue it again", job_id)
+
+
+async def delete_consumed_broker_messages(transaction: Transaction) -> None:
+    """kombu's SQLAlchemy transport marks consumed messages invisible and never deletes them."""
+    if transaction.settings.broker_url is None:
+        await transaction.db_session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))

@@ -1,0 +1,76 @@
+"""Listens for committed changes and distributes them to this process's sockets."""
+
+import asyncio
+import logging
+from collections import defaultdict
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass, field
+from uuid import UUID
+
+import psycopg
+
+from gatehouse.core.changes import CHANGES_ADAPTER, CHANNEL, Change
+
+RECONNECT_SECONDS = 1
+PING_SECONDS = 10
+
+logger = logging.getLogger(__name__)
+
+
+@dataclass(eq=False)
+class Subscription:
+    """Changes accumulate here while the socket is sending, which coalesces bursts."""
+
+    changes: set[Change] = field(default_factory=set)
+    needs_refetch: bool = True
+    has_update: asyncio.Event = field(default_factory=asyncio.Event)
+
+
+class LiveHub:
+    def __init__(self, database_url: str) -> None:
+        self._database_url = database_url
+        self._subscriptions: defaultdict[UUID, set[Subscription]] = defaultdict(set)
+
+    @contextmanager
+    def subscribe_to_organization(self, organization_id: UUID) -> Iterator[Subscription]:
+        subscription = Subscription()
+        subscription.has_update.set()
+        self._subscriptions[organization_id].add(subscription)
+        try:
+            yield subscription
+        finally:
+            self._subscriptions[organization_id].remove(subscription)
+
+    async def run_forever(self) -> None:
+        while True:
+            try:
+                await self._listen_for_changes()
+            except psycopg.OperationalError:
+                logger.warning("LISTEN connection lost; reconnecting in %d s", RECONNECT_SECONDS)
+                await asyncio.sleep(RECONNECT_SECONDS)
+
+    async def _listen_for_changes(self) -> None:
+        connection = await psycopg.AsyncConnection.connect(
+            self._database_url, autocommit=True, application_name="gatehouse_listener"
+        )
+        async with connection:
+            await connection.execute(f"LISTEN {CHANNEL}")
+            self._request_refetch()
+            while True:
+                async for notification in connection.notifies(timeout=PING_SECONDS):
+                    for change in CHANGES_ADAPTER.validate_json(notification.payload):
+                        self._distribute_change(change)
+                # A connection that died silently only fails when it is written to.
+                await connection.execute("SELECT 1")
+
+    def _distribute_change(self, change: Change) -> None:
+        for subscription in self._subscriptions.get(change.organization_id, ()):
+            subscription.changes.add(change)
+            subscription.has_update.set()
+
+    def _request_refetch(self) -> None:
+        for subscriptions in self._subscriptions.values():
+            for subscription in subscriptions:
+                subscription.needs_refetch = True
+                subscription.has_update.set()

@@ -1,0 +1,44 @@
+from uuid import UUID
+
+from gatehouse.core.context import Actor, Context, Transaction
+from gatehouse.core.permissions import Role, resolve_permissions
+from gatehouse.organizations.models import Location, Member, Organization
+from gatehouse.organizations.schemas import OrganizationCreate
+
+
+async def create_organization(transaction: Transaction, request: OrganizationCreate) -> Member:
+    """Create an organization and return its first owner."""
+    organization = Organization(name=request.name, language=request.language)
+    owner = Member(
+        organization_id=organization.id,
+        display_name=request.owner_name,
+        email=request.owner_email,
+        role=Role.OWNER,
+        location_ids=[],
+    )
+    transaction.db_session.add_all([organization, owner])
+    await transaction.db_session.flush()
+    return owner
+
+
+async def get_organization(context: Context) -> Organization:
+    return await context.db_session.get_one(Organization, context.actor.organization_id)
+
+
+async def get_location(context: Context, location_id: UUID) -> Location:
+    location = await context.get_record(Location, location_id)
+    context.actor.check_location(location.id)
+    return location
+
+
+def create_member_actor(
+    organization: Organization, member: Member, auth_session_id: UUID | None = None
+) -> Actor:
+    role_overrides = organization.role_permission_overrides.get(member.role, {})
+    return Actor(
+        organization_id=organization.id,
+        member_id=member.id,
+        permissions=resolve_permissions(member.role, role_overrides, member.permission_overrides),
+        location_ids=None if member.role is Role.OWNER else frozenset(member.location_ids),
+        auth_session_id=auth_session_id,
+    )

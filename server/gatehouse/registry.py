@@ -1,0 +1,48 @@
+"""What the domains contribute to the API and the worker. Importing it loads every model."""
+
+from collections.abc import Awaitable, Callable
+from datetime import timedelta
+
+from gatehouse.auth import sign_in
+from gatehouse.auth.router import router as auth_router
+from gatehouse.catalog.router import router as catalog_router
+from gatehouse.checkout.router import router as checkout_router
+from gatehouse.core.context import Transaction
+from gatehouse.core.health import router as health_router
+from gatehouse.core.idempotency import delete_expired_idempotency_records
+from gatehouse.core.rate_limits import delete_expired_rate_limit_counters
+from gatehouse.customers.router import router as customers_router
+from gatehouse.daily_plan.router import router as daily_plan_router
+from gatehouse.jobs.queue import delete_consumed_broker_messages
+from gatehouse.jobs.service import JobHandler, enqueue_due_jobs
+from gatehouse.live.router import router as live_router
+from gatehouse.reservations import mail as reservation_mail
+from gatehouse.reservations.router import router as reservations_router
+from gatehouse.team.router import router as team_router
+from gatehouse.venues.router import router as venues_router
+
+ROUTERS = [
+    health_router,
+    auth_router,
+    live_router,
+    venues_router,
+    team_router,
+    customers_router,
+    catalog_router,
+    daily_plan_router,
+    reservations_router,
+    checkout_router,
+]
+
+JOB_HANDLERS: dict[str, JobHandler] = {
+    sign_in.SEND_CODE_JOB: sign_in.send_code,
+    reservation_mail.SEND_TICKETS_JOB: reservation_mail.send_tickets,
+}
+
+PERIODIC_TASKS: dict[Callable[[Transaction], Awaitable[None]], timedelta] = {
+    enqueue_due_jobs: timedelta(seconds=10),
+    delete_consumed_broker_messages: timedelta(minutes=10),
+    delete_expired_idempotency_records: timedelta(minutes=10),
+    delete_expired_rate_limit_counters: timedelta(minutes=10),
+    sign_in.delete_expired_credentials: timedelta(minutes=10),
+}

@@ -1,0 +1,144 @@
+"""A reservation together with the rows that change with it."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+from uuid import UUID
+
+from gatehouse.audit.models import AuditAction
+from gatehouse.audit.service import record_audit_entry
+from gatehouse.billing.ledger import Ledger, lock_ledger
+from gatehouse.billing.models import Bill, Line, LineKind
+from gatehouse.catalog.models import TicketType
+from gatehouse.core.changes import Entity
+from gatehouse.core.context import Context
+from gatehouse.core.errors import InvalidFieldError, NotFoundError
+from gatehouse.reservations.errors import ReservationStatusError
+from gatehouse.reservations.models import Reservation, ReservationStatus
+from gatehouse.scheduling.models import Slot
+from gatehouse.tickets.models import Ticket
+from gatehouse.tickets.service import reconcile_tickets
+
+
+@dataclass
+class ReservationAggregate:
+    context: Context
+    reservation: Reservation
+    slot: Slot
+    ledger: Ledger
+    tickets: list[Ticket]
+
+    @property
+    def bill(self) -> Bill:
+        return self.ledger.bills[self.reservation.bill_id]
+
+    @property
+    def lines(self) -> list[Line]:
+        return [line for line in self.ledger.lines if line.bill_id == self.reservation.bill_id]
+
+    @property
+    def quantities(self) -> dict[UUID, int]:
+        return {line.ticket_type_id: line.qty for line in self.lines if line.ticket_type_id}
+
+    def check_status(self, *allowed_statuses: ReservationStatus) -> None:
+        if self.reservation.status not in allowed_statuses:
+            raise ReservationStatusError(status=self.reservation.status)
+
+    def record_event(self, action: AuditAction, **details: object) -> None:
+        record_reservation_event(self.context, self.reservation, action, **details)
+
+    async def set_quantities(self, quantities: Mapping[UUID, int]) -> None:
+        """Update lines, allocations and tickets. The caller changes the slot's booked count.
+
+        An existing line keeps its price; a new line takes the ticket type's current price.
+        """
+        ticket_types = await self._get_ticket_types(quantities)
+        lines_by_type = {line.ticket_type_id: line for line in self.lines}
+        for line in self.lines:
+            qty = quantities.get(line.ticket_type_id, 0) if line.ticket_type_id else line.qty
+            if qty != line.qty:
+                self.ledger.set_line_quantity(line, qty)
+        for ticket_type in ticket_types:
+            if ticket_type.id not in lines_by_type:
+                self._add_line(ticket_type, quantities[ticket_type.id])
+        self.ledger.rebalance_allocations()
+        self.reservation.participant_count = sum(quantities.values())
+        if self.reservation.status is not ReservationStatus.PENDING:
+            self.reconcile_tickets()
+
+    def reconcile_tickets(self) -> None:
+        for line in self.lines:
+            reconcile_tickets(
+                self.context,
+                line,
+                self.tickets,
+                valid_date=self.slot.business_date,
+                reservation_id=self.reservation.id,
+                slot_id=self.slot.id,
+            )
+
+    async def _get_ticket_types(self, quantities: Mapping[UUID, int]) -> list[TicketType]:
+        ticket_type_ids = {ticket_type_id for ticket_type_id, qty in quantities.items() if qty}
+        ticket_types = list(
+            await self.context.db_session.scalars(
+                self.context.select_records(TicketType)
+                .where(TicketType.id.in_(ticket_type_ids))
+                .order_by(TicketType.id)
+            )
+        )
+        if missing_ids := ticket_type_ids - {ticket_type.id for ticket_type in ticket_types}:
+            raise NotFoundError(entity=TicketType.__name__, id=min(missing_ids))
+        for ticket_type in ticket_types:
+            if ticket_type.activity_id != self.slot.activity_id:
+                raise InvalidFieldError(
+                    field="lines",
+                    message=f"ticketTypeId={ticket_type.id} is not of the slot's activity",
+                )
+        return ticket_types
+
+    def _add_line(self, ticket_type: TicketType, qty: int) -> None:
+        if ticket_type.archived:
+            raise InvalidFieldError(
+                field="lines", message=f"ticketTypeId={ticket_type.id} is archived"
+            )
+        self.ledger.add_line(self.bill, create_ticket_line(ticket_type, qty))
+
+
+def create_ticket_line(ticket_type: TicketType, qty: int) -> Line:
+    return Line(
+        kind=LineKind.SERVICE,
+        ticket_type_id=ticket_type.id,
+        label=ticket_type.label,
+        qty=qty,
+        unit_cents=ticket_type.price_cents,
+        vat_rate=ticket_type.vat_rate,
+    )
+
+
+def record_reservation_event(
+    context: Context, reservation: Reservation, action: AuditAction, **details: object
+) -> None:
+    """Add to the reservation's history, and tell the other devices."""
+    record_audit_entry(context, action, reservation.id, reservation.location_id, **details)
+    context.publish_change(Entity.RESERVATION, reservation.id, reservation.location_id)
+
+
+async def list_reservation_tickets(context: Context, reservation_id: UUID) -> list[Ticket]:
+    tickets = await context.db_session.scalars(
+        context.select_records(Ticket)
+        .where(Ticket.reservation_id == reservation_id)
+        .order_by(Ticket.line_id, Ticket.id)
+        .execution_options(populate_existing=True)
+    )
+    return list(tickets)
+
+
+async def lock_reservation(context: Context, reservation_id: UUID) -> ReservationAggregate:
+    """Lock the reservation, then its bill. The slot is read but not locked."""
+    reservation = await context.get_record(Reservation, reservation_id, lock=True)
+    return ReservationAggregate(
+        context,
+        reservation,
+        slot=await context.get_record(Slot, reservation.slot_id),
+        ledger=await lock_ledger(context, reservation.location_id, [reservation.bill_id]),
+        tickets=await list_reservation_tickets(context, reservation.id),
+    )

@@ -1,0 +1,124 @@
+"""Creates reservations and takes their capacity."""
+
+from collections.abc import Mapping
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+
+from gatehouse.audit.models import AuditAction
+from gatehouse.billing.ledger import Ledger, create_ledger
+from gatehouse.core.codes import REFERENCE_LENGTH, generate_code
+from gatehouse.core.context import Context
+from gatehouse.core.database import generate_id
+from gatehouse.core.permissions import Permission
+from gatehouse.customers.models import Customer
+from gatehouse.organizations.service import get_location
+from gatehouse.reservations.aggregate import ReservationAggregate
+from gatehouse.reservations.mail import schedule_tickets_mail
+from gatehouse.reservations.models import Reservation, ReservationSource, ReservationStatus
+from gatehouse.reservations.queries import get_reservation_detail
+from gatehouse.reservations.schemas import ReservationCreate, ReservationDetail, sum_quantities
+from gatehouse.scheduling.capacity import change_booked_count
+from gatehouse.scheduling.models import Slot
+
+
+async def insert_reservation(context: Context, **values: object) -> Reservation:
+    """Insert the row, drawing references until one is unused in the organization."""
+    while True:
+        reservation = await context.db_session.scalar(
+            insert(Reservation)
+            .values(
+                id=generate_id(),
+                organization_id=context.actor.organization_id,
+                ref=generate_code(REFERENCE_LENGTH),
+                version=1,
+                created_at=context.now,
+                **values,
+            )
+            .on_conflict_do_nothing()
+            .returning(Reservation)
+        )
+        if reservation is not None:
+            return reservation
+
+
+async def build_reservation(
+    ledger: Ledger,
+    slot: Slot,
+    quantities: Mapping[UUID, int],
+    *,
+    customer_id: UUID | None,
+    source: ReservationSource,
+    status: ReservationStatus,
+    note: str = "",
+) -> ReservationAggregate:
+    """Write a reservation on a new bill of `ledger`. The caller must then `reserve_capacity`."""
+    context = ledger.context
+    # Without autoflush, the bill is inserted once, with its final total.
+    with context.db_session.no_autoflush:
+        reservation = await insert_reservation(
+            context,
+            location_id=slot.location_id,
+            slot_id=slot.id,
+            starts_at=slot.starts_at,
+            customer_id=customer_id,
+            bill_id=ledger.add_bill().id,
+            participant_count=sum(quantities.values()),
+            status=status,
+            source=source,
+            note=note,
+        )
+        aggregate = ReservationAggregate(context, reservation, slot, ledger, tickets=[])
+        await aggregate.set_quantities(quantities)
+    aggregate.record_event(AuditAction.RESERVATION_CREATED, source=source)
+    return aggregate
+
+
+async def reserve_capacity(
+    aggregate: ReservationAggregate, count: int, *, override_capacity: bool = False
+) -> None:
+    """Take `count` more of the capacity of the reservation's slot; a negative count frees it."""
+    context = aggregate.context
+    if override_capacity:
+        context.actor.check_permission(Permission.RESERVATION_OVERRIDE_CAPACITY)
+    slot = await change_booked_count(
+        context, aggregate.slot.id, count, override_capacity=override_capacity
+    )
+    if count > 0 and slot.booked_count > slot.capacity:
+        aggregate.record_event(
+            AuditAction.RESERVATION_CAPACITY_OVERRIDDEN,
+            capacity=slot.capacity,
+            booked_count=slot.booked_count,
+        )
+
+
+async def build_staff_reservation(
+    context: Context, request: ReservationCreate
+) -> ReservationAggregate:
+    """Write a confirmed reservation with its tickets. The caller must then `reserve_capacity`."""
+    slot = await context.get_record(Slot, request.slot_id)
+    customer = await context.get_record(Customer, request.customer_id)
+    aggregate = await build_reservation(
+        create_ledger(context, await get_location(context, slot.location_id)),
+        slot,
+        sum_quantities(request.lines),
+        customer_id=customer.id,
+        source=ReservationSource.STAFF,
+        status=ReservationStatus.CONFIRMED,
+        note=request.note,
+    )
+    if customer.email:
+        schedule_tickets_mail(context, aggregate.reservation.id)
+    return aggregate
+
+
+async def create_staff_reservation(
+    context: Context, request: ReservationCreate
+) -> ReservationDetail:
+    aggregate = await build_staff_reservation(context, request)
+    # Read before the slot is locked, so that other bookings of this slot wait less.
+    detail = await get_reservation_detail(context, aggregate.reservation.id)
+    await reserve_capacity(
+        aggregate, detail.participant_count, override_capacity=request.override_capacity
+    )
+    return detail

@@ -1,0 +1,135 @@
+"""Moves, resizes and cancels reservations."""
+
+from collections.abc import Mapping
+from uuid import UUID
+
+from gatehouse.audit.models import AuditAction
+from gatehouse.core.context import Context
+from gatehouse.core.errors import InvalidFieldError, check_version
+from gatehouse.core.money import split_amount
+from gatehouse.reservations.aggregate import ReservationAggregate, lock_reservation
+from gatehouse.reservations.booking import reserve_capacity
+from gatehouse.reservations.errors import SlotNotStartedError
+from gatehouse.reservations.models import ReservationStatus
+from gatehouse.reservations.schemas import ReservationCancel, ReservationUpdate, sum_quantities
+from gatehouse.scheduling.capacity import change_booked_count
+from gatehouse.scheduling.models import Slot
+from gatehouse.tickets.models import TicketStatus
+
+EDITABLE_STATUSES = [
+    status for status in ReservationStatus if status != ReservationStatus.CANCELLED
+]
+
+
+async def lock_for_edit(
+    context: Context, reservation_id: UUID, version: int
+) -> ReservationAggregate:
+    aggregate = await lock_reservation(context, reservation_id)
+    start_edit(aggregate, version)
+    return aggregate
+
+
+def start_edit(aggregate: ReservationAggregate, version: int) -> None:
+    check_version(aggregate.reservation.version, version)
+    aggregate.check_status(*EDITABLE_STATUSES)
+    aggregate.reservation.version += 1
+
+
+def assign_slot(aggregate: ReservationAggregate, slot: Slot) -> None:
+    reservation = aggregate.reservation
+    if slot.location_id != reservation.location_id:
+        raise InvalidFieldError(field="slotId", message="must be at the reservation's location")
+    aggregate.record_event(
+        AuditAction.RESERVATION_MOVED,
+        previous_starts_at=reservation.starts_at,
+        starts_at=slot.starts_at,
+    )
+    aggregate.slot = slot
+    reservation.slot_id = slot.id
+    reservation.starts_at = slot.starts_at
+    if reservation.status is ReservationStatus.NO_SHOW:
+        reservation.status = ReservationStatus.CONFIRMED
+    for ticket in aggregate.tickets:
+        ticket.slot_id = slot.id
+        ticket.valid_date = slot.business_date
+
+
+async def change_booking(
+    aggregate: ReservationAggregate,
+    slot: Slot,
+    quantities: Mapping[UUID, int],
+    *,
+    override_capacity: bool = False,
+) -> None:
+    """Put the reservation in `slot` with `quantities`, and adjust the capacity that it holds."""
+    previous_slot_id = aggregate.slot.id
+    previous_count = aggregate.reservation.participant_count
+    previous_quantities = aggregate.quantities
+    if slot.id != previous_slot_id:
+        assign_slot(aggregate, slot)
+    await aggregate.set_quantities(quantities)
+    count = aggregate.reservation.participant_count
+    if aggregate.quantities != previous_quantities:
+        aggregate.record_event(
+            AuditAction.RESERVATION_QUANTITIES_CHANGED, previous_count=previous_count, count=count
+        )
+
+    deltas = {previous_slot_id: -previous_count}
+    deltas[slot.id] = deltas.get(slot.id, 0) + count
+    # Ascending ids keep two opposite moves from deadlocking.
+    for slot_id, delta in sorted(deltas.items()):
+        if slot_id == slot.id:
+            await reserve_capacity(aggregate, delta, override_capacity=override_capacity)
+        else:
+            await change_booked_count(aggregate.context, slot_id, delta)
+
+
+async def update_reservation(
+    context: Context, reservation_id: UUID, request: ReservationUpdate
+) -> None:
+    aggregate = await lock_for_edit(context, reservation_id, request.version)
+    if request.note is not None and request.note != aggregate.reservation.note:
+        aggregate.reservation.note = request.note
+        aggregate.record_event(AuditAction.RESERVATION_NOTE_CHANGED)
+    if request.slot_id or request.lines:
+        await change_booking(
+            aggregate,
+            await context.get_record(Slot, request.slot_id) if request.slot_id else aggregate.slot,
+            sum_quantities(request.lines) if request.lines else aggregate.quantities,
+            override_capacity=request.override_capacity,
+        )
+
+
+async def apply_cancellation(aggregate: ReservationAggregate, kept_cents: int = 0) -> None:
+    """Void the tickets, free the capacity and lower the total to `kept_cents`."""
+    paid_amounts = [line.paid_cents for line in aggregate.lines]
+    if kept_cents > sum(paid_amounts):
+        raise InvalidFieldError(
+            field="keptCents", message=f"must not exceed paid_cents={sum(paid_amounts)}"
+        )
+    kept_amounts = split_amount(kept_cents, paid_amounts)
+    for line, total_cents in zip(aggregate.lines, kept_amounts, strict=True):
+        aggregate.ledger.set_line_total(line, total_cents)
+    aggregate.ledger.rebalance_allocations()
+    for ticket in aggregate.tickets:
+        ticket.status = TicketStatus.VOID
+    aggregate.reservation.status = ReservationStatus.CANCELLED
+    aggregate.record_event(AuditAction.RESERVATION_CANCELLED, kept_cents=kept_cents)
+    await reserve_capacity(aggregate, -aggregate.reservation.participant_count)
+
+
+async def cancel_reservation(
+    context: Context, reservation_id: UUID, request: ReservationCancel
+) -> None:
+    aggregate = await lock_for_edit(context, reservation_id, request.version)
+    await apply_cancellation(aggregate, request.kept_cents)
+
+
+async def mark_no_show(context: Context, reservation_id: UUID, version: int) -> None:
+    """The reservation keeps its capacity and tickets, so a late party can still check in."""
+    aggregate = await lock_for_edit(context, reservation_id, version)
+    aggregate.check_status(ReservationStatus.CONFIRMED)
+    if context.now < aggregate.slot.starts_at:
+        raise SlotNotStartedError(starts_at=aggregate.slot.starts_at)
+    aggregate.reservation.status = ReservationStatus.NO_SHOW
+    aggregate.record_event(AuditAction.RESERVATION_MARKED_NO_SHOW)

@@ -1,0 +1,52 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy.orm import Mapped
+
+from gatehouse.core.database import LocationRecord, create_foreign_key
+
+MIN_GROUP_SIZE = 10
+
+
+class ReservationStatus(StrEnum):
+    # Holds capacity, and has no tickets yet.
+    PENDING = "pending"
+    CONFIRMED = "confirmed"
+    CHECKED_IN = "checked_in"
+    CANCELLED = "cancelled"
+    NO_SHOW = "no_show"
+
+
+class ReservationSource(StrEnum):
+    WIDGET = "widget"
+    POS = "pos"
+    STAFF = "staff"
+
+
+class Reservation(LocationRecord):
+    __tablename__ = "reservations"
+    __table_args__ = (
+        UniqueConstraint("organization_id", "ref"),
+        Index(None, "location_id", "starts_at", "id"),
+    )
+
+    ref: Mapped[str]
+    slot_id: Mapped[UUID] = create_foreign_key("slots", index=True)
+    # A copy of the slot's start, so that lists are ordered from one index.
+    starts_at: Mapped[datetime]
+    # None for an anonymous walk-in.
+    customer_id: Mapped[UUID | None] = create_foreign_key("customers", index=True)
+    bill_id: Mapped[UUID] = create_foreign_key("bills", index=True)
+    # The sum of the lines' quantities.
+    participant_count: Mapped[int]
+    status: Mapped[ReservationStatus]
+    source: Mapped[ReservationSource]
+    note: Mapped[str]
+    version: Mapped[int]
+    created_at: Mapped[datetime]
+
+    @property
+    def is_group(self) -> bool:
+        return self.participant_count >= MIN_GROUP_SIZE

@@ -1,0 +1,109 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Query, Response
+
+from gatehouse.auth.dependencies import require_permission
+from gatehouse.core.context import Context
+from gatehouse.core.pagination import Page
+from gatehouse.core.permissions import Permission
+from gatehouse.core.routing import create_router
+from gatehouse.reservations import booking, check_in, editing, mail, queries, scanning
+from gatehouse.reservations.schemas import (
+    CheckInUndo,
+    ReservationCancel,
+    ReservationCheckIn,
+    ReservationCreate,
+    ReservationDetail,
+    ReservationNoShow,
+    ReservationQuery,
+    ReservationSummary,
+    ReservationUpdate,
+    ScanRequest,
+    ScanResponse,
+    TicketsResend,
+)
+
+router = create_router("reservations")
+
+ViewerContext = Annotated[Context, require_permission(Permission.RESERVATION_VIEW)]
+EditorContext = Annotated[Context, require_permission(Permission.RESERVATION_EDIT)]
+ScannerContext = Annotated[Context, require_permission(Permission.TICKET_SCAN)]
+
+
+@router.get("/reservations")
+async def list_reservations(
+    query: Annotated[ReservationQuery, Query()], context: ViewerContext
+) -> Page[ReservationSummary]:
+    """Today's and later reservations, soonest first, then earlier ones, latest first."""
+    return await queries.list_reservations(context, query)
+
+
+@router.post("/reservations", status_code=201)
+async def create_reservation(
+    body: ReservationCreate,
+    context: Annotated[Context, require_permission(Permission.RESERVATION_CREATE)],
+) -> ReservationDetail:
+    return await booking.create_staff_reservation(context, body)
+
+
+@router.get("/reservations/{reservation_id}")
+async def get_reservation(reservation_id: UUID, context: ViewerContext) -> ReservationDetail:
+    return await queries.get_reservation_detail(context, reservation_id)
+
+
+@router.patch("/reservations/{reservation_id}")
+async def update_reservation(
+    reservation_id: UUID, body: ReservationUpdate, context: EditorContext
+) -> ReservationDetail:
+    await editing.update_reservation(context, reservation_id, body)
+    return await queries.get_reservation_detail(context, reservation_id)
+
+
+@router.post("/reservations/{reservation_id}/cancel")
+async def cancel_reservation(
+    reservation_id: UUID,
+    body: ReservationCancel,
+    context: Annotated[Context, require_permission(Permission.RESERVATION_CANCEL)],
+) -> ReservationDetail:
+    await editing.cancel_reservation(context, reservation_id, body)
+    return await queries.get_reservation_detail(context, reservation_id)
+
+
+@router.post("/reservations/{reservation_id}/no-show")
+async def mark_no_show(
+    reservation_id: UUID, body: ReservationNoShow, context: ScannerContext
+) -> ReservationDetail:
+    await editing.mark_no_show(context, reservation_id, body.version)
+    return await queries.get_reservation_detail(context, reservation_id)
+
+
+@router.post("/reservations/{reservation_id}/check-in")
+async def check_in_reservation(
+    reservation_id: UUID, body: ReservationCheckIn, context: ScannerContext
+) -> ReservationDetail:
+    await check_in.check_in_reservation(context, reservation_id, body)
+    return await queries.get_reservation_detail(context, reservation_id)
+
+
+@router.post("/reservations/{reservation_id}/undo-check-in")
+async def undo_check_in(
+    reservation_id: UUID,
+    body: CheckInUndo,
+    context: Annotated[Context, require_permission(Permission.TICKET_UNDO_CHECK_IN)],
+) -> ReservationDetail:
+    await check_in.undo_check_in(context, reservation_id, body.ticket_id)
+    return await queries.get_reservation_detail(context, reservation_id)
+
+
+@router.post(
+    "/reservations/{reservation_id}/resend-tickets", status_code=202, response_class=Response
+)
+async def resend_tickets(reservation_id: UUID, body: TicketsResend, context: EditorContext) -> None:
+    await mail.resend_tickets(context, reservation_id, body.email)
+
+
+@router.post("/tickets/scan")
+async def scan_ticket(body: ScanRequest, context: ScannerContext) -> ScanResponse:
+    """Answers 200 for every verdict. A valid ticket is marked used before the response."""
+    return await scanning.scan_ticket(context, body)

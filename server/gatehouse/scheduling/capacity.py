@@ -1,0 +1,44 @@
+"""The one function that changes a slot's booked count."""
+
+from uuid import UUID
+
+from sqlalchemy import update
+
+from gatehouse.core.changes import Entity
+from gatehouse.core.context import Context
+from gatehouse.scheduling.errors import CapacityExceededError, SlotClosedError
+from gatehouse.scheduling.models import Slot, SlotStatus
+
+
+async def change_booked_count(
+    context: Context, slot_id: UUID, delta: int, *, override_capacity: bool = False
+) -> Slot:
+    """Add `delta` to the slot's booked count. An increase needs an open slot with room.
+
+    The check and the write are one UPDATE, so concurrent bookings cannot oversell. The row stays
+    locked until the commit: call this last, and by ascending `slot_id` for several slots.
+    """
+    statement = update(Slot).where(
+        Slot.id == slot_id, Slot.organization_id == context.actor.organization_id
+    )
+    if delta > 0:
+        statement = statement.where(Slot.status == SlotStatus.OPEN)
+        if not override_capacity:
+            statement = statement.where(Slot.booked_count + delta <= Slot.capacity)
+    slot = await context.db_session.scalar(
+        statement.values(booked_count=Slot.booked_count + delta)
+        .returning(Slot)
+        .execution_options(populate_existing=True, synchronize_session=False)
+    )
+    if slot is not None:
+        context.publish_change(Entity.SLOT, slot.id, slot.location_id)
+        return slot
+
+    slot = await context.db_session.get_one(Slot, slot_id, populate_existing=True)
+    if slot.status is not SlotStatus.OPEN:
+        raise SlotClosedError(slot_id=slot_id)
+    raise CapacityExceededError(
+        requested_count=delta,
+        available_count=max(slot.capacity - slot.booked_count, 0),
+        slot_id=slot_id,
+    )

@@ -1,0 +1,24 @@
+from gatehouse.core.errors import ApiError
+
+
+class CapacityExceededError(ApiError):
+    code = "capacity_exceeded"
+    template = (
+        "requested_count={requested_count} exceeds available_count={available_count}"
+        " for slot_id={slot_id}"
+    )
+
+
+class SlotClosedError(ApiError):
+    code = "slot_closed"
+    template = "slot_id={slot_id} is not open"
+
+
+class CapacityBelowBookedError(ApiError):
+    code = "capacity_below_booked"
+    template = "capacity={capacity} is below booked_count={booked_count}"
+
+
+class SlotExistsError(ApiError):
+    code = "slot_exists"
+    template = "activity_id={activity_id} already has a slot with starts_at={starts_at}"

@@ -1,0 +1,34 @@
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from gatehouse.core.database import LocationRecord, create_foreign_key
+
+
+class SlotStatus(StrEnum):
+    OPEN = "open"
+    CLOSED = "closed"
+    CANCELLED = "cancelled"
+
+
+class Slot(LocationRecord):
+    __tablename__ = "slots"
+    __table_args__ = (
+        UniqueConstraint("activity_id", "starts_at"),
+        Index(None, "location_id", "business_date"),
+        CheckConstraint("booked_count >= 0", name="booked_count_not_negative"),
+    )
+
+    activity_id: Mapped[UUID] = create_foreign_key("activities")
+    starts_at: Mapped[datetime]
+    ends_at: Mapped[datetime]
+    # The location's calendar day at `starts_at`.
+    business_date: Mapped[date]
+    capacity: Mapped[int]
+    # Written only by `scheduling.capacity.change_booked_count`.
+    booked_count: Mapped[int] = mapped_column(default=0)
+    status: Mapped[SlotStatus] = mapped_column(default=SlotStatus.OPEN)
+    version: Mapped[int] = mapped_column(default=1)

@@ -1,0 +1,108 @@
+import pytest
+from sqlalchemy import update
+
+from gatehouse.organizations.models import Member
+from tests.support.factories import (
+    authenticate_member,
+    build_lines,
+    build_payment,
+    build_reservation,
+    create_location,
+    create_member,
+    create_member_client,
+    create_payment,
+    create_reservation,
+    create_venue,
+    generate_email,
+    get_json,
+    scan_ticket,
+)
+
+
+@pytest.fixture
+async def other_venue(server):
+    return await create_venue(server)
+
+
+async def test_reservation_of_another_organization_is_not_found(venue, other_venue):
+    reservation = await create_reservation(other_venue)
+
+    response = await venue.owner.get(f"/reservations/{reservation['id']}")
+
+    assert response.status_code == 404
+
+
+@pytest.mark.parametrize("field", ["slotId", "customerId", "lines"])
+async def test_id_of_another_organization_in_a_body_is_not_found(venue, other_venue, field):
+    foreign_values = build_reservation(other_venue) | {"lines": build_lines(other_venue, 1)}
+
+    body = build_reservation(venue, **{field: foreign_values[field]})
+    response = await venue.owner.post("/reservations", json=body)
+
+    assert response.status_code == 404
+
+
+async def test_payment_for_another_organization_is_not_found(venue, other_venue):
+    reservation = await create_reservation(other_venue)
+
+    response = await venue.owner.post("/payments", json=build_payment(reservation, 100))
+
+    assert response.status_code == 404
+
+
+async def test_ticket_of_another_organization_is_unknown(venue, other_venue):
+    reservation = await create_reservation(other_venue)
+
+    scan = await scan_ticket(venue, reservation["tickets"][0]["code"])
+
+    assert scan["result"] == "unknown"
+
+
+async def test_customer_list_excludes_other_organizations(venue, other_venue):
+    page = await get_json(venue.owner, "/customers")
+
+    assert [customer["id"] for customer in page["items"]] == [venue.customer["id"]]
+
+
+async def test_member_cannot_read_a_slot_of_another_location(venue):
+    castle = await create_location(venue.owner, name="Castle")
+    cashier = await create_member_client(venue, "cashier", locationIds=[castle["id"]])
+
+    response = await cashier.get(f"/slots/{venue.slot['id']}")
+
+    assert response.json()["code"] == "location_denied"
+
+
+async def test_location_list_holds_only_the_locations_of_the_member(venue):
+    await create_location(venue.owner, name="Castle")
+    cashier = await create_member_client(venue, "cashier")
+
+    page = await get_json(cashier, "/locations")
+
+    assert [location["name"] for location in page["items"]] == ["Parc des Cimes"]
+
+
+async def test_staff_receive_no_amounts(venue):
+    reservation = await create_reservation(venue)
+    await create_payment(venue, reservation, 1234)
+    staff = await create_member_client(venue, "staff")
+
+    detail = await get_json(staff, f"/reservations/{reservation['id']}")
+
+    assert (detail["totalCents"], detail["lines"][0]["unitCents"]) == (None, None)
+    assert (detail["payments"], detail["history"][0]["details"]) == ([], {"method": "cash"})
+
+
+async def test_member_cannot_grant_a_permission_that_they_lack(venue, server):
+    member = await create_member(venue, "cashier")
+    await server.execute_sql(
+        update(Member)
+        .where(Member.id == member["id"])
+        .values(permission_overrides={"member.manage": True})
+    )
+    cashier = await authenticate_member(server, member)
+
+    body = {"displayName": "Léa", "email": generate_email(), "role": "manager", "locationIds": []}
+    response = await cashier.post("/members", json=body)
+
+    assert response.status_code == 403

@@ -1,0 +1,75 @@
+from io import BytesIO
+
+import pytest
+from pypdf import PdfReader
+
+from gatehouse.core.codes import format_code
+from gatehouse.core.services import MailRejectedError
+from tests.support.factories import create_customer, create_reservation, get_reservation
+
+
+@pytest.fixture
+async def reservation(venue):
+    customer = await create_customer(
+        venue.owner, name="<b>Zoé</b>", email="zoe@example.org", language="fr"
+    )
+    return await create_reservation(venue, 4, customerId=customer["id"])
+
+
+async def test_confirmation_attaches_a_pdf_with_every_code(server, mailer, reservation):
+    await server.run_due_jobs()
+
+    [attachment] = mailer.messages[0].iter_attachments()
+    pages = PdfReader(BytesIO(attachment.get_content())).pages
+    text = "".join(page.extract_text() for page in pages)
+    assert all(format_code(ticket["code"]) in text for ticket in reservation["tickets"])
+
+
+async def test_confirmation_is_in_the_language_of_the_customer(server, mailer, reservation):
+    await server.run_due_jobs()
+
+    assert "samedi 10 juillet 2027, 14:00" in mailer.messages[0].get_body(("plain",)).get_content()
+
+
+async def test_customer_name_is_escaped_in_html(server, mailer, reservation):
+    await server.run_due_jobs()
+
+    assert "&lt;b&gt;Zoé&lt;/b&gt;" in mailer.messages[0].get_body(("html",)).get_content()
+
+
+async def test_mail_is_sent_once_after_an_smtp_outage(server, mailer, clock, reservation):
+    mailer.error = ConnectionError()
+    await server.run_due_jobs()
+    mailer.error = None
+
+    for _ in range(2):
+        clock.advance_time(minutes=1)
+        await server.run_due_jobs()
+
+    assert len(mailer.messages) == 1
+
+
+async def test_rejected_mail_shows_in_the_history(venue, server, mailer, reservation):
+    mailer.error = MailRejectedError()
+
+    await server.run_due_jobs()
+
+    history = (await get_reservation(venue, reservation))["history"]
+    assert history[0]["action"] == "reservation.mail_failed"
+
+
+async def test_resend_needs_an_address(venue):
+    reservation = await create_reservation(venue)
+
+    response = await venue.owner.post(f"/reservations/{reservation['id']}/resend-tickets", json={})
+
+    assert response.json()["code"] == "customer_email_missing"
+
+
+async def test_resend_uses_the_given_address(venue, server, mailer):
+    path = f"/reservations/{(await create_reservation(venue))['id']}/resend-tickets"
+
+    await venue.owner.post(path, json={"email": "camille@example.org"})
+    await server.run_due_jobs()
+
+    assert [message["To"] for message in mailer.messages] == ["camille@example.org"]

@@ -1,0 +1,58 @@
+import asyncio
+import os
+import socket
+import subprocess
+import sys
+from contextlib import ExitStack, contextmanager
+
+from httpx import AsyncClient
+
+
+def find_free_port():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return listener.getsockname()[1]
+
+
+@contextmanager
+def run_python(environment, *arguments, **options):
+    process = subprocess.Popen(
+        [sys.executable, *arguments], env=os.environ | environment, **options
+    )
+    try:
+        yield process
+    finally:
+        process.terminate()
+        process.wait()
+
+
+@contextmanager
+def run_api_processes(environment, count):
+    """Yield the processes' URLs. Requests sent during startup wait in the listen backlog."""
+    with ExitStack() as stack:
+        urls = []
+        for _ in range(count):
+            listener = stack.enter_context(socket.create_server(("127.0.0.1", 0), backlog=1024))
+            arguments = ["-m", "uvicorn", "gatehouse.main:app", "--log-level=warning"]
+            descriptor = listener.fileno()
+            stack.enter_context(
+                run_python(environment, *arguments, f"--fd={descriptor}", pass_fds=[descriptor])
+            )
+            urls.append(f"http://127.0.0.1:{listener.getsockname()[1]}")
+        yield urls
+
+
+async def post_concurrently(api_urls, client, path, bodies, headers=None):
+    """POST all `bodies` at once with the credentials of `client`, alternating between processes."""
+    async with AsyncClient(headers=client.headers, timeout=60) as http_client:
+        return await asyncio.gather(
+            *(
+                http_client.post(api_urls[index % len(api_urls)] + path, json=body, headers=headers)
+                for index, body in enumerate(bodies)
+            )
+        )
+
+
+async def wait_until(predicate, timeout_seconds=60):
+    async with asyncio.timeout(timeout_seconds):
+        while not predicate():  # noqa: ASYNC110 (the condition changes in another thread)
+            await asyncio.sleep(0.05)
