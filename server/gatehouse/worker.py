@@ -3,8 +3,6 @@
 import asyncio
 from collections.abc import Awaitable, Callable
 from functools import partial
-from pathlib import Path
-from tempfile import TemporaryDirectory
 from threading import Thread
 from uuid import UUID
 
@@ -67,15 +65,15 @@ def create_worker(settings: Settings, services: Services) -> Celery:
 
 def run_worker(celery: Celery, log_level: str = "INFO") -> None:
     """Run the worker and beat until SIGINT or SIGTERM. Several can run at once."""
-    with TemporaryDirectory() as directory:
-        celery.worker_main(
-            [
-                "--quiet",
-                "worker",
-                "--beat",
-                f"--schedule={Path(directory) / 'schedule'}",
-                "--pool=threads",
-                f"--concurrency={THREAD_COUNT}",
-                f"--loglevel={log_level}",
-            ]
-        )
+    celery.worker_main(
+        [
+            "--quiet",
+            "worker",
+            "--beat",
+            # The in-memory scheduler: every periodic task can safely run late or twice.
+            "--scheduler=celery.beat:Scheduler",
+            "--pool=threads",
+            f"--concurrency={THREAD_COUNT}",
+            f"--loglevel={log_level}",
+        ]
+    )

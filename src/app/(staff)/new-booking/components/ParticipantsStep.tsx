@@ -1,0 +1,35 @@
+import { useFormikContext } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice, Section } from '@/components';
+import { countParticipants, MIN_GROUP_SIZE, ParticipantCounters } from '@/features/reservations';
+
+import type { BookingValues } from '../useBookingForm';
+import { SlotSummary, type StepProps } from './SlotSummary';
+
+export function ParticipantsStep({ slot, rates, onChangeSlot }: StepProps): ReactElement {
+  const { t } = useTranslation();
+  const { values, setFieldValue } = useFormikContext<BookingValues>();
+  const participantCount = countParticipants(values.quantities);
+  return (
+    <>
+      <SlotSummary slot={slot} onChangeSlot={onChangeSlot} />
+      <Section title={t('booking.steps.participants')}>
+        {rates.length === 0 && <Notice variant="warning" message={t('booking.noRates')} />}
+        <ParticipantCounters
+          rates={rates}
+          quantities={values.quantities}
+          onChange={(quantities) => void setFieldValue('quantities', quantities)}
+        />
+        {participantCount > slot.availableCount && (
+          <Notice
+            variant="warning"
+            message={t('errors.capacity_exceeded', { count: slot.availableCount })}
+          />
+        )}
+        {participantCount >= MIN_GROUP_SIZE && <Notice message={t('booking.groupNotice')} />}
+      </Section>
+    </>
+  );
+}

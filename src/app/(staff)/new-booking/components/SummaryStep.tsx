@@ -1,0 +1,85 @@
+import { useFormikContext } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  AmountRow,
+  Avatar,
+  Card,
+  Column,
+  FormTextField,
+  ListRow,
+  Section,
+  Tag,
+  TextButton,
+} from '@/components';
+import { computeRatesTotal, countParticipants, MIN_GROUP_SIZE } from '@/features/reservations';
+import { useFormatter } from '@/features/workspace';
+import { joinDetails } from '@/lib/text';
+
+import type { BookingValues } from '../useBookingForm';
+import { SlotSummary, type StepProps } from './SlotSummary';
+
+export function SummaryStep(props: StepProps & { onChangeCustomer(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const { customer, quantities } = useFormikContext<BookingValues>().values;
+  return (
+    <>
+      <Section
+        title={t(customer ? 'booking.steps.customer' : 'booking.newCustomer')}
+        action={
+          <TextButton
+            label={t('common.change')}
+            accessibilityLabel={t('booking.changeCustomer')}
+            onPress={props.onChangeCustomer}
+          />
+        }
+      >
+        {customer ? (
+          <ListRow
+            leading={<Avatar name={customer.name} size={36} />}
+            title={customer.name}
+            subtitle={joinDetails(customer.phone, customer.email)}
+          />
+        ) : (
+          <Column gap="sm">
+            <FormTextField name="name" label={t('common.name')} kind="name" />
+            <FormTextField name="phone" label={t('booking.phone')} kind="phone" />
+            <FormTextField
+              name="email"
+              label={t('booking.email')}
+              hint={t('booking.emailHint')}
+              kind="email"
+            />
+          </Column>
+        )}
+      </Section>
+      <SlotSummary slot={props.slot} onChangeSlot={props.onChangeSlot} />
+      <Section
+        title={t('booking.steps.participants')}
+        action={
+          countParticipants(quantities) >= MIN_GROUP_SIZE && <Tag label={t('reservations.group')} />
+        }
+      >
+        {props.rates
+          .filter((rate) => quantities[rate.ticketTypeId])
+          .map((rate) => (
+            <AmountRow
+              key={rate.ticketTypeId}
+              label={`${quantities[rate.ticketTypeId]} × ${rate.label}`}
+              value={formatMoney(computeRatesTotal([rate], quantities))}
+            />
+          ))}
+      </Section>
+      <Card>
+        <FormTextField
+          name="note"
+          label={t('booking.note')}
+          hint={t('booking.noteHint')}
+          kind="multiline"
+        />
+      </Card>
+    </>
+  );
+}

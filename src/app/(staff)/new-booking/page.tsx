@@ -1,0 +1,161 @@
+import { FormikProvider } from 'formik';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { SlotResponse } from '@/api';
+import {
+  Button,
+  Card,
+  Column,
+  Footer,
+  PageHeader,
+  ScrollPage,
+  showToast,
+  StepIndicator,
+  Text,
+} from '@/components';
+import { spacing } from '@/constants/theme';
+import { CustomerPicker } from '@/features/customer-picker';
+import { QueryPlaceholder } from '@/features/data';
+import { computeRatesTotal, countParticipants } from '@/features/reservations';
+import { DetailScreen, DiscardGuard } from '@/features/shell';
+import { DayStrip, SlotPicker, useActivitiesQuery, useSlotsQuery } from '@/features/slots';
+import { useFormatter, useToday } from '@/features/workspace';
+import type { PageProps } from '@/lib/navigation';
+import { useBackHandler } from '@/lib/useBackHandler';
+
+import { ParticipantsStep } from './components/ParticipantsStep';
+import { SummaryStep } from './components/SummaryStep';
+import { guessContactField } from './guessContactField';
+import { useBookingForm } from './useBookingForm';
+
+const STEPS = ['slot', 'participants', 'customer', 'summary'] as const;
+
+export function NewBookingPage({ navigation, route }: PageProps<'NewBooking'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const today = useToday();
+  const [date, setDate] = useState(route.params?.date ?? today);
+  const firstStep = route.params?.slotId ? 'participants' : 'slot';
+  const [step, setStep] = useState<(typeof STEPS)[number]>(firstStep);
+  const { form, isPending, refusalSheet, createdReservationId } = useBookingForm(
+    route.params?.slotId,
+  );
+  const { slotId, quantities } = form.values;
+
+  const slotsQuery = useSlotsQuery(date);
+  const activitiesQuery = useActivitiesQuery();
+  const slot = slotsQuery.data?.find(({ id }) => id === slotId);
+  const activity = activitiesQuery.data?.find(({ id }) => id === slot?.activityId);
+  const rates = (activity?.ticketTypes ?? [])
+    .filter((ticketType) => !ticketType.archived)
+    .map(({ id, label, priceCents }) => ({ ticketTypeId: id, label, unitCents: priceCents }));
+  const participantCount = countParticipants(quantities);
+
+  // After the render that lifts the discard guard.
+  useEffect(() => {
+    if (!createdReservationId) return;
+    showToast('success', t('booking.confirmed'));
+    navigation.replace('Reservation', { reservationId: createdReservationId });
+  }, [createdReservationId, navigation, t]);
+
+  const previousStep = step === firstStep ? undefined : STEPS[STEPS.indexOf(step) - 1];
+  const goBack = (): void => (previousStep ? setStep(previousStep) : navigation.goBack());
+  useBackHandler(goBack, previousStep !== undefined);
+
+  function selectSlot(selected: SlotResponse): void {
+    const isSameActivity = activitiesQuery.data
+      ?.find(({ id }) => id === selected.activityId)
+      ?.ticketTypes.some(({ id }) => id in quantities);
+    void form.setValues({
+      ...form.values,
+      slotId: selected.id,
+      quantities: isSameActivity ? quantities : {},
+    });
+    setStep('participants');
+  }
+
+  function renderStep(): ReactElement {
+    if (step === 'slot') {
+      return (
+        <>
+          <Card>
+            <DayStrip date={date} onChange={setDate} />
+          </Card>
+          <Card>
+            <SlotPicker date={date} selectedSlotId={slotId} onSelect={selectSlot} />
+          </Card>
+        </>
+      );
+    }
+    if (!slot || !activity) return <QueryPlaceholder query={slot ? activitiesQuery : slotsQuery} />;
+    const stepProps = { slot, rates, onChangeSlot: () => setStep('slot') };
+    if (step === 'participants') return <ParticipantsStep {...stepProps} />;
+    if (step === 'summary')
+      return <SummaryStep {...stepProps} onChangeCustomer={() => setStep('customer')} />;
+    return (
+      <Card>
+        <CustomerPicker
+          onSelect={(customer) => {
+            void form.setFieldValue('customer', customer);
+            setStep('summary');
+          }}
+          onCreate={(search) => {
+            const typedValues = search ? { [guessContactField(search)]: search } : {};
+            void form.setValues({ ...form.values, customer: null, ...typedValues });
+            setStep('summary');
+          }}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <DetailScreen title={t('booking.title')} onBack={goBack}>
+      <PageHeader>
+        <StepIndicator
+          labels={STEPS.map((name) => t(`booking.steps.${name}`))}
+          currentIndex={STEPS.indexOf(step)}
+        />
+      </PageHeader>
+      <FormikProvider value={form}>
+        <ScrollPage key={step}>{renderStep()}</ScrollPage>
+      </FormikProvider>
+      {(step === 'participants' || step === 'summary') && (
+        <Footer>
+          <Column gap="none">
+            <Text variant="metadata">{t('reservations.people', { count: participantCount })}</Text>
+            <Text variant="title" tabular>
+              {formatMoney(computeRatesTotal(rates, quantities))}
+            </Text>
+          </Column>
+          <Column grow style={styles.action}>
+            {step === 'participants' ? (
+              <Button
+                label={t('common.continue')}
+                disabled={participantCount === 0}
+                onPress={() =>
+                  setStep(form.values.customer || form.values.name ? 'summary' : 'customer')
+                }
+              />
+            ) : (
+              <Button
+                label={t('booking.confirm')}
+                isBusy={isPending}
+                requiresConnection
+                onPress={form.submitForm}
+              />
+            )}
+          </Column>
+        </Footer>
+      )}
+      {refusalSheet}
+      <DiscardGuard hasUnsavedChanges={participantCount > 0 && !createdReservationId} />
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { paddingLeft: spacing.lg },
+});

@@ -1,0 +1,128 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listReservationsInfiniteOptions } from '@/api';
+import {
+  EmptyState,
+  ListHeading,
+  PageHeader,
+  ScrollPage,
+  SearchField,
+  SplitView,
+} from '@/components';
+import { PagedList, usePagedQuery } from '@/features/data';
+import { ReservationDetail } from '@/features/reservation-detail';
+import { ReservationCard } from '@/features/reservations';
+import { SectionScreen } from '@/features/shell';
+import { useFormatter, useHasPermission, useToday, useWorkspace } from '@/features/workspace';
+import { countDaysBetween, type LocalDate } from '@/lib/dates';
+import type { PageProps } from '@/lib/navigation';
+import { useBreakpoint } from '@/lib/useBreakpoint';
+import { useDebouncedValue } from '@/lib/useDebouncedValue';
+
+import { FilterChips, type Filters, hasFilters } from './components/FilterChips';
+
+function DayHeading({ date, today }: { date: LocalDate; today: LocalDate }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const relativeNames: Record<number, string> = {
+    [-1]: t('common.yesterday'),
+    0: t('common.today'),
+    1: t('common.tomorrow'),
+  };
+  const style = date.slice(0, 4) === today.slice(0, 4) ? 'long' : 'full';
+  return (
+    <ListHeading title={relativeNames[countDaysBetween(today, date)] ?? formatDate(date, style)} />
+  );
+}
+
+export function ReservationsPage({ navigation }: PageProps<'Reservations'>): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet } = useBreakpoint();
+  const today = useToday();
+  const locationId = useWorkspace().location.id;
+  const canBook = useHasPermission('reservation.create');
+  const [searchText, setSearchText] = useState('');
+  const [filters, setFilters] = useState<Filters>({});
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const search = useDebouncedValue(searchText.trim());
+  const query = usePagedQuery(
+    listReservationsInfiniteOptions({ query: { locationId, search, ...filters } }),
+  );
+
+  function clearFilters(): void {
+    setSearchText('');
+    setFilters({});
+  }
+
+  const emptyState =
+    search || hasFilters(filters) ? (
+      <EmptyState
+        icon="search"
+        title={t('common.nothingMatches')}
+        message={t('reservations.noMatchMessage')}
+        action={{ label: t('common.clearFilters'), variant: 'secondary', onPress: clearFilters }}
+      />
+    ) : (
+      <EmptyState
+        icon="bookmark"
+        title={t('reservations.emptyTitle')}
+        message={t('reservations.emptyMessage')}
+        action={
+          canBook && {
+            label: t('booking.title'),
+            icon: 'plus',
+            requiresConnection: true,
+            onPress: () => navigation.navigate('NewBooking'),
+          }
+        }
+      />
+    );
+  const detailPane = selectedId ? (
+    <ReservationDetail reservationId={selectedId} />
+  ) : (
+    <ScrollPage>
+      <EmptyState
+        icon="bookmark"
+        title={t('reservations.selectTitle')}
+        message={t('reservations.selectMessage')}
+      />
+    </ScrollPage>
+  );
+
+  return (
+    <SectionScreen title={t('shell.sections.Reservations')}>
+      <SplitView detail={isTablet && detailPane}>
+        <PageHeader>
+          <SearchField
+            placeholder={t('reservations.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+          <FilterChips filters={filters} onChange={setFilters} />
+        </PageHeader>
+        <PagedList
+          query={query}
+          emptyState={emptyState}
+          renderItem={(reservation, previous) => (
+            <>
+              {reservation.slot.businessDate !== previous?.slot.businessDate && (
+                <DayHeading date={reservation.slot.businessDate} today={today} />
+              )}
+              <ReservationCard
+                reservation={reservation}
+                showsSlot
+                isSelected={isTablet && reservation.id === selectedId}
+                onPress={() =>
+                  isTablet
+                    ? setSelectedId(reservation.id)
+                    : navigation.navigate('Reservation', { reservationId: reservation.id })
+                }
+              />
+            </>
+          )}
+        />
+      </SplitView>
+    </SectionScreen>
+  );
+}

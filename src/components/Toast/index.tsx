@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+
+import { colors, radii, shadows, sizes, spacing } from '@/constants/theme';
+
+import { TextButton } from '../Button';
+import { Icon } from '../Icon';
+import { Row } from '../Layout';
+import { Text } from '../Text';
+
+type ToastAction = { label: string; onPress(): void };
+
+const VISIBLE_MS = { success: 2500, error: 5000, withAction: 15_000 };
+
+export function showToast(type: 'success' | 'error', message: string, action?: ToastAction): void {
+  AccessibilityInfo.announceForAccessibility(message);
+  const visibilityTime = VISIBLE_MS[action ? 'withAction' : type];
+  Toast.show({ type, text1: message, visibilityTime, props: { action } });
+}
+
+export function hideToast(): void {
+  Toast.hide();
+}
+
+function renderToast(toast: ToastConfigParams<{ action?: ToastAction }>): ReactElement | null {
+  if (!toast.isVisible) return null;
+  const { action } = toast.props;
+  const isError = toast.type === 'error';
+  return (
+    <Row role="alert" gap="md" style={[styles.toast, isError && styles.error]}>
+      <Icon name={isError ? 'alert-triangle' : 'check-circle'} color="onColor" />
+      <Text variant="label" color="onColor" grow>
+        {toast.text1}
+      </Text>
+      {action && (
+        <TextButton
+          label={action.label}
+          color="brand"
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+        />
+      )}
+    </Row>
+  );
+}
+
+const TOAST_RENDERERS = { success: renderToast, error: renderToast };
+
+export function ToastHost(): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return <Toast config={TOAST_RENDERERS} topOffset={top + spacing.sm} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    width: '94%',
+    maxWidth: 520,
+    minHeight: sizes.control + spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.success,
+    boxShadow: shadows.floating,
+  },
+  error: { backgroundColor: colors.darkSurface },
+});

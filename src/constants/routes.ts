@@ -1,0 +1,15 @@
+/** The top-level screens, listed in the drawer. */
+export type SectionParams = {
+  Today: undefined;
+  Reservations: undefined;
+  CheckIn: undefined;
+};
+
+/** The screens that are pushed above a section. */
+export type DetailParams = {
+  Slot: { slotId: string };
+  Reservation: { reservationId: string };
+  NewBooking: { date?: string; slotId?: string } | undefined;
+};
+
+export type StackParams = SectionParams & DetailParams;

@@ -1,0 +1,2 @@
+export * from './CheckoutSheet';
+export * from './PaymentRows';

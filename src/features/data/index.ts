@@ -1,0 +1,6 @@
+export * from './PagedList';
+export * from './QueryView';
+export * from './showFieldErrors';
+export * from './usePagedQuery';
+export * from './useRefresh';
+export * from './useWrite';

@@ -1,0 +1,110 @@
+import { type ComponentType, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ReservationDetail as Reservation } from '@/api';
+import { Button, Footer, ScrollPage } from '@/components';
+import { CheckoutSheet } from '@/features/checkout';
+import { QueryPage, useRefresh } from '@/features/data';
+import {
+  CheckInSheet,
+  countUsedTickets,
+  isAdmissible,
+  useReservationQuery,
+} from '@/features/reservations';
+import { useFormatter, useHasPermission, useRecordLocation, useToday } from '@/features/workspace';
+import { useCurrentTime } from '@/lib/useCurrentTime';
+
+import { CustomerCard } from './sections/CustomerCard';
+import { HistorySection } from './sections/HistorySection';
+import { ParticipantsSection } from './sections/ParticipantsSection';
+import { PaymentsSection } from './sections/PaymentsSection';
+import { SlotSection } from './sections/SlotSection';
+import { TicketsSection } from './sections/TicketsSection';
+import { ActionsSheet } from './sheets/ActionsSheet';
+import { CancelSheet } from './sheets/CancelSheet';
+import { MoveSheet } from './sheets/MoveSheet';
+import { NoShowSheet } from './sheets/NoShowSheet';
+import { NoteSheet } from './sheets/NoteSheet';
+import { QuantitiesSheet } from './sheets/QuantitiesSheet';
+import { ResendSheet } from './sheets/ResendSheet';
+import { UndoCheckInSheet } from './sheets/UndoCheckInSheet';
+import type { SheetName, SheetProps } from './types';
+
+const SHEETS: Record<SheetName, ComponentType<SheetProps>> = {
+  actions: ActionsSheet,
+  cancel: CancelSheet,
+  checkIn: ({ reservation, onClose }) => (
+    <CheckInSheet reservationId={reservation.id} onClose={onClose} />
+  ),
+  checkout: ({ reservation, onClose }) => (
+    <CheckoutSheet reservationId={reservation.id} onClose={onClose} />
+  ),
+  move: MoveSheet,
+  noShow: NoShowSheet,
+  note: NoteSheet,
+  quantities: QuantitiesSheet,
+  resend: ResendSheet,
+  undoCheckIn: UndoCheckInSheet,
+};
+
+function LoadedReservation({ reservation }: { reservation: Reservation }): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const today = useToday();
+  const now = useCurrentTime();
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  const balanceCents = reservation.balanceCents ?? 0;
+  const canTakePayment = useHasPermission('payment.take') && balanceCents > 0;
+  const canCheckIn =
+    useHasPermission('ticket.scan') &&
+    isAdmissible(reservation, today, now) &&
+    countUsedTickets(reservation) < reservation.participantCount;
+  const sectionProps = { reservation, openSheet: setSheetName };
+  const OpenSheet = sheetName && SHEETS[sheetName];
+
+  return (
+    <>
+      <ScrollPage onRefresh={useRefresh()}>
+        <CustomerCard {...sectionProps} />
+        <SlotSection {...sectionProps} />
+        <ParticipantsSection {...sectionProps} />
+        <PaymentsSection {...sectionProps} />
+        <TicketsSection {...sectionProps} />
+        <HistorySection {...sectionProps} />
+      </ScrollPage>
+      {(canCheckIn || canTakePayment) && (
+        <Footer>
+          {canCheckIn && (
+            <Button
+              label={t('reservations.checkIn.action')}
+              variant={canTakePayment ? 'secondary' : 'primary'}
+              grow={!canTakePayment}
+              requiresConnection
+              onPress={() => setSheetName('checkIn')}
+            />
+          )}
+          {canTakePayment && (
+            <Button
+              label={t('checkout.takePayment', { amount: formatMoney(balanceCents) })}
+              grow
+              requiresConnection
+              onPress={() => setSheetName('checkout')}
+            />
+          )}
+        </Footer>
+      )}
+      {OpenSheet && <OpenSheet {...sectionProps} onClose={() => setSheetName(null)} />}
+    </>
+  );
+}
+
+/** A reservation with its actions: a screen's content on a phone, and a pane on a tablet. */
+export function ReservationDetail({ reservationId }: { reservationId: string }): ReactElement {
+  const query = useReservationQuery(reservationId);
+  useRecordLocation(query.data?.locationId);
+  return (
+    <QueryPage query={query}>
+      {(reservation) => <LoadedReservation key={reservation.id} reservation={reservation} />}
+    </QueryPage>
+  );
+}

@@ -1,0 +1,55 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { SlotResponse } from '@/api';
+import { Button, Divider, Sheet } from '@/components';
+import { spacing } from '@/constants/theme';
+import { DayStrip, SlotPicker } from '@/features/slots';
+import { useFormatter, useToday } from '@/features/workspace';
+
+import type { SheetProps } from '../types';
+import { useReservationEdit } from '../useReservationEdit';
+
+export function MoveSheet(props: SheetProps): ReactElement {
+  const { slot } = props.reservation;
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatter();
+  const today = useToday();
+  const [date, setDate] = useState(slot.businessDate < today ? today : slot.businessDate);
+  const [targetSlot, setTargetSlot] = useState<SlotResponse | null>(null);
+  const { saveChanges, isPending, refusalSheet } = useReservationEdit(
+    props,
+    t('reservations.move.done'),
+  );
+  return (
+    <Sheet title={t('reservations.move.title')} onClose={props.onClose}>
+      <View style={styles.days}>
+        <DayStrip date={date} onChange={setDate} />
+      </View>
+      <Divider />
+      <SlotPicker
+        date={date}
+        activityId={slot.activityId}
+        selectedSlotId={targetSlot?.id ?? slot.id}
+        onSelect={(selected) => setTargetSlot(selected.id === slot.id ? null : selected)}
+      />
+      <Button
+        label={
+          targetSlot
+            ? t('reservations.move.confirm', { time: formatDateTime(targetSlot.startsAt) })
+            : t('reservations.move.choose')
+        }
+        disabled={!targetSlot}
+        isBusy={isPending}
+        requiresConnection
+        onPress={() => saveChanges({ slotId: targetSlot?.id })}
+      />
+      {refusalSheet}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  days: { paddingTop: spacing.xs },
+});

@@ -1,0 +1,17 @@
+import type { ReservationDetail } from '@/api';
+
+export type SheetName =
+  | 'actions'
+  | 'cancel'
+  | 'checkIn'
+  | 'checkout'
+  | 'move'
+  | 'noShow'
+  | 'note'
+  | 'quantities'
+  | 'resend'
+  | 'undoCheckIn';
+
+export type SectionProps = { reservation: ReservationDetail; openSheet(name: SheetName): void };
+
+export type SheetProps = SectionProps & { onClose(): void };

@@ -1,0 +1,66 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeError, getProblem } from '@/api/errors';
+import { Button, ConfirmSheet, Sheet, Text } from '@/components';
+import { useHasPermission } from '@/features/workspace';
+
+type OverridableRequest = { body: { overrideCapacity?: boolean } };
+
+type Refusal<Request> = { message: string; request: Request };
+
+type CapacityRefusal<Request> = {
+  refusal: Refusal<Request> | null;
+  /** Pass as the `onError` of the write. */
+  handleError(error: unknown, request: Request): boolean;
+  clearRefusal(): void;
+};
+
+export function useCapacityRefusal<Request extends OverridableRequest>(): CapacityRefusal<Request> {
+  const [refusal, setRefusal] = useState<Refusal<Request> | null>(null);
+  return {
+    refusal,
+    clearRefusal: () => setRefusal(null),
+    handleError: (error, request) => {
+      const isRefused = getProblem(error)?.code === 'capacity_exceeded';
+      if (isRefused) setRefusal({ message: describeError(error), request });
+      return isRefused;
+    },
+  };
+}
+
+type CapacityRefusalSheetProps<Request> = CapacityRefusal<Request> & {
+  onOverride(request: Request): void;
+};
+
+/** Explains a capacity refusal, and offers the override to those who may use it. */
+export function CapacityRefusalSheet<Request extends OverridableRequest>(
+  props: CapacityRefusalSheetProps<Request>,
+): ReactElement | null {
+  const { refusal, clearRefusal, onOverride } = props;
+  const { t } = useTranslation();
+  const canOverride = useHasPermission('reservation.override_capacity');
+  if (!refusal) return null;
+  const { message, request } = refusal;
+  if (!canOverride) {
+    return (
+      <Sheet title={t('booking.capacityTitle')} onClose={clearRefusal}>
+        <Text>{`${message} ${t('booking.askManager')}`}</Text>
+        <Button label={t('common.goBack')} onPress={clearRefusal} />
+      </Sheet>
+    );
+  }
+  return (
+    <ConfirmSheet
+      title={t('booking.capacityTitle')}
+      message={`${message} ${t('booking.overrideMessage')}`}
+      confirmLabel={t('booking.override')}
+      isDestructive
+      onConfirm={() => {
+        clearRefusal();
+        onOverride({ ...request, body: { ...request.body, overrideCapacity: true } });
+      }}
+      onClose={clearRefusal}
+    />
+  );
+}

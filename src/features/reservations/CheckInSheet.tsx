@@ -1,0 +1,115 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { checkInReservationMutation, type ReservationDetail } from '@/api';
+import {
+  Button,
+  Column,
+  CounterRow,
+  Notice,
+  Sheet,
+  showToast,
+  Skeleton,
+  Text,
+  ToggleRow,
+} from '@/components';
+import { QueryView, useWrite } from '@/features/data';
+import { useFormatter, useHasPermission } from '@/features/workspace';
+import { playHapticFeedback } from '@/services/haptics';
+
+import { countParticipants, toLineQuantities, toQuantities } from './ParticipantCounters';
+import { getReservationKey, useReservationQuery } from './queries';
+import { getCustomerName } from './reservationStatus';
+
+export function countUsedTickets(reservation: ReservationDetail, ticketTypeId?: string): number {
+  return reservation.tickets.filter(
+    (ticket) => ticket.status === 'used' && (!ticketTypeId || ticket.ticketTypeId === ticketTypeId),
+  ).length;
+}
+
+function CheckInForm(props: { reservation: ReservationDetail; onClose(): void }): ReactElement {
+  const { reservation, onClose } = props;
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const canEdit = useHasPermission('reservation.edit');
+  const [version] = useState(reservation.version);
+  const [arrivedCounts, setArrivedCounts] = useState(() => toQuantities(reservation.lines));
+  const [reducesBooking, setReducesBooking] = useState(false);
+  const arrivedCount = countParticipants(arrivedCounts);
+  const canReduce = canEdit && arrivedCount > 0 && arrivedCount < reservation.participantCount;
+  const checkIn = useWrite(checkInReservationMutation(), {
+    updatedQueryKey: getReservationKey(reservation.id),
+    onReload: onClose,
+    onSuccess: (updated) => {
+      playHapticFeedback('success');
+      showToast('success', t('slots.checkedInCount', { count: countUsedTickets(updated) }));
+      onClose();
+    },
+  });
+
+  return (
+    <>
+      <Text>{t('reservations.checkIn.prompt', { name: getCustomerName(reservation) })}</Text>
+      <Column gap="xs">
+        {reservation.lines.map(({ ticketTypeId, label, qty }) => (
+          <CounterRow
+            key={ticketTypeId}
+            label={label}
+            hint={t('slots.bookedCount', { count: qty })}
+            min={countUsedTickets(reservation, ticketTypeId)}
+            max={qty}
+            value={arrivedCounts[ticketTypeId] ?? 0}
+            onChange={(count) => setArrivedCounts({ ...arrivedCounts, [ticketTypeId]: count })}
+          />
+        ))}
+      </Column>
+      {canReduce && (
+        <ToggleRow
+          label={t('reservations.checkIn.reduce', { count: arrivedCount })}
+          hint={t('reservations.checkIn.reduceHint')}
+          value={reducesBooking}
+          onChange={setReducesBooking}
+        />
+      )}
+      {reservation.balanceCents !== null && reservation.balanceCents > 0 && (
+        <Notice
+          variant="warning"
+          message={t('reservations.balance.due', { amount: formatMoney(reservation.balanceCents) })}
+        />
+      )}
+      <Button
+        label={t('reservations.checkIn.confirm', {
+          count: arrivedCount,
+          total: reservation.participantCount,
+        })}
+        icon="check-circle"
+        disabled={arrivedCount === 0}
+        isBusy={checkIn.isPending}
+        requiresConnection
+        onPress={() =>
+          checkIn.submit({
+            path: { reservation_id: reservation.id },
+            body: {
+              lines: toLineQuantities(arrivedCounts),
+              reduceBooking: canReduce && reducesBooking,
+              version,
+            },
+          })
+        }
+      />
+    </>
+  );
+}
+
+/** Checks in a whole party, or as many of each ticket type as came. */
+export function CheckInSheet(props: { reservationId: string; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const query = useReservationQuery(props.reservationId);
+  return (
+    <Sheet title={t('reservations.checkIn.action')} onClose={props.onClose}>
+      <QueryView query={query} skeleton={<Skeleton cardCount={2} />}>
+        {(reservation) => <CheckInForm reservation={reservation} onClose={props.onClose} />}
+      </QueryView>
+    </Sheet>
+  );
+}

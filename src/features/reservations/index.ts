@@ -1,0 +1,6 @@
+export * from './CapacityRefusal';
+export * from './CheckInSheet';
+export * from './ParticipantCounters';
+export * from './queries';
+export * from './ReservationCard';
+export * from './reservationStatus';

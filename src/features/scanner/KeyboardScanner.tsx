@@ -1,0 +1,46 @@
+import { type ReactElement, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, TextInput } from 'react-native';
+
+const REFOCUS_INTERVAL_MS = 300;
+
+/**
+ * Receives codes from a scanner that acts as a keyboard, through an invisible input that keeps
+ * the focus without raising the soft keyboard. Mount it only while no other input needs the focus.
+ */
+export function KeyboardScanner({ onScan }: { onScan(code: string): void }): ReactElement {
+  const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
+
+  useEffect(() => {
+    const timer = setInterval(() => {
+      if (!inputRef.current?.isFocused()) inputRef.current?.focus();
+    }, REFOCUS_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  return (
+    <TextInput
+      ref={inputRef}
+      aria-label={t('scanner.keyboardInput')}
+      autoFocus
+      autoCorrect={false}
+      autoCapitalize="none"
+      autoComplete="off"
+      // Without this, iOS turns the quotes that an AZERTY number row types into curly ones.
+      keyboardType={Platform.OS === 'ios' ? 'ascii-capable' : 'default'}
+      showSoftInputOnFocus={false}
+      caretHidden
+      submitBehavior="submit"
+      onSubmitEditing={({ nativeEvent }) => {
+        inputRef.current?.clear();
+        if (nativeEvent.text.trim()) onScan(nativeEvent.text.trim());
+      }}
+      style={styles.input}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { position: 'absolute', top: 0, width: 1, height: 1, opacity: 0 },
+});

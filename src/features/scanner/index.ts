@@ -1,0 +1,2 @@
+export * from './CameraScanner';
+export * from './KeyboardScanner';

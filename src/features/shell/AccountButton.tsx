@@ -1,0 +1,58 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Avatar, Button, Field, ListRow, SegmentedControl, Sheet, Touchable } from '@/components';
+import { useWorkspace } from '@/features/workspace';
+import { LANGUAGES } from '@/lib/language';
+import { joinDetails } from '@/lib/text';
+import { useLanguage } from '@/lib/useLanguage';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+
+import { SignOutSheet } from './SignOutSheet';
+
+export function AccountButton(): ReactElement {
+  const { t } = useTranslation();
+  const { member } = useWorkspace();
+  const language = useLanguage();
+  const [openSheet, setOpenSheet] = useState<'account' | 'signOut' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  return (
+    <>
+      <Touchable
+        aria-label={t('shell.account')}
+        onPress={() => setOpenSheet('account')}
+        style={styles.button}
+      >
+        <Avatar name={member.displayName} />
+      </Touchable>
+      {openSheet === 'account' && (
+        <Sheet title={t('shell.account')} onClose={closeSheet}>
+          <ListRow
+            leading={<Avatar name={member.displayName} size={48} />}
+            title={member.displayName}
+            subtitle={joinDetails(t(`shell.roles.${member.role}`), member.email)}
+          />
+          <Field label={t('shell.language')}>
+            <SegmentedControl
+              options={LANGUAGES.map((value) => ({ value, label: t(`shell.languages.${value}`) }))}
+              value={language}
+              onChange={(value) => usePreferencesStore.setState({ language: value })}
+            />
+          </Field>
+          <Button
+            label={t('shell.signOut')}
+            icon="log-out"
+            variant="secondary"
+            onPress={() => setOpenSheet('signOut')}
+          />
+        </Sheet>
+      )}
+      {openSheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { padding: 5 },
+});

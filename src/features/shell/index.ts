@@ -1,0 +1,4 @@
+export * from './DiscardGuard';
+export * from './screens';
+export * from './SignOutSheet';
+export * from './WelcomeScreen';

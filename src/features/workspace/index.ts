@@ -1,0 +1,3 @@
+export * from './context';
+export * from './useFormatter';
+export * from './useSignOut';

@@ -1,0 +1,35 @@
+export const audit = {
+  activity: {
+    created: 'Activity created',
+  },
+  location: {
+    created: 'Location created',
+  },
+  member: {
+    created: 'Team member added',
+  },
+  reservation: {
+    cancelled: 'Cancelled',
+    capacity_overridden: 'Booked above capacity ({{bookedCount}} for {{capacity}} places)',
+    check_in_undone: 'Check-in undone',
+    checked_in: 'Checked in',
+    created: 'Booked',
+    mail_failed: 'The e-mail could not be delivered',
+    marked_no_show: 'Marked as no-show',
+    moved: 'Moved from {{previousStartsAt}} to {{startsAt}}',
+    note_changed: 'Note changed',
+    payment_taken: 'Payment of {{amountCents}}',
+    payment_taken_noAmount: 'Payment taken',
+    quantities_changed: 'Participants changed ({{previousCount}} → {{count}})',
+    tickets_sent: 'Tickets sent by e-mail',
+  },
+  slot: {
+    capacity_changed: 'Capacity changed from {{previousCapacity}} to {{capacity}}',
+    closed: 'Session closed',
+    created: 'Session added',
+    opened: 'Session reopened',
+  },
+  ticket_type: {
+    created: 'Ticket type created',
+  },
+};

@@ -1,0 +1,25 @@
+export const checkout = {
+  amountReceived: 'Amount received',
+  cashReceived: 'Cash received',
+  cashShort: '{{amount}} is missing.',
+  change: 'Change to give',
+  chequeNumber: 'Cheque number (optional)',
+  confirm: {
+    cash: 'Confirm {{amount}} in cash',
+    cheque: 'Confirm {{amount}} by cheque',
+  },
+  exact: 'Exact',
+  leftToPay: 'Left to pay',
+  method: 'Payment method',
+  methods: {
+    cash: 'Cash',
+    cheque: 'Cheque',
+  },
+  other: 'Other',
+  paidInFull: 'Paid in full',
+  payPart: 'Pay only a part',
+  received: '{{amount}} received.',
+  share: 'Part to pay now',
+  takePayment: 'Take payment · {{amount}}',
+  title: 'Checkout',
+};

@@ -1,0 +1,18 @@
+export const signIn = {
+  changeEmail: 'Change e-mail',
+  checkEmail: 'Check your e-mail',
+  chooseLocation: 'Where are you today?',
+  chooseOrganization: 'Choose an organization',
+  code: 'Six-digit code',
+  codeResent: 'A new code is on its way.',
+  codeSent: 'We sent a six-digit code to <email/>. It works for 10 minutes.',
+  email: 'Work e-mail',
+  instructions: 'We will e-mail you a code. There is no password.',
+  noLocationMessage: 'Ask an owner of {{organization}} to give you access to a location.',
+  noLocationTitle: 'No location yet',
+  resend: 'Send a new code',
+  resendIn: 'Resend in {{time}}',
+  sendCode: 'Send me a code',
+  tagline: 'Bookings, tickets and till, all in one place.',
+  title: 'Sign in',
+};

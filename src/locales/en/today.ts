@@ -1,0 +1,16 @@
+export const today = {
+  checkedIn: 'Checked in',
+  expected: 'Expected',
+  nextDay: 'See the next day',
+  noActivitiesMessage: 'Sessions appear here once this location has an activity.',
+  noActivitiesTitle: 'Create your first activity',
+  noSlots: 'No sessions on this day',
+  noSlotsMessage: 'Nothing is planned at this location.',
+  noSlotsToday: 'No sessions today',
+  now: 'Now, {{time}}',
+  occupancy_one: 'booked · {{count}} in',
+  occupancy_other: 'booked · {{count}} in',
+  showEnded_one: 'Show {{count}} earlier session',
+  showEnded_other: 'Show {{count}} earlier sessions',
+  toCollect: 'To collect',
+};

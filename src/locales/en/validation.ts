@@ -1,0 +1,9 @@
+export const validation = {
+  amount: 'Enter an amount, such as 12.50.',
+  amountUpTo: 'Enter an amount up to {{amount}}.',
+  email: 'Enter an e-mail address, such as name@example.org.',
+  invalid: 'This value is not accepted. Please check it.',
+  phone: 'Enter a phone number, with digits only.',
+  required: 'This is required.',
+  tooLong: 'This is too long.',
+};

@@ -1,0 +1,35 @@
+export const audit = {
+  activity: {
+    created: 'Activité créée',
+  },
+  location: {
+    created: 'Site créé',
+  },
+  member: {
+    created: 'Membre ajouté à l’équipe',
+  },
+  reservation: {
+    cancelled: 'Annulée',
+    capacity_overridden: 'Capacité dépassée ({{bookedCount}} pour {{capacity}} places)',
+    check_in_undone: 'Entrée annulée',
+    checked_in: 'Entrée enregistrée',
+    created: 'Réservation créée',
+    mail_failed: 'L’e-mail n’a pas pu être remis',
+    marked_no_show: 'Absence enregistrée',
+    moved: 'Déplacée du {{previousStartsAt}} au {{startsAt}}',
+    note_changed: 'Note modifiée',
+    payment_taken: 'Paiement de {{amountCents}}',
+    payment_taken_noAmount: 'Paiement encaissé',
+    quantities_changed: 'Participants modifiés ({{previousCount}} → {{count}})',
+    tickets_sent: 'Billets envoyés par e-mail',
+  },
+  slot: {
+    capacity_changed: 'Capacité passée de {{previousCapacity}} à {{capacity}}',
+    closed: 'Séance fermée',
+    created: 'Séance ajoutée',
+    opened: 'Séance rouverte',
+  },
+  ticket_type: {
+    created: 'Tarif créé',
+  },
+};

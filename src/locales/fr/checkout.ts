@@ -1,0 +1,25 @@
+export const checkout = {
+  amountReceived: 'Montant reçu',
+  cashReceived: 'Espèces reçues',
+  cashShort: 'Il manque {{amount}}.',
+  change: 'Monnaie à rendre',
+  chequeNumber: 'Numéro du chèque (facultatif)',
+  confirm: {
+    cash: 'Encaisser {{amount}} en espèces',
+    cheque: 'Encaisser {{amount}} par chèque',
+  },
+  exact: 'Appoint',
+  leftToPay: 'Reste à payer',
+  method: 'Moyen de paiement',
+  methods: {
+    cash: 'Espèces',
+    cheque: 'Chèque',
+  },
+  other: 'Autre',
+  paidInFull: 'Paiement complet',
+  payPart: 'Payer une partie',
+  received: 'Montant reçu : {{amount}}.',
+  share: 'Part à payer maintenant',
+  takePayment: 'Encaisser · {{amount}}',
+  title: 'Encaissement',
+};

@@ -1,0 +1,32 @@
+export const errors = {
+  amount_exceeds_balance: 'Il ne reste que {{balanceCents}} à payer.',
+  capacity_below_booked:
+    'La capacité ne peut pas être inférieure aux places déjà réservées ({{bookedCount}}).',
+  capacity_exceeded_zero: 'Cette séance est complète.',
+  capacity_exceeded_one: 'Il ne reste que {{count}} place pour cette séance.',
+  capacity_exceeded_other: 'Il ne reste que {{count}} places pour cette séance.',
+  customer_email_missing: 'Ce client n’a pas d’adresse e-mail.',
+  database_unavailable: 'Le serveur est occupé. Réessayez dans un instant.',
+  idempotency_key_reused:
+    'Cette demande a déjà été envoyée avec d’autres valeurs. Vérifiez avant de réessayer.',
+  invalid_request:
+    'Le serveur n’a pas compris la demande. L’application doit peut-être être mise à jour.',
+  location_denied: 'Vous n’avez pas accès à ce site.',
+  member_email_taken: 'Un membre de l’équipe utilise déjà cette adresse e-mail.',
+  not_found: 'Cet élément n’existe plus.',
+  organization_required: 'Choisissez une organisation.',
+  owner_required: 'Seul un propriétaire peut le faire.',
+  permission_denied: 'Vous n’avez pas ce droit. Demandez à un responsable.',
+  quantity_below_used: 'Les personnes déjà entrées ne peuvent pas être retirées.',
+  rate_limited: 'Trop de tentatives. Réessayez dans quelques minutes.',
+  reservation_status_conflict: 'Le statut de cette réservation ne le permet plus.',
+  sign_in_code_invalid: 'Ce code est incorrect ou a expiré. Réessayez ou demandez-en un nouveau.',
+  slot_closed: 'Cette séance est fermée aux nouvelles réservations.',
+  slot_exists: 'Cette activité a déjà une séance à cette heure.',
+  slot_not_started: 'La séance n’a pas encore commencé.',
+  tendered_below_amount: 'Les espèces reçues sont inférieures aux {{amountCents}} dus.',
+  unauthenticated: 'Votre connexion a pris fin. Reconnectez-vous.',
+  validation_failed: 'Certaines informations n’ont pas été acceptées. Vérifiez-les et réessayez.',
+  version_conflict: 'Modifié par quelqu’un d’autre – rechargez',
+  wrong_date: 'Ces billets sont valables un autre jour.',
+};

@@ -1,0 +1,16 @@
+export const today = {
+  checkedIn: 'Entrés',
+  expected: 'Attendus',
+  nextDay: 'Voir le jour suivant',
+  noActivitiesMessage: 'Les séances apparaîtront ici dès que ce site aura une activité.',
+  noActivitiesTitle: 'Créez votre première activité',
+  noSlots: 'Aucune séance ce jour-là',
+  noSlotsMessage: 'Rien n’est prévu sur ce site.',
+  noSlotsToday: 'Aucune séance aujourd’hui',
+  now: 'Maintenant, {{time}}',
+  occupancy_one: 'réservées · {{count}} entrée',
+  occupancy_other: 'réservées · {{count}} entrées',
+  showEnded_one: 'Afficher {{count}} séance passée',
+  showEnded_other: 'Afficher {{count}} séances passées',
+  toCollect: 'À encaisser',
+};
