@@ -1,0 +1,93 @@
+import { expect, test } from '@playwright/test';
+
+import {
+  createMember,
+  createReservation,
+  createVenue,
+  waitForSignInCode,
+} from '../../test/support/venue';
+import { getControl, openDevice, scanWithKeyboard } from '../support/device';
+
+test('a second device follows a booking, its payment and its scans', async ({ browser }) => {
+  const venue = await createVenue();
+  const { member } = await createMember(venue, 'cashier');
+  const desk = await openDevice(browser, null);
+  const office = await openDevice(browser, venue.owner);
+
+  await test.step('sign in', async () => {
+    await desk.getByLabel('Work e-mail').fill(member.email);
+    await getControl(desk, 'Send me a code').click();
+    await desk.getByLabel('Six-digit code').fill(await waitForSignInCode(member.email));
+    await expect(desk.getByText('10 left')).toBeVisible();
+  });
+
+  await test.step('book', async () => {
+    await getControl(desk, 'New booking').click();
+    await getControl(desk, /14:00/, 'radio').click();
+    await getControl(desk, 'More: Adult').click();
+    await getControl(desk, 'More: Child').click();
+    await getControl(desk, 'Continue').click();
+    await desk.getByLabel('Name, phone or e-mail').fill('Camille Roux');
+    await getControl(desk, /Add “Camille Roux”/).click();
+    await getControl(desk, 'Confirm booking').click();
+    await expect(office.getByText('€42.50 due')).toBeVisible();
+  });
+
+  await test.step('take cash', async () => {
+    await getControl(desk, 'Take payment · €42.50').click();
+    await getControl(desk, '€50', 'radio').click();
+    await getControl(desk, 'Confirm €42.50 in cash').click();
+    await expect(office.getByLabel('To collect, €0')).toBeVisible();
+    await getControl(desk, 'Done').click();
+  });
+
+  await test.step('scan', async () => {
+    const { tickets } = await venue.owner.get(new URL(desk.url()).pathname);
+    await getControl(desk, 'Back').click();
+    await getControl(desk, 'Open menu').click();
+    await getControl(desk, 'Check-in', 'link').click();
+    for (const [index, { code }] of tickets.entries()) {
+      await scanWithKeyboard(desk, code);
+      await expect(desk.getByText(`${index + 1} of 2 checked in`)).toBeVisible();
+      await expect(office.getByLabel(`Checked in, ${index + 1}`)).toBeVisible();
+    }
+  });
+});
+
+test('Today polls while the live socket is down', async ({ browser }) => {
+  const venue = await createVenue();
+  const page = await openDevice(browser, venue.owner);
+  await page.routeWebSocket(/\/live$/, (socket) => socket.close());
+  await page.reload();
+  await expect(page.getByText('10 left')).toBeVisible();
+
+  await createReservation(venue, { adultCount: 3 });
+
+  await expect(page.getByText('7 left')).toBeVisible();
+});
+
+test('Today catches up when the connection returns', async ({ browser }) => {
+  const venue = await createVenue();
+  const page = await openDevice(browser, venue.owner);
+  await expect(page.getByText('10 left')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByText('No connection')).toBeVisible();
+  await createReservation(venue, { adultCount: 3 });
+
+  await page.context().setOffline(false);
+
+  await expect(page.getByText('7 left')).toBeVisible();
+});
+
+test('a write that gets no answer times out and offers Retry', async ({ browser }) => {
+  const venue = await createVenue();
+  const page = await openDevice(browser, venue.owner, { path: `/sessions/${venue.slot.id}` });
+  await page.route(
+    '**/slots/*',
+    (route) => route.request().method() === 'PATCH' || route.continue(),
+  );
+
+  await getControl(page, 'Open for booking', 'switch').click();
+
+  await expect(getControl(page, 'Retry')).toBeVisible({ timeout: 30_000 });
+});

@@ -1,0 +1,94 @@
+import { screen } from '@testing-library/react-native';
+
+import { dropNextResponse, expectText, pressControl, renderApp, typeText } from '../support/app';
+import { createMember, createReservation, createVenue } from '../support/venue';
+
+async function chooseParticipants(adultCount) {
+  await pressControl('New booking');
+  await pressControl(/14:00/, 'radio');
+  await typeText('Adult', String(adultCount));
+}
+
+async function bookNewCustomer(adultCount) {
+  await chooseParticipants(adultCount);
+  await pressControl('Continue');
+  await typeText('Name, phone or e-mail', 'Noah Fabre');
+  await pressControl(/Add “Noah Fabre”/);
+  await pressControl('Confirm booking');
+}
+
+async function getBookedCount(venue) {
+  return (await venue.owner.get(`/slots/${venue.slot.id}`)).bookedCount;
+}
+
+test('a booking for a new customer opens its reservation', async () => {
+  await renderApp(await createMember(await createVenue(), 'cashier'));
+
+  await bookNewCustomer(2);
+
+  await expectText('Take payment · €50.00');
+});
+
+test('an existing customer is found without accents', async () => {
+  const venue = await createVenue();
+  await venue.owner.post('/customers', { name: 'Hélène Lebœuf' });
+  await renderApp(venue.owner);
+  await chooseParticipants(1);
+  await pressControl('Continue');
+
+  await typeText('Name, phone or e-mail', 'helene');
+
+  await expectText('Hélène Lebœuf');
+});
+
+test('a booking above capacity is refused with the places left (acceptance check 1)', async () => {
+  const venue = await createVenue();
+  await createReservation(venue, { adultCount: 8 });
+  await renderApp(await createMember(venue, 'cashier'));
+
+  await bookNewCustomer(3);
+
+  await screen.findByText('Not enough places');
+  await expectText(/Only 2 places left in this session/);
+  expect(await getBookedCount(venue)).toBe(8);
+});
+
+test('a manager confirms a booking above capacity', async () => {
+  const venue = await createVenue();
+  await renderApp(await createMember(venue, 'manager'));
+  await bookNewCustomer(11);
+
+  await pressControl('Book above capacity');
+
+  await expectText('Booked above capacity (11 for 10 places)');
+});
+
+test('ten participants are flagged as a group', async () => {
+  await renderApp((await createVenue()).owner);
+
+  await chooseParticipants(10);
+
+  await expectText(/this is a group booking/);
+});
+
+test('retrying after a lost response books once', async () => {
+  const venue = await createVenue();
+  await renderApp(venue.owner);
+  dropNextResponse('/reservations');
+  await bookNewCustomer(2);
+
+  await pressControl('Retry');
+
+  await screen.findByText('Take payment · €50.00');
+  expect(await getBookedCount(venue)).toBe(2);
+});
+
+test('leaving with participants asks before discarding them', async () => {
+  await renderApp((await createVenue()).owner);
+  await chooseParticipants(2);
+
+  await pressControl('Back');
+  await pressControl('Back');
+
+  await expectText('Discard your changes?');
+});

@@ -1,0 +1,81 @@
+// Renders the whole app against the test server, and drives it as a user does.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { Dimensions, Linking } from 'react-native';
+
+import { client } from '@/api/generated/client.gen';
+import { App } from '@/app/App';
+import { useAuthStore } from '@/stores/authStore';
+import { useConnectionStore } from '@/stores/connectionStore';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+
+const STORES = [useAuthStore, useConnectionStore, usePreferencesStore];
+
+function createTokenStorage(initialToken) {
+  let token = initialToken ?? null;
+  return {
+    loadToken: async () => token,
+    saveToken: async (value) => void (token = value),
+    deleteToken: async () => void (token = null),
+  };
+}
+
+/** Starts the app signed in as `apiClient`, if given, at the deep link `path`. */
+export async function renderApp(apiClient?, { path = '', width = 390, ...serviceOverrides } = {}) {
+  for (const store of STORES) store.setState(store.getInitialState(), true);
+  await AsyncStorage.clear();
+  Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 1 } });
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `gatehouse://${path}` : null);
+  const services = {
+    apiUrl: process.env.TEST_API_URL,
+    tokenStorage: createTokenStorage(apiClient?.token),
+    generateId: randomUUID,
+    ...serviceOverrides,
+  };
+  render(<App services={services} />);
+  await waitFor(() => expect(screen.toJSON()).not.toBeNull());
+  return services;
+}
+
+/** Presses the last enabled control with this name, which is the topmost when a sheet is open. */
+export async function pressControl(name, role = 'button') {
+  const controls = await screen.findAllByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(controls.at(-1)));
+}
+
+export async function typeText(label, text) {
+  const inputs = await screen.findAllByLabelText(label);
+  await act(async () => fireEvent.changeText(inputs.at(-1), text));
+}
+
+export async function openSection(name) {
+  await pressControl('Open menu');
+  // The drawer's opening animation, which unhides it, does not run under Jest.
+  const link = await screen.findByRole('link', { name, includeHiddenElements: true });
+  await act(async () => fireEvent.press(link));
+}
+
+export async function expectText(text) {
+  expect((await screen.findAllByText(text)).at(-1)).toBeOnTheScreen();
+}
+
+export async function expectNoText(text) {
+  await waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
+
+export async function setNetworkState(state) {
+  const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
+  await act(async () => listener(state));
+}
+
+/** Lets the next POST to `path` commit on the server, and then loses its response. */
+export function dropNextResponse(path) {
+  const interceptors = client.instance.interceptors.response;
+  const id = interceptors.use((response) => {
+    if (response.config.method !== 'post' || !response.config.url.endsWith(path)) return response;
+    interceptors.eject(id);
+    throw Object.assign(new Error('timeout'), { isAxiosError: true, config: response.config });
+  });
+}

@@ -1,0 +1,3 @@
+const { stopProcess } = require('../../dev/scripts/processes');
+
+module.exports = () => stopProcess(globalThis.serverProcess);
