@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type ColorName, colors, radii, shadows, sizes, spacing } from '@/constants/theme';
@@ -78,7 +78,12 @@ export const FLOATING_BUTTON_CLEARANCE = sizes.control + spacing.xl;
 
 export function FloatingButton(props: ButtonProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  return <Button {...props} style={[styles.floating, { bottom: bottom + spacing.lg }]} />;
+  // The opaque backing keeps the list from showing through a disabled button.
+  return (
+    <View style={[styles.floating, { bottom: bottom + spacing.lg }]}>
+      <Button {...props} style={styles.pill} />
+    </View>
+  );
 }
 
 export function TextButton(
@@ -131,8 +136,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: spacing.lg,
     borderRadius: radii.pill,
+    backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
+  pill: { borderRadius: radii.pill },
   target: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

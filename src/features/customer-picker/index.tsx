@@ -57,7 +57,7 @@ export function CustomerPicker({ onSelect, onCreate }: CustomerPickerProps): Rea
                   key={customer.id}
                   leading={<Avatar name={customer.name} size={36} />}
                   title={customer.name}
-                  subtitle={joinDetails(customer.company, customer.phone, customer.email)}
+                  subtitle={joinDetails(customer.company, customer.phone ?? customer.email)}
                   onPress={() => onSelect(customer)}
                 />
               ))

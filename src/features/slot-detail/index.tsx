@@ -14,6 +14,7 @@ import { CheckInSheet, isAdmissible, ReservationCard } from '@/features/reservat
 import { hasEnded } from '@/features/slots';
 import { useHasPermission, useRecordLocation, useToday } from '@/features/workspace';
 import { useStackNavigation } from '@/lib/navigation';
+import { useBreakpoint } from '@/lib/useBreakpoint';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 
 import { SlotSummaryCard } from './SlotSummaryCard';
@@ -92,6 +93,8 @@ export function SlotDetail({ slotId }: { slotId: string }): ReactElement {
   const now = useCurrentTime();
   const canBook = useHasPermission('reservation.create');
   const canViewReservations = useHasPermission('reservation.view');
+  // On a tablet, Today's own "New booking" button is on screen too.
+  const bookingKey = useBreakpoint().isTablet ? 'slots.bookThisSlot' : 'booking.title';
   const query = useSlotQuery(slotId);
   useRecordLocation(query.data?.locationId);
   return (
@@ -108,7 +111,7 @@ export function SlotDetail({ slotId }: { slotId: string }): ReactElement {
           {canBook && !hasEnded(slot, now) && (
             <Footer>
               <Button
-                label={t(slot.status === 'open' ? 'booking.title' : 'slots.closedToBookings')}
+                label={t(slot.status === 'open' ? bookingKey : 'slots.closedToBookings')}
                 icon={slot.status === 'open' ? 'plus' : 'lock'}
                 disabled={slot.status !== 'open'}
                 requiresConnection

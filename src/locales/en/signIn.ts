@@ -13,6 +13,6 @@ export const signIn = {
   resend: 'Send a new code',
   resendIn: 'Resend in {{time}}',
   sendCode: 'Send me a code',
-  tagline: 'Bookings, tickets and till, all in one place.',
+  tagline: 'Bookings, tickets and till,\nall in one place.',
   title: 'Sign in',
 };

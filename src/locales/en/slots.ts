@@ -1,6 +1,7 @@
 export const slots = {
   bookedCount_one: '{{count}} booked',
   bookedCount_other: '{{count}} booked',
+  bookThisSlot: 'Book this session',
   capacity: 'Capacity',
   capacityFloor: 'Not below the {{count}} booked',
   capacitySaved: 'Capacity saved',

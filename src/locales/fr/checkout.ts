@@ -20,6 +20,6 @@ export const checkout = {
   payPart: 'Payer une partie',
   received: 'Montant reçu : {{amount}}.',
   share: 'Part à payer maintenant',
-  takePayment: 'Encaisser · {{amount}}',
+  takePayment: 'Encaisser {{amount}}',
   title: 'Encaissement',
 };

@@ -1,6 +1,7 @@
 export const slots = {
   bookedCount_one: '{{count}} réservée',
   bookedCount_other: '{{count}} réservées',
+  bookThisSlot: 'Réserver cette séance',
   capacity: 'Capacité',
   capacityFloor: 'Au moins {{count}}, déjà réservées',
   capacitySaved: 'Capacité enregistrée',

@@ -82,7 +82,9 @@ async def fill_slot(scenario: Scenario, activity_name: str, slot: Slot, index: i
                 LineQuantity(ticket_type_id=adult.id, qty=adult_count),
                 LineQuantity(ticket_type_id=reduced.id, qty=reduced_count),
             ]
-            await seed_reservation(scenario, slot, random.choice(scenario.families), lines)
+            # Rotating the list keeps a family from booking twice in a row.
+            scenario.families.append(scenario.families.pop(0))
+            await seed_reservation(scenario, slot, scenario.families[-1], lines)
 
 
 async def seed_bookings(scenario: Scenario) -> None:

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ScanResult } from '@/api';
@@ -23,6 +23,8 @@ const APPEARANCES: Record<ScanResult | 'offline', { background: ColorName; icon:
   offline: { background: 'darkSurface', icon: 'wifi-off' },
 };
 
+const SHORT_SCREEN_HEIGHT = 740;
+
 type ScanVerdictProps = {
   outcome: ScanOutcome;
   onRetry(): void;
@@ -40,7 +42,10 @@ export function ScanVerdict({ outcome, ...actions }: ScanVerdictProps): ReactEle
   const result = scan?.result ?? 'offline';
   const reservation = scan?.ticket?.reservation;
   const canOpen = useHasPermission('reservation.view');
-  const offersPayment = useHasPermission('payment.take') && reservation?.hasBalanceDue;
+  const isAdmitted = result === 'valid' || result === 'already_used';
+  const offersPayment =
+    useHasPermission('payment.take') && isAdmitted && reservation?.hasBalanceDue;
+  const emblemSize = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 64 : 128;
   const { background, icon } = APPEARANCES[result];
   const isOnAmber = result === 'already_used';
   const foreground = isOnAmber ? 'onBrand' : 'onColor';
@@ -66,8 +71,13 @@ export function ScanVerdict({ outcome, ...actions }: ScanVerdictProps): ReactEle
     >
       <StatusBar style={isOnAmber ? 'dark' : 'light'} />
       <ScrollView contentContainerStyle={[styles.column, styles.content]}>
-        <View style={[styles.emblem, { backgroundColor: colors[foreground] }]}>
-          <Icon name={icon} size={72} color={background} />
+        <View
+          style={[
+            styles.emblem,
+            { width: emblemSize, height: emblemSize, backgroundColor: colors[foreground] },
+          ]}
+        >
+          <Icon name={icon} size={emblemSize * 0.56} color={background} />
         </View>
         <Column gap="xs">
           <Text variant="hero" color={foreground} role="heading" centered>
@@ -119,8 +129,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
   emblem: {
     alignSelf: 'center',
-    width: 128,
-    height: 128,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
