@@ -1,5 +1,8 @@
 import { t } from 'i18next';
-import { string } from 'yup';
+import { string, type StringSchema } from 'yup';
+
+import { parseMoney } from './money';
+import { parseClockTime, parsePercentage } from './numbers';
 
 /** Field rules that forms share. Messages are functions, so that they follow the language. */
 export const requiredTextSchema = string()
@@ -22,3 +25,29 @@ export const phoneSchema = string()
     message: () => t('validation.phone'),
     excludeEmptyString: true,
   });
+
+export const moneySchema = string().test(
+  'money',
+  () => t('validation.amount'),
+  (text) => parseMoney(text ?? '') !== null,
+);
+
+export const percentageSchema = string().test(
+  'percentage',
+  () => t('validation.percentage'),
+  (text) => parsePercentage(text ?? '') !== null,
+);
+
+export const clockTimeSchema = string().test(
+  'clockTime',
+  () => t('validation.time'),
+  (text) => parseClockTime(text ?? '') !== null,
+);
+
+export function createIntegerSchema(min: number, max: number): StringSchema {
+  return string().test(
+    'integer',
+    () => t('validation.integer', { min, max }),
+    (text = '') => /^-?\d+$/.test(text.trim()) && Number(text) >= min && Number(text) <= max,
+  );
+}

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { fileSharing } from './fileSharing';
 import { tokenStorage } from './tokenStorage';
 import type { Services } from './types';
 
@@ -7,6 +8,7 @@ export function createServices(apiUrl: string): Services {
   return {
     apiUrl: apiUrl.replace(/\/$/, ''),
     tokenStorage,
+    fileSharing,
     generateId: randomUUID,
   };
 }

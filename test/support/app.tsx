@@ -31,6 +31,7 @@ export async function renderApp(apiClient?, { path = '', width = 390, ...service
   const services = {
     apiUrl: process.env.TEST_API_URL,
     tokenStorage: createTokenStorage(apiClient?.token),
+    fileSharing: { shareFile: jest.fn() },
     generateId: randomUUID,
     ...serviceOverrides,
   };

@@ -1,6 +1,7 @@
 export * from './PagedList';
 export * from './QueryView';
 export * from './showFieldErrors';
+export * from './useFileDownload';
 export * from './usePagedQuery';
 export * from './useRefresh';
 export * from './useWrite';

@@ -24,7 +24,11 @@ type WriteOptions<Data, Variables> = {
   allowsConcurrency?: boolean;
 };
 
-export type Write<Variables> = { submit(variables: Variables): void; isPending: boolean };
+export type Write<Variables> = {
+  submit(variables: Variables): void;
+  isPending: boolean;
+  isSuccess: boolean;
+};
 
 /**
  * Sends a generated mutation with everything that a write needs: the offline block, protection
@@ -86,6 +90,7 @@ export function useWrite<Data, Error, Variables extends object>(
 
   return {
     isPending: mutation.isPending,
+    isSuccess: mutation.isSuccess,
     submit: (variables) => {
       const intent = JSON.stringify(variables);
       void sendRequest(variables, intent, keysByIntent.get(intent) ?? generateId());

@@ -1,4 +1,5 @@
 export * from './DiscardGuard';
+export * from './FormPage';
 export * from './screens';
 export * from './SignOutSheet';
 export * from './WelcomeScreen';

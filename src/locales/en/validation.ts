@@ -4,6 +4,10 @@ export const validation = {
   email: 'Enter an e-mail address, such as name@example.org.',
   invalid: 'This value is not accepted. Please check it.',
   phone: 'Enter a phone number, with digits only.',
+  checkFields: 'Check the fields marked in red.',
+  integer: 'Enter a whole number from {{min}} to {{max}}.',
+  percentage: 'Enter a percentage, such as 5.5.',
+  time: 'Enter a time, such as 09:30.',
   required: 'This is required.',
   tooLong: 'This is too long.',
 };

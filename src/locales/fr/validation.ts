@@ -4,6 +4,10 @@ export const validation = {
   email: 'Saisissez une adresse e-mail, par exemple nom@example.org.',
   invalid: 'Cette valeur n’est pas acceptée. Vérifiez-la.',
   phone: 'Saisissez un numéro de téléphone, en chiffres.',
+  checkFields: 'Vérifiez les champs signalés en rouge.',
+  integer: 'Saisissez un nombre entier de {{min}} à {{max}}.',
+  percentage: 'Saisissez un pourcentage, par exemple 5,5.',
+  time: 'Saisissez une heure, par exemple 09:30.',
   required: 'Ce champ est obligatoire.',
   tooLong: 'Ce texte est trop long.',
 };
