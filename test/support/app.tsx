@@ -1,7 +1,7 @@
 // Renders the whole app against the test server, and drives it as a user does.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { Dimensions, Linking } from 'react-native';
 
@@ -54,7 +54,9 @@ export async function typeText(label, text) {
 export async function openSection(name) {
   await pressControl('Open menu');
   // The drawer's opening animation, which unhides it, does not run under Jest.
-  const link = await screen.findByRole('link', { name, includeHiddenElements: true });
+  const options = { includeHiddenElements: true };
+  const links = await screen.findAllByRole('link', options);
+  const link = links.find((candidate) => within(candidate).queryByText(name, options));
   await act(async () => fireEvent.press(link));
 }
 
