@@ -13,6 +13,7 @@ class AuditAction(StrEnum):
     """Each value is "<subject type>.<event>"."""
 
     ACTIVITY_CREATED = "activity.created"
+    CUSTOMER_UPDATED = "customer.updated"
     LOCATION_CREATED = "location.created"
     MEMBER_CREATED = "member.created"
 

@@ -28,6 +28,9 @@ class Customer(OrganizationRecord):
     email: Mapped[str | None]
     phone: Mapped[str | None]
     company: Mapped[str | None]
+    billing_address: Mapped[str | None]
+    siren: Mapped[str | None]
+    vat_number: Mapped[str | None]
     # The language of the customer's e-mails; None uses the organization's.
     language: Mapped[Language | None]
     search_text: Mapped[str] = mapped_column(Computed(SEARCH_TEXT_EXPRESSION), deferred=True)

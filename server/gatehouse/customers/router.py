@@ -1,4 +1,5 @@
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Query
 
@@ -8,7 +9,14 @@ from gatehouse.core.pagination import Page
 from gatehouse.core.permissions import Permission
 from gatehouse.core.routing import create_router
 from gatehouse.customers import service
-from gatehouse.customers.schemas import CustomerCreate, CustomerQuery, CustomerResponse
+from gatehouse.customers.models import Customer
+from gatehouse.customers.schemas import (
+    CustomerCreate,
+    CustomerQuery,
+    CustomerResponse,
+    CustomerUpdate,
+    DuplicateQuery,
+)
 
 router = create_router("customers")
 
@@ -26,3 +34,29 @@ async def create_customer(
     body: CustomerCreate, context: Annotated[Context, require_permission(Permission.CUSTOMER_EDIT)]
 ) -> CustomerResponse:
     return CustomerResponse.from_record(await service.create_customer(context, body))
+
+
+@router.get("/customers/{customer_id}")
+async def get_customer(
+    customer_id: UUID, context: Annotated[Context, require_permission(Permission.CUSTOMER_VIEW)]
+) -> CustomerResponse:
+    return CustomerResponse.from_record(await context.get_record(Customer, customer_id))
+
+
+@router.patch("/customers/{customer_id}")
+async def update_customer(
+    customer_id: UUID,
+    body: CustomerUpdate,
+    context: Annotated[Context, require_permission(Permission.CUSTOMER_EDIT)],
+) -> CustomerResponse:
+    return CustomerResponse.from_record(await service.update_customer(context, customer_id, body))
+
+
+@router.get("/customer-duplicates")
+async def list_customer_duplicates(
+    query: Annotated[DuplicateQuery, Query()],
+    context: Annotated[Context, require_permission(Permission.CUSTOMER_VIEW)],
+) -> Page[CustomerResponse]:
+    """The first few customers who have this e-mail address or phone number."""
+    customers = await service.list_duplicates(context, query)
+    return Page(items=[CustomerResponse.from_record(customer) for customer in customers])

@@ -2,28 +2,42 @@ import re
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, tuple_
+from sqlalchemy import ColumnElement, and_, false, func, or_, tuple_
 
+from gatehouse.audit.models import AuditAction
+from gatehouse.audit.service import record_audit_entry
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
+from gatehouse.core.errors import check_version
 from gatehouse.core.localization import Localizer
 from gatehouse.core.pagination import Page, create_page, decode_cursor
 from gatehouse.core.schemas import Name
 from gatehouse.core.search import match_all_words
 from gatehouse.customers.models import Customer
-from gatehouse.customers.schemas import CustomerCreate, CustomerQuery, CustomerResponse
+from gatehouse.customers.schemas import (
+    CustomerCreate,
+    CustomerQuery,
+    CustomerResponse,
+    CustomerUpdate,
+    DuplicateQuery,
+)
 from gatehouse.organizations.service import get_organization
 
 PHONE_SEARCH_PATTERN = re.compile(r"\+?[\d\s().-]{4,}")
 SUBSCRIBER_NUMBER_LENGTH = 9
+MAX_DUPLICATE_COUNT = 3
 CURSOR_ADAPTER = TypeAdapter(tuple[Name, UUID])
+
+
+def extract_subscriber_number(phone: str) -> str:
+    """Return the digits that do not depend on the country code or trunk prefix."""
+    return re.sub(r"\D", "", phone).lstrip("0")[-SUBSCRIBER_NUMBER_LENGTH:]
 
 
 def match_customer(search: str) -> ColumnElement[bool]:
     """Match name, company, e-mail or phone; a phone matches with or without its country code."""
     if PHONE_SEARCH_PATTERN.fullmatch(search):
-        digits = re.sub(r"\D", "", search).lstrip("0")
-        search = digits[-SUBSCRIBER_NUMBER_LENGTH:] or search
+        search = extract_subscriber_number(search) or search
     return match_all_words(Customer.search_text, search)
 
 
@@ -32,6 +46,36 @@ async def create_customer(context: Context, request: CustomerCreate) -> Customer
     context.publish_change(Entity.CUSTOMER, customer.id, None)
     await context.db_session.flush()
     return customer
+
+
+async def update_customer(context: Context, customer_id: UUID, request: CustomerUpdate) -> Customer:
+    customer = await context.get_record(Customer, customer_id, lock=True)
+    check_version(customer.version, request.version)
+    for name, value in request.model_dump(exclude_unset=True, exclude={"version"}).items():
+        setattr(customer, name, value)
+    if context.db_session.is_modified(customer):
+        customer.version += 1
+        record_audit_entry(context, AuditAction.CUSTOMER_UPDATED, customer.id, None)
+        context.publish_change(Entity.CUSTOMER, customer.id, None)
+    return customer
+
+
+async def list_duplicates(context: Context, query: DuplicateQuery) -> list[Customer]:
+    """The search condition selects candidates by index, and the equality makes the match exact."""
+    conditions = []
+    if "@" in query.email:
+        conditions.append(and_(match_customer(query.email), Customer.email == query.email.lower()))
+    if subscriber_number := extract_subscriber_number(query.phone):
+        digits = func.ltrim(func.regexp_replace(Customer.phone, "[^0-9]", "", "g"), "0")
+        has_same_number = func.right(digits, SUBSCRIBER_NUMBER_LENGTH) == subscriber_number
+        conditions.append(and_(match_customer(subscriber_number), has_same_number))
+    customers = await context.db_session.scalars(
+        context.select_records(Customer)
+        .where(or_(false(), *conditions), Customer.id != query.excluded_id)
+        .order_by(Customer.created_at)
+        .limit(MAX_DUPLICATE_COUNT)
+    )
+    return list(customers)
 
 
 async def list_customers(context: Context, query: CustomerQuery) -> Page[CustomerResponse]:

@@ -2,6 +2,9 @@ export const audit = {
   activity: {
     created: 'Activity created',
   },
+  customer: {
+    updated: 'Customer details changed',
+  },
   location: {
     created: 'Location created',
   },

@@ -2,6 +2,9 @@ export const audit = {
   activity: {
     created: 'Activité créée',
   },
+  customer: {
+    updated: 'Fiche client modifiée',
+  },
   location: {
     created: 'Site créé',
   },

@@ -3,6 +3,7 @@ export * from './booking';
 export * from './checkIn';
 export * from './checkout';
 export * from './common';
+export * from './customers';
 export * from './errors';
 export * from './network';
 export * from './reservations';

@@ -16,7 +16,7 @@ import {
   Text,
 } from '@/components';
 import { spacing } from '@/constants/theme';
-import { CustomerPicker } from '@/features/customer-picker';
+import { CustomerPicker, guessContactField } from '@/features/customer-picker';
 import { QueryPlaceholder } from '@/features/data';
 import { computeRatesTotal, countParticipants } from '@/features/reservations';
 import { DetailScreen, DiscardGuard } from '@/features/shell';
@@ -27,7 +27,6 @@ import { useBackHandler } from '@/lib/useBackHandler';
 
 import { ParticipantsStep } from './components/ParticipantsStep';
 import { SummaryStep } from './components/SummaryStep';
-import { guessContactField } from './guessContactField';
 import { useBookingForm } from './useBookingForm';
 
 const STEPS = ['slot', 'participants', 'customer', 'summary'] as const;

@@ -1,0 +1,12 @@
+"""Field types for business identifiers. Each is checked, and stored without separators."""
+
+from typing import Annotated
+
+from pydantic import AfterValidator
+from stdnum import vatin
+from stdnum.fr import siren
+
+from gatehouse.core.schemas import SingleLineText
+
+Siren = Annotated[SingleLineText, AfterValidator(siren.validate)]
+VatNumber = Annotated[SingleLineText, AfterValidator(vatin.validate)]

@@ -1,0 +1,91 @@
+import pytest
+
+from tests.support.factories import create_customer, create_venue, get_json, read_json
+
+
+async def patch_customer(venue, customer, **values):
+    body = {"version": customer["version"]} | values
+    return await venue.owner.patch(f"/customers/{customer['id']}", json=body)
+
+
+async def list_duplicate_names(venue, **parameters):
+    page = await get_json(venue.owner, "/customer-duplicates", **parameters)
+    return [customer["name"] for customer in page["items"]]
+
+
+async def test_update_changes_only_the_given_fields(venue):
+    customer = await create_customer(venue.owner, email="camille@example.org", phone="0612345678")
+
+    await patch_customer(venue, customer, billingAddress="1 rue Haute\nSarlat", phone=None)
+
+    assert await get_json(venue.owner, f"/customers/{customer['id']}") == customer | {
+        "billingAddress": "1 rue Haute\nSarlat",
+        "phone": None,
+        "version": 2,
+    }
+
+
+async def test_identifiers_are_stored_without_separators(venue):
+    response = await patch_customer(
+        venue, venue.customer, siren="552 008 443", vatNumber="fr 40 303 265 045"
+    )
+
+    customer = read_json(response)
+    assert (customer["siren"], customer["vatNumber"]) == ("552008443", "FR40303265045")
+
+
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [
+        ("siren", "552008444"),
+        ("vatNumber", "FR41303265045"),
+        ("vatNumber", "XX1"),
+        ("vatNumber", ""),
+        ("name", None),
+        ("billingAddress", "x" * 501),
+    ],
+)
+async def test_update_names_the_invalid_field(venue, field, value):
+    response = await patch_customer(venue, venue.customer, **{field: value})
+
+    assert [error["field"] for error in response.json()["errors"]] == [field]
+
+
+async def test_update_rejects_a_stale_version(venue):
+    await patch_customer(venue, venue.customer, name="Camille Martin")
+
+    response = await patch_customer(venue, venue.customer, name="Camille Petit")
+
+    assert response.json()["code"] == "version_conflict"
+
+
+async def test_customer_of_another_organization_is_not_found(venue, server):
+    other_venue = await create_venue(server)
+
+    response = await patch_customer(venue, other_venue.customer, name="Camille Petit")
+
+    assert response.status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("parameters", "expected_names"),
+    [
+        ({"email": " Anna@Example.org "}, ["Anna"]),
+        ({"email": "nna@example.org"}, []),
+        ({"phone": "+33 6 12 34 56 78"}, ["Anna"]),
+        ({"phone": "06 12 34"}, []),
+        ({}, []),
+    ],
+)
+async def test_duplicates_share_the_whole_email_or_phone(venue, parameters, expected_names):
+    await create_customer(venue.owner, name="Anna", email="anna@example.org", phone="0612345678")
+
+    assert await list_duplicate_names(venue, **parameters) == expected_names
+
+
+async def test_customer_is_not_their_own_duplicate(venue):
+    customer = await create_customer(venue.owner, email="anna@example.org")
+
+    names = await list_duplicate_names(venue, email="anna@example.org", excludedId=customer["id"])
+
+    assert names == []

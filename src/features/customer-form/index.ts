@@ -1,0 +1,3 @@
+export * from './DuplicateWarning';
+export * from './fields';
+export * from './useCustomerForm';

@@ -1,0 +1,3 @@
+export * from './CustomerPicker';
+export * from './CustomerPickerSheet';
+export * from './guessContactField';
