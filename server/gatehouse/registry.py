@@ -13,6 +13,7 @@ from gatehouse.core.idempotency import delete_expired_idempotency_records
 from gatehouse.core.rate_limits import delete_expired_rate_limit_counters
 from gatehouse.customers.router import router as customers_router
 from gatehouse.daily_plan.router import router as daily_plan_router
+from gatehouse.inventory.router import router as inventory_router
 from gatehouse.jobs.queue import delete_consumed_broker_messages
 from gatehouse.jobs.service import JobHandler, enqueue_due_jobs
 from gatehouse.live.router import router as live_router
@@ -29,6 +30,7 @@ ROUTERS = [
     team_router,
     customers_router,
     catalog_router,
+    inventory_router,
     daily_plan_router,
     reservations_router,
     checkout_router,

@@ -8,8 +8,10 @@ const TAGS_BY_ENTITY: Record<Entity, readonly string[]> = {
   activity: ['catalog', 'slots'],
   customer: ['customers', 'reservations'],
   location: ['locations'],
+  product: ['inventory'],
   reservation: ['reservations', 'slots'],
   slot: ['slots'],
+  supplier: ['inventory'],
   ticket: ['reservations', 'slots'],
 };
 

@@ -17,6 +17,9 @@ class AuditAction(StrEnum):
     LOCATION_CREATED = "location.created"
     MEMBER_CREATED = "member.created"
 
+    PRODUCT_CREATED = "product.created"
+    PRODUCT_PRICE_CHANGED = "product.price_changed"
+
     RESERVATION_CREATED = "reservation.created"
     RESERVATION_CANCELLED = "reservation.cancelled"
     RESERVATION_CAPACITY_OVERRIDDEN = "reservation.capacity_overridden"

@@ -27,8 +27,10 @@ class Entity(StrEnum):
     ACTIVITY = "activity"
     CUSTOMER = "customer"
     LOCATION = "location"
+    PRODUCT = "product"
     RESERVATION = "reservation"
     SLOT = "slot"
+    SUPPLIER = "supplier"
     TICKET = "ticket"
 
 

@@ -31,6 +31,9 @@ class Permission(StrEnum):
     CUSTOMER_VIEW = "customer.view"
     CUSTOMER_EDIT = "customer.edit"
 
+    INVENTORY_VIEW = "inventory.view"
+    INVENTORY_MANAGE = "inventory.manage"
+
     CATALOG_MANAGE = "catalog.manage"
     LOCATION_MANAGE = "location.manage"
     MEMBER_MANAGE = "member.manage"
@@ -49,6 +52,7 @@ CASHIER_PERMISSIONS = STAFF_PERMISSIONS | {
     Permission.RESERVATION_CANCEL,
     Permission.AMOUNT_VIEW,
     Permission.PAYMENT_TAKE,
+    Permission.INVENTORY_VIEW,
     Permission.CUSTOMER_VIEW,
     Permission.CUSTOMER_EDIT,
 }
@@ -57,6 +61,7 @@ MANAGER_PERMISSIONS = CASHIER_PERMISSIONS | {
     Permission.SLOT_CLOSE,
     Permission.RESERVATION_OVERRIDE_CAPACITY,
     Permission.TICKET_UNDO_CHECK_IN,
+    Permission.INVENTORY_MANAGE,
     Permission.CATALOG_MANAGE,
 }
 DEFAULT_PERMISSIONS = {

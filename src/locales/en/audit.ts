@@ -11,6 +11,11 @@ export const audit = {
   member: {
     created: 'Team member added',
   },
+  product: {
+    created: 'Product created',
+    price_changed: 'Price or VAT changed ({{previousPriceCents}} → {{priceCents}})',
+    price_changed_noAmount: 'Price or VAT changed',
+  },
   reservation: {
     cancelled: 'Cancelled',
     capacity_overridden: 'Booked above capacity ({{bookedCount}} for {{capacity}} places)',

@@ -1,5 +1,6 @@
 export const errors = {
   amount_exceeds_balance: 'Only {{balanceCents}} is left to pay.',
+  barcode_in_use: '“{{name}}” already has this barcode.',
   capacity_below_booked: 'Capacity cannot be lower than the {{bookedCount}} already booked.',
   capacity_exceeded_zero: 'This session is full.',
   capacity_exceeded_one: 'Only {{count}} place left in this session.',
@@ -21,6 +22,7 @@ export const errors = {
   slot_closed: 'This session is closed to new bookings.',
   slot_exists: 'This activity already has a session at that time.',
   slot_not_started: 'The session has not started yet.',
+  stock_not_tracked: 'Stock is not tracked for this product.',
   tendered_below_amount: 'The cash received is less than the {{amountCents}} due.',
   unauthenticated: 'You were signed out. Please sign in again.',
   validation_failed: 'Some details were not accepted. Check them and try again.',

@@ -11,6 +11,11 @@ export const audit = {
   member: {
     created: 'Membre ajouté à l’équipe',
   },
+  product: {
+    created: 'Produit créé',
+    price_changed: 'Prix ou TVA modifiés ({{previousPriceCents}} → {{priceCents}})',
+    price_changed_noAmount: 'Prix ou TVA modifiés',
+  },
   reservation: {
     cancelled: 'Annulée',
     capacity_overridden: 'Capacité dépassée ({{bookedCount}} pour {{capacity}} places)',

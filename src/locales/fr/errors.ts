@@ -1,5 +1,6 @@
 export const errors = {
   amount_exceeds_balance: 'Il ne reste que {{balanceCents}} à payer.',
+  barcode_in_use: '« {{name}} » a déjà ce code-barres.',
   capacity_below_booked:
     'La capacité ne peut pas être inférieure aux places déjà réservées ({{bookedCount}}).',
   capacity_exceeded_zero: 'Cette séance est complète.',
@@ -24,6 +25,7 @@ export const errors = {
   slot_closed: 'Cette séance est fermée aux nouvelles réservations.',
   slot_exists: 'Cette activité a déjà une séance à cette heure.',
   slot_not_started: 'La séance n’a pas encore commencé.',
+  stock_not_tracked: 'Le stock de ce produit n’est pas suivi.',
   tendered_below_amount: 'Les espèces reçues sont inférieures aux {{amountCents}} dus.',
   unauthenticated: 'Votre connexion a pris fin. Reconnectez-vous.',
   validation_failed: 'Certaines informations n’ont pas été acceptées. Vérifiez-les et réessayez.',
