@@ -17,6 +17,7 @@ from gatehouse.inventory.router import router as inventory_router
 from gatehouse.jobs.queue import delete_consumed_broker_messages
 from gatehouse.jobs.service import JobHandler, enqueue_due_jobs
 from gatehouse.live.router import router as live_router
+from gatehouse.reservations import holds
 from gatehouse.reservations import mail as reservation_mail
 from gatehouse.reservations.router import router as reservations_router
 from gatehouse.team.router import router as team_router
@@ -38,7 +39,8 @@ ROUTERS = [
 
 JOB_HANDLERS: dict[str, JobHandler] = {
     sign_in.SEND_CODE_JOB: sign_in.send_code,
-    reservation_mail.SEND_TICKETS_JOB: reservation_mail.send_tickets,
+    reservation_mail.SEND_MAIL_JOB: reservation_mail.send_reservation_mail,
+    holds.RELEASE_HOLDS_JOB: holds.run_release_job,
 }
 
 PERIODIC_TASKS: dict[Callable[[Transaction], Awaitable[None]], timedelta] = {

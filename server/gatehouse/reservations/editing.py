@@ -10,6 +10,7 @@ from gatehouse.core.money import split_amount
 from gatehouse.reservations.aggregate import ReservationAggregate, lock_reservation
 from gatehouse.reservations.booking import reserve_capacity
 from gatehouse.reservations.errors import SlotNotStartedError
+from gatehouse.reservations.mail import MailKind, schedule_reservation_mail
 from gatehouse.reservations.models import ReservationStatus
 from gatehouse.reservations.schemas import ReservationCancel, ReservationUpdate, sum_quantities
 from gatehouse.scheduling.capacity import change_booked_count
@@ -33,6 +34,13 @@ def start_edit(aggregate: ReservationAggregate, version: int) -> None:
     check_version(aggregate.reservation.version, version)
     aggregate.check_status(*EDITABLE_STATUSES)
     aggregate.reservation.version += 1
+
+
+def notify_customer(aggregate: ReservationAggregate, kind: MailKind) -> None:
+    """Skips a reservation that was never confirmed, or whose slot is over."""
+    context, reservation = aggregate.context, aggregate.reservation
+    if reservation.status is ReservationStatus.CONFIRMED and aggregate.slot.ends_at > context.now:
+        schedule_reservation_mail(context, reservation.id, kind)
 
 
 def assign_slot(aggregate: ReservationAggregate, slot: Slot) -> None:
@@ -91,6 +99,7 @@ async def update_reservation(
     if request.note is not None and request.note != aggregate.reservation.note:
         aggregate.reservation.note = request.note
         aggregate.record_event(AuditAction.RESERVATION_NOTE_CHANGED)
+    previous_booking = (aggregate.slot.id, aggregate.quantities)
     if request.slot_id or request.lines:
         await change_booking(
             aggregate,
@@ -98,6 +107,8 @@ async def update_reservation(
             sum_quantities(request.lines) if request.lines else aggregate.quantities,
             override_capacity=request.override_capacity,
         )
+    if (aggregate.slot.id, aggregate.quantities) != previous_booking:
+        notify_customer(aggregate, MailKind.CHANGE)
 
 
 async def apply_cancellation(aggregate: ReservationAggregate, kept_cents: int = 0) -> None:
@@ -113,7 +124,9 @@ async def apply_cancellation(aggregate: ReservationAggregate, kept_cents: int = 
     aggregate.ledger.rebalance_allocations()
     for ticket in aggregate.tickets:
         ticket.status = TicketStatus.VOID
+    notify_customer(aggregate, MailKind.CANCELLATION)
     aggregate.reservation.status = ReservationStatus.CANCELLED
+    aggregate.reservation.hold_expires_at = None
     aggregate.record_event(AuditAction.RESERVATION_CANCELLED, kept_cents=kept_cents)
     await reserve_capacity(aggregate, -aggregate.reservation.participant_count)
 

@@ -1,35 +1,57 @@
-"""E-mails a reservation's tickets."""
+"""E-mails a customer about a reservation: its confirmation, a change or its cancellation."""
 
-import asyncio
+from datetime import datetime, timedelta
+from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
-from gatehouse.core.localization import Localizer
 from gatehouse.core.permissions import Permission
 from gatehouse.core.services import MailRejectedError
 from gatehouse.customers.models import Customer
-from gatehouse.customers.service import get_customer_localizer
 from gatehouse.jobs.service import schedule_job
-from gatehouse.mail.service import Attachment, send_mail
-from gatehouse.organizations.models import Location
-from gatehouse.organizations.service import get_location
+from gatehouse.mail.service import send_mail
 from gatehouse.reservations.aggregate import record_reservation_event
+from gatehouse.reservations.attachments import (
+    format_time_range,
+    get_customer_view,
+    render_calendar_file,
+    render_tickets_file,
+)
 from gatehouse.reservations.errors import CustomerEmailMissingError, ReservationStatusError
 from gatehouse.reservations.models import Reservation, ReservationStatus
-from gatehouse.reservations.queries import get_reservation_detail
-from gatehouse.reservations.schemas import ReservationDetail
-from gatehouse.tickets.models import TicketStatus
-from gatehouse.tickets.pdf import PrintedTicket, render_tickets_pdf
 
-SEND_TICKETS_JOB = "reservations.send_tickets"
+SEND_MAIL_JOB = "reservations.send_mail"
 STATUSES_WITHOUT_TICKETS = (ReservationStatus.PENDING, ReservationStatus.CANCELLED)
+# Shorter than the job's own retries, so that the failure is recorded on the reservation.
+MAX_DELIVERY_DELAY = timedelta(days=2)
+
+
+class MailKind(StrEnum):
+    """Each value is the prefix of the mail's texts in messages.toml."""
+
+    TICKETS = "tickets"
+    CHANGE = "change"
+    CANCELLATION = "cancellation"
+
+
+SENT_ACTIONS = {
+    MailKind.TICKETS: AuditAction.RESERVATION_TICKETS_SENT,
+    MailKind.CHANGE: AuditAction.RESERVATION_CHANGE_MAILED,
+    MailKind.CANCELLATION: AuditAction.RESERVATION_CANCELLATION_MAILED,
+}
+
+
+def schedule_reservation_mail(context: Context, reservation_id: UUID, kind: MailKind) -> None:
+    deadline = context.now + MAX_DELIVERY_DELAY
+    payload = {"reservation_id": reservation_id, "kind": kind, "deadline": deadline}
+    schedule_job(context, SEND_MAIL_JOB, payload)
 
 
 def schedule_tickets_mail(context: Context, reservation_id: UUID) -> None:
-    schedule_job(context, SEND_TICKETS_JOB, {"reservation_id": reservation_id})
+    schedule_reservation_mail(context, reservation_id, MailKind.TICKETS)
 
 
 async def resend_tickets(context: Context, reservation_id: UUID, email: str | None) -> None:
@@ -49,63 +71,51 @@ async def resend_tickets(context: Context, reservation_id: UUID, email: str | No
     schedule_tickets_mail(context, reservation_id)
 
 
-def format_time_range(detail: ReservationDetail, location: Location, localizer: Localizer) -> str:
-    starts_at = localizer.format_time(detail.slot.starts_at, location.timezone)
-    ends_at = localizer.format_time(detail.slot.ends_at, location.timezone)
-    return f"{starts_at} – {ends_at}"
+async def deliver_mail(
+    context: Context, reservation: Reservation, kind: MailKind, recipient: str
+) -> None:
+    view = await get_customer_view(context, reservation)
+    detail, localizer = view.detail, view.localizer
+    has_tickets = kind is not MailKind.CANCELLATION
+    await send_mail(
+        context,
+        recipient=recipient,
+        subject=localizer.translate_text(
+            f"reservations.{kind}_subject", activity=detail.slot.activity_name, ref=detail.ref
+        ),
+        localizer=localizer,
+        template_name="reservations/templates/reservation",
+        variables={
+            "kind": kind,
+            "has_tickets": has_tickets,
+            "reservation": detail,
+            "location": view.location,
+            "time_range": format_time_range(detail, view.location, localizer),
+            "page_url": view.page_url,
+        },
+        attachments=(
+            [await render_tickets_file(view), render_calendar_file(context, view)]
+            if has_tickets
+            else []
+        ),
+    )
 
 
-def build_printed_tickets(
-    detail: ReservationDetail, location: Location, localizer: Localizer
-) -> list[PrintedTicket]:
-    return [
-        PrintedTicket(
-            code=ticket.code,
-            location_name=location.name,
-            address=location.address,
-            activity_name=detail.slot.activity_name,
-            date_text=localizer.format_date(ticket.valid_date),
-            time_text=format_time_range(detail, location, localizer),
-            label=ticket.label,
-            holder_text=" · ".join(filter(None, [detail.ref, detail.customer_name])),
-        )
-        for ticket in detail.tickets
-        if ticket.status is not TicketStatus.VOID
-    ]
-
-
-async def send_tickets(context: Context, payload: dict[str, Any]) -> None:
+async def send_reservation_mail(context: Context, payload: dict[str, Any]) -> None:
     reservation = await context.get_record(Reservation, UUID(payload["reservation_id"]))
-    if reservation.status in STATUSES_WITHOUT_TICKETS or reservation.customer_id is None:
+    kind = MailKind(payload["kind"])
+    lacks_tickets = reservation.status in STATUSES_WITHOUT_TICKETS
+    if reservation.customer_id is None or (lacks_tickets and kind is not MailKind.CANCELLATION):
         return
     customer = await context.get_record(Customer, reservation.customer_id)
     if customer.email is None:
         return
-    detail = await get_reservation_detail(context, reservation.id)
-    location = await get_location(context, reservation.location_id)
-    localizer = await get_customer_localizer(context, customer)
-    subject = localizer.translate_text(
-        "reservations.tickets_subject", activity=detail.slot.activity_name, ref=detail.ref
-    )
-    pdf = await asyncio.to_thread(
-        render_tickets_pdf, subject, build_printed_tickets(detail, location, localizer)
-    )
-    filename = localizer.translate_text("reservations.tickets_filename", ref=detail.ref)
     try:
-        await send_mail(
-            context,
-            recipient=customer.email,
-            subject=subject,
-            localizer=localizer,
-            template_name="reservations/templates/tickets",
-            variables={
-                "reservation": detail,
-                "location": location,
-                "time_range": format_time_range(detail, location, localizer),
-            },
-            attachments=[Attachment(filename, "application/pdf", pdf)],
-        )
-    except MailRejectedError:
+        await deliver_mail(context, reservation, kind, customer.email)
+    except Exception as error:
+        is_overdue = context.now >= datetime.fromisoformat(payload["deadline"])
+        if not (isinstance(error, MailRejectedError) or is_overdue):
+            raise
         record_reservation_event(context, reservation, AuditAction.RESERVATION_MAIL_FAILED)
     else:
-        record_reservation_event(context, reservation, AuditAction.RESERVATION_TICKETS_SENT)
+        record_reservation_event(context, reservation, SENT_ACTIONS[kind])

@@ -2,10 +2,11 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped
 
 from gatehouse.core.database import LocationRecord, create_foreign_key
+from gatehouse.core.schemas import Language
 
 MIN_GROUP_SIZE = 10
 
@@ -30,6 +31,7 @@ class Reservation(LocationRecord):
     __table_args__ = (
         UniqueConstraint("organization_id", "ref"),
         Index(None, "location_id", "starts_at", "id"),
+        Index(None, "location_id", "hold_expires_at", postgresql_where=text("status = 'pending'")),
     )
 
     ref: Mapped[str]
@@ -43,6 +45,10 @@ class Reservation(LocationRecord):
     participant_count: Mapped[int]
     status: Mapped[ReservationStatus]
     source: Mapped[ReservationSource]
+    # Set while an online payment is awaited. On a cancelled reservation, it marks an expired hold.
+    hold_expires_at: Mapped[datetime | None]
+    # The language in which it was booked online; None uses the customer's.
+    language: Mapped[Language | None]
     note: Mapped[str]
     version: Mapped[int]
     created_at: Mapped[datetime]

@@ -5,7 +5,15 @@ from pypdf import PdfReader
 
 from gatehouse.core.codes import format_code
 from gatehouse.core.services import MailRejectedError
-from tests.support.factories import create_customer, create_reservation, get_reservation
+from tests.support.factories import (
+    build_lines,
+    cancel_reservation,
+    create_customer,
+    create_payment,
+    create_reservation,
+    get_reservation,
+    patch_reservation,
+)
 
 
 @pytest.fixture
@@ -19,7 +27,7 @@ async def reservation(venue):
 async def test_confirmation_attaches_a_pdf_with_every_code(server, mailer, reservation):
     await server.run_due_jobs()
 
-    [attachment] = mailer.messages[0].iter_attachments()
+    attachment, _ = mailer.messages[0].iter_attachments()
     pages = PdfReader(BytesIO(attachment.get_content())).pages
     text = "".join(page.extract_text() for page in pages)
     assert all(format_code(ticket["code"]) in text for ticket in reservation["tickets"])
@@ -56,6 +64,48 @@ async def test_rejected_mail_shows_in_the_history(venue, server, mailer, reserva
 
     history = (await get_reservation(venue, reservation))["history"]
     assert history[0]["action"] == "reservation.mail_failed"
+
+
+async def test_two_day_outage_shows_in_the_history(venue, server, mailer, clock, reservation):
+    mailer.error = ConnectionError()
+    clock.advance_time(days=2)
+
+    await server.run_due_jobs()
+
+    history = (await get_reservation(venue, reservation))["history"]
+    assert history[0]["action"] == "reservation.mail_failed"
+
+
+async def test_confirmation_attaches_a_calendar_event(server, mailer, reservation):
+    await server.run_due_jobs()
+
+    _, attachment = mailer.messages[0].iter_attachments()
+    assert "DTSTART:20270710T120000Z" in attachment.get_content()
+
+
+async def test_changed_quantities_are_mailed(venue, server, mailer, reservation):
+    await patch_reservation(venue, reservation, lines=build_lines(venue, 3))
+
+    await server.run_due_jobs()
+
+    assert "a été modifiée" in mailer.messages[1]["Subject"]
+
+
+async def test_changed_note_is_not_mailed(venue, server, mailer, reservation):
+    await patch_reservation(venue, reservation, note="Birthday")
+
+    await server.run_due_jobs()
+
+    assert len(mailer.messages) == 1
+
+
+async def test_cancellation_mail_states_the_refund(venue, server, mailer, reservation):
+    await create_payment(venue, reservation, 10000)
+    await cancel_reservation(venue, reservation, keptCents=2000)
+
+    await server.run_due_jobs()
+
+    assert "À vous rembourser  80,00" in mailer.messages[-1].get_body(("plain",)).get_content()
 
 
 async def test_resend_needs_an_address(venue):

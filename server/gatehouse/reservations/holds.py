@@ -1,0 +1,86 @@
+"""Holds: pending reservations that keep their capacity while an online payment is made."""
+
+from collections import Counter
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, ScalarSelect, func, select
+
+from gatehouse.audit.models import AuditAction
+from gatehouse.core.context import Actor, Context
+from gatehouse.jobs.service import schedule_job
+from gatehouse.reservations.aggregate import ReservationAggregate, lock_reservation
+from gatehouse.reservations.mail import schedule_tickets_mail
+from gatehouse.reservations.models import Reservation, ReservationStatus
+from gatehouse.scheduling.capacity import change_booked_count
+from gatehouse.scheduling.models import Slot
+
+HOLD_DURATION = timedelta(minutes=30)
+RELEASE_HOLDS_JOB = "reservations.release_holds"
+
+
+def match_overdue_hold(now: datetime) -> ColumnElement[bool]:
+    return (Reservation.status == ReservationStatus.PENDING) & (Reservation.hold_expires_at <= now)
+
+
+def select_overdue_count(now: datetime) -> ScalarSelect[int]:
+    """The part of the enclosing query's `Slot.booked_count` that overdue holds still occupy."""
+    return (
+        select(func.coalesce(func.sum(Reservation.participant_count), 0))
+        .where(Reservation.slot_id == Slot.id, match_overdue_hold(now))
+        .correlate(Slot)
+        .scalar_subquery()
+    )
+
+
+def start_hold(aggregate: ReservationAggregate) -> None:
+    context, reservation = aggregate.context, aggregate.reservation
+    reservation.hold_expires_at = context.now + HOLD_DURATION
+    payload = {"location_id": reservation.location_id}
+    schedule_job(context, RELEASE_HOLDS_JOB, payload, run_at=reservation.hold_expires_at)
+
+
+def confirm_hold(aggregate: ReservationAggregate) -> None:
+    """Issue and mail the tickets of a reservation that already occupies its capacity."""
+    aggregate.reservation.status = ReservationStatus.CONFIRMED
+    aggregate.reservation.hold_expires_at = None
+    aggregate.reconcile_tickets()
+    aggregate.record_event(AuditAction.RESERVATION_HOLD_CONFIRMED)
+    schedule_tickets_mail(aggregate.context, aggregate.reservation.id)
+
+
+async def end_holds(context: Context, reservation_ids: Sequence[UUID], action: AuditAction) -> None:
+    """Cancel the pending reservations, which the caller has locked, and free their capacity."""
+    counts_by_slot: Counter[UUID] = Counter()
+    for reservation_id in reservation_ids:
+        aggregate = await lock_reservation(context, reservation_id)
+        for line in aggregate.lines:
+            aggregate.ledger.set_line_total(line, 0)
+        aggregate.ledger.rebalance_allocations()
+        aggregate.reservation.status = ReservationStatus.CANCELLED
+        aggregate.record_event(action)
+        counts_by_slot[aggregate.slot.id] += aggregate.reservation.participant_count
+    for slot_id, count in sorted(counts_by_slot.items()):
+        await change_booked_count(context, slot_id, -count)
+
+
+async def release_overdue_holds(
+    context: Context, location_id: UUID, *, except_id: UUID | None = None
+) -> None:
+    """Covers the whole location, because slots that share a resource limit each other."""
+    system_context = context.bind_actor(Actor.create_system_actor(context.actor.organization_id))
+    reservation_ids = await context.db_session.scalars(
+        context.select_records(Reservation)
+        .with_only_columns(Reservation.id)
+        .where(Reservation.location_id == location_id, match_overdue_hold(context.now))
+        .where(Reservation.id != except_id)
+        .order_by(Reservation.id)
+        .with_for_update(key_share=True)
+    )
+    await end_holds(system_context, reservation_ids.all(), AuditAction.RESERVATION_HOLD_EXPIRED)
+
+
+async def run_release_job(context: Context, payload: dict[str, Any]) -> None:
+    await release_overdue_holds(context, UUID(payload["location_id"]))
