@@ -1,6 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
 import { fileSharing } from './fileSharing';
+import { createNetworkPrinter } from './networkPrinter';
+import { printDialog } from './printDialog';
+import { standaloneTerminal } from './standaloneTerminal';
 import { tokenStorage } from './tokenStorage';
 import type { Services } from './types';
 
@@ -9,6 +12,9 @@ export function createServices(apiUrl: string): Services {
     apiUrl: apiUrl.replace(/\/$/, ''),
     tokenStorage,
     fileSharing,
+    paymentTerminal: standaloneTerminal,
+    createNetworkPrinter,
+    printDialog,
     generateId: randomUUID,
   };
 }

@@ -7,11 +7,14 @@ import { Dimensions, Linking } from 'react-native';
 
 import { client } from '@/api/generated/client.gen';
 import { App } from '@/app/App';
+import { standaloneTerminal } from '@/services/standaloneTerminal';
 import { useAuthStore } from '@/stores/authStore';
 import { useConnectionStore } from '@/stores/connectionStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
-const STORES = [useAuthStore, useConnectionStore, usePreferencesStore];
+import { fakePrinter, useFakePrinterStore } from '../../dev/devices/fakePrinter';
+
+const STORES = [useAuthStore, useConnectionStore, useFakePrinterStore, usePreferencesStore];
 
 function createTokenStorage(initialToken) {
   let token = initialToken ?? null;
@@ -32,6 +35,9 @@ export async function renderApp(apiClient?, { path = '', width = 390, ...service
     apiUrl: process.env.TEST_API_URL,
     tokenStorage: createTokenStorage(apiClient?.token),
     fileSharing: { shareFile: jest.fn() },
+    paymentTerminal: standaloneTerminal,
+    createNetworkPrinter: () => fakePrinter,
+    printDialog: { printHtml: jest.fn() },
     generateId: randomUUID,
     ...serviceOverrides,
   };

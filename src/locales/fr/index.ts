@@ -6,6 +6,7 @@ export * from './common';
 export * from './customers';
 export * from './errors';
 export * from './network';
+export * from './printing';
 export * from './reservations';
 export * from './scanner';
 export * from './shell';

@@ -1,0 +1,2 @@
+export * from './TestPrintButton';
+export * from './usePrinter';
