@@ -1,6 +1,6 @@
 import { type DrawerContentComponentProps, useDrawerStatus } from '@react-navigation/drawer';
-import { CommonActions } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { CommonActions, NavigationContainerRefContext } from '@react-navigation/native';
+import { type ReactElement, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -46,6 +46,7 @@ function MenuItem(props: { name: SectionName; isActive: boolean; onPress(): void
 
 export function DrawerMenu({ navigation, state }: DrawerContentComponentProps): ReactElement {
   const { t } = useTranslation();
+  const container = useContext(NavigationContainerRefContext);
   const { member } = useWorkspace();
   const { top, bottom } = useSafeAreaInsets();
   const { isDesktop } = useBreakpoint();
@@ -59,12 +60,14 @@ export function DrawerMenu({ navigation, state }: DrawerContentComponentProps): 
 
   function openSection(name: SectionName): void {
     navigation.closeDrawer();
+    // The drawer's own state omits the stack until the first navigation; the container has it.
+    const currentRoutes = container?.getRootState()?.routes[0]?.state?.routes;
     // The first section stays underneath, so that Android's back button returns to it.
     const routes = [...new Set([homeName ?? name, name])].map((routeName) => ({
       name: routeName,
-      key: stackState?.routes.find((route) => route.name === routeName)?.key,
+      key: currentRoutes?.find((route) => route.name === routeName)?.key,
     }));
-    navigation.dispatch({ ...CommonActions.reset({ routes }), target: stackState?.key });
+    container?.dispatch(CommonActions.reset({ routes }));
   }
 
   return (
