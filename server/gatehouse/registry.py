@@ -13,6 +13,8 @@ from gatehouse.core.idempotency import delete_expired_idempotency_records
 from gatehouse.core.rate_limits import delete_expired_rate_limit_counters
 from gatehouse.customers.router import router as customers_router
 from gatehouse.daily_plan.router import router as daily_plan_router
+from gatehouse.files.router import router as files_router
+from gatehouse.files.service import delete_unattached_files
 from gatehouse.inventory.router import router as inventory_router
 from gatehouse.jobs.queue import delete_consumed_broker_messages
 from gatehouse.jobs.service import JobHandler, enqueue_due_jobs
@@ -27,6 +29,7 @@ ROUTERS = [
     health_router,
     auth_router,
     live_router,
+    files_router,
     venues_router,
     team_router,
     customers_router,
@@ -46,6 +49,7 @@ JOB_HANDLERS: dict[str, JobHandler] = {
 PERIODIC_TASKS: dict[Callable[[Transaction], Awaitable[None]], timedelta] = {
     enqueue_due_jobs: timedelta(seconds=10),
     delete_consumed_broker_messages: timedelta(minutes=10),
+    delete_unattached_files: timedelta(minutes=10),
     delete_expired_idempotency_records: timedelta(minutes=10),
     delete_expired_rate_limit_counters: timedelta(minutes=10),
     sign_in.delete_expired_credentials: timedelta(minutes=10),

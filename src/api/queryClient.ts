@@ -8,6 +8,7 @@ const TAGS_BY_ENTITY: Record<Entity, readonly string[]> = {
   activity: ['catalog', 'slots'],
   customer: ['customers', 'reservations'],
   location: ['locations'],
+  organization: ['auth', 'locations'],
   product: ['inventory'],
   reservation: ['reservations', 'slots'],
   slot: ['slots'],

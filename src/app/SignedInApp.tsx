@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useEffect, useMemo } from 'react';
 
 import { getCurrentMemberOptions, listLocationsOptions } from '@/api';
 import { useLiveUpdates } from '@/api/useLiveUpdates';
@@ -25,6 +25,12 @@ export function SignedInApp({ token }: { token: string }): ReactElement {
     () => member && locations && location && { member, locations, location },
     [member, locations, location],
   );
+
+  // The device keeps the language for the sign-in screen.
+  const language = member?.language;
+  useEffect(() => {
+    if (language) usePreferencesStore.setState({ language });
+  }, [language]);
 
   if (!member || !locations) {
     return <ConnectingPage hasFailed={memberQuery.isError || locationsQuery.isError} />;

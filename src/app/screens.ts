@@ -7,8 +7,10 @@ import type { PageProps } from '@/lib/navigation';
 
 import { CheckInPage } from './(staff)/check-in/page';
 import { NewBookingPage } from './(staff)/new-booking/page';
+import { OrganizationPage } from './(staff)/organization/page';
 import { ReservationPage } from './(staff)/reservation/page';
 import { ReservationsPage } from './(staff)/reservations/page';
+import { SettingsPage } from './(staff)/settings/page';
 import { SlotPage } from './(staff)/slot/page';
 import { TodayPage } from './(staff)/today/page';
 
@@ -44,9 +46,15 @@ export const SECTIONS: { [Name in keyof SectionParams]: SectionDefinition<Name> 
     icon: 'maximize',
     group: 'frontDesk',
   },
+  Settings: { page: SettingsPage, path: 'settings', icon: 'settings', group: 'manage' },
 };
 
 export const DETAILS: { [Name in keyof DetailParams]: ScreenDefinition<Name> } = {
+  Organization: {
+    page: OrganizationPage,
+    path: 'settings/organization',
+    permissions: ['organization.manage'],
+  },
   Slot: { page: SlotPage, path: 'sessions/:slotId', permissions: ['slot.view'] },
   Reservation: {
     page: ReservationPage,

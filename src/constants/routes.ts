@@ -3,10 +3,12 @@ export type SectionParams = {
   Today: undefined;
   Reservations: undefined;
   CheckIn: undefined;
+  Settings: undefined;
 };
 
 /** The screens that are pushed above a section. */
 export type DetailParams = {
+  Organization: undefined;
   Slot: { slotId: string };
   Reservation: { reservationId: string };
   NewBooking: { date?: string; slotId?: string } | undefined;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { filePicker } from './filePicker';
 import { fileSharing } from './fileSharing';
 import { createNetworkPrinter } from './networkPrinter';
 import { printDialog } from './printDialog';
@@ -10,6 +11,7 @@ import type { Services } from './types';
 export function createServices(apiUrl: string): Services {
   return {
     apiUrl: apiUrl.replace(/\/$/, ''),
+    filePicker,
     tokenStorage,
     fileSharing,
     paymentTerminal: standaloneTerminal,

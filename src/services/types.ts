@@ -24,9 +24,23 @@ export type PrinterService = {
 
 export type PrintDialog = { printHtml(html: string): Promise<void> };
 
+export type PickedFile = {
+  name: string;
+  sizeBytes?: number;
+  /** A part for `FormData`: a Blob in a browser, or a local file's descriptor on a phone. */
+  content: Blob | { uri: string; name: string; type: string };
+};
+
+/** Each resolves to null when the user cancels. */
+export type FilePicker = {
+  pickImage(): Promise<PickedFile | null>;
+  pickDocument(): Promise<PickedFile | null>;
+};
+
 /** What an entry point hands to the app. */
 export type Services = {
   apiUrl: string;
+  filePicker: FilePicker;
   tokenStorage: TokenStorage;
   fileSharing: FileSharing;
   paymentTerminal: PaymentTerminal;

@@ -13,8 +13,18 @@ class AuditAction(StrEnum):
     """Each value is "<subject type>.<event>"."""
 
     ACTIVITY_CREATED = "activity.created"
+    ACTIVITY_ARCHIVED = "activity.archived"
+    ACTIVITY_OPENING_HOURS_CHANGED = "activity.opening_hours_changed"
+    ACTIVITY_UPDATED = "activity.updated"
+    ORGANIZATION_BANK_CHANGED = "organization.bank_changed"
+    ORGANIZATION_UPDATED = "organization.updated"
     CUSTOMER_UPDATED = "customer.updated"
     LOCATION_CREATED = "location.created"
+    LOCATION_CLOSURE_ADDED = "location.closure_added"
+    LOCATION_CLOSURE_REMOVED = "location.closure_removed"
+    LOCATION_SLOTS_CLOSED = "location.slots_closed"
+    LOCATION_SLOTS_OPENED = "location.slots_opened"
+    LOCATION_UPDATED = "location.updated"
     MEMBER_CREATED = "member.created"
 
     PRODUCT_CREATED = "product.created"
@@ -41,8 +51,12 @@ class AuditAction(StrEnum):
     SLOT_CREATED = "slot.created"
     SLOT_CAPACITY_CHANGED = "slot.capacity_changed"
     SLOT_CLOSED = "slot.closed"
+    SLOT_REMOVED = "slot.removed"
     SLOT_OPENED = "slot.opened"
 
+    TICKET_TYPE_ARCHIVED = "ticket_type.archived"
+    TICKET_TYPE_PRICE_CHANGED = "ticket_type.price_changed"
+    TICKET_TYPE_UPDATED = "ticket_type.updated"
     TICKET_TYPE_CREATED = "ticket_type.created"
 
 

@@ -32,6 +32,7 @@ class CurrentMember(ResponseModel):
     id: UUID
     display_name: str
     email: str
+    language: Language | None = None
     role: Role
     permissions: list[Permission]
     organization: OrganizationSummary

@@ -23,6 +23,8 @@ class Activity(LocationRecord):
     capacity: Mapped[int]
     admission: Mapped[Admission]
     online_sellable: Mapped[bool]
+    description: Mapped[str] = mapped_column(default="", server_default="")
+    photo_file_id: Mapped[UUID | None] = create_foreign_key("files")
     archived: Mapped[bool] = mapped_column(default=False)
     version: Mapped[int] = mapped_column(default=1)
 

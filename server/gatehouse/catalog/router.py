@@ -1,4 +1,5 @@
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Query
 
@@ -10,6 +11,7 @@ from gatehouse.catalog.schemas import (
     ActivityResponse,
     TicketTypeCreate,
     TicketTypeResponse,
+    TicketTypeUpdate,
 )
 from gatehouse.core.context import Context
 from gatehouse.core.pagination import Page
@@ -39,3 +41,12 @@ async def create_activity(body: ActivityCreate, context: ManagerContext) -> Acti
 @router.post("/ticket-types", status_code=201)
 async def create_ticket_type(body: TicketTypeCreate, context: ManagerContext) -> TicketTypeResponse:
     return TicketTypeResponse.from_record(await service.create_ticket_type(context, body))
+
+
+@router.patch("/ticket-types/{ticket_type_id}")
+async def update_ticket_type(
+    ticket_type_id: UUID, body: TicketTypeUpdate, context: ManagerContext
+) -> TicketTypeResponse:
+    """Lines that were already sold keep their label, price and VAT rate."""
+    ticket_type = await service.update_ticket_type(context, ticket_type_id, body)
+    return TicketTypeResponse.from_record(ticket_type)

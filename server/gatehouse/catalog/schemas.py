@@ -4,7 +4,16 @@ from uuid import UUID
 from pydantic import Field, StrictBool
 
 from gatehouse.catalog.models import Admission
-from gatehouse.core.schemas import Capacity, Cents, Name, RequestModel, ResponseModel, VatRate
+from gatehouse.core.schemas import (
+    Capacity,
+    Cents,
+    MultilineText,
+    Name,
+    RequestModel,
+    ResponseModel,
+    VatRate,
+)
+from gatehouse.core.updates import UpdateRequest
 
 DurationMinutes = Annotated[int, Field(strict=True, ge=1, le=24 * 60)]
 
@@ -16,6 +25,19 @@ class ActivityCreate(RequestModel):
     capacity: Capacity
     online_sellable: StrictBool
     admission: Admission = Admission.TIMED
+    description: MultilineText = ""
+    photo_file_id: UUID | None = None
+
+
+class ActivityUpdate(UpdateRequest):
+    name: Name | None = None
+    duration_min: DurationMinutes | None = None
+    capacity: Capacity | None = None
+    online_sellable: StrictBool | None = None
+    admission: Admission | None = None
+    description: MultilineText | None = None
+    photo_file_id: UUID | None = None
+    archived: StrictBool | None = None
 
 
 class ActivityQuery(RequestModel):
@@ -28,6 +50,14 @@ class TicketTypeCreate(RequestModel):
     price_cents: Cents
     vat_rate: VatRate
     staff_only: StrictBool = False
+
+
+class TicketTypeUpdate(UpdateRequest):
+    label: Name | None = None
+    price_cents: Cents | None = None
+    vat_rate: VatRate | None = None
+    staff_only: StrictBool | None = None
+    archived: StrictBool | None = None
 
 
 class TicketTypeResponse(ResponseModel):
@@ -49,6 +79,8 @@ class ActivityResponse(ResponseModel):
     capacity: int
     admission: Admission
     online_sellable: bool
+    description: str
+    photo_file_id: UUID | None
     archived: bool
     version: int
     ticket_types: list[TicketTypeResponse]

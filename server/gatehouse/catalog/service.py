@@ -4,14 +4,24 @@ from uuid import UUID
 from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry
 from gatehouse.catalog.models import Activity, TicketType
-from gatehouse.catalog.schemas import ActivityCreate, ActivityResponse, TicketTypeCreate
+from gatehouse.catalog.schemas import (
+    ActivityCreate,
+    ActivityResponse,
+    TicketTypeCreate,
+    TicketTypeUpdate,
+)
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
+from gatehouse.core.updates import apply_update
+from gatehouse.files.models import FileKind
+from gatehouse.files.service import attach_file
 from gatehouse.organizations.service import get_location
 
 
 async def create_activity(context: Context, request: ActivityCreate) -> Activity:
     location = await get_location(context, request.location_id)
+    if request.photo_file_id:
+        await attach_file(context, request.photo_file_id, FileKind.IMAGE)
     activity = context.add_record(Activity(**request.model_dump()))
     record_audit_entry(context, AuditAction.ACTIVITY_CREATED, activity.id, location.id)
     context.publish_change(Entity.ACTIVITY, activity.id, location.id)
@@ -33,6 +43,30 @@ async def create_ticket_type(context: Context, request: TicketTypeCreate) -> Tic
     )
     context.publish_change(Entity.ACTIVITY, activity.id, activity.location_id)
     await context.db_session.flush()
+    return ticket_type
+
+
+async def update_ticket_type(
+    context: Context, ticket_type_id: UUID, request: TicketTypeUpdate
+) -> TicketType:
+    ticket_type = await context.get_record(TicketType, ticket_type_id, lock=True)
+    previous_values = apply_update(ticket_type, request)
+    if "price_cents" in previous_values:
+        record_audit_entry(
+            context,
+            AuditAction.TICKET_TYPE_PRICE_CHANGED,
+            ticket_type.id,
+            ticket_type.location_id,
+            previous_price_cents=previous_values.pop("price_cents"),
+            price_cents=ticket_type.price_cents,
+        )
+    if previous_values:
+        is_archived = "archived" in previous_values and ticket_type.archived
+        action = (
+            AuditAction.TICKET_TYPE_ARCHIVED if is_archived else AuditAction.TICKET_TYPE_UPDATED
+        )
+        record_audit_entry(context, action, ticket_type.id, ticket_type.location_id)
+    context.publish_change(Entity.ACTIVITY, ticket_type.activity_id, ticket_type.location_id)
     return ticket_type
 
 

@@ -27,6 +27,7 @@ class Entity(StrEnum):
     ACTIVITY = "activity"
     CUSTOMER = "customer"
     LOCATION = "location"
+    ORGANIZATION = "organization"
     PRODUCT = "product"
     RESERVATION = "reservation"
     SLOT = "slot"

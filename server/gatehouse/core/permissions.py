@@ -36,6 +36,7 @@ class Permission(StrEnum):
 
     CATALOG_MANAGE = "catalog.manage"
     LOCATION_MANAGE = "location.manage"
+    ORGANIZATION_MANAGE = "organization.manage"
     MEMBER_MANAGE = "member.manage"
 
 

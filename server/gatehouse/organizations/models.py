@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint, Uuid
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -15,6 +15,16 @@ class Organization(Record):
 
     name: Mapped[str]
     language: Mapped[Language]
+    # The seller's details on documents; empty until the owner enters them.
+    legal_name: Mapped[str] = mapped_column(default="", server_default="")
+    address: Mapped[str] = mapped_column(default="", server_default="")
+    siren: Mapped[str] = mapped_column(default="", server_default="")
+    vat_number: Mapped[str] = mapped_column(default="", server_default="")
+    iban: Mapped[str] = mapped_column(default="", server_default="")
+    bic: Mapped[str] = mapped_column(default="", server_default="")
+    # `use_alter` breaks the cycle with `files.organization_id`.
+    logo_file_id: Mapped[UUID | None] = mapped_column(ForeignKey("files.id", use_alter=True))
+    version: Mapped[int] = mapped_column(default=1, server_default="1")
     # {role: {permission: allowed}}, for the permissions that differ from the role's defaults.
     role_permission_overrides: Mapped[dict[str, Any]] = mapped_column(default=dict)
 
@@ -35,6 +45,8 @@ class Member(OrganizationRecord):
 
     display_name: Mapped[str]
     email: Mapped[str]
+    # None follows the device's language.
+    language: Mapped[Language | None]
     role: Mapped[Role]
     # Ignored for owners, who reach every location.
     location_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))

@@ -5,8 +5,15 @@ from gatehouse.core.context import Context
 from gatehouse.core.pagination import Page
 from gatehouse.core.permissions import Permission
 from gatehouse.core.routing import create_router
+from gatehouse.organizations import service as organizations
 from gatehouse.venues import service
-from gatehouse.venues.schemas import LocationCreate, LocationResponse
+from gatehouse.venues.schemas import (
+    LocationCreate,
+    LocationResponse,
+    MemberLanguageUpdate,
+    OrganizationResponse,
+    OrganizationUpdate,
+)
 
 router = create_router("locations")
 
@@ -24,3 +31,21 @@ async def create_location(
     context: Annotated[Context, require_permission(Permission.LOCATION_MANAGE)],
 ) -> LocationResponse:
     return LocationResponse.from_record(await service.create_location(context, body))
+
+
+@router.get("/organization")
+async def get_organization(context: MemberContext) -> OrganizationResponse:
+    return OrganizationResponse.from_record(await organizations.get_organization(context))
+
+
+@router.patch("/organization")
+async def update_organization(
+    body: OrganizationUpdate,
+    context: Annotated[Context, require_permission(Permission.ORGANIZATION_MANAGE)],
+) -> OrganizationResponse:
+    return OrganizationResponse.from_record(await service.update_organization(context, body))
+
+
+@router.put("/me/language", status_code=204)
+async def set_member_language(body: MemberLanguageUpdate, context: MemberContext) -> None:
+    await service.set_member_language(context, body.language)

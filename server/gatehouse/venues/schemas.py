@@ -3,9 +3,18 @@ from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator
+from pydantic import AfterValidator, ValidatorFunctionWrapHandler, WrapValidator
 
-from gatehouse.core.schemas import MultilineText, Name, RequestModel, ResponseModel
+from gatehouse.core.identifiers import Bic, Iban, Siren, VatNumber
+from gatehouse.core.schemas import (
+    Language,
+    MultilineText,
+    Name,
+    RequestModel,
+    ResponseModel,
+    SingleLineText,
+)
+from gatehouse.core.updates import UpdateRequest
 
 get_timezone_names = cache(available_timezones)
 
@@ -16,6 +25,12 @@ def validate_timezone(timezone: str) -> str:
     return timezone
 
 
+def accept_blank(value: object, validate_value: ValidatorFunctionWrapHandler) -> object:
+    """A blank identifier clears the field, and is exempt from the check digits."""
+    return "" if isinstance(value, str) and not value.strip() else validate_value(value)
+
+
+BlankAsEmpty = WrapValidator(accept_blank)
 Timezone = Annotated[Name, AfterValidator(validate_timezone)]
 
 
@@ -31,3 +46,39 @@ class LocationResponse(ResponseModel):
     timezone: str
     address: str
     version: int
+
+
+class LocationUpdate(UpdateRequest):
+    name: Name | None = None
+    timezone: Timezone | None = None
+    address: MultilineText | None = None
+
+
+class OrganizationUpdate(UpdateRequest):
+    name: Name | None = None
+    language: Language | None = None
+    legal_name: SingleLineText | None = None
+    address: MultilineText | None = None
+    siren: Annotated[Siren | None, BlankAsEmpty] = None
+    vat_number: Annotated[VatNumber | None, BlankAsEmpty] = None
+    iban: Annotated[Iban | None, BlankAsEmpty] = None
+    bic: Annotated[Bic | None, BlankAsEmpty] = None
+    logo_file_id: UUID | None = None
+
+
+class OrganizationResponse(ResponseModel):
+    id: UUID
+    name: str
+    language: Language
+    legal_name: str
+    address: str
+    siren: str
+    vat_number: str
+    iban: str
+    bic: str
+    logo_file_id: UUID | None
+    version: int
+
+
+class MemberLanguageUpdate(RequestModel):
+    language: Language

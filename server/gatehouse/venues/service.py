@@ -2,8 +2,12 @@ from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
-from gatehouse.organizations.models import Location
-from gatehouse.venues.schemas import LocationCreate
+from gatehouse.core.schemas import Language
+from gatehouse.core.updates import apply_update
+from gatehouse.files.models import FileKind
+from gatehouse.files.service import attach_file
+from gatehouse.organizations.models import Location, Member, Organization
+from gatehouse.venues.schemas import LocationCreate, OrganizationUpdate
 
 
 async def create_location(context: Context, request: LocationCreate) -> Location:
@@ -19,3 +23,26 @@ async def list_locations(context: Context) -> list[Location]:
         context.select_records(Location).order_by(Location.id)
     )
     return [location for location in locations if context.actor.has_location(location.id)]
+
+
+async def update_organization(context: Context, request: OrganizationUpdate) -> Organization:
+    organization = await context.db_session.get_one(
+        Organization,
+        context.actor.organization_id,
+        with_for_update={"key_share": True},
+        populate_existing=True,
+    )
+    if request.logo_file_id:
+        await attach_file(context, request.logo_file_id, FileKind.IMAGE)
+    previous_values = apply_update(organization, request)
+    if previous_values.keys() & {"iban", "bic"}:
+        record_audit_entry(context, AuditAction.ORGANIZATION_BANK_CHANGED, organization.id, None)
+    if previous_values.keys() - {"iban", "bic"}:
+        record_audit_entry(context, AuditAction.ORGANIZATION_UPDATED, organization.id, None)
+    context.publish_change(Entity.ORGANIZATION, organization.id, None)
+    return organization
+
+
+async def set_member_language(context: Context, language: Language) -> None:
+    member = await context.db_session.get_one(Member, context.actor.member_id)
+    member.language = language

@@ -2,19 +2,16 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Button, Field, ListRow, SegmentedControl, Sheet, Touchable } from '@/components';
+import { Avatar, Button, ListRow, Sheet, Touchable } from '@/components';
 import { useWorkspace } from '@/features/workspace';
-import { LANGUAGES } from '@/lib/language';
 import { joinDetails } from '@/lib/text';
-import { useLanguage } from '@/lib/useLanguage';
-import { usePreferencesStore } from '@/stores/preferencesStore';
 
+import { LanguageField } from './LanguageField';
 import { SignOutSheet } from './SignOutSheet';
 
 export function AccountButton(): ReactElement {
   const { t } = useTranslation();
   const { member } = useWorkspace();
-  const language = useLanguage();
   const [openSheet, setOpenSheet] = useState<'account' | 'signOut' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   return (
@@ -33,13 +30,7 @@ export function AccountButton(): ReactElement {
             title={member.displayName}
             subtitle={joinDetails(t(`shell.roles.${member.role}`), member.email)}
           />
-          <Field label={t('shell.language')}>
-            <SegmentedControl
-              options={LANGUAGES.map((value) => ({ value, label: t(`shell.languages.${value}`) }))}
-              value={language}
-              onChange={(value) => usePreferencesStore.setState({ language: value })}
-            />
-          </Field>
+          <LanguageField />
           <Button
             label={t('shell.signOut')}
             icon="log-out"

@@ -1,5 +1,6 @@
 export * from './DiscardGuard';
 export * from './FormPage';
+export * from './LanguageField';
 export * from './screens';
 export * from './SignOutSheet';
 export * from './WelcomeScreen';

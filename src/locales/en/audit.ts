@@ -1,11 +1,23 @@
 export const audit = {
   activity: {
+    archived: 'Activity archived',
+    opening_hours_changed: 'Opening hours changed',
+    updated: 'Activity changed',
     created: 'Activity created',
   },
   customer: {
     updated: 'Customer details changed',
   },
+  organization: {
+    bank_changed: 'Bank details changed',
+    updated: 'Organization details changed',
+  },
   location: {
+    closure_added: 'Closure days added',
+    closure_removed: 'Closure days removed',
+    slots_closed: 'Sessions closed over a period ({{slotCount}})',
+    slots_opened: 'Sessions reopened over a period ({{slotCount}})',
+    updated: 'Location changed',
     created: 'Location created',
   },
   member: {
@@ -37,12 +49,17 @@ export const audit = {
     tickets_sent: 'Tickets sent by e-mail',
   },
   slot: {
+    removed: 'Session removed',
     capacity_changed: 'Capacity changed from {{previousCapacity}} to {{capacity}}',
     closed: 'Session closed',
     created: 'Session added',
     opened: 'Session reopened',
   },
   ticket_type: {
+    archived: 'Ticket type archived',
+    price_changed: 'Price changed from {{previousPriceCents}} to {{priceCents}}',
+    price_changed_noAmount: 'Price changed',
+    updated: 'Ticket type changed',
     created: 'Ticket type created',
   },
 };

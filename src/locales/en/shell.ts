@@ -20,6 +20,7 @@ export const shell = {
     staff: 'Staff',
   },
   sections: {
+    Settings: 'Settings',
     Today: 'Today',
     Reservations: 'Reservations',
     CheckIn: 'Check-in',

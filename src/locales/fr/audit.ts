@@ -1,11 +1,23 @@
 export const audit = {
   activity: {
+    archived: 'Activité archivée',
+    opening_hours_changed: 'Horaires modifiés',
+    updated: 'Activité modifiée',
     created: 'Activité créée',
   },
   customer: {
     updated: 'Fiche client modifiée',
   },
+  organization: {
+    bank_changed: 'Coordonnées bancaires modifiées',
+    updated: 'Informations de l’organisation modifiées',
+  },
   location: {
+    closure_added: 'Jours de fermeture ajoutés',
+    closure_removed: 'Jours de fermeture retirés',
+    slots_closed: 'Séances fermées sur une période ({{slotCount}})',
+    slots_opened: 'Séances rouvertes sur une période ({{slotCount}})',
+    updated: 'Site modifié',
     created: 'Site créé',
   },
   member: {
@@ -37,12 +49,17 @@ export const audit = {
     tickets_sent: 'Billets envoyés par e-mail',
   },
   slot: {
+    removed: 'Séance supprimée',
     capacity_changed: 'Capacité passée de {{previousCapacity}} à {{capacity}}',
     closed: 'Séance fermée',
     created: 'Séance ajoutée',
     opened: 'Séance rouverte',
   },
   ticket_type: {
+    archived: 'Tarif archivé',
+    price_changed: 'Prix passé de {{previousPriceCents}} à {{priceCents}}',
+    price_changed_noAmount: 'Prix modifié',
+    updated: 'Tarif modifié',
     created: 'Tarif créé',
   },
 };

@@ -8,6 +8,12 @@ export const errors = {
   capacity_exceeded_other: 'Il ne reste que {{count}} places pour cette séance.',
   customer_email_missing: 'Ce client n’a pas d’adresse e-mail.',
   database_unavailable: 'Le serveur est occupé. Réessayez dans un instant.',
+  attachment_invalid:
+    'Ce fichier n’est ni un PDF ni une image. Choisissez un PDF, JPEG, PNG ou WebP.',
+  file_too_large: 'Ce fichier est trop lourd. Choisissez-en un de moins de {{maxMegabytes}} Mo.',
+  image_invalid: 'Ce fichier n’est pas une image. Choisissez un JPEG, PNG ou WebP.',
+  image_too_large:
+    'Cette image est trop grande. Choisissez-en une de moins de {{maxMegapixels}} mégapixels.',
   idempotency_key_reused:
     'Cette demande a déjà été envoyée avec d’autres valeurs. Vérifiez avant de réessayer.',
   invalid_request:

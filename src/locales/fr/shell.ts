@@ -20,6 +20,7 @@ export const shell = {
     staff: 'Équipe',
   },
   sections: {
+    Settings: 'Réglages',
     Today: 'Aujourd’hui',
     Reservations: 'Réservations',
     CheckIn: 'Contrôle d’accès',

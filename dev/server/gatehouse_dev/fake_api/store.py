@@ -37,6 +37,8 @@ def build_activity(location_id: UUID) -> ActivityResponse:
         capacity=24,
         admission="timed",
         online_sellable=True,
+        description="",
+        photo_file_id=None,
         archived=False,
         version=1,
         ticket_types=[

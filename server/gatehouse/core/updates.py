@@ -1,0 +1,29 @@
+"""Partial updates of versioned records."""
+
+from typing import Any, Protocol
+
+from gatehouse.core.errors import check_version
+from gatehouse.core.schemas import RequestModel, Version
+
+
+class VersionedRecord(Protocol):
+    version: Any
+
+
+class UpdateRequest(RequestModel):
+    """An omitted or null field is unchanged, except that null clears a `*_file_id`."""
+
+    version: Version
+
+
+def apply_update(record: VersionedRecord, request: UpdateRequest) -> dict[str, Any]:
+    """Write `request` to the locked `record`. Returns the previous values of the changed fields."""
+    check_version(record.version, request.version)
+    previous_values = {}
+    for name in request.model_fields_set:
+        value = getattr(request, name)
+        if (value is not None or name.endswith("_file_id")) and value != getattr(record, name):
+            previous_values[name] = getattr(record, name)
+            setattr(record, name, value)
+    record.version += 1
+    return previous_values

@@ -1,0 +1,3 @@
+export * from './FormImageField';
+export * from './useFileUpload';
+export * from './useImageUrl';

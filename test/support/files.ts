@@ -1,0 +1,11 @@
+/** A 1 × 1 pixel image. */
+export const PNG_BYTES = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8BQDwAEhQGAhKmMIQAAAABJRU5ErkJggg==',
+  'base64',
+);
+
+/** A picker in which the user always chooses this file. */
+export function createFilePicker(name, bytes) {
+  const pickFile = async () => ({ name, sizeBytes: bytes.length, content: new Blob([bytes]) });
+  return { pickImage: pickFile, pickDocument: pickFile };
+}
