@@ -5,15 +5,19 @@ import json
 from argparse import ArgumentParser, Namespace
 
 from pydantic import ValidationError
+from sqlalchemy import select
 
 from gatehouse.application import create_openapi_document
 from gatehouse.core.context import Transaction
 from gatehouse.core.database import create_engine
+from gatehouse.core.integrity import IntegrityViolationError, run_integrity_checks, start_snapshot
 from gatehouse.core.schemas import Language
 from gatehouse.core.settings import Settings
+from gatehouse.organizations.models import Organization
 from gatehouse.organizations.schemas import OrganizationCreate
 from gatehouse.organizations.service import create_organization
 from gatehouse.production import create_services
+from gatehouse.registry import INTEGRITY_CHECKS
 from gatehouse.worker import Operation, create_worker, run_in_transaction, run_worker
 
 
@@ -44,6 +48,27 @@ def run_create_organization_command(arguments: Namespace) -> None:
     print(f"Created {request.name}. {request.owner_email} can now sign in.")
 
 
+async def verify_integrity(transaction: Transaction) -> None:
+    await start_snapshot(transaction)
+    organization_ids = await transaction.db_session.scalars(select(Organization.id))
+    violations = [
+        f"organization_id={organization_id}: {violation}"
+        for organization_id in organization_ids.all()
+        for violation in await run_integrity_checks(transaction, INTEGRITY_CHECKS, organization_id)
+    ]
+    if violations:
+        raise IntegrityViolationError("\n".join(violations))
+
+
+def run_verify_integrity_command(_arguments: Namespace) -> None:
+    try:
+        asyncio.run(run_operation(verify_integrity))
+    except IntegrityViolationError as error:
+        print(error)
+        raise SystemExit(1) from error
+    print("The journal and all stored totals are consistent.")
+
+
 def run_openapi_command(_arguments: Namespace) -> None:
     print(json.dumps(create_openapi_document(), indent=2))
 
@@ -61,6 +86,9 @@ def create_parser() -> ArgumentParser:
     command.add_argument("--owner-name")
     command.add_argument("--language", choices=list(Language), default=Language.ENGLISH)
     command.set_defaults(run_command=run_create_organization_command)
+
+    command = commands.add_parser("verify-integrity", help="check the journal and stored totals")
+    command.set_defaults(run_command=run_verify_integrity_command)
 
     command = commands.add_parser("openapi", help="print the OpenAPI document")
     command.set_defaults(run_command=run_openapi_command)

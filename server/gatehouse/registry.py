@@ -4,12 +4,15 @@ from collections.abc import Awaitable, Callable
 from datetime import timedelta
 
 from gatehouse.auth import sign_in
+from gatehouse.auth.approvals import delete_expired_approvals
 from gatehouse.auth.router import router as auth_router
+from gatehouse.billing.integrity import check_bill_amounts, check_line_amounts
 from gatehouse.catalog.router import router as catalog_router
 from gatehouse.checkout.router import router as checkout_router
 from gatehouse.core.context import Transaction
 from gatehouse.core.health import router as health_router
 from gatehouse.core.idempotency import delete_expired_idempotency_records
+from gatehouse.core.integrity import IntegrityCheck
 from gatehouse.core.rate_limits import delete_expired_rate_limit_counters
 from gatehouse.customers.router import router as customers_router
 from gatehouse.daily_plan.router import router as daily_plan_router
@@ -18,11 +21,14 @@ from gatehouse.files.service import delete_unattached_files
 from gatehouse.inventory.router import router as inventory_router
 from gatehouse.jobs.queue import delete_consumed_broker_messages
 from gatehouse.jobs.service import JobHandler, enqueue_due_jobs
+from gatehouse.journal.integrity import check_journal_chains
 from gatehouse.live.router import router as live_router
 from gatehouse.reservations import holds
 from gatehouse.reservations import mail as reservation_mail
+from gatehouse.reservations.integrity import check_booked_counts
 from gatehouse.reservations.router import router as reservations_router
 from gatehouse.team.router import router as team_router
+from gatehouse.tills.router import router as tills_router
 from gatehouse.venues.router import router as venues_router
 
 ROUTERS = [
@@ -37,6 +43,7 @@ ROUTERS = [
     inventory_router,
     daily_plan_router,
     reservations_router,
+    tills_router,
     checkout_router,
 ]
 
@@ -52,5 +59,13 @@ PERIODIC_TASKS: dict[Callable[[Transaction], Awaitable[None]], timedelta] = {
     delete_unattached_files: timedelta(minutes=10),
     delete_expired_idempotency_records: timedelta(minutes=10),
     delete_expired_rate_limit_counters: timedelta(minutes=10),
+    delete_expired_approvals: timedelta(minutes=10),
     sign_in.delete_expired_credentials: timedelta(minutes=10),
 }
+
+INTEGRITY_CHECKS: list[IntegrityCheck] = [
+    check_journal_chains,
+    check_booked_counts,
+    check_line_amounts,
+    check_bill_amounts,
+]

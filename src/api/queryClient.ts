@@ -14,6 +14,7 @@ const TAGS_BY_ENTITY: Record<Entity, readonly string[]> = {
   slot: ['slots'],
   supplier: ['inventory'],
   ticket: ['reservations', 'slots'],
+  till: ['tills', 'cash_sessions'],
 };
 
 export function createQueryClient(): QueryClient {

@@ -26,6 +26,15 @@ class AuditAction(StrEnum):
     LOCATION_SLOTS_OPENED = "location.slots_opened"
     LOCATION_UPDATED = "location.updated"
     MEMBER_CREATED = "member.created"
+    MEMBER_PIN_LOCKED_OUT = "member.pin_locked_out"
+    MEMBER_PIN_SET = "member.pin_set"
+
+    CASH_SESSION_OPENED = "cash_session.opened"
+    CASH_SESSION_CASH_ADDED = "cash_session.cash_added"
+    CASH_SESSION_CASH_REMOVED = "cash_session.cash_removed"
+    CASH_SESSION_CLOSED = "cash_session.closed"
+    TILL_CREATED = "till.created"
+    TILL_UPDATED = "till.updated"
 
     PRODUCT_CREATED = "product.created"
     PRODUCT_PRICE_CHANGED = "product.price_changed"

@@ -15,6 +15,8 @@ def record_audit_entry(
     **details: object,
 ) -> None:
     """`details` holds ids, counts, amounts (named `*_cents`) and times, never personal data."""
+    if approver_ids := context.actor.approver_ids:
+        details["approved_by"] = sorted(set(approver_ids.values()))
     context.add_record(
         AuditEntry(
             location_id=location_id,

@@ -1,8 +1,16 @@
+from uuid import UUID
+
 from fastapi import Response
 
-from gatehouse.auth import sessions, sign_in
-from gatehouse.auth.dependencies import MemberContext
-from gatehouse.auth.schemas import CurrentMember, SignInCodeRequest, SignInRequest, SignInResponse
+from gatehouse.auth import pins, sessions, sign_in
+from gatehouse.auth.dependencies import DeviceContext, MemberContext, PinContext
+from gatehouse.auth.schemas import (
+    CurrentMember,
+    PinUpdate,
+    SignInCodeRequest,
+    SignInRequest,
+    SignInResponse,
+)
 from gatehouse.core.routing import ClientAddress, RequestTransaction, create_router
 from gatehouse.organizations.models import Member
 from gatehouse.organizations.service import get_organization
@@ -26,7 +34,7 @@ async def verify_sign_in_code(
 
 
 @router.post("/auth/sign-out", status_code=204)
-async def sign_out(context: MemberContext) -> None:
+async def sign_out(context: DeviceContext) -> None:
     await sessions.revoke_current_token(context)
 
 
@@ -36,4 +44,11 @@ async def get_current_member(context: MemberContext) -> CurrentMember:
         await context.db_session.get_one(Member, context.actor.member_id),
         permissions=sorted(context.actor.permissions),
         organization=await get_organization(context),
+        till_id=context.actor.till_id,
+        is_delegated=context.actor.is_delegated,
     )
+
+
+@router.put("/members/{member_id}/pin", status_code=204)
+async def set_member_pin(member_id: UUID, body: PinUpdate, context: PinContext) -> None:
+    await pins.set_pin(context, member_id, body.pin)

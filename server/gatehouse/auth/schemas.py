@@ -1,10 +1,13 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
-from gatehouse.core.permissions import Permission, Role
+from gatehouse.core.permissions import APPROVABLE_PERMISSIONS, Permission, Role
 from gatehouse.core.schemas import Email, Language, RequestModel, ResponseModel
+
+Pin = Annotated[str, StringConstraints(pattern=r"^[0-9]{4,6}$")]
 
 
 class SignInCodeRequest(RequestModel):
@@ -36,3 +39,42 @@ class CurrentMember(ResponseModel):
     role: Role
     permissions: list[Permission]
     organization: OrganizationSummary
+    has_pin: bool = False
+    till_id: Annotated[UUID | None, Field(description="The till that the device is bound to.")] = (
+        None
+    )
+    is_delegated: Annotated[
+        bool, Field(description="True when this member unlocked another member's device by PIN.")
+    ] = False
+
+
+class PinUpdate(RequestModel):
+    pin: Pin
+
+
+class PinHolder(ResponseModel):
+    id: UUID
+    display_name: str
+    role: Role
+    has_pin: bool
+
+
+def check_approvable(permission: Permission) -> Permission:
+    if permission not in APPROVABLE_PERMISSIONS:
+        raise ValueError(f"must be one of {', '.join(sorted(APPROVABLE_PERMISSIONS))}")
+    return permission
+
+
+class ApproverQuery(RequestModel):
+    location_id: UUID
+    permission: Annotated[Permission, AfterValidator(check_approvable)]
+
+
+class ApprovalCreate(ApproverQuery):
+    member_id: UUID
+    pin: Pin
+
+
+class ApprovalResponse(ResponseModel):
+    id: UUID
+    expires_at: datetime

@@ -33,6 +33,7 @@ class Entity(StrEnum):
     SLOT = "slot"
     SUPPLIER = "supplier"
     TICKET = "ticket"
+    TILL = "till"
 
 
 class Change(NamedTuple):

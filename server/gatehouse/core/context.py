@@ -1,5 +1,6 @@
 """What a use case runs in: one database transaction, and the actor that it acts for."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Self, TypeVar
@@ -27,6 +28,16 @@ class Actor:
     # None grants every location of the organization.
     location_ids: frozenset[UUID] | None
     auth_session_id: UUID | None = None
+    # The till that the device is bound to.
+    till_id: UUID | None = None
+    # True when the member unlocked, by PIN, a device on which another member signed in.
+    is_delegated: bool = False
+    # The members whose PINs lent a permission to this request.
+    approver_ids: Mapping[Permission, UUID] = field(default_factory=dict)
+
+    @property
+    def is_locked(self) -> bool:
+        return self.till_id is not None and self.member_id is None
 
     @classmethod
     def create_system_actor(cls, organization_id: UUID) -> Self:

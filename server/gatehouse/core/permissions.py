@@ -27,6 +27,12 @@ class Permission(StrEnum):
 
     AMOUNT_VIEW = "amount.view"
     PAYMENT_TAKE = "payment.take"
+    PAYMENT_REFUND = "payment.refund"
+    SALE_DISCOUNT = "sale.discount"
+
+    CASH_SESSION_OPERATE = "cash_session.operate"
+    JOURNAL_VIEW = "journal.view"
+    TILL_MANAGE = "till.manage"
 
     CUSTOMER_VIEW = "customer.view"
     CUSTOMER_EDIT = "customer.edit"
@@ -54,6 +60,7 @@ CASHIER_PERMISSIONS = STAFF_PERMISSIONS | {
     Permission.AMOUNT_VIEW,
     Permission.PAYMENT_TAKE,
     Permission.INVENTORY_VIEW,
+    Permission.CASH_SESSION_OPERATE,
     Permission.CUSTOMER_VIEW,
     Permission.CUSTOMER_EDIT,
 }
@@ -63,6 +70,10 @@ MANAGER_PERMISSIONS = CASHIER_PERMISSIONS | {
     Permission.RESERVATION_OVERRIDE_CAPACITY,
     Permission.TICKET_UNDO_CHECK_IN,
     Permission.INVENTORY_MANAGE,
+    Permission.PAYMENT_REFUND,
+    Permission.SALE_DISCOUNT,
+    Permission.JOURNAL_VIEW,
+    Permission.TILL_MANAGE,
     Permission.CATALOG_MANAGE,
 }
 DEFAULT_PERMISSIONS = {
@@ -71,6 +82,17 @@ DEFAULT_PERMISSIONS = {
     Role.CASHIER: CASHIER_PERMISSIONS,
     Role.STAFF: STAFF_PERMISSIONS,
 }
+
+# What a manager's PIN can lend to one request.
+APPROVABLE_PERMISSIONS = frozenset(
+    {Permission.RESERVATION_OVERRIDE_CAPACITY, Permission.SALE_DISCOUNT, Permission.PAYMENT_REFUND}
+)
+# Staff, permission, export and deletion rights need the member's own e-mail sign-in.
+NON_DELEGABLE_PERMISSIONS = frozenset(
+    permission
+    for permission in Permission
+    if permission.startswith(("member.", "permission.", "data."))
+)
 
 
 def resolve_permissions(

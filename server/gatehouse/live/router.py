@@ -6,6 +6,7 @@ from contextlib import suppress
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 
+from gatehouse.auth.errors import TillLockedError
 from gatehouse.auth.sessions import resolve_token
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Actor, create_transaction
@@ -16,6 +17,7 @@ from gatehouse.live.schemas import EntityChange, LiveAuthentication, LiveMessage
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 HEARTBEAT_SECONDS = 10
 UNAUTHENTICATED_CLOSE_CODE = 4401
+TILL_LOCKED_CLOSE_CODE = 4403
 
 router = APIRouter()
 
@@ -77,3 +79,5 @@ async def handle_live_socket(websocket: WebSocket) -> None:
             await serve_socket(websocket)
         except (UnauthenticatedError, ValidationError, TimeoutError):
             await websocket.close(UNAUTHENTICATED_CLOSE_CODE)
+        except TillLockedError:
+            await websocket.close(TILL_LOCKED_CLOSE_CODE)

@@ -53,4 +53,12 @@ class Member(OrganizationRecord):
     # {permission: allowed}; takes precedence over the role.
     permission_overrides: Mapped[dict[str, Any]] = mapped_column(default=dict)
     active: Mapped[bool] = mapped_column(default=True)
+    pin_hash: Mapped[str | None]
     version: Mapped[int] = mapped_column(default=1)
+
+    @property
+    def has_pin(self) -> bool:
+        return self.pin_hash is not None
+
+    def works_at(self, location_id: UUID) -> bool:
+        return self.active and (self.role is Role.OWNER or location_id in self.location_ids)

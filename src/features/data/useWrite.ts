@@ -34,7 +34,7 @@ export type Write<Variables> = {
  * Sends a generated mutation with everything that a write needs: the offline block, protection
  * from double taps, one idempotency key per intent, error toasts, and a refetch afterwards.
  */
-export function useWrite<Data, Error, Variables extends object>(
+export function useWrite<Data, Error, Variables extends { headers?: object }>(
   mutationOptions: UseMutationOptions<Data, Error, Variables>,
   options: WriteOptions<Data, Variables> = {},
 ): Write<Variables> {
@@ -73,7 +73,7 @@ export function useWrite<Data, Error, Variables extends object>(
     try {
       const data = await mutation.mutateAsync({
         ...variables,
-        headers: { 'Idempotency-Key': key },
+        headers: { ...variables.headers, 'Idempotency-Key': key },
       });
       keysByIntent.delete(intent);
       if (options.updatedQueryKey) queryClient.setQueryData(options.updatedQueryKey, data);

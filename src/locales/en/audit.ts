@@ -7,6 +7,15 @@ export const audit = {
   },
   customer: {
     updated: 'Customer details changed',
+  cash_session: {
+    cash_added: '{{amountCents}} put into the drawer',
+    cash_removed: '{{amountCents}} taken out of the drawer',
+    closed: 'Till closed with {{countedCents}} counted',
+    opened: 'Till opened with a float of {{amountCents}}',
+  },
+  till: {
+    created: 'Till created',
+    updated: 'Till settings changed',
   },
   organization: {
     bank_changed: 'Bank details changed',
@@ -21,6 +30,8 @@ export const audit = {
     created: 'Location created',
   },
   member: {
+    pin_locked_out: 'Locked out after five wrong PINs',
+    pin_set: 'PIN set',
     created: 'Team member added',
   },
   product: {

@@ -7,6 +7,15 @@ export const audit = {
   },
   customer: {
     updated: 'Fiche client modifiée',
+  cash_session: {
+    cash_added: '{{amountCents}} ajoutés en caisse',
+    cash_removed: '{{amountCents}} retirés de la caisse',
+    closed: 'Caisse clôturée, {{countedCents}} comptés',
+    opened: 'Caisse ouverte avec un fond de {{amountCents}}',
+  },
+  till: {
+    created: 'Caisse créée',
+    updated: 'Réglages de la caisse modifiés',
   },
   organization: {
     bank_changed: 'Coordonnées bancaires modifiées',
@@ -21,6 +30,8 @@ export const audit = {
     created: 'Site créé',
   },
   member: {
+    pin_locked_out: 'Blocage après cinq codes incorrects',
+    pin_set: 'Code PIN défini',
     created: 'Membre ajouté à l’équipe',
   },
   product: {

@@ -12,6 +12,7 @@ from gatehouse.core.permissions import Role
 from gatehouse.customers.models import Customer
 from gatehouse.organizations.models import Location, Member
 from gatehouse.scheduling.models import Slot
+from gatehouse.tills.models import Till
 
 TIMEZONE = "Europe/Paris"
 PAST_DAY_COUNT = 14
@@ -30,6 +31,7 @@ class Scenario:
     activities: dict[str, Activity] = field(default_factory=dict)
     ticket_types: dict[str, list[TicketType]] = field(default_factory=dict)
     slots: dict[str, list[Slot]] = field(default_factory=dict)
+    tills: dict[str, Till] = field(default_factory=dict)
     families: list[Customer] = field(default_factory=list)
     groups: list[Customer] = field(default_factory=list)
 

@@ -13,12 +13,14 @@ from gatehouse.organizations.models import Organization
 from gatehouse_dev.demo.bookings import seed_bookings
 from gatehouse_dev.demo.customers import seed_customers
 from gatehouse_dev.demo.scenario import Scenario
+from gatehouse_dev.demo.tills import seed_tills
 from gatehouse_dev.demo.venues import seed_activities, seed_team
 from gatehouse_dev.fakes import FakeClock, FakeJobQueue, FakeMailer
 
 STEPS = [
     seed_team,
     seed_activities,
+    seed_tills,
     seed_customers,
     seed_bookings,
 ]

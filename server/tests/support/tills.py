@@ -1,0 +1,53 @@
+"""Factories for tills, cash sessions, PINs and approvals."""
+
+from functools import partial
+from uuid import UUID
+
+from gatehouse.core.integrity import run_integrity_checks
+from gatehouse.registry import INTEGRITY_CHECKS
+from tests.support.factories import create_member, get_json, post_json
+
+PIN = "4827"
+
+
+async def create_till(venue, **values):
+    defaults = {"locationId": venue.location["id"], "name": "Welcome desk", "memberIds": []}
+    return await post_json(venue.owner, "/tills", **defaults | values)
+
+
+async def open_cash_session(venue, till, opening_float_cents=10_000):
+    path = f"/tills/{till['id']}/cash-sessions"
+    return await post_json(venue.owner, path, openingFloatCents=opening_float_cents)
+
+
+async def create_open_till(venue, **values):
+    till = await create_till(venue, **values)
+    return till | {"cashSession": await open_cash_session(venue, till)}
+
+
+async def create_pin_member(venue, role, pin=PIN, **values):
+    member = await create_member(venue, role, **values)
+    response = await venue.owner.put(f"/members/{member['id']}/pin", json={"pin": pin})
+    assert response.is_success, response.text
+    return member
+
+
+async def create_approval(venue, client, permission):
+    """Have a manager approve `permission` on the device `client`, and return the header to send."""
+    manager = await create_pin_member(venue, "manager")
+    approval = await post_json(
+        client,
+        "/approvals",
+        memberId=manager["id"],
+        pin=PIN,
+        permission=permission,
+        locationId=venue.location["id"],
+    )
+    return {"Approval-Id": approval["id"]}
+
+
+async def find_violations(venue):
+    organization_id = UUID((await get_json(venue.owner, "/me"))["organization"]["id"])
+    return await venue.server.run_operation(
+        partial(run_integrity_checks, checks=INTEGRITY_CHECKS, organization_id=organization_id)
+    )
