@@ -16,6 +16,7 @@ from gatehouse.core.integrity import IntegrityCheck
 from gatehouse.core.rate_limits import delete_expired_rate_limit_counters
 from gatehouse.customers.router import router as customers_router
 from gatehouse.daily_plan.router import router as daily_plan_router
+from gatehouse.documents import models as document_models  # noqa: F401
 from gatehouse.files.router import router as files_router
 from gatehouse.files.service import delete_unattached_files
 from gatehouse.inventory.router import router as inventory_router
