@@ -3,6 +3,7 @@
 from collections.abc import Awaitable, Callable
 from datetime import timedelta
 
+from gatehouse.audit_log.router import router as audit_log_router
 from gatehouse.auth import sign_in
 from gatehouse.auth.approvals import delete_expired_approvals
 from gatehouse.auth.router import router as auth_router
@@ -28,6 +29,8 @@ from gatehouse.reservations import holds
 from gatehouse.reservations import mail as reservation_mail
 from gatehouse.reservations.integrity import check_booked_counts
 from gatehouse.reservations.router import router as reservations_router
+from gatehouse.shifts.router import router as shifts_router
+from gatehouse.team import invitations
 from gatehouse.team.router import router as team_router
 from gatehouse.tills.router import router as tills_router
 from gatehouse.venues.router import router as venues_router
@@ -39,6 +42,8 @@ ROUTERS = [
     files_router,
     venues_router,
     team_router,
+    audit_log_router,
+    shifts_router,
     customers_router,
     catalog_router,
     inventory_router,
@@ -50,6 +55,7 @@ ROUTERS = [
 
 JOB_HANDLERS: dict[str, JobHandler] = {
     sign_in.SEND_CODE_JOB: sign_in.send_code,
+    invitations.SEND_INVITATION_JOB: invitations.send_invitation,
     reservation_mail.SEND_MAIL_JOB: reservation_mail.send_reservation_mail,
     holds.RELEASE_HOLDS_JOB: holds.run_release_job,
 }

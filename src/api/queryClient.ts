@@ -11,6 +11,8 @@ const TAGS_BY_ENTITY: Record<Entity, readonly string[]> = {
   organization: ['auth', 'locations'],
   product: ['inventory'],
   reservation: ['reservations', 'slots'],
+  resource: ['schedule'],
+  shift: ['schedule'],
   slot: ['slots'],
   supplier: ['inventory'],
   ticket: ['reservations', 'slots'],

@@ -26,6 +26,15 @@ class AuditAction(StrEnum):
     LOCATION_SLOTS_OPENED = "location.slots_opened"
     LOCATION_UPDATED = "location.updated"
     MEMBER_CREATED = "member.created"
+    MEMBER_DEACTIVATED = "member.deactivated"
+    MEMBER_EMAIL_CHANGED = "member.email_changed"
+    MEMBER_INVITATION_FAILED = "member.invitation_failed"
+    MEMBER_LOCATIONS_CHANGED = "member.locations_changed"
+    MEMBER_PERMISSIONS_CHANGED = "member.permissions_changed"
+    MEMBER_REACTIVATED = "member.reactivated"
+    MEMBER_RENAMED = "member.renamed"
+    MEMBER_ROLE_CHANGED = "member.role_changed"
+    MEMBER_SIGNED_OUT = "member.signed_out"
     MEMBER_PIN_LOCKED_OUT = "member.pin_locked_out"
     MEMBER_PIN_SET = "member.pin_set"
 
@@ -57,6 +66,17 @@ class AuditAction(StrEnum):
     RESERVATION_QUANTITIES_CHANGED = "reservation.quantities_changed"
     RESERVATION_TICKETS_SENT = "reservation.tickets_sent"
 
+    RESOURCE_CREATED = "resource.created"
+    RESOURCE_DELETED = "resource.deleted"
+    RESOURCE_UPDATED = "resource.updated"
+
+    ROLE_PERMISSIONS_CHANGED = "role.permissions_changed"
+
+    SHIFT_CREATED = "shift.created"
+    SHIFT_DELETED = "shift.deleted"
+    SHIFT_UPDATED = "shift.updated"
+    SHIFT_WEEK_COPIED = "shift.week_copied"
+
     SLOT_CREATED = "slot.created"
     SLOT_CAPACITY_CHANGED = "slot.capacity_changed"
     SLOT_CLOSED = "slot.closed"
@@ -71,7 +91,11 @@ class AuditAction(StrEnum):
 
 class AuditEntry(OrganizationRecord):
     __tablename__ = "audit_entries"
-    __table_args__ = (Index(None, "organization_id", "id"),)
+    __table_args__ = (
+        Index(None, "organization_id", "created_at", "id"),
+        Index(None, "organization_id", "action", "created_at"),
+        Index(None, "member_id", "created_at", "id"),
+    )
 
     location_id: Mapped[UUID | None] = create_foreign_key("locations")
     member_id: Mapped[UUID | None] = create_foreign_key("members")

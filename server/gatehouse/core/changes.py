@@ -30,6 +30,8 @@ class Entity(StrEnum):
     ORGANIZATION = "organization"
     PRODUCT = "product"
     RESERVATION = "reservation"
+    RESOURCE = "resource"
+    SHIFT = "shift"
     SLOT = "slot"
     SUPPLIER = "supplier"
     TICKET = "ticket"

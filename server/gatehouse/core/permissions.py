@@ -44,6 +44,12 @@ class Permission(StrEnum):
     LOCATION_MANAGE = "location.manage"
     ORGANIZATION_MANAGE = "organization.manage"
     MEMBER_MANAGE = "member.manage"
+    PERMISSION_MANAGE = "permission.manage"
+    AUDIT_VIEW = "audit.view"
+
+    # Everyone's shifts; a member always sees their own.
+    SCHEDULE_VIEW = "schedule.view"
+    SCHEDULE_MANAGE = "schedule.manage"
 
 
 STAFF_PERMISSIONS = frozenset(
@@ -67,6 +73,9 @@ CASHIER_PERMISSIONS = STAFF_PERMISSIONS | {
 MANAGER_PERMISSIONS = CASHIER_PERMISSIONS | {
     Permission.SLOT_MANAGE,
     Permission.SLOT_CLOSE,
+    Permission.SCHEDULE_VIEW,
+    Permission.SCHEDULE_MANAGE,
+    Permission.AUDIT_VIEW,
     Permission.RESERVATION_OVERRIDE_CAPACITY,
     Permission.TICKET_UNDO_CHECK_IN,
     Permission.INVENTORY_MANAGE,

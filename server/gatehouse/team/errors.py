@@ -10,3 +10,13 @@ class OwnerRequiredError(ApiError):
     code = "owner_required"
     template = "only a member with role=owner can grant or change that role"
     status = 403
+
+
+class LastOwnerError(ApiError):
+    code = "last_owner"
+    template = "member_id={member_id} is the only active member with role=owner"
+
+
+class MemberInactiveError(ApiError):
+    code = "member_inactive"
+    template = "member_id={member_id} is deactivated"

@@ -33,6 +33,15 @@ export const audit = {
     pin_locked_out: 'Locked out after five wrong PINs',
     pin_set: 'PIN set',
     created: 'Team member added',
+    deactivated: 'Team member deactivated',
+    email_changed: 'Sign-in address changed',
+    invitation_failed: 'The invitation could not be delivered',
+    locations_changed: 'Access to locations changed',
+    permissions_changed: 'Individual permissions changed',
+    reactivated: 'Team member reactivated',
+    renamed: 'Team member renamed',
+    role_changed: 'Role changed from $t(shell.roles.{{previousRole}}) to $t(shell.roles.{{role}})',
+    signed_out: 'Signed out of every device',
   },
   product: {
     created: 'Product created',
@@ -58,6 +67,20 @@ export const audit = {
     payment_taken_noAmount: 'Payment taken',
     quantities_changed: 'Participants changed ({{previousCount}} → {{count}})',
     tickets_sent: 'Tickets sent by e-mail',
+  },
+  resource: {
+    created: 'Resource “{{name}}” added',
+    deleted: 'Resource “{{name}}” deleted',
+    updated: 'Resource “{{name}}” changed',
+  },
+  role: {
+    permissions_changed: 'Permissions of the $t(shell.roles.{{role}}) role changed',
+  },
+  shift: {
+    created: 'Shift added on {{startsAt}}',
+    deleted: 'Shift on {{startsAt}} deleted',
+    updated: 'Shift on {{startsAt}} changed',
+    week_copied: 'Shifts copied from the previous week ({{count}})',
   },
   slot: {
     removed: 'Session removed',

@@ -33,6 +33,15 @@ export const audit = {
     pin_locked_out: 'Blocage après cinq codes incorrects',
     pin_set: 'Code PIN défini',
     created: 'Membre ajouté à l’équipe',
+    deactivated: 'Membre désactivé',
+    email_changed: 'Adresse de connexion modifiée',
+    invitation_failed: 'L’invitation n’a pas pu être remise',
+    locations_changed: 'Accès aux sites modifié',
+    permissions_changed: 'Droits individuels modifiés',
+    reactivated: 'Membre réactivé',
+    renamed: 'Membre renommé',
+    role_changed: 'Rôle passé de $t(shell.roles.{{previousRole}}) à $t(shell.roles.{{role}})',
+    signed_out: 'Déconnexion de tous les appareils',
   },
   product: {
     created: 'Produit créé',
@@ -58,6 +67,20 @@ export const audit = {
     payment_taken_noAmount: 'Paiement encaissé',
     quantities_changed: 'Participants modifiés ({{previousCount}} → {{count}})',
     tickets_sent: 'Billets envoyés par e-mail',
+  },
+  resource: {
+    created: 'Ressource « {{name}} » ajoutée',
+    deleted: 'Ressource « {{name}} » supprimée',
+    updated: 'Ressource « {{name}} » modifiée',
+  },
+  role: {
+    permissions_changed: 'Droits du rôle $t(shell.roles.{{role}}) modifiés',
+  },
+  shift: {
+    created: 'Service ajouté le {{startsAt}}',
+    deleted: 'Service du {{startsAt}} supprimé',
+    updated: 'Service du {{startsAt}} modifié',
+    week_copied: 'Services copiés de la semaine précédente ({{count}})',
   },
   slot: {
     removed: 'Séance supprimée',

@@ -18,8 +18,11 @@ export const errors = {
     'Cette demande a déjà été envoyée avec d’autres valeurs. Vérifiez avant de réessayer.',
   invalid_request:
     'Le serveur n’a pas compris la demande. L’application doit peut-être être mise à jour.',
+  last_owner: 'L’équipe doit garder un propriétaire. Donnez d’abord ce rôle à quelqu’un d’autre.',
   location_denied: 'Vous n’avez pas accès à ce site.',
   member_email_taken: 'Un membre de l’équipe utilise déjà cette adresse e-mail.',
+  member_inactive: 'Ce membre de l’équipe est désactivé.',
+  member_not_at_location: 'Cette personne ne travaille plus sur ce site.',
   not_found: 'Cet élément n’existe plus.',
   organization_required: 'Choisissez une organisation.',
   owner_required: 'Seul un propriétaire peut le faire.',
