@@ -25,6 +25,8 @@ from gatehouse.jobs.queue import delete_consumed_broker_messages
 from gatehouse.jobs.service import JobHandler, enqueue_due_jobs
 from gatehouse.journal.integrity import check_journal_chains
 from gatehouse.live.router import router as live_router
+from gatehouse.opening_hours.generation import extend_generated_slots
+from gatehouse.opening_hours.router import router as opening_hours_router
 from gatehouse.reservations import holds
 from gatehouse.reservations import mail as reservation_mail
 from gatehouse.reservations.integrity import check_booked_counts
@@ -46,6 +48,7 @@ ROUTERS = [
     shifts_router,
     customers_router,
     catalog_router,
+    opening_hours_router,
     inventory_router,
     daily_plan_router,
     reservations_router,
@@ -63,6 +66,7 @@ JOB_HANDLERS: dict[str, JobHandler] = {
 PERIODIC_TASKS: dict[Callable[[Transaction], Awaitable[None]], timedelta] = {
     enqueue_due_jobs: timedelta(seconds=10),
     delete_consumed_broker_messages: timedelta(minutes=10),
+    extend_generated_slots: timedelta(minutes=1),
     delete_unattached_files: timedelta(minutes=10),
     delete_expired_idempotency_records: timedelta(minutes=10),
     delete_expired_rate_limit_counters: timedelta(minutes=10),

@@ -1,3 +1,4 @@
+from datetime import date
 from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
@@ -26,6 +27,8 @@ class Activity(LocationRecord):
     description: Mapped[str] = mapped_column(default="", server_default="")
     photo_file_id: Mapped[UUID | None] = create_foreign_key("files")
     archived: Mapped[bool] = mapped_column(default=False)
+    # The last business date that opening rules were applied to.
+    slots_generated_until: Mapped[date | None] = mapped_column(index=True)
     version: Mapped[int] = mapped_column(default=1)
 
 

@@ -54,6 +54,14 @@ async def update_slot(
     return await service.get_slot(context, slot_id)
 
 
+@router.delete("/slots/{slot_id}", status_code=204)
+async def remove_slot(
+    slot_id: UUID, context: Annotated[Context, require_permission(Permission.SLOT_MANAGE)]
+) -> None:
+    """Removes a one-off slot without bookings. One that had bookings stays, as cancelled."""
+    await scheduling.remove_slot(context, slot_id)
+
+
 @router.get("/days")
 async def list_days(
     query: Annotated[DayQuery, Query()], context: ViewerContext

@@ -24,6 +24,7 @@ class SlotResponse(ResponseModel):
     ends_at: datetime
     business_date: date
     status: SlotStatus
+    is_generated: Annotated[bool, Field(description="False for a one-off slot.")] = False
     capacity: int
     booked_count: int
     available_count: int

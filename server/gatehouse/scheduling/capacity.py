@@ -2,12 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import exists, select, update
 
+from gatehouse.catalog.models import Activity
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
 from gatehouse.scheduling.errors import CapacityExceededError, SlotClosedError
 from gatehouse.scheduling.models import Slot, SlotStatus
+
+IS_ARCHIVED = exists().where(Activity.id == Slot.activity_id, Activity.archived)
 
 
 async def change_booked_count(
@@ -22,11 +25,11 @@ async def change_booked_count(
         Slot.id == slot_id, Slot.organization_id == context.actor.organization_id
     )
     if delta > 0:
-        statement = statement.where(Slot.status == SlotStatus.OPEN)
+        statement = statement.where(Slot.status == SlotStatus.OPEN, ~IS_ARCHIVED)
         if not override_capacity:
             statement = statement.where(Slot.booked_count + delta <= Slot.capacity)
     slot = await context.db_session.scalar(
-        statement.values(booked_count=Slot.booked_count + delta)
+        statement.values(booked_count=Slot.booked_count + delta, was_booked=True)
         .returning(Slot)
         .execution_options(populate_existing=True, synchronize_session=False)
     )
@@ -34,8 +37,13 @@ async def change_booked_count(
         context.publish_change(Entity.SLOT, slot.id, slot.location_id)
         return slot
 
-    slot = await context.db_session.get_one(Slot, slot_id, populate_existing=True)
-    if slot.status is not SlotStatus.OPEN:
+    # A change of opening hours may have deleted the slot since the caller read it.
+    slot = await context.db_session.scalar(
+        select(Slot)
+        .where(Slot.id == slot_id, ~IS_ARCHIVED)
+        .execution_options(populate_existing=True)
+    )
+    if slot is None or slot.status is not SlotStatus.OPEN:
         raise SlotClosedError(slot_id=slot_id)
     raise CapacityExceededError(
         requested_count=delta,

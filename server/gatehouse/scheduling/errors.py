@@ -22,3 +22,13 @@ class CapacityBelowBookedError(ApiError):
 class SlotExistsError(ApiError):
     code = "slot_exists"
     template = "activity_id={activity_id} already has a slot with starts_at={starts_at}"
+
+
+class SlotNotRemovableError(ApiError):
+    code = "slot_not_removable"
+    template = "slot_id={slot_id} has bookings or comes from an opening rule"
+
+
+class ActivityArchivedError(ApiError):
+    code = "activity_archived"
+    template = "activity_id={activity_id} is archived"

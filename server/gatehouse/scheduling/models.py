@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from gatehouse.core.database import LocationRecord, create_foreign_key
@@ -31,4 +31,11 @@ class Slot(LocationRecord):
     # Written only by `scheduling.capacity.change_booked_count`.
     booked_count: Mapped[int] = mapped_column(default=0)
     status: Mapped[SlotStatus] = mapped_column(default=SlotStatus.OPEN)
+    # False for a one-off slot.
+    is_generated: Mapped[bool] = mapped_column(default=False, server_default=false())
+    has_manual_capacity: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # Closed by a closure or by archiving, and so reopened when that is undone.
+    is_auto_closed: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # Stays true after cancellations, whose reservations still refer to the slot.
+    was_booked: Mapped[bool] = mapped_column(default=False, server_default=false())
     version: Mapped[int] = mapped_column(default=1)

@@ -1,6 +1,7 @@
 from typing import Literal
 from uuid import UUID
 
+from gatehouse.catalog.schemas import DurationMinutes
 from gatehouse.core.schemas import Capacity, Instant, RequestModel, Version
 
 
@@ -9,6 +10,8 @@ class SlotCreate(RequestModel):
     starts_at: Instant
     # Defaults to the activity's capacity.
     capacity: Capacity | None = None
+    # Defaults to the activity's duration.
+    duration_min: DurationMinutes | None = None
 
 
 class SlotUpdate(RequestModel):

@@ -1,43 +1,84 @@
 from datetime import UTC, timedelta
 from uuid import UUID
 
-from sqlalchemy.exc import IntegrityError
-
 from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry
-from gatehouse.catalog.models import Activity
+from gatehouse.catalog.models import Activity, Admission
 from gatehouse.core.changes import Entity
 from gatehouse.core.clock import to_business_date
 from gatehouse.core.context import Context
 from gatehouse.core.errors import check_version
 from gatehouse.core.permissions import Permission
 from gatehouse.organizations.service import get_location
-from gatehouse.scheduling.errors import CapacityBelowBookedError, SlotClosedError, SlotExistsError
+from gatehouse.scheduling.errors import (
+    ActivityArchivedError,
+    CapacityBelowBookedError,
+    SlotClosedError,
+    SlotExistsError,
+    SlotNotRemovableError,
+)
 from gatehouse.scheduling.models import Slot, SlotStatus
 from gatehouse.scheduling.schemas import SlotCreate, SlotUpdate
 
 
+def check_activity_active(activity: Activity) -> None:
+    if activity.archived:
+        raise ActivityArchivedError(activity_id=activity.id)
+
+
 async def create_slot(context: Context, request: SlotCreate) -> Slot:
-    activity = await context.get_record(Activity, request.activity_id)
+    """Add a one-off slot, which opening rules never change."""
+    # The lock serializes this with slot generation.
+    activity = await context.get_record(Activity, request.activity_id, lock=True)
+    check_activity_active(activity)
     location = await get_location(context, activity.location_id)
     starts_at = request.starts_at.astimezone(UTC)
-    slot = context.add_record(
-        Slot(
-            location_id=location.id,
-            activity_id=activity.id,
-            starts_at=starts_at,
-            ends_at=starts_at + timedelta(minutes=activity.duration_min),
-            business_date=to_business_date(starts_at, location.timezone),
-            capacity=activity.capacity if request.capacity is None else request.capacity,
-        )
+    business_date = to_business_date(starts_at, location.timezone)
+    is_duplicate = (
+        Slot.business_date == business_date
+        if activity.admission is Admission.OPEN
+        else Slot.starts_at == starts_at
     )
-    try:
-        await context.db_session.flush()
-    except IntegrityError as error:
-        raise SlotExistsError(activity_id=request.activity_id, starts_at=starts_at) from error
+    slot = await context.db_session.scalar(
+        context.select_records(Slot).where(Slot.activity_id == activity.id, is_duplicate).limit(1)
+    )
+    if slot is None:
+        slot = context.add_record(Slot(location_id=location.id, activity_id=activity.id))
+    elif slot.status is SlotStatus.CANCELLED:
+        slot.status = SlotStatus.OPEN
+        slot.is_generated = False
+        slot.version += 1
+    else:
+        raise SlotExistsError(activity_id=activity.id, starts_at=slot.starts_at)
+    slot.starts_at = starts_at
+    slot.ends_at = starts_at + timedelta(minutes=request.duration_min or activity.duration_min)
+    slot.business_date = business_date
+    slot.capacity = activity.capacity if request.capacity is None else request.capacity
+    await context.db_session.flush()
     record_audit_entry(context, AuditAction.SLOT_CREATED, slot.id, location.id)
     context.publish_change(Entity.SLOT, slot.id, location.id)
     return slot
+
+
+def cancel_slot(slot: Slot) -> None:
+    """Stands in for deletion when cancelled reservations may still refer to the slot."""
+    slot.status = SlotStatus.CANCELLED
+    slot.is_auto_closed = False
+    slot.version += 1
+
+
+async def remove_slot(context: Context, slot_id: UUID) -> None:
+    slot = await context.get_record(Slot, slot_id, lock=True)
+    if slot.booked_count > 0 or slot.is_generated:
+        raise SlotNotRemovableError(slot_id=slot.id)
+    if slot.was_booked:
+        cancel_slot(slot)
+    else:
+        await context.db_session.delete(slot)
+    record_audit_entry(
+        context, AuditAction.SLOT_REMOVED, slot.id, slot.location_id, starts_at=slot.starts_at
+    )
+    context.publish_change(Entity.SLOT, slot.id, slot.location_id)
 
 
 async def update_slot(context: Context, slot_id: UUID, request: SlotUpdate) -> None:
@@ -49,6 +90,8 @@ async def update_slot(context: Context, slot_id: UUID, request: SlotUpdate) -> N
     check_version(slot.version, request.version)
     if slot.status is SlotStatus.CANCELLED:
         raise SlotClosedError(slot_id=slot.id)
+    if request.status == "open":
+        check_activity_active(await context.get_record(Activity, slot.activity_id))
 
     if request.capacity is not None and request.capacity != slot.capacity:
         set_capacity(context, slot, request.capacity)
@@ -70,9 +113,11 @@ def set_capacity(context: Context, slot: Slot, capacity: int) -> None:
         capacity=capacity,
     )
     slot.capacity = capacity
+    slot.has_manual_capacity = True
 
 
 def set_status(context: Context, slot: Slot, status: SlotStatus) -> None:
     action = AuditAction.SLOT_OPENED if status is SlotStatus.OPEN else AuditAction.SLOT_CLOSED
     record_audit_entry(context, action, slot.id, slot.location_id)
     slot.status = status
+    slot.is_auto_closed = False

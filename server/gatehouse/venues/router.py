@@ -1,18 +1,22 @@
 from typing import Annotated
 
+from fastapi.concurrency import run_in_threadpool
+
 from gatehouse.auth.dependencies import MemberContext, require_permission
 from gatehouse.core.context import Context
 from gatehouse.core.pagination import Page
 from gatehouse.core.permissions import Permission
 from gatehouse.core.routing import create_router
+from gatehouse.core.schemas import Language
 from gatehouse.organizations import service as organizations
-from gatehouse.venues import service
+from gatehouse.venues import service, timezones
 from gatehouse.venues.schemas import (
     LocationCreate,
     LocationResponse,
     MemberLanguageUpdate,
     OrganizationResponse,
     OrganizationUpdate,
+    TimezoneResponse,
 )
 
 router = create_router("locations")
@@ -49,3 +53,8 @@ async def update_organization(
 @router.put("/me/language", status_code=204)
 async def set_member_language(body: MemberLanguageUpdate, context: MemberContext) -> None:
     await service.set_member_language(context, body.language)
+
+
+@router.get("/timezones")
+async def list_timezones(language: Language, _context: MemberContext) -> Page[TimezoneResponse]:
+    return Page(items=await run_in_threadpool(timezones.list_timezones, language))

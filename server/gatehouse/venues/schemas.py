@@ -82,3 +82,9 @@ class OrganizationResponse(ResponseModel):
 
 class MemberLanguageUpdate(RequestModel):
     language: Language
+
+
+class TimezoneResponse(ResponseModel):
+    name: str
+    city: str
+    country: str

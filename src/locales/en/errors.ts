@@ -1,4 +1,6 @@
 export const errors = {
+  activity_archived: 'This activity is archived, and no longer on sale.',
+  admission_locked: 'The kind of admission cannot change once there are opening hours or sessions.',
   amount_exceeds_balance: 'Only {{balanceCents}} is left to pay.',
   barcode_in_use: '“{{name}}” already has this barcode.',
   capacity_below_booked: 'Capacity cannot be lower than the {{bookedCount}} already booked.',
@@ -40,6 +42,8 @@ export const errors = {
   sign_in_code_invalid: 'This code is wrong or has expired. Try again, or ask for a new one.',
   slot_closed: 'This session is closed to new bookings.',
   slot_exists: 'This activity already has a session at that time.',
+  slot_not_removable: 'This session has bookings or comes from the opening hours. Close it instead.',
+  timezone_locked: 'The time zone cannot change once there are bookings, sales, shifts or sessions edited by hand.',
   slot_not_started: 'The session has not started yet.',
   stock_not_tracked: 'Stock is not tracked for this product.',
   tendered_below_amount: 'The cash received is less than the {{amountCents}} due.',

@@ -1,4 +1,6 @@
 export const errors = {
+  activity_archived: 'Cette activité est archivée et n’est plus en vente.',
+  admission_locked: 'Le type d’entrée ne peut plus changer dès qu’il y a des horaires ou des séances.',
   amount_exceeds_balance: 'Il ne reste que {{balanceCents}} à payer.',
   barcode_in_use: '« {{name}} » a déjà ce code-barres.',
   capacity_below_booked:
@@ -45,6 +47,8 @@ export const errors = {
   sign_in_code_invalid: 'Ce code est incorrect ou a expiré. Réessayez ou demandez-en un nouveau.',
   slot_closed: 'Cette séance est fermée aux nouvelles réservations.',
   slot_exists: 'Cette activité a déjà une séance à cette heure.',
+  slot_not_removable: 'Cette séance a des réservations ou provient des horaires. Fermez-la plutôt.',
+  timezone_locked: 'Le fuseau horaire ne peut plus changer dès qu’il y a des réservations, des ventes, un planning ou des séances modifiées à la main.',
   slot_not_started: 'La séance n’a pas encore commencé.',
   stock_not_tracked: 'Le stock de ce produit n’est pas suivi.',
   tendered_below_amount: 'Les espèces reçues sont inférieures aux {{amountCents}} dus.',
