@@ -1,4 +1,4 @@
-"""The demo organization, its locations, team, activities and slots."""
+"""The demo organization, its locations, team and activities."""
 
 from typing import NamedTuple
 
@@ -9,13 +9,11 @@ from gatehouse.core.permissions import Role
 from gatehouse.organizations.models import Organization
 from gatehouse.organizations.schemas import OrganizationCreate
 from gatehouse.organizations.service import create_member_actor, create_organization
-from gatehouse.scheduling.schemas import SlotCreate
-from gatehouse.scheduling.service import create_slot
 from gatehouse.team.schemas import MemberCreate
 from gatehouse.team.service import create_member
 from gatehouse.venues.schemas import LocationCreate
 from gatehouse.venues.service import create_location
-from gatehouse_dev.demo.scenario import FUTURE_DAY_COUNT, PAST_DAY_COUNT, TIMEZONE, Scenario
+from gatehouse_dev.demo.scenario import TIMEZONE, Scenario
 
 PARK = "Parc des Cimes"
 CASTLE = "Château de Verlac"
@@ -125,12 +123,4 @@ async def seed_activities(scenario: Scenario) -> None:
                 ),
             )
             for label, price_cents in demo.prices.items()
-        ]
-        scenario.slots[demo.name] = [
-            await create_slot(
-                context,
-                SlotCreate(activity_id=activity.id, starts_at=scenario.get_instant(offset, start)),
-            )
-            for offset in range(-PAST_DAY_COUNT, FUTURE_DAY_COUNT + 1)
-            for start in demo.start_times
         ]
