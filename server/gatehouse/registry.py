@@ -7,9 +7,15 @@ from gatehouse.audit_log.router import router as audit_log_router
 from gatehouse.auth import sign_in
 from gatehouse.auth.approvals import delete_expired_approvals
 from gatehouse.auth.router import router as auth_router
-from gatehouse.billing.integrity import check_bill_amounts, check_line_amounts
+from gatehouse.billing.integrity import (
+    check_bill_amounts,
+    check_line_amounts,
+    check_payment_amounts,
+)
 from gatehouse.catalog.router import router as catalog_router
+from gatehouse.checkout.reservation_router import router as checkout_reservation_router
 from gatehouse.checkout.router import router as checkout_router
+from gatehouse.checkout.sale_router import router as checkout_sale_router
 from gatehouse.core.context import Transaction
 from gatehouse.core.health import router as health_router
 from gatehouse.core.idempotency import delete_expired_idempotency_records
@@ -20,6 +26,8 @@ from gatehouse.daily_plan.router import router as daily_plan_router
 from gatehouse.documents import models as document_models  # noqa: F401
 from gatehouse.files.router import router as files_router
 from gatehouse.files.service import delete_unattached_files
+from gatehouse.gift_cards.integrity import check_gift_card_balances
+from gatehouse.gift_cards.router import router as gift_cards_router
 from gatehouse.inventory.router import router as inventory_router
 from gatehouse.jobs.queue import delete_consumed_broker_messages
 from gatehouse.jobs.service import JobHandler, enqueue_due_jobs
@@ -31,6 +39,8 @@ from gatehouse.reservations import holds
 from gatehouse.reservations import mail as reservation_mail
 from gatehouse.reservations.integrity import check_booked_counts
 from gatehouse.reservations.router import router as reservations_router
+from gatehouse.sales.aggregate import EXPIRE_SALE_JOB, expire_sale, schedule_sale_expiries
+from gatehouse.sales.router import router as sales_router
 from gatehouse.shifts.router import router as shifts_router
 from gatehouse.team import invitations
 from gatehouse.team.router import router as team_router
@@ -53,11 +63,16 @@ ROUTERS = [
     daily_plan_router,
     reservations_router,
     tills_router,
+    gift_cards_router,
+    sales_router,
     checkout_router,
+    checkout_sale_router,
+    checkout_reservation_router,
 ]
 
 JOB_HANDLERS: dict[str, JobHandler] = {
     sign_in.SEND_CODE_JOB: sign_in.send_code,
+    EXPIRE_SALE_JOB: expire_sale,
     invitations.SEND_INVITATION_JOB: invitations.send_invitation,
     reservation_mail.SEND_MAIL_JOB: reservation_mail.send_reservation_mail,
     holds.RELEASE_HOLDS_JOB: holds.run_release_job,
@@ -65,6 +80,7 @@ JOB_HANDLERS: dict[str, JobHandler] = {
 
 PERIODIC_TASKS: dict[Callable[[Transaction], Awaitable[None]], timedelta] = {
     enqueue_due_jobs: timedelta(seconds=10),
+    schedule_sale_expiries: timedelta(minutes=1),
     delete_consumed_broker_messages: timedelta(minutes=10),
     extend_generated_slots: timedelta(minutes=1),
     delete_unattached_files: timedelta(minutes=10),
@@ -79,4 +95,6 @@ INTEGRITY_CHECKS: list[IntegrityCheck] = [
     check_booked_counts,
     check_line_amounts,
     check_bill_amounts,
+    check_payment_amounts,
+    check_gift_card_balances,
 ]

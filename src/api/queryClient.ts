@@ -6,6 +6,10 @@ import type { Entity } from './generated/types.gen';
 const TAGS_BY_ENTITY: Record<Entity, readonly string[]> = {
   access: ['auth', 'locations', 'team'],
   activity: ['catalog', 'slots'],
+  bill: ['payments', 'sales', 'reservations'],
+  gift_card: ['gift_cards', 'sales'],
+  payment: ['payments', 'sales', 'reservations', 'cash_sessions'],
+  sale: ['sales', 'payments'],
   customer: ['customers', 'reservations'],
   location: ['locations'],
   organization: ['auth', 'locations'],

@@ -58,6 +58,8 @@ class AuditAction(StrEnum):
     RESERVATION_HOLD_ABANDONED = "reservation.hold_abandoned"
     RESERVATION_HOLD_CONFIRMED = "reservation.hold_confirmed"
     RESERVATION_HOLD_EXPIRED = "reservation.hold_expired"
+    RESERVATION_DISCOUNTED = "reservation.discounted"
+    RESERVATION_REFUNDED = "reservation.refunded"
     RESERVATION_MAIL_FAILED = "reservation.mail_failed"
     RESERVATION_MARKED_NO_SHOW = "reservation.marked_no_show"
     RESERVATION_MOVED = "reservation.moved"
@@ -76,6 +78,12 @@ class AuditAction(StrEnum):
     SHIFT_DELETED = "shift.deleted"
     SHIFT_UPDATED = "shift.updated"
     SHIFT_WEEK_COPIED = "shift.week_copied"
+
+    GIFT_CARD_VALIDITY_CHANGED = "gift_card.validity_changed"
+    PAYMENT_CORRECTED = "payment.corrected"
+    SALE_CANCELLED = "sale.cancelled"
+    SALE_DISCOUNTED = "sale.discounted"
+    SALE_REFUNDED = "sale.refunded"
 
     SLOT_CREATED = "slot.created"
     SLOT_CAPACITY_CHANGED = "slot.capacity_changed"

@@ -1,12 +1,23 @@
 """The only code that writes allocations, or the totals of bills and lines."""
 
 from collections import Counter
-from collections.abc import Collection, Sequence
-from dataclasses import dataclass
+from collections.abc import Collection, Iterable
+from dataclasses import dataclass, field, replace
 from datetime import date
 from uuid import UUID
 
-from gatehouse.billing.models import Allocation, Bill, Line, LineKind, Payment
+from gatehouse.billing.models import (
+    READER_METHODS,
+    Allocation,
+    AllocationCategory,
+    Bill,
+    Line,
+    LineKind,
+    Payment,
+    PaymentMethod,
+    PaymentStatus,
+)
+from gatehouse.billing.pricing import compute_units_amount
 from gatehouse.core.clock import to_business_date
 from gatehouse.core.context import Context
 from gatehouse.core.money import compute_included_vat
@@ -14,24 +25,49 @@ from gatehouse.organizations.models import Location
 from gatehouse.organizations.service import get_location
 
 PAYMENT_ORDER = list(LineKind)
+RESTRICTED_LINE_KINDS = {
+    PaymentMethod.VOUCHER: [LineKind.SERVICE],
+    PaymentMethod.GIFT_CARD: [LineKind.GOODS, LineKind.SERVICE],
+}
+
+
+def can_pay_line(method: PaymentMethod, line: Line) -> bool:
+    return line.kind in RESTRICTED_LINE_KINDS.get(method, PAYMENT_ORDER)
+
+
+@dataclass(frozen=True)
+class Share:
+    """An amount of one payment on one line, on overpayment or on voucher excess."""
+
+    payment: Payment
+    bill_id: UUID
+    line: Line | None
+    category: AllocationCategory
+    amount_cents: int
 
 
 @dataclass
 class Ledger:
-    """The locked bills of one payment target, with all their lines and allocations.
+    """The bills of one payment target, with all their lines, payments and allocations.
 
-    VAT is rounded per rate on the cumulative amount of the whole ledger.
+    VAT is rounded per rate on the cumulative amount of all bills that were paid together, so
+    `allocations` also holds the rows of such bills that are not in `bills`.
     """
 
     context: Context
     location: Location
-    bills: dict[UUID, Bill]
-    lines: list[Line]
-    allocations: list[Allocation]
+    bills: dict[UUID, Bill] = field(default_factory=dict)
+    lines: list[Line] = field(default_factory=list)
+    payments: dict[UUID, Payment] = field(default_factory=dict)
+    allocations: list[Allocation] = field(default_factory=list)
 
     @property
     def business_date(self) -> date:
         return to_business_date(self.context.now, self.location.timezone)
+
+    @property
+    def total_cents(self) -> int:
+        return sum(bill.total_cents for bill in self.bills.values())
 
     @property
     def paid_cents(self) -> int:
@@ -39,7 +75,24 @@ class Ledger:
 
     @property
     def balance_cents(self) -> int:
-        return sum(bill.balance_cents for bill in self.bills.values())
+        return self.total_cents - self.paid_cents
+
+    @property
+    def overpayment_cents(self) -> int:
+        return self.paid_cents - sum(line.paid_cents for line in self.lines)
+
+    @property
+    def pending_cents(self) -> int:
+        """The amount that card payments reserve while the reader's answer is unknown."""
+        return sum(
+            payment.amount_cents
+            for payment in self.payments.values()
+            if payment.status is PaymentStatus.PENDING and payment.method in READER_METHODS
+        )
+
+    def sum_unpaid_lines(self, method: PaymentMethod) -> int:
+        lines = [line for line in self.lines if can_pay_line(method, line)]
+        return sum(line.total_cents - line.paid_cents for line in lines)
 
     def add_bill(self) -> Bill:
         bill = Bill(location_id=self.location.id, total_cents=0, paid_cents=0)
@@ -49,75 +102,133 @@ class Ledger:
     def add_line(self, bill: Bill, line: Line) -> Line:
         line.location_id = self.location.id
         line.bill_id = bill.id
-        line.total_cents = 0
-        line.paid_cents = 0
+        line.total_cents = line.paid_cents = line.refunded_cents = line.refunded_qty = 0
         self.lines.append(self.context.add_record(line))
-        self.set_line_quantity(line, line.qty)
+        self.set_line_price(line, line.unit_cents)
         return line
 
+    def set_line_price(self, line: Line, unit_cents: int) -> None:
+        """Replace any discount. Call `rebalance_allocations` after the last change to the lines."""
+        line.unit_cents = unit_cents
+        line.repriced_qty = line.discount_cents = 0
+        line.discount_reason = None
+        self._change_line_total(line, line.qty * unit_cents - line.total_cents)
+
     def set_line_quantity(self, line: Line, qty: int) -> None:
-        """Call `rebalance_allocations` after the last change to the lines."""
+        """Add units at the full price, or remove units with their share of any discount.
+
+        Call `rebalance_allocations` after the last change to the lines.
+        """
+        if qty >= line.qty:
+            self._change_line_total(line, (qty - line.qty) * line.unit_cents)
+        else:
+            self._change_line_total(line, -compute_units_amount(line, line.qty - qty))
+        if qty < line.repriced_qty:
+            line.discount_cents = min(
+                -(-line.discount_cents * qty // line.repriced_qty),
+                max(qty * line.unit_cents - line.total_cents, 0),
+            )
+            line.repriced_qty = qty
         line.qty = qty
-        self.set_line_total(line, qty * line.unit_cents)
 
     def set_line_total(self, line: Line, total_cents: int) -> None:
         """Call `rebalance_allocations` after the last change to the lines."""
-        self.bills[line.bill_id].total_cents += total_cents - line.total_cents
-        line.total_cents = total_cents
+        line.repriced_qty = line.qty
+        self._change_line_total(line, total_cents - line.total_cents)
+
+    def set_line_discount(self, line: Line, discount_cents: int, reason: str | None) -> None:
+        """Call `rebalance_allocations` after the last change to the lines."""
+        self.set_line_total(line, line.total_cents + line.discount_cents - discount_cents)
+        line.discount_cents = discount_cents
+        line.discount_reason = reason if discount_cents else None
+
+    def list_shares(self) -> list[Share]:
+        """Return what is left of each payment after its refunds, oldest payment first."""
+        amounts: Counter[tuple[UUID, UUID, UUID | None, AllocationCategory]] = Counter()
+        for row in self.allocations:
+            if row.bill_id in self.bills:
+                payment_id = self.payments[row.payment_id].original_payment_id or row.payment_id
+                amounts[payment_id, row.bill_id, row.line_id, row.category] += row.amount_cents
+        lines: dict[UUID | None, Line] = {line.id: line for line in self.lines}
+        shares = [
+            Share(self.payments[payment_id], bill_id, lines.get(line_id), category, amount_cents)
+            for (payment_id, bill_id, line_id, category), amount_cents in amounts.items()
+            if amount_cents > 0
+        ]
+        return sorted(shares, key=lambda share: share.payment.id)
 
     def allocate_payment(self, payment: Payment) -> None:
-        """Spread a succeeded payment over the unpaid lines; any excess is an overpayment."""
-        excess_cents = self._pay_lines(payment.id, payment.amount_cents, self.lines)
-        self._append_allocation(payment.id, next(iter(self.bills)), None, excess_cents)
+        """Spread a succeeded payment over the unpaid lines; what is left is an overpayment."""
+        amount_cents = payment.amount_cents - payment.excess_cents
+        remainders = {
+            AllocationCategory.OVERPAYMENT: self._pay_lines(payment, amount_cents, self.lines),
+            AllocationCategory.VOUCHER_EXCESS: payment.excess_cents,
+        }
+        for category, remainder_cents in remainders.items():
+            self.append_allocation(Share(payment, min(self.bills), None, category, remainder_cents))
 
     def rebalance_allocations(self) -> None:
         """Move money from overpaid lines to overpayment, then from there to unpaid lines."""
-        for line in self.lines:
-            for payment_id, net_cents in reversed(self._sum_by_payment(line.bill_id, line.id)):
-                moved_cents = min(net_cents, max(line.paid_cents - line.total_cents, 0))
-                self._append_allocation(payment_id, line.bill_id, line, -moved_cents)
-                self._append_allocation(payment_id, line.bill_id, None, moved_cents)
-        for bill_id in self.bills:
-            bill_lines = [line for line in self.lines if line.bill_id == bill_id]
-            for payment_id, net_cents in self._sum_by_payment(bill_id, None):
-                moved_cents = net_cents - self._pay_lines(payment_id, net_cents, bill_lines)
-                self._append_allocation(payment_id, bill_id, None, -moved_cents)
+        overpayment = AllocationCategory.OVERPAYMENT
+        for share in reversed(self.list_shares()):
+            if line := share.line:
+                moved_cents = min(share.amount_cents, max(line.paid_cents - line.total_cents, 0))
+                moved_share = Share(share.payment, share.bill_id, None, overpayment, moved_cents)
+                for row in (replace(share, amount_cents=-moved_cents), moved_share):
+                    self.append_allocation(row, is_reallocation=True)
+        for share in self.list_shares():
+            if share.category is overpayment:
+                lines = [line for line in self.lines if line.bill_id == share.bill_id]
+                remainder_cents = self._pay_lines(
+                    share.payment, share.amount_cents, lines, is_reallocation=True
+                )
+                self.append_allocation(
+                    replace(share, amount_cents=remainder_cents - share.amount_cents),
+                    is_reallocation=True,
+                )
 
-    def _sum_by_payment(self, bill_id: UUID, line_id: UUID | None) -> list[tuple[UUID, int]]:
-        """Return each payment's positive net amount on a line or on overpayment, oldest first."""
-        net_cents: Counter[UUID] = Counter()
-        for allocation in self.allocations:
-            if allocation.bill_id == bill_id and allocation.line_id == line_id:
-                net_cents[allocation.payment_id] += allocation.amount_cents
-        return [(payment_id, cents) for payment_id, cents in net_cents.items() if cents > 0]
-
-    def _pay_lines(self, payment_id: UUID, amount_cents: int, lines: Sequence[Line]) -> int:
-        """Allocate up to `amount_cents` to `lines`, and return what is left."""
-        for line in sorted(lines, key=lambda line: PAYMENT_ORDER.index(line.kind)):
-            share_cents = min(amount_cents, line.total_cents - line.paid_cents)
-            self._append_allocation(payment_id, line.bill_id, line, share_cents)
-            amount_cents -= share_cents
-        return amount_cents
-
-    def _append_allocation(
-        self, payment_id: UUID, bill_id: UUID, line: Line | None, amount_cents: int
-    ) -> None:
-        if amount_cents == 0:
+    def append_allocation(self, share: Share, *, is_reallocation: bool = False) -> None:
+        if share.amount_cents == 0:
             return
+        line = share.line
         allocation = Allocation(
             location_id=self.location.id,
-            bill_id=bill_id,
-            payment_id=payment_id,
+            bill_id=share.bill_id,
+            payment_id=share.payment.id,
             line_id=line.id if line else None,
-            amount_cents=amount_cents,
+            category=share.category,
+            amount_cents=share.amount_cents,
             vat_rate=line.vat_rate if line else None,
-            vat_cents=self._compute_vat_increment(line, amount_cents) if line else 0,
-            business_date=self.business_date,
+            vat_cents=self._compute_vat_increment(line, share.amount_cents) if line else 0,
+            is_reallocation=is_reallocation,
+            business_date=self.business_date if is_reallocation else share.payment.business_date,
         )
         self.allocations.append(self.context.add_record(allocation))
-        self.bills[bill_id].paid_cents += amount_cents
+        if share.category is not AllocationCategory.VOUCHER_EXCESS:
+            self.bills[share.bill_id].paid_cents += share.amount_cents
         if line:
-            line.paid_cents += amount_cents
+            line.paid_cents += share.amount_cents
+
+    def _change_line_total(self, line: Line, delta_cents: int) -> None:
+        self.bills[line.bill_id].total_cents += delta_cents
+        line.total_cents += delta_cents
+
+    def _pay_lines(
+        self,
+        payment: Payment,
+        amount_cents: int,
+        lines: Iterable[Line],
+        *,
+        is_reallocation: bool = False,
+    ) -> int:
+        """Allocate up to `amount_cents` to the `lines` that the method may pay; return the rest."""
+        payable_lines = [line for line in lines if can_pay_line(payment.method, line)]
+        for line in sorted(payable_lines, key=lambda line: PAYMENT_ORDER.index(line.kind)):
+            share_cents = min(amount_cents, line.total_cents - line.paid_cents)
+            share = Share(payment, line.bill_id, line, AllocationCategory(line.kind), share_cents)
+            self.append_allocation(share, is_reallocation=is_reallocation)
+            amount_cents -= share_cents
+        return amount_cents
 
     def _compute_vat_increment(self, line: Line, amount_cents: int) -> int:
         previous = [row for row in self.allocations if row.vat_rate == line.vat_rate]
@@ -127,29 +238,49 @@ class Ledger:
 
 
 def create_ledger(context: Context, location: Location) -> Ledger:
-    return Ledger(context, location, bills={}, lines=[], allocations=[])
+    return Ledger(context, location)
 
 
-async def lock_ledger(context: Context, location_id: UUID, bill_ids: Collection[UUID]) -> Ledger:
+async def load_ledger(
+    context: Context, location_id: UUID, bill_ids: Collection[UUID], *, lock: bool
+) -> Ledger:
+    """A ledger that is not locked must only be read."""
     location = await get_location(context, location_id)
-    bills = await context.db_session.scalars(
-        context.select_records(Bill)
-        .where(Bill.id.in_(bill_ids))
-        .order_by(Bill.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    select_bills = context.select_records(Bill).where(Bill.id.in_(bill_ids)).order_by(Bill.id)
+    if lock:
+        select_bills = select_bills.with_for_update(key_share=True)
+    bills = await context.db_session.scalars(select_bills.execution_options(populate_existing=True))
     lines = await context.db_session.scalars(
         context.select_records(Line)
         .where(Line.bill_id.in_(bill_ids))
         .order_by(Line.id)
         .execution_options(populate_existing=True)
     )
-    allocations = await context.db_session.scalars(
-        context.select_records(Allocation)
-        .where(Allocation.bill_id.in_(bill_ids))
-        .order_by(Allocation.id)
+    payments = await context.db_session.scalars(
+        context.select_records(Payment)
+        .where(Payment.bill_ids.overlap(list(bill_ids)))
+        .order_by(Payment.id)
+        .execution_options(populate_existing=True)
     )
-    return Ledger(
-        context, location, {bill.id: bill for bill in bills}, list(lines), list(allocations)
+    ledger = Ledger(
+        context,
+        location,
+        bills={bill.id: bill for bill in bills},
+        lines=list(lines),
+        payments={payment.id: payment for payment in payments},
     )
+    if paid_bill_ids := {id_ for payment in ledger.payments.values() for id_ in payment.bill_ids}:
+        ledger.allocations += await context.db_session.scalars(
+            context.select_records(Allocation)
+            .where(Allocation.bill_id.in_(paid_bill_ids))
+            .order_by(Allocation.id)
+        )
+    return ledger
+
+
+async def lock_ledger(context: Context, location_id: UUID, bill_ids: Collection[UUID]) -> Ledger:
+    return await load_ledger(context, location_id, bill_ids, lock=True)
+
+
+async def read_ledger(context: Context, location_id: UUID, bill_ids: Collection[UUID]) -> Ledger:
+    return await load_ledger(context, location_id, bill_ids, lock=False)

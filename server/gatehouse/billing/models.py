@@ -3,9 +3,11 @@
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, Numeric
+from sqlalchemy import CheckConstraint, Index, Numeric, Uuid
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -20,9 +22,40 @@ class LineKind(StrEnum):
     SERVICE = "service"
 
 
+class AllocationCategory(StrEnum):
+    """The kind of the allocation's line, or why it has none."""
+
+    GIFT_CARD = "gift_card"
+    GOODS = "goods"
+    SERVICE = "service"
+    # Money on the bill that no line owes.
+    OVERPAYMENT = "overpayment"
+    # The part of a holiday voucher that paid nothing. It is kept, and is not on the bill.
+    VOUCHER_EXCESS = "voucher_excess"
+
+
 class PaymentMethod(StrEnum):
+    CARD = "card"
     CASH = "cash"
     CHEQUE = "cheque"
+    VOUCHER = "voucher"
+    GIFT_CARD = "giftcard"
+    TERMINAL = "terminal"
+    LINK = "link"
+    TRANSFER = "transfer"
+
+
+# Pending, with their amount reserved, until the card reader's answer is recorded.
+READER_METHODS = frozenset({PaymentMethod.CARD, PaymentMethod.TERMINAL})
+# Never part of a cash session.
+REMOTE_METHODS = frozenset({PaymentMethod.LINK, PaymentMethod.TRANSFER})
+
+
+class PaymentKind(StrEnum):
+    PAYMENT = "payment"
+    REFUND = "refund"
+    # Undoes a tender of a cancelled sale, or one that was recorded with the wrong method.
+    REVERSAL = "reversal"
 
 
 class PaymentStatus(StrEnum):
@@ -32,7 +65,16 @@ class PaymentStatus(StrEnum):
 
 
 class PaymentTargetType(StrEnum):
+    SALE = "sale"
     RESERVATION = "reservation"
+    INVOICE = "invoice"
+
+
+class ReceiptKind(StrEnum):
+    PAYMENT = "payment"
+    REFUND = "refund"
+    CANCELLATION = "cancellation"
+    CORRECTION = "correction"
 
 
 class Bill(LocationRecord):
@@ -46,7 +88,7 @@ class Bill(LocationRecord):
 
     # The sum of the lines' `total_cents`.
     total_cents: Mapped[int]
-    # The sum of the allocations, overpayments included.
+    # The sum of the allocations, with overpayments and without voucher excess.
     paid_cents: Mapped[int]
 
     @hybrid_property
@@ -63,31 +105,59 @@ class Line(LocationRecord):
     bill_id: Mapped[UUID] = create_foreign_key("bills", index=True)
     kind: Mapped[LineKind]
     ticket_type_id: Mapped[UUID | None] = create_foreign_key("ticket_types")
+    product_id: Mapped[UUID | None] = create_foreign_key("products")
     label: Mapped[str]
+    # Without the refunded units.
     qty: Mapped[int]
     unit_cents: Mapped[int]
     vat_rate: Mapped[Decimal] = mapped_column(Numeric(6, 3))
-    # What is owed, VAT included.
+    # What is owed, VAT included, after discounts and refunds.
     total_cents: Mapped[int]
     # The sum of the line's allocations.
     paid_cents: Mapped[int]
+    # The units that share a discount or another reduction. The others cost `unit_cents`.
+    repriced_qty: Mapped[int] = mapped_column(server_default="0")
+    # The discount on the remaining units.
+    discount_cents: Mapped[int] = mapped_column(server_default="0")
+    discount_reason: Mapped[str | None]
+    refunded_qty: Mapped[int] = mapped_column(server_default="0")
+    refunded_cents: Mapped[int] = mapped_column(server_default="0")
 
 
 class Payment(LocationRecord):
     """Immutable once it has succeeded or failed; a trigger enforces this."""
 
     __tablename__ = "payments"
-    __table_args__ = (Index(None, "target_id"), Index(None, "location_id", "business_date"))
+    __table_args__ = (
+        Index(None, "target_id"),
+        Index(None, "location_id", "business_date"),
+        # Without the pending list, a lookup never scans the latest inserts one by one.
+        Index(None, "bill_ids", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
+    )
 
     target_type: Mapped[PaymentTargetType]
     target_id: Mapped[UUID]
+    # The target's bills when the payment was made.
+    bill_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    kind: Mapped[PaymentKind]
     method: Mapped[PaymentMethod]
     status: Mapped[PaymentStatus]
+    # Negative for a refund or a reversal. Once succeeded, the sum of the payment's allocations.
     amount_cents: Mapped[int]
     # The cash handed over, of which only `amount_cents` is kept.
     tendered_cents: Mapped[int | None]
+    # The part of `amount_cents` that is voucher excess.
+    excess_cents: Mapped[int] = mapped_column(server_default="0")
     # A cheque number, or the reference of a bank or provider.
     external_ref: Mapped[str | None]
+    # What a refund or a reversal gives back.
+    original_payment_id: Mapped[UUID | None] = create_foreign_key("payments")
+    reason: Mapped[str | None]
+    gift_card_id: Mapped[UUID | None] = create_foreign_key("gift_cards")
+    till_id: Mapped[UUID | None] = create_foreign_key("tills")
+    cash_session_id: Mapped[UUID | None] = create_foreign_key("cash_sessions", index=True)
+    # None until the payment succeeds.
+    receipt_id: Mapped[UUID | None] = create_foreign_key("receipts", index=True)
     member_id: Mapped[UUID | None] = create_foreign_key("members")
     business_date: Mapped[date]
     created_at: Mapped[datetime]
@@ -105,9 +175,30 @@ class Allocation(LocationRecord):
 
     bill_id: Mapped[UUID] = create_foreign_key("bills", index=True)
     payment_id: Mapped[UUID] = create_foreign_key("payments", index=True)
-    # None marks an overpayment: money on the bill that no line owes.
+    # None for an overpayment or voucher excess.
     line_id: Mapped[UUID | None] = create_foreign_key("lines")
+    category: Mapped[AllocationCategory]
     amount_cents: Mapped[int]
     vat_rate: Mapped[Decimal | None] = mapped_column(Numeric(6, 3))
     vat_cents: Mapped[int]
+    # True for the rows, summing to zero, that follow a change of total and move no money.
+    is_reallocation: Mapped[bool]
     business_date: Mapped[date]
+
+
+class Receipt(LocationRecord):
+    """All tenders of a sale, or one other payment, refund or correction. Append-only."""
+
+    __tablename__ = "receipts"
+    __table_args__ = (Index(None, "location_id", "number"),)
+
+    # From the journal: gapless per till, or per location without one.
+    number: Mapped[int]
+    kind: Mapped[ReceiptKind]
+    target_type: Mapped[PaymentTargetType]
+    target_id: Mapped[UUID] = mapped_column(index=True)
+    till_id: Mapped[UUID | None] = create_foreign_key("tills")
+    member_id: Mapped[UUID | None] = create_foreign_key("members")
+    # Serialized `ReceiptLine`s, so that a reprint is unaffected by later edits.
+    lines: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
+    created_at: Mapped[datetime]

@@ -1,38 +1,49 @@
-from collections.abc import Sequence
+"""Reads payments."""
+
+from collections import Counter
+from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists
 
-from gatehouse.billing.errors import AmountExceedsBalanceError, TenderedBelowAmountError
 from gatehouse.billing.ledger import Ledger
 from gatehouse.billing.models import Allocation, Payment, PaymentStatus
+from gatehouse.billing.schemas import PaymentResponse
 from gatehouse.core.context import Context
 
 
-def record_payment(ledger: Ledger, payment: Payment) -> Payment:
-    """Record money received in person, which can never exceed the balance."""
-    if payment.amount_cents > ledger.balance_cents:
-        raise AmountExceedsBalanceError(
-            amount_cents=payment.amount_cents, balance_cents=max(ledger.balance_cents, 0)
-        )
-    if payment.change_cents < 0:
-        raise TenderedBelowAmountError(
-            tendered_cents=payment.tendered_cents, amount_cents=payment.amount_cents
-        )
-    payment.location_id = ledger.location.id
-    payment.status = PaymentStatus.SUCCEEDED
-    payment.member_id = ledger.context.actor.member_id
-    payment.business_date = ledger.business_date
-    payment.created_at = ledger.context.now
-    ledger.context.add_record(payment)
-    ledger.allocate_payment(payment)
-    return payment
+def describe_payments(payments: Collection[Payment]) -> list[PaymentResponse]:
+    """`payments` must include their own refunds and reversals, from which "refunded" is derived."""
+    refunded_amounts: Counter[UUID | None] = Counter()
+    for payment in payments:
+        refunded_amounts[payment.original_payment_id] -= payment.amount_cents
+    return [
+        PaymentResponse.from_record(payment, refunded_cents=refunded_amounts[payment.id])
+        for payment in payments
+    ]
 
 
-async def list_bill_payments(context: Context, bill_id: UUID) -> Sequence[Payment]:
+def describe_ledger_payments(ledger: Ledger) -> list[PaymentResponse]:
+    """Leaves out the payments of a wider target that went entirely to other bills."""
+    allocated_ids = {row.payment_id for row in ledger.allocations if row.bill_id in ledger.bills}
+    return describe_payments(
+        [
+            payment
+            for payment in ledger.payments.values()
+            if payment.id in allocated_ids or payment.status is not PaymentStatus.SUCCEEDED
+        ]
+    )
+
+
+async def list_bill_payments(context: Context, bill_id: UUID) -> list[PaymentResponse]:
+    """List the payments that are on the bill, or pending for it."""
+    is_allocated = exists().where(
+        Allocation.payment_id == Payment.id, Allocation.bill_id == bill_id
+    )
     payments = await context.db_session.scalars(
         context.select_records(Payment)
-        .where(Payment.id.in_(select(Allocation.payment_id).where(Allocation.bill_id == bill_id)))
+        .where(Payment.bill_ids.contains([bill_id]))
+        .where(is_allocated | (Payment.status == PaymentStatus.PENDING))
         .order_by(Payment.id)
     )
-    return payments.all()
+    return describe_payments(payments.all())

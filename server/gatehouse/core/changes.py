@@ -25,7 +25,11 @@ class Entity(StrEnum):
     # A change to who may do what: open sockets authenticate again.
     ACCESS = "access"
     ACTIVITY = "activity"
+    BILL = "bill"
     CUSTOMER = "customer"
+    GIFT_CARD = "gift_card"
+    PAYMENT = "payment"
+    SALE = "sale"
     LOCATION = "location"
     ORGANIZATION = "organization"
     PRODUCT = "product"

@@ -28,6 +28,8 @@ class Permission(StrEnum):
     AMOUNT_VIEW = "amount.view"
     PAYMENT_TAKE = "payment.take"
     PAYMENT_REFUND = "payment.refund"
+    SALE_CREATE = "sale.create"
+    SALE_VIEW = "sale.view"
     SALE_DISCOUNT = "sale.discount"
 
     CASH_SESSION_OPERATE = "cash_session.operate"
@@ -65,6 +67,8 @@ CASHIER_PERMISSIONS = STAFF_PERMISSIONS | {
     Permission.RESERVATION_CANCEL,
     Permission.AMOUNT_VIEW,
     Permission.PAYMENT_TAKE,
+    Permission.SALE_CREATE,
+    Permission.SALE_VIEW,
     Permission.INVENTORY_VIEW,
     Permission.CASH_SESSION_OPERATE,
     Permission.CUSTOMER_VIEW,

@@ -1,12 +1,12 @@
 """A reservation together with the rows that change with it."""
 
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from uuid import UUID
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry
-from gatehouse.billing.ledger import Ledger, lock_ledger
+from gatehouse.billing.ledger import Ledger, load_ledger, lock_ledger
 from gatehouse.billing.models import Bill, Line, LineKind
 from gatehouse.catalog.models import TicketType
 from gatehouse.core.changes import Entity
@@ -64,6 +64,15 @@ class ReservationAggregate:
         self.reservation.participant_count = sum(quantities.values())
         if self.reservation.status is not ReservationStatus.PENDING:
             self.reconcile_tickets()
+
+    def confirm(self) -> None:
+        """Issue the tickets of a pending reservation, which already occupies its capacity."""
+        self.reservation.status = ReservationStatus.CONFIRMED
+        self.reservation.hold_expires_at = None
+        self.reconcile_tickets()
+        self.context.publish_change(
+            Entity.RESERVATION, self.reservation.id, self.reservation.location_id
+        )
 
     def reconcile_tickets(self) -> None:
         for line in self.lines:
@@ -142,3 +151,30 @@ async def lock_reservation(context: Context, reservation_id: UUID) -> Reservatio
         ledger=await lock_ledger(context, reservation.location_id, [reservation.bill_id]),
         tickets=await list_reservation_tickets(context, reservation.id),
     )
+
+
+async def load_reservations(
+    context: Context,
+    location_id: UUID,
+    reservation_ids: Collection[UUID],
+    extra_bill_ids: Collection[UUID],
+    *,
+    lock: bool,
+) -> tuple[Ledger, list[ReservationAggregate]]:
+    """Load reservations on one ledger, which also holds the bills of `extra_bill_ids`."""
+    reservations = [
+        await context.get_record(Reservation, reservation_id, lock=lock)
+        for reservation_id in sorted(reservation_ids)
+    ]
+    bill_ids = [*extra_bill_ids, *(reservation.bill_id for reservation in reservations)]
+    ledger = await load_ledger(context, location_id, bill_ids, lock=lock)
+    return ledger, [
+        ReservationAggregate(
+            context,
+            reservation,
+            slot=await context.get_record(Slot, reservation.slot_id),
+            ledger=ledger,
+            tickets=await list_reservation_tickets(context, reservation.id),
+        )
+        for reservation in reservations
+    ]

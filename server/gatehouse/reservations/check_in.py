@@ -59,7 +59,7 @@ def admit_participants(
 
 async def check_in_reservation(
     context: Context, reservation_id: UUID, request: ReservationCheckIn
-) -> None:
+) -> ReservationAggregate:
     aggregate = await lock_reservation(context, reservation_id)
     used_counts = admit_participants(
         aggregate, sum_quantities(request.lines) if request.lines else aggregate.quantities
@@ -70,6 +70,7 @@ async def check_in_reservation(
             raise InvalidFieldError(field="version", message="is required with reduceBooking")
         start_edit(aggregate, request.version)
         await change_booking(aggregate, aggregate.slot, used_counts)
+    return aggregate
 
 
 async def undo_check_in(

@@ -4,12 +4,13 @@ from collections.abc import Mapping
 from uuid import UUID
 
 from gatehouse.audit.models import AuditAction
+from gatehouse.billing.tenders import check_no_pending_payment
 from gatehouse.core.context import Context
 from gatehouse.core.errors import InvalidFieldError, check_version
 from gatehouse.core.money import split_amount
 from gatehouse.reservations.aggregate import ReservationAggregate, lock_reservation
 from gatehouse.reservations.booking import reserve_capacity
-from gatehouse.reservations.errors import SlotNotStartedError
+from gatehouse.reservations.errors import ReservationInOpenSaleError, SlotNotStartedError
 from gatehouse.reservations.mail import MailKind, schedule_reservation_mail
 from gatehouse.reservations.models import ReservationStatus
 from gatehouse.reservations.schemas import ReservationCancel, ReservationUpdate, sum_quantities
@@ -33,6 +34,8 @@ async def lock_for_edit(
 def start_edit(aggregate: ReservationAggregate, version: int) -> None:
     check_version(aggregate.reservation.version, version)
     aggregate.check_status(*EDITABLE_STATUSES)
+    if aggregate.reservation.is_in_open_sale:
+        raise ReservationInOpenSaleError(sale_id=aggregate.reservation.sale_id)
     aggregate.reservation.version += 1
 
 
@@ -94,7 +97,7 @@ async def change_booking(
 
 async def update_reservation(
     context: Context, reservation_id: UUID, request: ReservationUpdate
-) -> None:
+) -> ReservationAggregate:
     aggregate = await lock_for_edit(context, reservation_id, request.version)
     if request.note is not None and request.note != aggregate.reservation.note:
         aggregate.reservation.note = request.note
@@ -109,6 +112,7 @@ async def update_reservation(
         )
     if (aggregate.slot.id, aggregate.quantities) != previous_booking:
         notify_customer(aggregate, MailKind.CHANGE)
+    return aggregate
 
 
 async def apply_cancellation(aggregate: ReservationAggregate, kept_cents: int = 0) -> None:
@@ -133,9 +137,11 @@ async def apply_cancellation(aggregate: ReservationAggregate, kept_cents: int = 
 
 async def cancel_reservation(
     context: Context, reservation_id: UUID, request: ReservationCancel
-) -> None:
+) -> ReservationAggregate:
     aggregate = await lock_for_edit(context, reservation_id, request.version)
+    check_no_pending_payment(aggregate.ledger)
     await apply_cancellation(aggregate, request.kept_cents)
+    return aggregate
 
 
 async def mark_no_show(context: Context, reservation_id: UUID, version: int) -> None:

@@ -19,3 +19,8 @@ class WrongDateError(ApiError):
 class CustomerEmailMissingError(ApiError):
     code = "customer_email_missing"
     template = "the customer of reservation_id={reservation_id} has no email"
+
+
+class ReservationInOpenSaleError(ApiError):
+    code = "reservation_in_open_sale"
+    template = "the reservation changes only through the open sale with sale_id={sale_id}"

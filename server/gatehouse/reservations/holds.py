@@ -44,9 +44,7 @@ def start_hold(aggregate: ReservationAggregate) -> None:
 
 def confirm_hold(aggregate: ReservationAggregate) -> None:
     """Issue and mail the tickets of a reservation that already occupies its capacity."""
-    aggregate.reservation.status = ReservationStatus.CONFIRMED
-    aggregate.reservation.hold_expires_at = None
-    aggregate.reconcile_tickets()
+    aggregate.confirm()
     aggregate.record_event(AuditAction.RESERVATION_HOLD_CONFIRMED)
     schedule_tickets_mail(aggregate.context, aggregate.reservation.id)
 

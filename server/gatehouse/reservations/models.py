@@ -41,6 +41,8 @@ class Reservation(LocationRecord):
     # None for an anonymous walk-in.
     customer_id: Mapped[UUID | None] = create_foreign_key("customers", index=True)
     bill_id: Mapped[UUID] = create_foreign_key("bills", index=True)
+    # The till sale that created it, which shares its bill.
+    sale_id: Mapped[UUID | None] = create_foreign_key("sales", index=True)
     # The sum of the lines' quantities.
     participant_count: Mapped[int]
     status: Mapped[ReservationStatus]
@@ -56,3 +58,7 @@ class Reservation(LocationRecord):
     @property
     def is_group(self) -> bool:
         return self.participant_count >= MIN_GROUP_SIZE
+
+    @property
+    def is_in_open_sale(self) -> bool:
+        return self.sale_id is not None and self.status is ReservationStatus.PENDING

@@ -73,6 +73,7 @@ def build_summary(context: Context, row: Row[Any], lines: list[Line]) -> Reserva
             ReservationLine.from_record(
                 line,
                 unit_cents=filter_amount(line.unit_cents),
+                discount_cents=filter_amount(line.discount_cents),
                 total_cents=filter_amount(line.total_cents),
             )
             for line in lines

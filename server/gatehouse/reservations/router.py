@@ -11,14 +11,11 @@ from gatehouse.core.routing import create_router
 from gatehouse.reservations import booking, check_in, editing, mail, queries, scanning
 from gatehouse.reservations.schemas import (
     CheckInUndo,
-    ReservationCancel,
-    ReservationCheckIn,
     ReservationCreate,
     ReservationDetail,
     ReservationNoShow,
     ReservationQuery,
     ReservationSummary,
-    ReservationUpdate,
     ScanRequest,
     ScanResponse,
     TicketsResend,
@@ -52,37 +49,11 @@ async def get_reservation(reservation_id: UUID, context: ViewerContext) -> Reser
     return await queries.get_reservation_detail(context, reservation_id)
 
 
-@router.patch("/reservations/{reservation_id}")
-async def update_reservation(
-    reservation_id: UUID, body: ReservationUpdate, context: EditorContext
-) -> ReservationDetail:
-    await editing.update_reservation(context, reservation_id, body)
-    return await queries.get_reservation_detail(context, reservation_id)
-
-
-@router.post("/reservations/{reservation_id}/cancel")
-async def cancel_reservation(
-    reservation_id: UUID,
-    body: ReservationCancel,
-    context: Annotated[Context, require_permission(Permission.RESERVATION_CANCEL)],
-) -> ReservationDetail:
-    await editing.cancel_reservation(context, reservation_id, body)
-    return await queries.get_reservation_detail(context, reservation_id)
-
-
 @router.post("/reservations/{reservation_id}/no-show")
 async def mark_no_show(
     reservation_id: UUID, body: ReservationNoShow, context: ScannerContext
 ) -> ReservationDetail:
     await editing.mark_no_show(context, reservation_id, body.version)
-    return await queries.get_reservation_detail(context, reservation_id)
-
-
-@router.post("/reservations/{reservation_id}/check-in")
-async def check_in_reservation(
-    reservation_id: UUID, body: ReservationCheckIn, context: ScannerContext
-) -> ReservationDetail:
-    await check_in.check_in_reservation(context, reservation_id, body)
     return await queries.get_reservation_detail(context, reservation_id)
 
 

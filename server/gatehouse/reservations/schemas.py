@@ -112,6 +112,8 @@ class ReservationLine(ResponseModel):
     label: str
     qty: int
     unit_cents: int | None
+    discount_cents: int | None
+    discount_reason: str | None
     total_cents: int | None
 
 
@@ -136,6 +138,7 @@ class ReservationSummary(ResponseModel):
     customer_name: str | None
     status: ReservationStatus
     source: ReservationSource
+    sale_id: UUID | None
     is_group: bool
     participant_count: int
     lines: list[ReservationLine]

@@ -63,3 +63,18 @@ def mark_ticket_unused(context: Context, ticket: Ticket) -> None:
     ticket.used_at = None
     ticket.used_by = None
     context.publish_change(Entity.TICKET, ticket.id, ticket.location_id)
+
+
+async def void_line_tickets(context: Context, line_id: UUID, count: int) -> None:
+    """Void `count` of a line's tickets for a refund: the unused ones first."""
+    tickets = await context.db_session.scalars(
+        context.select_records(Ticket)
+        .where(Ticket.line_id == line_id, Ticket.status != TicketStatus.VOID)
+        .order_by(Ticket.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    ordered_tickets = sorted(tickets, key=lambda ticket: ticket.used_at is not None)
+    for ticket in ordered_tickets[:count]:
+        ticket.status = TicketStatus.VOID
+        context.publish_change(Entity.TICKET, ticket.id, ticket.location_id)

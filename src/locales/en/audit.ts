@@ -63,6 +63,10 @@ export const audit = {
     marked_no_show: 'Marked as no-show',
     moved: 'Moved from {{previousStartsAt}} to {{startsAt}}',
     note_changed: 'Note changed',
+    discounted: 'Discount set to {{discountCents}}',
+    discounted_noAmount: 'Discount changed',
+    refunded: 'Refund of {{amountCents}}',
+    refunded_noAmount: 'Refund given',
     payment_taken: 'Payment of {{amountCents}}',
     payment_taken_noAmount: 'Payment taken',
     quantities_changed: 'Participants changed ({{previousCount}} → {{count}})',
@@ -75,6 +79,21 @@ export const audit = {
   },
   role: {
     permissions_changed: 'Permissions of the $t(shell.roles.{{role}}) role changed',
+  },
+  gift_card: {
+    validity_changed: 'Gift card validity changed (months: {{validityMonths}})',
+  },
+  payment: {
+    corrected: 'Payment method corrected for {{amountCents}}',
+    corrected_noAmount: 'Payment method corrected',
+  },
+  sale: {
+    cancelled: 'Sale cancelled, {{amountCents}} handed back',
+    cancelled_noAmount: 'Sale cancelled',
+    discounted: 'Discount of {{discountCents}} on a sale',
+    discounted_noAmount: 'Discount on a sale',
+    refunded: 'Sale refunded by {{amountCents}}',
+    refunded_noAmount: 'Sale refunded',
   },
   shift: {
     created: 'Shift added on {{startsAt}}',

@@ -63,6 +63,10 @@ export const audit = {
     marked_no_show: 'Absence enregistrée',
     moved: 'Déplacée du {{previousStartsAt}} au {{startsAt}}',
     note_changed: 'Note modifiée',
+    discounted: 'Remise fixée à {{discountCents}}',
+    discounted_noAmount: 'Remise modifiée',
+    refunded: 'Remboursement de {{amountCents}}',
+    refunded_noAmount: 'Remboursement effectué',
     payment_taken: 'Paiement de {{amountCents}}',
     payment_taken_noAmount: 'Paiement encaissé',
     quantities_changed: 'Participants modifiés ({{previousCount}} → {{count}})',
@@ -75,6 +79,21 @@ export const audit = {
   },
   role: {
     permissions_changed: 'Droits du rôle $t(shell.roles.{{role}}) modifiés',
+  },
+  gift_card: {
+    validity_changed: 'Validité des cartes cadeaux modifiée ({{validityMonths}} mois)',
+  },
+  payment: {
+    corrected: 'Moyen de paiement corrigé pour {{amountCents}}',
+    corrected_noAmount: 'Moyen de paiement corrigé',
+  },
+  sale: {
+    cancelled: 'Vente annulée, {{amountCents}} rendus',
+    cancelled_noAmount: 'Vente annulée',
+    discounted: 'Remise de {{discountCents}} sur une vente',
+    discounted_noAmount: 'Remise sur une vente',
+    refunded: 'Vente remboursée de {{amountCents}}',
+    refunded_noAmount: 'Vente remboursée',
   },
   shift: {
     created: 'Service ajouté le {{startsAt}}',

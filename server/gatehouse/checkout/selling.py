@@ -1,0 +1,128 @@
+"""Opens and cancels sales at a till."""
+
+from uuid import UUID
+
+from gatehouse.audit.models import AuditAction
+from gatehouse.audit.service import record_audit_entry
+from gatehouse.billing.models import ReceiptKind
+from gatehouse.billing.refunds import reverse_payment
+from gatehouse.billing.tenders import add_tender, check_no_pending_payment
+from gatehouse.checkout.adjustments import complete_adjustment
+from gatehouse.checkout.targets import SaleTarget
+from gatehouse.core.codes import normalize_code
+from gatehouse.core.context import Context
+from gatehouse.core.permissions import Permission
+from gatehouse.customers.models import Customer
+from gatehouse.gift_cards.models import GiftCard
+from gatehouse.gift_cards.service import lock_gift_cards
+from gatehouse.journal.models import JournalEntryKind
+from gatehouse.journal.service import append_journal_entry
+from gatehouse.organizations.service import get_location
+from gatehouse.reservations.booking import reserve_capacity
+from gatehouse.sales.building import build_sale
+from gatehouse.sales.errors import TotalChangedError
+from gatehouse.sales.models import Sale, SaleStatus
+from gatehouse.sales.pricing import price_basket
+from gatehouse.sales.schemas import SaleCancel, SaleCreate
+from gatehouse.tills.cash_sessions import (
+    lock_open_cash_session,
+    lock_payment_cash_session,
+    select_open_cash_sessions,
+)
+from gatehouse.tills.models import CashSession
+
+
+def check_sale_permissions(context: Context, request: SaleCreate) -> None:
+    if request.discount or any(line.discount for line in request.lines):
+        context.actor.check_permission(Permission.SALE_DISCOUNT)
+    if request.payments:
+        context.actor.check_permission(Permission.PAYMENT_TAKE)
+
+
+async def create_sale(context: Context, request: SaleCreate) -> Sale:
+    check_sale_permissions(context, request)
+    cash_session = await lock_open_cash_session(context, request.till_id)
+    location = await get_location(context, cash_session.location_id)
+    if request.customer_id:
+        await context.get_record(Customer, request.customer_id)
+    aggregate = await build_sale(
+        context,
+        location,
+        await price_basket(context, location, request),
+        till_id=request.till_id,
+        customer_id=request.customer_id,
+    )
+    sale = aggregate.sale
+    if request.expected_total_cents not in (None, sale.total_cents):
+        raise TotalChangedError(
+            expected_total_cents=request.expected_total_cents, total_cents=sale.total_cents
+        )
+    if sale.discount_cents:
+        record_audit_entry(
+            context,
+            AuditAction.SALE_DISCOUNTED,
+            sale.id,
+            location.id,
+            discount_cents=sale.discount_cents,
+        )
+
+    codes = [normalize_code(row.gift_card_code) for row in request.payments if row.gift_card_code]
+    if len(codes) > 1:
+        await lock_gift_cards(context, GiftCard.code.in_(codes))
+    target = SaleTarget.from_aggregate(aggregate)
+    batch = target.create_batch(cash_session)
+    for tender in request.payments:
+        await target.settle(await add_tender(batch, tender))
+    await aggregate.update_status()
+    if sale.status is SaleStatus.PAID:
+        # A sale with nothing to pay has no tender, and still gets a receipt.
+        sale.receipt_id = batch.reserve_receipt_id()
+    for reservation in aggregate.reservations:
+        await reserve_capacity(
+            reservation,
+            reservation.reservation.participant_count,
+            override_capacity=request.override_capacity,
+        )
+    await batch.close()
+    return sale
+
+
+async def cancel_sale(context: Context, sale_id: UUID, request: SaleCancel) -> None:
+    """Hand every tender back as it came, and free the capacity."""
+    target = await SaleTarget.load(context, sale_id, lock=True)
+    aggregate, ledger = target.aggregate, target.ledger
+    sale = aggregate.sale
+    aggregate.check_open()
+    check_no_pending_payment(ledger)
+    paid_cents = ledger.paid_cents
+    till_id = request.till_id or sale.till_id
+    if paid_cents:
+        cash_session = await lock_payment_cash_session(context, sale.location_id, till_id)
+    else:
+        # No money moves, so the sale can be cancelled even after its till has closed.
+        cash_session = await context.db_session.scalar(
+            select_open_cash_sessions(context)
+            .where(CashSession.till_id == sale.till_id)
+            .with_for_update(read=True)
+        )
+    batch = target.create_reversal_batch(cash_session, ReceiptKind.CANCELLATION)
+    payments = list(ledger.payments.values())
+    if gift_card_ids := [payment.gift_card_id for payment in payments if payment.gift_card_id]:
+        await lock_gift_cards(context, GiftCard.id.in_(gift_card_ids))
+    for payment in payments:
+        await reverse_payment(batch, payment)
+    await aggregate.close(SaleStatus.CANCELLED)
+    if paid_cents:
+        record_audit_entry(
+            context, AuditAction.SALE_CANCELLED, sale.id, sale.location_id, amount_cents=paid_cents
+        )
+    await complete_adjustment(ledger)
+    await append_journal_entry(
+        context,
+        JournalEntryKind.SALE_VOIDED,
+        location=ledger.location,
+        cash_session=cash_session,
+        subject_id=sale.id,
+        amount_cents=sale.total_cents,
+    )
+    await batch.close()

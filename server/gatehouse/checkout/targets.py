@@ -1,0 +1,165 @@
+"""What can be paid and refunded. Each type of target is a subclass of `PaymentTarget`."""
+
+from abc import ABC, abstractmethod
+from dataclasses import dataclass
+from typing import ClassVar, Self
+from uuid import UUID
+
+from gatehouse.audit.models import AuditAction
+from gatehouse.billing.batch import PaymentBatch
+from gatehouse.billing.ledger import Ledger
+from gatehouse.billing.models import Line, Payment, PaymentStatus, PaymentTargetType, ReceiptKind
+from gatehouse.core.context import Context
+from gatehouse.core.errors import ApiError
+from gatehouse.reservations.aggregate import ReservationAggregate, load_reservations
+from gatehouse.reservations.errors import ReservationInOpenSaleError
+from gatehouse.reservations.models import Reservation, ReservationStatus
+from gatehouse.sales.aggregate import SaleAggregate, load_sale
+from gatehouse.sales.errors import SaleStatusError
+from gatehouse.sales.models import SaleStatus
+from gatehouse.tills.models import CashSession
+
+
+@dataclass
+class PaymentTarget(ABC):
+    target_type: ClassVar[PaymentTargetType]
+
+    id: UUID
+    ledger: Ledger
+    customer_id: UUID | None
+    # The reservations whose bills are in `ledger`.
+    reservations: list[ReservationAggregate]
+
+    @classmethod
+    @abstractmethod
+    async def load(cls, context: Context, target_id: UUID, *, lock: bool) -> Self: ...
+
+    @abstractmethod
+    def get_payment_refusal(self) -> ApiError | None:
+        """Return why the target takes no new tender, if it takes none."""
+
+    @abstractmethod
+    def get_refund_refusal(self) -> ApiError | None:
+        """Return why the target cannot be refunded, if it cannot."""
+
+    @property
+    def total_cents(self) -> int:
+        return self.ledger.total_cents
+
+    @property
+    def balance_cents(self) -> int:
+        return self.ledger.balance_cents
+
+    @property
+    def default_till_id(self) -> UUID | None:
+        return None
+
+    def get_refundable_qty(self, line: Line) -> int:
+        """The units of a cancelled reservation are already gone."""
+        is_cancelled = any(
+            aggregate.reservation.bill_id == line.bill_id
+            and aggregate.reservation.status is ReservationStatus.CANCELLED
+            for aggregate in self.reservations
+        )
+        return 0 if is_cancelled else line.qty
+
+    def create_batch(self, cash_session: CashSession | None) -> PaymentBatch:
+        """Start a batch for tenders."""
+        return PaymentBatch(self.ledger, self.target_type, self.id, cash_session)
+
+    def create_reversal_batch(
+        self, cash_session: CashSession | None, receipt_kind: ReceiptKind
+    ) -> PaymentBatch:
+        """Start a batch that gives money back, on a receipt of its own."""
+        return PaymentBatch(
+            self.ledger,
+            self.target_type,
+            self.id,
+            cash_session,
+            receipt_kind=receipt_kind,
+            receipt_lines=[],
+        )
+
+    async def settle(self, payment: Payment) -> None:
+        """Runs after each tender is recorded or resolved, before its batch is closed."""
+        for aggregate in self.reservations:
+            amount_cents = sum(
+                row.amount_cents
+                for row in self.ledger.allocations
+                if row.payment_id == payment.id and row.bill_id == aggregate.bill.id
+            )
+            if amount_cents:
+                aggregate.record_event(
+                    AuditAction.RESERVATION_PAYMENT_TAKEN,
+                    method=payment.method,
+                    amount_cents=amount_cents,
+                )
+
+
+@dataclass
+class ReservationTarget(PaymentTarget):
+    target_type = PaymentTargetType.RESERVATION
+
+    @classmethod
+    async def load(cls, context: Context, target_id: UUID, *, lock: bool) -> Self:
+        reservation = await context.get_record(Reservation, target_id)
+        ledger, reservations = await load_reservations(
+            context, reservation.location_id, [reservation.id], [], lock=lock
+        )
+        return cls(reservation.id, ledger, reservation.customer_id, reservations)
+
+    def get_payment_refusal(self) -> ApiError | None:
+        [aggregate] = self.reservations
+        if aggregate.reservation.is_in_open_sale:
+            return ReservationInOpenSaleError(sale_id=aggregate.reservation.sale_id)
+        return None
+
+    def get_refund_refusal(self) -> ApiError | None:
+        return self.get_payment_refusal()
+
+
+@dataclass
+class SaleTarget(PaymentTarget):
+    target_type = PaymentTargetType.SALE
+
+    aggregate: SaleAggregate
+
+    @classmethod
+    def from_aggregate(cls, aggregate: SaleAggregate) -> Self:
+        sale = aggregate.sale
+        return cls(sale.id, aggregate.ledger, sale.customer_id, aggregate.reservations, aggregate)
+
+    @classmethod
+    async def load(cls, context: Context, target_id: UUID, *, lock: bool) -> Self:
+        return cls.from_aggregate(await load_sale(context, target_id, lock=lock))
+
+    def get_payment_refusal(self) -> ApiError | None:
+        status = self.aggregate.status
+        return None if status is SaleStatus.OPEN else SaleStatusError(status=status)
+
+    def get_refund_refusal(self) -> ApiError | None:
+        """An open sale is cancelled instead."""
+        status = self.aggregate.sale.status
+        return SaleStatusError(status=status) if status is SaleStatus.OPEN else None
+
+    @property
+    def default_till_id(self) -> UUID | None:
+        return self.aggregate.sale.till_id
+
+    def get_refundable_qty(self, line: Line) -> int:
+        is_paid = self.aggregate.status is SaleStatus.PAID
+        return super().get_refundable_qty(line) if is_paid else 0
+
+    def create_batch(self, cash_session: CashSession | None) -> PaymentBatch:
+        """All tenders of an open sale share its receipt."""
+        batch = super().create_batch(cash_session)
+        if self.aggregate.sale.status is SaleStatus.OPEN:
+            batch.receipt_id = self.aggregate.sale.receipt_id
+        return batch
+
+    async def settle(self, payment: Payment) -> None:
+        await super().settle(payment)
+        sale = self.aggregate.sale
+        if payment.status is PaymentStatus.SUCCEEDED and sale.receipt_id is None:
+            sale.receipt_id = payment.receipt_id
+        await self.aggregate.update_status()

@@ -1,0 +1,18 @@
+from gatehouse.core.errors import ApiError
+
+
+class SaleStatusError(ApiError):
+    code = "sale_status_conflict"
+    template = "the action is not allowed for a sale with status={status}"
+
+
+class NoSlotAvailableError(ApiError):
+    code = "no_slot_available"
+    template = (
+        "activity_name={activity_name} has no slot left today for requested_count={requested_count}"
+    )
+
+
+class TotalChangedError(ApiError):
+    code = "total_changed"
+    template = "expected_total_cents={expected_total_cents} differs from total_cents={total_cents}"

@@ -1,0 +1,214 @@
+"""Turns a basket into lines with their slots, prices and discounts. Writes nothing."""
+
+from collections import Counter
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+from typing import TypeVar
+from uuid import UUID
+
+from gatehouse.billing.models import LineKind
+from gatehouse.billing.pricing import compute_discount, compute_vat_totals, split_discount
+from gatehouse.catalog.models import Activity, Admission, TicketType
+from gatehouse.core.clock import to_business_date
+from gatehouse.core.context import Context
+from gatehouse.core.database import LocationRecord
+from gatehouse.core.errors import InvalidFieldError, NotFoundError
+from gatehouse.core.localization import Localizer
+from gatehouse.core.schemas import MAX_AMOUNT_CENTS
+from gatehouse.inventory.models import Product
+from gatehouse.organizations.models import Location
+from gatehouse.organizations.service import get_location, get_organization
+from gatehouse.reservations.holds import select_overdue_count
+from gatehouse.sales.errors import NoSlotAvailableError
+from gatehouse.sales.schemas import (
+    Basket,
+    SaleLineInput,
+    SalePreview,
+    SalePreviewLine,
+    SalePreviewRequest,
+)
+from gatehouse.scheduling.models import Slot, SlotStatus
+
+RecordT = TypeVar("RecordT", bound=LocationRecord)
+
+
+@dataclass
+class PricedLine:
+    kind: LineKind
+    label: str
+    qty: int
+    unit_cents: int
+    vat_rate: Decimal
+    product_id: UUID | None = None
+    ticket_type_id: UUID | None = None
+    activity: Activity | None = None
+    slot: Slot | None = None
+    discount_cents: int = 0
+    discount_reason: str | None = None
+
+    @property
+    def total_cents(self) -> int:
+        return self.qty * self.unit_cents - self.discount_cents
+
+
+async def get_records(
+    context: Context, location: Location, model: type[RecordT], ids: Collection[UUID | None]
+) -> dict[UUID, RecordT]:
+    record_ids = {record_id for record_id in ids if record_id}
+    if not record_ids:
+        return {}
+    rows = await context.db_session.scalars(
+        context.select_records(model).where(model.id.in_(record_ids))
+    )
+    records = {record.id: record for record in rows}
+    if missing_ids := record_ids - records.keys():
+        raise NotFoundError(entity=model.__name__, id=min(missing_ids))
+    for record in records.values():
+        if record.location_id != location.id:
+            raise InvalidFieldError(
+                field="lines", message=f"{model.__name__} id={record.id} is of another location"
+            )
+        if isinstance(record, Product | TicketType | Activity) and record.archived:
+            raise InvalidFieldError(
+                field="lines", message=f"{model.__name__} id={record.id} is archived"
+            )
+    return records
+
+
+def price_product(product: Product, qty: int) -> PricedLine:
+    return PricedLine(
+        LineKind.GOODS, product.name, qty, product.price_cents, product.vat_rate, product.id
+    )
+
+
+def price_ticket(
+    ticket_type: TicketType, activity: Activity, slot: Slot | None, qty: int
+) -> PricedLine:
+    if slot and slot.activity_id != activity.id:
+        raise InvalidFieldError(
+            field="lines", message=f"ticketTypeId={ticket_type.id} is not of the slot's activity"
+        )
+    return PricedLine(
+        LineKind.SERVICE,
+        ticket_type.label,
+        qty,
+        ticket_type.price_cents,
+        ticket_type.vat_rate,
+        ticket_type_id=ticket_type.id,
+        activity=activity,
+        slot=slot,
+    )
+
+
+async def price_lines(
+    context: Context, location: Location, inputs: Sequence[SaleLineInput]
+) -> list[PricedLine]:
+    products = await get_records(context, location, Product, [row.product_id for row in inputs])
+    slots = await get_records(context, location, Slot, [row.slot_id for row in inputs])
+    ticket_types = await get_records(
+        context, location, TicketType, [row.ticket_type_id for row in inputs]
+    )
+    activities = await get_records(
+        context, location, Activity, [row.activity_id for row in ticket_types.values()]
+    )
+    localizer = Localizer((await get_organization(context)).language)
+    lines = []
+    for row in inputs:
+        if row.product_id:
+            lines.append(price_product(products[row.product_id], row.qty))
+        elif row.ticket_type_id:
+            ticket_type = ticket_types[row.ticket_type_id]
+            slot = slots[row.slot_id] if row.slot_id else None
+            activity = activities[ticket_type.activity_id]
+            lines.append(price_ticket(ticket_type, activity, slot, row.qty))
+        elif row.gift_card_amount_cents:
+            label = localizer.translate_text("sales.gift_card_label")
+            # VAT is due when the card is spent, not when it is sold.
+            lines.append(
+                PricedLine(LineKind.GIFT_CARD, label, 1, row.gift_card_amount_cents, Decimal(0))
+            )
+    return lines
+
+
+async def find_next_slot(
+    context: Context, location: Location, activity: Activity, requested_count: int
+) -> Slot:
+    """Return today's next slot with room, or else the one in progress."""
+    slot = await context.db_session.scalar(
+        context.select_records(Slot)
+        .where(
+            Slot.location_id == location.id,
+            Slot.business_date == to_business_date(context.now, location.timezone),
+            Slot.activity_id == activity.id,
+            Slot.status == SlotStatus.OPEN,
+            Slot.ends_at > context.now,
+            Slot.booked_count - select_overdue_count(context.now) + requested_count
+            <= Slot.capacity,
+        )
+        .order_by(Slot.starts_at < context.now, Slot.starts_at)
+        .limit(1)
+    )
+    if slot is None:
+        raise NoSlotAvailableError(activity_name=activity.name, requested_count=requested_count)
+    return slot
+
+
+async def assign_slots(context: Context, location: Location, lines: Sequence[PricedLine]) -> None:
+    """Put an activity's timed tickets that name no slot in the same one."""
+    counts: Counter[Activity] = Counter()
+    for line in lines:
+        if line.activity and line.activity.admission is Admission.TIMED and not line.slot:
+            counts[line.activity] += line.qty
+    for activity, count in counts.items():
+        slot = await find_next_slot(context, location, activity, count)
+        for line in lines:
+            if line.activity is activity and not line.slot:
+                line.slot = slot
+
+
+def apply_discounts(basket: Basket, lines: Sequence[PricedLine]) -> None:
+    for row, line in zip(basket.lines, lines, strict=True):
+        if row.discount:
+            line.discount_cents = compute_discount(row.discount, line.total_cents)
+            line.discount_reason = row.discount.reason
+    if basket.discount:
+        totals = [0 if line.kind is LineKind.GIFT_CARD else line.total_cents for line in lines]
+        for line, share_cents in zip(lines, split_discount(basket.discount, totals), strict=True):
+            if share_cents:
+                line.discount_cents += share_cents
+                line.discount_reason = line.discount_reason or basket.discount.reason
+
+
+async def price_basket(context: Context, location: Location, basket: Basket) -> list[PricedLine]:
+    """Return one line for each of `basket.lines`, in the same order."""
+    lines = await price_lines(context, location, basket.lines)
+    if sum(line.total_cents for line in lines) > MAX_AMOUNT_CENTS:
+        raise InvalidFieldError(
+            field="lines", message=f"the total must not exceed {MAX_AMOUNT_CENTS} cents"
+        )
+    await assign_slots(context, location, lines)
+    apply_discounts(basket, lines)
+    return lines
+
+
+async def preview_sale(context: Context, request: SalePreviewRequest) -> SalePreview:
+    lines = await price_basket(context, await get_location(context, request.location_id), request)
+    return SalePreview(
+        lines=[
+            SalePreviewLine.from_record(
+                line,
+                slot_id=line.slot.id if line.slot else None,
+                starts_at=line.slot.starts_at if line.slot else None,
+            )
+            for line in lines
+        ],
+        subtotal_cents=sum(line.qty * line.unit_cents for line in lines),
+        discount_cents=sum(line.discount_cents for line in lines),
+        total_cents=sum(line.total_cents for line in lines),
+        vat=compute_vat_totals(
+            (line.vat_rate, line.total_cents)
+            for line in lines
+            if line.kind is not LineKind.GIFT_CARD
+        ),
+    )

@@ -1,0 +1,165 @@
+"""Reads sales for lists and details."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import Row, Select, select, tuple_
+
+from gatehouse.billing.models import Bill, Line, Payment, PaymentKind, PaymentStatus, Receipt
+from gatehouse.billing.service import describe_payments
+from gatehouse.catalog.models import Activity
+from gatehouse.core.context import Context
+from gatehouse.core.errors import NotFoundError
+from gatehouse.core.pagination import Page, create_page, decode_cursor
+from gatehouse.core.permissions import Permission
+from gatehouse.core.schemas import Instant
+from gatehouse.customers.models import Customer
+from gatehouse.gift_cards.models import GiftCard
+from gatehouse.inventory.models import Product
+from gatehouse.organizations.models import Member
+from gatehouse.organizations.service import get_location
+from gatehouse.reservations.models import Reservation
+from gatehouse.sales.models import Sale, SaleStatus
+from gatehouse.sales.schemas import SaleDetail, SaleQuery, SaleReservation, SaleSummary
+from gatehouse.sales.search import build_filters
+from gatehouse.scheduling.models import Slot
+from gatehouse.tickets.models import Ticket
+from gatehouse.tickets.schemas import TicketResponse
+from gatehouse.tills.models import Till
+
+CURSOR_ADAPTER = TypeAdapter(tuple[Instant, UUID])
+
+
+@dataclass
+class BillingRows:
+    """The rows of all bills of one page of sales."""
+
+    bills: Sequence[Bill]
+    lines: Sequence[Line]
+    payments: Sequence[Payment]
+
+
+def select_sale_rows(context: Context) -> Select[Any]:
+    return (
+        context.select_records(Sale)
+        .add_columns(
+            Customer,
+            Till.name.label("till_name"),
+            Member.display_name.label("member_name"),
+            Receipt.number.label("receipt_number"),
+        )
+        .outerjoin(Customer, Customer.id == Sale.customer_id)
+        .outerjoin(Till, Till.id == Sale.till_id)
+        .outerjoin(Member, Member.id == Sale.member_id)
+        .outerjoin(Receipt, Receipt.id == Sale.receipt_id)
+    )
+
+
+async def load_billing_rows(context: Context, rows: Sequence[Row[Any]]) -> BillingRows:
+    bill_ids = [bill_id for row in rows for bill_id in row.Sale.bill_ids]
+    db_session = context.db_session
+    bills = await db_session.scalars(select(Bill).where(Bill.id.in_(bill_ids)))
+    lines = await db_session.scalars(
+        select(Line).where(Line.bill_id.in_(bill_ids)).order_by(Line.id)
+    )
+    payments = await db_session.scalars(
+        select(Payment).where(Payment.bill_ids.overlap(bill_ids)).order_by(Payment.id)
+    )
+    return BillingRows(bills.all(), lines.all(), payments.all())
+
+
+def build_summary(context: Context, row: Row[Any], billing_rows: BillingRows) -> SaleSummary:
+    sale: Sale = row.Sale
+    bill_ids = set(sale.bill_ids)
+    bills = [bill for bill in billing_rows.bills if bill.id in bill_ids]
+    payments = [
+        payment
+        for payment in billing_rows.payments
+        if payment.status is PaymentStatus.SUCCEEDED and not bill_ids.isdisjoint(payment.bill_ids)
+    ]
+    reversed_ids = {row.original_payment_id for row in payments if row.kind is PaymentKind.REVERSAL}
+    methods = [
+        payment.method
+        for payment in payments
+        if payment.kind is PaymentKind.PAYMENT and payment.id not in reversed_ids
+    ]
+    paid_cents = sum(bill.paid_cents for bill in bills)
+    refunded_cents = -sum(row.amount_cents for row in payments if row.kind is PaymentKind.REFUND)
+    status = sale.get_status(context.now)
+    is_refunded = status is SaleStatus.PAID and refunded_cents > 0 and paid_cents == 0
+    return SaleSummary.from_record(
+        sale,
+        till_name=row.till_name,
+        member_name=row.member_name,
+        customer_name=row.Customer.name if row.Customer else None,
+        receipt_number=row.receipt_number,
+        status=SaleStatus.REFUNDED if is_refunded else status,
+        paid_cents=paid_cents,
+        balance_cents=sum(bill.balance_cents for bill in bills),
+        refunded_cents=refunded_cents,
+        lines=[line for line in billing_rows.lines if line.bill_id in bill_ids],
+        methods=list(dict.fromkeys(methods)),
+    )
+
+
+async def list_sales(context: Context, query: SaleQuery) -> Page[SaleSummary]:
+    location = await get_location(context, query.location_id)
+    statement = select_sale_rows(context).where(*build_filters(context, query, location.timezone))
+    if query.cursor:
+        sort_key = decode_cursor(query.cursor, CURSOR_ADAPTER)
+        statement = statement.where(tuple_(Sale.created_at, Sale.id) < sort_key)
+    result = await context.db_session.execute(
+        statement.order_by(Sale.created_at.desc(), Sale.id.desc()).limit(query.limit + 1)
+    )
+    rows = result.all()
+    billing_rows = await load_billing_rows(context, rows)
+    items = [build_summary(context, row, billing_rows) for row in rows]
+    return create_page(items, query.limit, lambda item: (item.created_at, item.id))
+
+
+async def list_sale_reservations(context: Context, sale_id: UUID) -> list[SaleReservation]:
+    rows = await context.db_session.execute(
+        select(Reservation, Slot.business_date, Activity.name)
+        .join(Slot, Slot.id == Reservation.slot_id)
+        .join(Activity, Activity.id == Slot.activity_id)
+        .where(Reservation.sale_id == sale_id)
+        .order_by(Reservation.starts_at, Reservation.id)
+    )
+    return [
+        SaleReservation.from_record(reservation, business_date=business_date, activity_name=name)
+        for reservation, business_date, name in rows
+    ]
+
+
+async def get_sale_detail(context: Context, sale_id: UUID) -> SaleDetail:
+    db_session = context.db_session
+    result = await db_session.execute(select_sale_rows(context).where(Sale.id == sale_id))
+    row = result.one_or_none()
+    if row is None:
+        raise NotFoundError(entity=Sale.__name__, id=sale_id)
+    context.actor.check_location(row.Sale.location_id)
+
+    billing_rows = await load_billing_rows(context, [row])
+    labels = {line.id: line.label for line in billing_rows.lines}
+    tickets = await db_session.scalars(
+        select(Ticket).where(Ticket.line_id.in_(labels)).order_by(Ticket.line_id, Ticket.id)
+    )
+    gift_cards = await db_session.scalars(
+        select(GiftCard).where(GiftCard.line_id.in_(labels)).order_by(GiftCard.id)
+    )
+    product_ids = [line.product_id for line in billing_rows.lines if line.product_id]
+    negative_stock_products = await db_session.scalars(
+        select(Product).where(Product.id.in_(product_ids), Product.stock_qty < 0)
+    )
+    return SaleDetail.from_record(
+        build_summary(context, row, billing_rows),
+        customer=row.Customer if context.actor.has_permission(Permission.CUSTOMER_VIEW) else None,
+        payments=describe_payments(billing_rows.payments),
+        tickets=[TicketResponse.from_record(row, label=labels[row.line_id]) for row in tickets],
+        gift_cards=gift_cards.all(),
+        reservations=await list_sale_reservations(context, sale_id),
+        negative_stock_products=negative_stock_products.all(),
+    )
