@@ -192,15 +192,15 @@ async def test_voucher_is_refunded_to_a_new_gift_card_without_its_excess(shop, v
 
 
 async def test_refund_to_an_expired_gift_card_extends_it(shop, clock):
-    await shop.owner.put("/gift-cards/settings", json={"version": 1, "validityMonths": 1})
+    clock.now = datetime(2026, 5, 1, 8, tzinfo=UTC)
     gift_card = await create_gift_card(shop, 3000)
     tender = build_gift_card_tender(gift_card, 1200)
     sale = await create_sale(shop, [build_product_line(shop.mug)], tender)
-    clock.now = datetime(2027, 8, 31, 8, tzinfo=UTC)
+    clock.now = datetime(2027, 7, 10, 8, tzinfo=UTC)
 
     await refund_all_lines(shop, sale)
 
-    assert (await get_gift_card(shop, gift_card))["expiresOn"] == "2027-09-30"
+    assert (await get_gift_card(shop, gift_card))["expiresOn"] == "2028-07-10"
 
 
 async def test_refund_of_a_gift_card_takes_back_at_most_its_balance(shop):

@@ -173,8 +173,9 @@ async def test_gift_card_of_another_organization_is_unknown(shop, sale, server):
 @pytest.mark.parametrize(("utc_hour", "expected_code"), [(21, None), (22, "gift_card_expired")])
 async def test_gift_card_expires_at_local_midnight(shop, clock, utc_hour, expected_code):
     await shop.owner.put("/gift-cards/settings", json={"version": 1, "validityMonths": 1})
+    clock.now = datetime(2027, 5, 31, 8, tzinfo=UTC)
     tender = build_gift_card_tender(await create_gift_card(shop, 3000), 1200)
-    clock.now = datetime(2027, 8, 10, utc_hour, 30, tzinfo=UTC)
+    clock.now = datetime(2027, 6, 30, utc_hour, 30, tzinfo=UTC)
 
     response = await post_sale(shop, [build_product_line(shop.mug)], tender)
 
