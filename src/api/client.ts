@@ -2,6 +2,7 @@ import { type AxiosError, isCancel } from 'axios';
 
 import { useAuthStore } from '@/stores/authStore';
 import { useConnectionStore } from '@/stores/connectionStore';
+import { lockDevice } from '@/stores/tillStore';
 
 import { getProblem } from './errors';
 import { client } from './generated/client.gen';
@@ -27,7 +28,10 @@ export function expireToken(token: string): void {
 function handleRequestError(error: AxiosError): never {
   const isProbe = error.config?.url?.endsWith('/health');
   const isUnanswered = !error.response || GATEWAY_STATUSES.includes(error.response.status);
-  if (getProblem(error)?.code === 'unauthenticated') {
+  const problem = getProblem(error);
+  if (problem?.code === 'till_locked') {
+    lockDevice(String(problem.values.tillId));
+  } else if (problem?.code === 'unauthenticated') {
     expireToken(String(error.config?.headers.Authorization).replace('Bearer ', ''));
   } else if (isUnanswered && !isProbe && !isCancel(error)) {
     void probeServer();

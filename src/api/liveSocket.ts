@@ -4,7 +4,8 @@ const FIRST_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 15_000;
 /** The server sends at least one message every 10 seconds. */
 const SILENCE_TIMEOUT_MS = 25_000;
-const UNAUTHENTICATED_CLOSE_CODE = 4401;
+/** The token was revoked, or its till is locked. */
+const REFUSAL_CLOSE_CODES = [4401, 4403];
 
 type LiveSocketOptions = {
   apiUrl: string;
@@ -50,8 +51,8 @@ export function openLiveSocket(options: LiveSocketOptions): () => void {
     socket.onerror = () => undefined;
     socket.onclose = (event) => {
       scheduleReconnect();
-      // The refetch gets the authoritative 401 that returns the app to sign-in.
-      if (event.code === UNAUTHENTICATED_CLOSE_CODE) {
+      // The refetch gets the authoritative refusal, which leads to sign-in or the PIN pad.
+      if (REFUSAL_CLOSE_CODES.includes(event.code)) {
         options.onMessage({ type: 'refetch', changes: [] });
       }
     };

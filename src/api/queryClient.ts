@@ -4,7 +4,7 @@ import type { Entity } from './generated/types.gen';
 
 /** The OpenAPI tags whose queries show each entity. */
 const TAGS_BY_ENTITY: Record<Entity, readonly string[]> = {
-  access: ['auth', 'locations', 'team'],
+  access: ['auth', 'tills', 'locations', 'team'],
   activity: ['catalog', 'slots'],
   bill: ['payments', 'sales', 'reservations'],
   gift_card: ['gift_cards', 'sales'],

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import {
   getFocusedRouteNameFromRoute,
+  type InitialState,
   type LinkingOptions,
   NavigationContainer,
   type NavigatorScreenParams,
@@ -14,6 +15,7 @@ import type { StackParams } from '@/constants/routes';
 import { colors, radii } from '@/constants/theme';
 import { useWorkspace } from '@/features/workspace';
 import { useBreakpoint } from '@/lib/useBreakpoint';
+import { useTillStore } from '@/stores/tillStore';
 
 import { DrawerMenu } from './DrawerMenu';
 import { DETAILS, listPermittedScreens, SECTIONS } from './screens';
@@ -39,6 +41,11 @@ const LINKING: LinkingOptions<DrawerParams> = {
   },
 };
 
+/** Where a PIN leads. The navigator drops the screens that the member may not open. */
+const UNLOCKED_STATE: InitialState = {
+  routes: [{ name: 'Main', state: { routes: [{ name: 'Today' }, { name: 'Till' }] } }],
+};
+
 function MainStack(): ReactElement {
   const { member, location } = useWorkspace();
   return (
@@ -61,8 +68,13 @@ function MainStack(): ReactElement {
 /** One stack inside the drawer, so that a desktop's permanent drawer stays beside details too. */
 export function Routes(): ReactElement {
   const { isDesktop } = useBreakpoint();
+  const wasUnlocked = useTillStore((state) => state.wasUnlocked);
   return (
-    <NavigationContainer linking={LINKING} documentTitle={{ formatter: () => 'Gatehouse' }}>
+    <NavigationContainer
+      initialState={wasUnlocked ? UNLOCKED_STATE : undefined}
+      linking={LINKING}
+      documentTitle={{ formatter: () => 'Gatehouse' }}
+    >
       <BottomSheetModalProvider>
         <Drawer.Navigator
           drawerContent={(props) => <DrawerMenu {...props} />}

@@ -8,10 +8,13 @@ import type { PageProps } from '@/lib/navigation';
 import { CheckInPage } from './(staff)/check-in/page';
 import { NewBookingPage } from './(staff)/new-booking/page';
 import { OrganizationPage } from './(staff)/organization/page';
+import { OwnPinPage } from './(staff)/own-pin/page';
 import { ReservationPage } from './(staff)/reservation/page';
 import { ReservationsPage } from './(staff)/reservations/page';
 import { SettingsPage } from './(staff)/settings/page';
 import { SlotPage } from './(staff)/slot/page';
+import { TillEditorPage } from './(staff)/till-editor/page';
+import { TillsPage } from './(staff)/tills/page';
 import { TodayPage } from './(staff)/today/page';
 
 export type ScreenDefinition<Name extends keyof StackParams> = {
@@ -55,6 +58,9 @@ export const DETAILS: { [Name in keyof DetailParams]: ScreenDefinition<Name> } =
     path: 'settings/organization',
     permissions: ['organization.manage'],
   },
+  OwnPin: { page: OwnPinPage, path: 'settings/pin' },
+  Tills: { page: TillsPage, path: 'settings/tills', permissions: ['till.manage'] },
+  TillEditor: { page: TillEditorPage, path: 'settings/till', permissions: ['till.manage'] },
   Slot: { page: SlotPage, path: 'sessions/:slotId', permissions: ['slot.view'] },
   Reservation: {
     page: ReservationPage,

@@ -12,6 +12,7 @@ import { applyLanguage } from '@/locales';
 import type { Services } from '@/services/types';
 import { useAuthStore } from '@/stores/authStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
+import { lockIfIdle, selectTill, useTillStore } from '@/stores/tillStore';
 
 const FONTS = {
   Inter_400Regular,
@@ -29,8 +30,11 @@ async function restoreState({ apiUrl, tokenStorage }: Services): Promise<void> {
   await Promise.allSettled([
     loadAsync(FONTS),
     usePreferencesStore.persist.rehydrate(),
+    useTillStore.persist.rehydrate(),
     tokenStorage.loadToken().then((token) => useAuthStore.setState({ token })),
   ]);
+  if (useAuthStore.getState().token) lockIfIdle();
+  else selectTill(null);
   applyLanguage(usePreferencesStore.getState().language);
 }
 
@@ -46,6 +50,11 @@ export function useStartup(services: Services): boolean {
   }, [services]);
 
   useEffect(() => usePreferencesStore.subscribe(({ language }) => applyLanguage(language)), []);
+
+  // The next member to sign in starts at no till, and unlocked.
+  useEffect(() => {
+    if (isReady) return useAuthStore.subscribe(({ token }) => token === null && selectTill(null));
+  }, [isReady]);
 
   useEffect(() => {
     if (!isReady) return;

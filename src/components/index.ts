@@ -16,6 +16,7 @@ export * from './ListRow';
 export * from './Logo';
 export * from './Notice';
 export * from './OfflineBanner';
+export * from './PinKeypad';
 export * from './ProgressBar';
 export * from './QrCode';
 export * from './Screen';

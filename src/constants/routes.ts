@@ -9,6 +9,9 @@ export type SectionParams = {
 /** The screens that are pushed above a section. */
 export type DetailParams = {
   Organization: undefined;
+  OwnPin: undefined;
+  Tills: undefined;
+  TillEditor: { tillId?: string } | undefined;
   Slot: { slotId: string };
   Reservation: { reservationId: string };
   NewBooking: { date?: string; slotId?: string } | undefined;

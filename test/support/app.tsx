@@ -11,6 +11,7 @@ import { standaloneTerminal } from '@/services/standaloneTerminal';
 import { useAuthStore } from '@/stores/authStore';
 import { useConnectionStore } from '@/stores/connectionStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
+import { useTillStore } from '@/stores/tillStore';
 
 import { fakePrinter, useFakePrinterStore } from '../../dev/devices/fakePrinter';
 
@@ -26,8 +27,12 @@ function createTokenStorage(initialToken) {
 }
 
 /** Starts the app signed in as `apiClient`, if given, at the deep link `path`. */
-export async function renderApp(apiClient?, { path = '', width = 390, ...serviceOverrides } = {}) {
+export async function renderApp(
+  apiClient?,
+  { path = '', width = 390, tillId = null, ...serviceOverrides } = {},
+) {
   for (const store of STORES) store.setState(store.getInitialState(), true);
+  useTillStore.setState({ ...useTillStore.getInitialState(), tillId }, true);
   await AsyncStorage.clear();
   Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 1 } });
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `gatehouse://${path}` : null);

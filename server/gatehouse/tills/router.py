@@ -5,7 +5,6 @@ from fastapi import Query
 
 from gatehouse.auth import approvals
 from gatehouse.auth.dependencies import DeviceContext, MemberContext, PinContext, require_permission
-from gatehouse.auth.pins import list_location_members
 from gatehouse.auth.schemas import ApprovalCreate, ApprovalResponse, ApproverQuery, PinHolder
 from gatehouse.core.context import Context
 from gatehouse.core.pagination import Page
@@ -16,6 +15,7 @@ from gatehouse.tills.models import Till
 from gatehouse.tills.schemas import (
     CashSessionCreate,
     CashSessionResponse,
+    LocationStaffMember,
     TillCreate,
     TillDeparture,
     TillQuery,
@@ -62,10 +62,11 @@ async def update_till(till_id: UUID, body: TillUpdate, context: ManagerContext) 
 
 
 @router.get("/locations/{location_id}/staff")
-async def list_location_staff(location_id: UUID, context: ManagerContext) -> Page[PinHolder]:
+async def list_location_staff(
+    location_id: UUID, context: ManagerContext
+) -> Page[LocationStaffMember]:
     """The members who can be put on the staff of the location's tills."""
-    members = await list_location_members(context, location_id)
-    return Page(items=[PinHolder.from_record(member) for member in members])
+    return Page(items=await service.list_location_staff(context, location_id))
 
 
 @router.post("/tills/{till_id}/cash-sessions", status_code=201)

@@ -96,6 +96,10 @@ class TillStaffMember(PinHolder):
     lockout_seconds: Annotated[int, Field(description="Until this member may try a PIN here.")]
 
 
+class LocationStaffMember(PinHolder):
+    can_set_pin: Annotated[bool, Field(description="Whether the caller may set this PIN.")]
+
+
 class TillStaff(ResponseModel):
     till_name: str
     location_id: UUID

@@ -5,16 +5,23 @@ from uuid import UUID
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry
+from gatehouse.auth.pins import can_set_pin, list_location_members
 from gatehouse.auth.sessions import lock_devices_of_former_staff
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
 from gatehouse.core.errors import InvalidFieldError, check_version
 from gatehouse.organizations.models import Member
-from gatehouse.organizations.service import get_location
+from gatehouse.organizations.service import create_member_actor, get_location, get_organization
 from gatehouse.tills.cash_sessions import select_open_cash_sessions
 from gatehouse.tills.errors import CashSessionOpenError
 from gatehouse.tills.models import CashSession, Till
-from gatehouse.tills.schemas import TillCreate, TillQuery, TillResponse, TillUpdate
+from gatehouse.tills.schemas import (
+    LocationStaffMember,
+    TillCreate,
+    TillQuery,
+    TillResponse,
+    TillUpdate,
+)
 
 
 async def check_staff(context: Context, location_id: UUID, member_ids: set[UUID]) -> None:
@@ -25,6 +32,17 @@ async def check_staff(context: Context, location_id: UUID, member_ids: set[UUID]
                 field="memberIds",
                 message=f"member_id={member_id} does not work at location_id={location_id}",
             )
+
+
+async def list_location_staff(context: Context, location_id: UUID) -> list[LocationStaffMember]:
+    organization = await get_organization(context)
+    return [
+        LocationStaffMember.from_record(
+            member,
+            can_set_pin=can_set_pin(context.actor, create_member_actor(organization, member)),
+        )
+        for member in await list_location_members(context, location_id)
+    ]
 
 
 async def create_till(context: Context, request: TillCreate) -> Till:

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { describeError, getProblem } from '@/api/errors';
 import { Button, ConfirmSheet, Sheet, Text } from '@/components';
+import { type ApprovalHeaders, toApprovalHeaders, useApproval } from '@/features/till';
 import { useHasPermission } from '@/features/workspace';
 
-type OverridableRequest = { body: { overrideCapacity?: boolean } };
+type OverridableRequest = { body: { overrideCapacity?: boolean }; headers?: ApprovalHeaders };
 
 type Refusal<Request> = { message: string; request: Request };
 
@@ -33,20 +34,39 @@ type CapacityRefusalSheetProps<Request> = CapacityRefusal<Request> & {
   onOverride(request: Request): void;
 };
 
-/** Explains a capacity refusal, and offers the override to those who may use it. */
+/** Explains a capacity refusal, and offers the override, by a manager's PIN if need be. */
 export function CapacityRefusalSheet<Request extends OverridableRequest>(
   props: CapacityRefusalSheetProps<Request>,
 ): ReactElement | null {
   const { refusal, clearRefusal, onOverride } = props;
   const { t } = useTranslation();
   const canOverride = useHasPermission('reservation.override_capacity');
+  const approval = useApproval();
   if (!refusal) return null;
   const { message, request } = refusal;
+
+  function overrideCapacity(approvalId?: string): void {
+    clearRefusal();
+    onOverride({
+      ...request,
+      body: { ...request.body, overrideCapacity: true },
+      headers: toApprovalHeaders(request.headers?.['Approval-Id'], approvalId),
+    });
+  }
+
+  if (approval.sheet) return approval.sheet;
   if (!canOverride) {
     return (
       <Sheet title={t('booking.capacityTitle')} onClose={clearRefusal}>
         <Text>{`${message} ${t('booking.askManager')}`}</Text>
         <Button label={t('common.goBack')} onPress={clearRefusal} />
+        <Button
+          label={t('pin.approval.ask')}
+          icon="key"
+          variant="secondary"
+          requiresConnection
+          onPress={() => approval.request('reservation.override_capacity', overrideCapacity)}
+        />
       </Sheet>
     );
   }
@@ -56,10 +76,7 @@ export function CapacityRefusalSheet<Request extends OverridableRequest>(
       message={`${message} ${t('booking.overrideMessage')}`}
       confirmLabel={t('booking.override')}
       isDestructive
-      onConfirm={() => {
-        clearRefusal();
-        onOverride({ ...request, body: { ...request.body, overrideCapacity: true } });
-      }}
+      onConfirm={overrideCapacity}
       onClose={clearRefusal}
     />
   );

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar, Button, ListRow, Sheet, Touchable } from '@/components';
 import { useWorkspace } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
+import { lockDevice } from '@/stores/tillStore';
 
 import { LanguageField } from './LanguageField';
 import { SignOutSheet } from './SignOutSheet';
@@ -12,6 +13,7 @@ import { SignOutSheet } from './SignOutSheet';
 export function AccountButton(): ReactElement {
   const { t } = useTranslation();
   const { member } = useWorkspace();
+  const { tillId } = member;
   const [openSheet, setOpenSheet] = useState<'account' | 'signOut' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   return (
@@ -31,6 +33,9 @@ export function AccountButton(): ReactElement {
             subtitle={joinDetails(t(`shell.roles.${member.role}`), member.email)}
           />
           <LanguageField />
+          {tillId && (
+            <Button label={t('pin.lock.action')} icon="lock" onPress={() => lockDevice(tillId)} />
+          )}
           <Button
             label={t('shell.signOut')}
             icon="log-out"

@@ -7,6 +7,7 @@ export const audit = {
   },
   customer: {
     updated: 'Customer details changed',
+  },
   cash_session: {
     cash_added: '{{amountCents}} put into the drawer',
     cash_removed: '{{amountCents}} taken out of the drawer',

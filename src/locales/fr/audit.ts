@@ -7,6 +7,7 @@ export const audit = {
   },
   customer: {
     updated: 'Fiche client modifiée',
+  },
   cash_session: {
     cash_added: '{{amountCents}} ajoutés en caisse',
     cash_removed: '{{amountCents}} retirés de la caisse',

@@ -13,6 +13,8 @@ from gatehouse_dev.demo.venues import CASTLE, PARK
 
 PINS = {Role.OWNER: "1111", Role.MANAGER: "2222", Role.CASHIER: "3333"}
 TILL_LOCATIONS = {"Welcome desk": PARK, "Shop": PARK, "Gatehouse desk": CASTLE}
+# Reserved for documentation; the development printer is a fake that connects to nothing.
+PRINTER_ADDRESS = "192.0.2.10"
 OPENING_FLOAT_CENTS = 15_000
 
 
@@ -28,6 +30,7 @@ async def seed_tills(scenario: Scenario) -> None:
                 location_id=scenario.locations[location_name].id,
                 name=name,
                 member_ids=[member.id for member in staff],
+                printer_address=PRINTER_ADDRESS,
             ),
         )
 

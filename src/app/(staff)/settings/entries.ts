@@ -24,4 +24,6 @@ export type SettingsEntry = {
 // prettier-ignore
 export const SETTINGS_ENTRIES: SettingsEntry[] = [
   { group: 'venue', icon: 'briefcase', title: 'settings.organization.title', hint: 'settings.organization.hint', permissions: ['organization.manage'], route: 'Organization' },
+  { group: 'sales', icon: 'monitor', title: 'tills.title', hint: 'tills.settingsHint', permissions: ['till.manage'], route: 'Tills' },
+  { group: 'account', icon: 'key', title: 'pin.own.title', hint: 'pin.own.hint', route: 'OwnPin' },
 ];
