@@ -15,6 +15,7 @@ from gatehouse.billing.models import (
     ReceiptKind,
 )
 from gatehouse.billing.schemas import ReceiptLine
+from gatehouse.billing.service import get_full_labels
 from gatehouse.core.changes import Entity
 from gatehouse.core.database import generate_id
 from gatehouse.journal.models import JournalEntryKind
@@ -105,8 +106,9 @@ class PaymentBatch:
         receipt_id = self.reserve_receipt_id()
         lines = self.receipt_lines
         if lines is None:
+            labels = await get_full_labels(context, ledger.lines)
             lines = [
-                ReceiptLine.from_record(line)
+                ReceiptLine.from_record(line, label=labels[line.id])
                 for line in ledger.lines
                 if line.qty or line.total_cents
             ]

@@ -20,6 +20,8 @@ from gatehouse.billing.models import (
     PaymentMethod,
 )
 from gatehouse.billing.schemas import ReceiptLine
+from gatehouse.billing.service import get_full_labels
+from gatehouse.billing.tenders import link_gift_card
 from gatehouse.core.money import split_amount
 from gatehouse.gift_cards.service import credit_gift_card, debit_gift_card, issue_gift_card
 
@@ -141,7 +143,7 @@ async def give_back_shares(
             if original.gift_card_id
             else issue_gift_card(context, location, amount_cents, payment_id=payment.id)
         )
-        payment.gift_card_id = gift_card.id
+        link_gift_card(payment, gift_card)
     batch.mark_succeeded(batch.add_payment(payment))
     for share in shares:
         ledger.append_allocation(replace(share, payment=payment, amount_cents=-share.amount_cents))
@@ -153,6 +155,7 @@ async def apply_refund(
 ) -> list[Payment]:
     """Lower the lines and record the refunds, to the original tenders unless `method` is given."""
     ledger = batch.ledger
+    labels = await get_full_labels(ledger.context, ledger.lines)
     batch.receipt_lines = []
     for reduction in plan.reductions:
         line = reduction.line
@@ -165,7 +168,11 @@ async def apply_refund(
         line.refunded_cents += refunded_cents
         batch.receipt_lines.append(
             ReceiptLine.from_record(
-                line, qty=reduction.qty, discount_cents=0, total_cents=-refunded_cents
+                line,
+                label=labels[line.id],
+                qty=reduction.qty,
+                discount_cents=0,
+                total_cents=-refunded_cents,
             )
         )
     return [
@@ -219,7 +226,7 @@ async def replace_payment(
         gift_card = await debit_gift_card(
             ledger.context, ledger.location, gift_card_code, amount_cents, replacement.id
         )
-        replacement.gift_card_id = gift_card.id
+        link_gift_card(replacement, gift_card)
     batch.mark_succeeded(batch.add_payment(replacement))
     for share in shares:
         ledger.append_allocation(replace(share, payment=replacement))

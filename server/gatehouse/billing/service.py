@@ -1,15 +1,29 @@
-"""Reads payments."""
+"""Reads lines and payments."""
 
 from collections import Counter
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import exists
+from sqlalchemy import exists, select
 
 from gatehouse.billing.ledger import Ledger
-from gatehouse.billing.models import Allocation, Payment, PaymentStatus
+from gatehouse.billing.models import Allocation, Line, Payment, PaymentStatus
 from gatehouse.billing.schemas import PaymentResponse
+from gatehouse.catalog.models import Activity, TicketType
 from gatehouse.core.context import Context
+
+
+async def get_full_labels(context: Context, lines: Collection[Line]) -> dict[UUID, str]:
+    """Return the labels by line id. A ticket's names its activity, as in "Gardens – Adult"."""
+    prefixes: dict[UUID | None, str] = {}
+    if ticket_type_ids := {line.ticket_type_id for line in lines if line.ticket_type_id}:
+        rows = await context.db_session.execute(
+            select(TicketType.id, Activity.name)
+            .join(Activity, Activity.id == TicketType.activity_id)
+            .where(TicketType.id.in_(ticket_type_ids))
+        )
+        prefixes = {ticket_type_id: f"{name} – " for ticket_type_id, name in rows}
+    return {line.id: prefixes.get(line.ticket_type_id, "") + line.label for line in lines}
 
 
 def describe_payments(payments: Collection[Payment]) -> list[PaymentResponse]:

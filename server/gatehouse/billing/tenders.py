@@ -11,7 +11,16 @@ from gatehouse.billing.ledger import Ledger
 from gatehouse.billing.models import READER_METHODS, Payment, PaymentMethod, PaymentStatus
 from gatehouse.billing.schemas import Tender
 from gatehouse.core.errors import InvalidFieldError
+from gatehouse.gift_cards.models import GiftCard
 from gatehouse.gift_cards.service import debit_gift_card
+
+CODE_SUFFIX_LENGTH = 4
+
+
+def link_gift_card(payment: Payment, gift_card: GiftCard) -> None:
+    """Receipts and screens identify the card by the end of its code, which cannot spend it."""
+    payment.gift_card_id = gift_card.id
+    payment.external_ref = gift_card.code[-CODE_SUFFIX_LENGTH:]
 
 
 def check_no_pending_payment(ledger: Ledger) -> None:
@@ -86,7 +95,7 @@ async def add_tender(
         gift_card = await debit_gift_card(
             ledger.context, ledger.location, tender.gift_card_code, share_cents, payment.id
         )
-        payment.gift_card_id = gift_card.id
+        link_gift_card(payment, gift_card)
     batch.add_payment(payment)
     if tender.method not in READER_METHODS:
         batch.mark_succeeded(payment)

@@ -5,7 +5,7 @@ from uuid import UUID
 from gatehouse.billing.models import LineKind, PaymentKind, PaymentMethod, PaymentTargetType
 from gatehouse.billing.pricing import compute_vat_totals
 from gatehouse.billing.refunds import compute_refundable_amount
-from gatehouse.billing.service import describe_ledger_payments
+from gatehouse.billing.service import describe_ledger_payments, get_full_labels
 from gatehouse.billing.tenders import compute_payable_amount
 from gatehouse.checkout.schemas import PaymentTargetResponse, TargetLine
 from gatehouse.checkout.targets import PaymentTarget, ReservationTarget, SaleTarget
@@ -40,11 +40,13 @@ async def get_target_detail(
     target = await load_target(context, target_type, target_id, lock=False)
     ledger, balance_cents = target.ledger, target.balance_cents
     payments = describe_ledger_payments(ledger)
+    # A replacement for a corrected tender has a reason, and is on the correction's receipt.
     receipt_ids = [
         row.receipt_id
         for row in payments
         if row.kind is PaymentKind.PAYMENT and row.receipt_id and row.reason is None
     ]
+    labels = await get_full_labels(context, ledger.lines)
     customer = None
     if target.customer_id and context.actor.has_permission(Permission.CUSTOMER_VIEW):
         customer = await context.get_record(Customer, target.customer_id)
@@ -65,7 +67,9 @@ async def get_target_detail(
         overpayment_cents=ledger.overpayment_cents,
         refundable_cents=0 if target.get_refund_refusal() else compute_refundable_amount(ledger),
         lines=[
-            TargetLine.from_record(line, refundable_qty=target.get_refundable_qty(line))
+            TargetLine.from_record(
+                line, label=labels[line.id], refundable_qty=target.get_refundable_qty(line)
+            )
             for line in ledger.lines
         ],
         vat=compute_vat_totals(

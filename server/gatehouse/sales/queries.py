@@ -9,7 +9,8 @@ from pydantic import TypeAdapter
 from sqlalchemy import Row, Select, select, tuple_
 
 from gatehouse.billing.models import Bill, Line, Payment, PaymentKind, PaymentStatus, Receipt
-from gatehouse.billing.service import describe_payments
+from gatehouse.billing.schemas import LineResponse
+from gatehouse.billing.service import describe_payments, get_full_labels
 from gatehouse.catalog.models import Activity
 from gatehouse.core.context import Context
 from gatehouse.core.errors import NotFoundError
@@ -39,6 +40,7 @@ class BillingRows:
 
     bills: Sequence[Bill]
     lines: Sequence[Line]
+    labels: dict[UUID, str]
     payments: Sequence[Payment]
 
 
@@ -68,7 +70,9 @@ async def load_billing_rows(context: Context, rows: Sequence[Row[Any]]) -> Billi
     payments = await db_session.scalars(
         select(Payment).where(Payment.bill_ids.overlap(bill_ids)).order_by(Payment.id)
     )
-    return BillingRows(bills.all(), lines.all(), payments.all())
+    line_list = lines.all()
+    labels = await get_full_labels(context, line_list)
+    return BillingRows(bills.all(), line_list, labels, payments.all())
 
 
 def build_summary(context: Context, row: Row[Any], billing_rows: BillingRows) -> SaleSummary:
@@ -100,7 +104,11 @@ def build_summary(context: Context, row: Row[Any], billing_rows: BillingRows) ->
         paid_cents=paid_cents,
         balance_cents=sum(bill.balance_cents for bill in bills),
         refunded_cents=refunded_cents,
-        lines=[line for line in billing_rows.lines if line.bill_id in bill_ids],
+        lines=[
+            LineResponse.from_record(line, label=billing_rows.labels[line.id])
+            for line in billing_rows.lines
+            if line.bill_id in bill_ids
+        ],
         methods=list(dict.fromkeys(methods)),
     )
 
@@ -143,7 +151,7 @@ async def get_sale_detail(context: Context, sale_id: UUID) -> SaleDetail:
     context.actor.check_location(row.Sale.location_id)
 
     billing_rows = await load_billing_rows(context, [row])
-    labels = {line.id: line.label for line in billing_rows.lines}
+    labels = billing_rows.labels
     tickets = await db_session.scalars(
         select(Ticket).where(Ticket.line_id.in_(labels)).order_by(Ticket.line_id, Ticket.id)
     )

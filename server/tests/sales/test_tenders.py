@@ -298,3 +298,19 @@ async def test_correction_cannot_put_goods_on_a_voucher(shop):
     response = await correct_payment(shop, sale["payments"][0], "voucher")
 
     assert response.json()["code"] == "tender_not_allowed"
+
+
+async def test_gift_card_payment_shows_only_the_end_of_the_code(shop, sale):
+    gift_card = await create_gift_card(shop, 3000)
+
+    payment = await add_tender(shop, sale, build_gift_card_tender(gift_card, 100))
+
+    assert payment["externalRef"] == gift_card["code"][-4:]
+
+
+async def test_receipt_names_the_activity_of_a_ticket(shop):
+    sale = await create_sale(shop, [build_ticket_line(shop.garden)], build_tender("cash", 1000))
+
+    receipt = await get_receipt(shop, sale["receiptId"])
+
+    assert [line.label for line in receipt.lines] == ["Garden – Entry"]
