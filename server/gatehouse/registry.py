@@ -13,6 +13,7 @@ from gatehouse.billing.integrity import (
     check_payment_amounts,
 )
 from gatehouse.catalog.router import router as catalog_router
+from gatehouse.checkout.admission_router import router as admission_router
 from gatehouse.checkout.reservation_router import router as checkout_reservation_router
 from gatehouse.checkout.router import router as checkout_router
 from gatehouse.checkout.sale_router import router as checkout_sale_router
@@ -35,6 +36,8 @@ from gatehouse.journal.integrity import check_journal_chains
 from gatehouse.live.router import router as live_router
 from gatehouse.opening_hours.generation import extend_generated_slots
 from gatehouse.opening_hours.router import router as opening_hours_router
+from gatehouse.receipts import mail as receipt_mail
+from gatehouse.receipts.router import router as receipts_router
 from gatehouse.reservations import holds
 from gatehouse.reservations import mail as reservation_mail
 from gatehouse.reservations.integrity import check_booked_counts
@@ -66,6 +69,8 @@ ROUTERS = [
     gift_cards_router,
     sales_router,
     checkout_router,
+    admission_router,
+    receipts_router,
     checkout_sale_router,
     checkout_reservation_router,
 ]
@@ -73,6 +78,7 @@ ROUTERS = [
 JOB_HANDLERS: dict[str, JobHandler] = {
     sign_in.SEND_CODE_JOB: sign_in.send_code,
     EXPIRE_SALE_JOB: expire_sale,
+    receipt_mail.SEND_MAIL_JOB: receipt_mail.send_receipts_mail,
     invitations.SEND_INVITATION_JOB: invitations.send_invitation,
     reservation_mail.SEND_MAIL_JOB: reservation_mail.send_reservation_mail,
     holds.RELEASE_HOLDS_JOB: holds.run_release_job,

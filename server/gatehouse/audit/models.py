@@ -48,6 +48,9 @@ class AuditAction(StrEnum):
     PRODUCT_CREATED = "product.created"
     PRODUCT_PRICE_CHANGED = "product.price_changed"
 
+    PAYMENT_RECEIPT_MAILED = "payment.receipt_mailed"
+    PAYMENT_RECEIPT_MAIL_FAILED = "payment.receipt_mail_failed"
+
     RESERVATION_CREATED = "reservation.created"
     RESERVATION_CANCELLED = "reservation.cancelled"
     RESERVATION_CAPACITY_OVERRIDDEN = "reservation.capacity_overridden"

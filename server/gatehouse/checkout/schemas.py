@@ -85,6 +85,7 @@ class PaymentTargetResponse(ResponseModel):
     target_id: UUID
     location_id: UUID
     is_payable: bool
+    is_paid: Annotated[bool, Field(description="False for a cancelled or expired sale.")]
     total_cents: int
     paid_cents: int
     balance_cents: int

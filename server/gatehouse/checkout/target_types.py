@@ -55,6 +55,7 @@ async def get_target_detail(
         target_id=target.id,
         location_id=ledger.location.id,
         is_payable=target.get_payment_refusal() is None,
+        is_paid=target.is_paid,
         total_cents=target.total_cents,
         paid_cents=target.total_cents - balance_cents,
         balance_cents=balance_cents,
@@ -78,7 +79,7 @@ async def get_target_detail(
             if line.kind is not LineKind.GIFT_CARD
         ),
         payments=payments,
-        receipt_id=receipt_ids[-1] if receipt_ids else None,
+        receipt_id=receipt_ids[-1] if receipt_ids else target.receipt_id,
         customer=customer,
         reservation_ids=[aggregate.reservation.id for aggregate in target.reservations],
     )

@@ -51,6 +51,15 @@ class PaymentTarget(ABC):
         return self.ledger.balance_cents
 
     @property
+    def is_paid(self) -> bool:
+        return self.balance_cents <= 0
+
+    @property
+    def receipt_id(self) -> UUID | None:
+        """The target's own receipt, which a free sale has without any payment."""
+        return None
+
+    @property
     def default_till_id(self) -> UUID | None:
         return None
 
@@ -141,6 +150,14 @@ class SaleTarget(PaymentTarget):
         """An open sale is cancelled instead."""
         status = self.aggregate.sale.status
         return SaleStatusError(status=status) if status is SaleStatus.OPEN else None
+
+    @property
+    def is_paid(self) -> bool:
+        return self.aggregate.status is SaleStatus.PAID
+
+    @property
+    def receipt_id(self) -> UUID | None:
+        return self.aggregate.sale.receipt_id
 
     @property
     def default_till_id(self) -> UUID | None:

@@ -14,7 +14,13 @@ import { DialogFrame } from './DialogFrame';
 
 export { useSheetDiscardGuard } from './context';
 
-type SheetProps = { title: string; onClose(): void; children: ReactNode };
+type SheetProps = {
+  title: string;
+  /** Set to false when `onClose` may keep the sheet open, because a swipe has already hidden it. */
+  canSwipeToClose?: boolean;
+  onClose(): void;
+  children: ReactNode;
+};
 
 /**
  * A bottom sheet, or a dialog on a desktop. It is open while it is mounted.
@@ -22,7 +28,12 @@ type SheetProps = { title: string; onClose(): void; children: ReactNode };
  * `children` render through a portal, one frame after the caller. Keep the state of text inputs
  * in a child component, or the caret jumps while typing.
  */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  canSwipeToClose = true,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   // Fixed when opened: changing the frame on rotation would remount the content.
   const [isBottomSheet] = useState(!useBreakpoint().isDesktop);
@@ -33,7 +44,11 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const requestClose = hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose;
 
   return (
-    <Frame title={title} canSwipeToClose={!hasUnsavedChanges} onRequestClose={requestClose}>
+    <Frame
+      title={title}
+      canSwipeToClose={canSwipeToClose && !hasUnsavedChanges}
+      onRequestClose={requestClose}
+    >
       <SheetContext value={controls}>
         <Column>
           <Row>

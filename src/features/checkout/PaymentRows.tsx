@@ -6,27 +6,40 @@ import { AmountRow } from '@/components';
 import { useFormatter } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
 
-/** A total, followed by the payments that reduce it. */
-export function PaymentRows(props: {
+type PaymentRowsProps = {
   totalCents: number;
   payments: readonly PaymentResponse[];
-}): ReactElement {
+  hidesDates?: boolean;
+};
+
+function PaymentRow(props: { payment: PaymentResponse; hidesDate?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatDateTime } = useFormatter();
+  const { method, kind, status, amountCents, excessCents, externalRef, createdAt } = props.payment;
+  const methodName = t(`checkout.methods.${method}`);
+  const label = joinDetails(
+    kind !== 'payment' && t(`checkout.kinds.${kind}`),
+    method === 'giftcard' && externalRef ? `${methodName} ··${externalRef}` : methodName,
+    status === 'pending' ? t('checkout.pending') : !props.hidesDate && formatDateTime(createdAt),
+  );
+  const amount = formatMoney(Math.abs(amountCents - excessCents));
+  if (status === 'pending') return <AmountRow label={label} value={amount} color="warning" />;
+  if (amountCents < 0) return <AmountRow label={label} value={`+ ${amount}`} />;
+  return <AmountRow label={label} value={`− ${amount}`} color="success" />;
+}
+
+/** A total, followed by the payments that reduce it. */
+export function PaymentRows({ totalCents, payments, hidesDates }: PaymentRowsProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
   return (
     <>
-      <AmountRow label={t('common.total')} value={formatMoney(props.totalCents)} />
-      {props.payments.map((payment) => (
-        <AmountRow
-          key={payment.id}
-          label={joinDetails(
-            t(`checkout.methods.${payment.method}`),
-            formatDateTime(payment.createdAt),
-          )}
-          value={`− ${formatMoney(payment.amountCents)}`}
-          color="success"
-        />
-      ))}
+      <AmountRow label={t('common.total')} value={formatMoney(totalCents)} />
+      {payments
+        .filter((payment) => payment.status !== 'failed')
+        .map((payment) => (
+          <PaymentRow key={payment.id} payment={payment} hidesDate={hidesDates} />
+        ))}
     </>
   );
 }

@@ -1,118 +1,85 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import {
-  createPaymentMutation,
-  type PaymentCreate,
-  type PaymentMethod,
-  type PaymentResponse,
-} from '@/api';
-import {
-  Button,
-  ChoiceTile,
-  type IconName,
-  OfflineBanner,
-  Row,
-  TextButton,
-  TextField,
-} from '@/components';
-import { useWrite } from '@/features/data';
+import type { PaymentMethod, PaymentTargetResponse, Tender } from '@/api';
+import { ChoiceTile, OfflineBanner, TextButton, TextField } from '@/components';
+import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/features/workspace';
 import { parseMoney } from '@/lib/money';
 
-import { CashReceived } from './CashReceived';
-
-const TENDERS: { method: PaymentMethod; icon: IconName }[] = [
-  { method: 'cash', icon: 'euro' },
-  { method: 'cheque', icon: 'edit-3' },
-];
+import { useTenders } from './tenders';
 
 type TenderFormProps = {
-  target: Pick<PaymentCreate, 'targetType' | 'targetId'>;
-  balanceCents: number;
-  onPaid(payment: PaymentResponse): void;
+  target: PaymentTargetResponse;
+  isBusy: boolean;
+  onSubmit(tender: Tender): void;
 };
 
 /** Takes one payment: the whole balance, or a share of it. */
-export function TenderForm({ target, balanceCents, onPaid }: TenderFormProps): ReactElement {
+export function TenderForm({ target, isBusy, onSubmit }: TenderFormProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
+  const tenders = useTenders(target);
   const [method, setMethod] = useState<PaymentMethod>('cash');
   const [shareText, setShareText] = useState<string | null>(null);
-  const [tenderedCents, setTenderedCents] = useState<number | null>(balanceCents);
-  const [chequeNumber, setChequeNumber] = useState('');
-  const payment = useWrite(createPaymentMutation(), { onSuccess: onPaid });
-
-  const shareCents = shareText === null ? balanceCents : (parseMoney(shareText) ?? 0);
-  const isShareValid = shareCents > 0 && shareCents <= balanceCents;
-  const isCashShort = method === 'cash' && (tenderedCents ?? 0) < shareCents;
-
-  function changeShare(text: string): void {
-    setShareText(text);
-    setTenderedCents(parseMoney(text));
-  }
-
-  function submitPayment(): void {
-    const details =
-      method === 'cash' ? { tenderedCents } : { externalRef: chequeNumber.trim() || null };
-    payment.submit({ body: { ...target, method, amountCents: shareCents, ...details } });
-  }
+  const tender = tenders.find((candidate) => candidate.method === method);
+  const { payableCents } = target;
+  const shareCents = shareText === null ? payableCents : (parseMoney(shareText) ?? 0);
+  const amountCents = shareCents <= payableCents ? shareCents : 0;
+  const takesShare = !tender?.asksForAmount;
 
   return (
     <>
-      <Row role="radiogroup" aria-label={t('checkout.method')}>
-        {TENDERS.map((tender) => (
-          <ChoiceTile
-            key={tender.method}
-            label={t(`checkout.methods.${tender.method}`)}
-            icon={tender.icon}
-            isSelected={tender.method === method}
-            onPress={() => setMethod(tender.method)}
-          />
+      <View role="radiogroup" aria-label={t('checkout.method')} style={styles.grid}>
+        {tenders.map((candidate) => (
+          <View key={candidate.method} style={styles.cell}>
+            <ChoiceTile
+              label={t(`checkout.methods.${candidate.method}`)}
+              icon={candidate.icon}
+              isSelected={candidate === tender}
+              onPress={() => setMethod(candidate.method)}
+            />
+          </View>
         ))}
-      </Row>
-      {shareText !== null && (
+      </View>
+      {takesShare && shareText !== null && (
         <TextField
           label={t('checkout.share')}
           kind="decimal"
           unit="€"
-          autoFocus
+          autoFocus={!shareText}
           value={shareText}
           error={
-            shareText && !isShareValid
-              ? t('validation.amountUpTo', { amount: formatMoney(balanceCents) })
+            shareText && amountCents === 0
+              ? t('validation.amountUpTo', { amount: formatMoney(payableCents) })
               : undefined
           }
-          onChangeText={changeShare}
-        />
-      )}
-      {method === 'cash' && isShareValid && (
-        <CashReceived
-          key={shareCents}
-          dueCents={shareCents}
-          tenderedCents={tenderedCents}
-          onChange={setTenderedCents}
-        />
-      )}
-      {method === 'cheque' && (
-        <TextField
-          label={t('checkout.chequeNumber')}
-          kind="code"
-          value={chequeNumber}
-          onChangeText={setChequeNumber}
+          onChangeText={setShareText}
         />
       )}
       <OfflineBanner />
-      <Button
-        label={t(`checkout.confirm.${method}`, { amount: formatMoney(shareCents) })}
-        disabled={!isShareValid || isCashShort}
-        isBusy={payment.isPending}
-        requiresConnection
-        onPress={submitPayment}
-      />
-      {shareText === null && (
-        <TextButton label={t('checkout.payPart')} onPress={() => changeShare('')} />
+      {tender && (
+        <tender.Form
+          key={method}
+          target={target}
+          method={method}
+          amountCents={amountCents}
+          isBusy={isBusy}
+          onSubmit={(details) => onSubmit({ method, amountCents, ...details })}
+        />
+      )}
+      {takesShare && (
+        <TextButton
+          label={t(shareText === null ? 'checkout.payPart' : 'checkout.payAll')}
+          onPress={() => setShareText(shareText === null ? '' : null)}
+        />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { width: '25%', flexDirection: 'row', padding: spacing.xs },
+});

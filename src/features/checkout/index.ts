@@ -1,2 +1,3 @@
 export * from './CheckoutSheet';
 export * from './PaymentRows';
+export type * from './types';

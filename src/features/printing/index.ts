@@ -1,2 +1,4 @@
+export * from './PrintTicketsButton';
+export * from './ReceiptActions';
 export * from './TestPrintButton';
 export * from './usePrinter';

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { describeError } from '@/api/errors';
 import { showToast } from '@/components';
+import { useCurrentTill } from '@/features/till/queries';
 import { DRAWER_KICK_COMMAND, encodePrintout } from '@/lib/escPos';
 import type { Printout } from '@/lib/printout';
 import { renderPrintoutHtml } from '@/lib/printoutHtml';
@@ -32,13 +33,12 @@ export type Printer = {
 
 const DEFAULT_PAPER_WIDTH_MM = 80;
 
-/** Prints on the receipt printer of `settings`, or through the system's dialog if there is none. */
-export function usePrinter(
-  settings?: PrinterSettings | null,
-  options: PrinterOptions = {},
-): Printer {
+/** Prints on the printer of `till` (default: this device's), or else through the system's dialog. */
+export function usePrinter(till?: PrinterSettings | null, options: PrinterOptions = {}): Printer {
   const { t } = useTranslation();
   const { createNetworkPrinter, printDialog } = useServices();
+  const deviceTill = useCurrentTill();
+  const settings = till ?? deviceTill;
   const networkPrinter = settings?.printerAddress
     ? createNetworkPrinter(settings.printerAddress)
     : null;

@@ -37,7 +37,10 @@ const SHEETS: Record<SheetName, ComponentType<SheetProps>> = {
     <CheckInSheet reservationId={reservation.id} onClose={onClose} />
   ),
   checkout: ({ reservation, onClose }) => (
-    <CheckoutSheet reservationId={reservation.id} onClose={onClose} />
+    <CheckoutSheet
+      target={{ targetType: 'reservation', targetId: reservation.id }}
+      onClose={onClose}
+    />
   ),
   move: MoveSheet,
   noShow: NoShowSheet,

@@ -85,6 +85,8 @@ export const audit = {
     validity_changed: 'Gift card validity changed (months: {{validityMonths}})',
   },
   payment: {
+    receipt_mail_failed: 'Receipt no. {{number}} could not be e-mailed',
+    receipt_mailed: 'Receipt no. {{number}} sent by e-mail',
     corrected: 'Payment method corrected for {{amountCents}}',
     corrected_noAmount: 'Payment method corrected',
   },

@@ -85,6 +85,8 @@ export const audit = {
     validity_changed: 'Validité des cartes cadeaux modifiée ({{validityMonths}} mois)',
   },
   payment: {
+    receipt_mail_failed: 'Le reçu n° {{number}} n’a pas pu être envoyé',
+    receipt_mailed: 'Reçu n° {{number}} envoyé par e-mail',
     corrected: 'Moyen de paiement corrigé pour {{amountCents}}',
     corrected_noAmount: 'Moyen de paiement corrigé',
   },

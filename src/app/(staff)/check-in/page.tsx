@@ -85,7 +85,10 @@ export function CheckInPage({ navigation }: PageProps<'CheckIn'>): ReactElement 
         />
       )}
       {checkoutId && (
-        <CheckoutSheet reservationId={checkoutId} onClose={() => setCheckoutId(null)} />
+        <CheckoutSheet
+          target={{ targetType: 'reservation', targetId: checkoutId }}
+          onClose={() => setCheckoutId(null)}
+        />
       )}
     </Column>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TicketResponse } from '@/api';
 import { Badge, ListRow, QrCode, Section, TextButton } from '@/components';
+import { PrintTicketsButton } from '@/features/printing';
 import { useFormatter } from '@/features/workspace';
 import { formatCode } from '@/lib/text';
 
@@ -62,6 +63,7 @@ export function TicketsSection({ reservation, openSheet }: SectionProps): ReactE
           onPress={() => setVisibleCount(visibleCount * 4)}
         />
       )}
+      <PrintTicketsButton reservationId={reservation.id} count={tickets.length} />
       {openTicket && (
         <TicketSheet
           reservation={reservation}

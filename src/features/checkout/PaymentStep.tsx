@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { PaymentResponse, PaymentTargetResponse } from '@/api';
+import { Column, Notice, Row, Text, TotalRow } from '@/components';
+import { colors, radii } from '@/constants/theme';
+import { useFormatter } from '@/features/workspace';
+
+import { isReaderPending } from './isReaderPending';
+import { PaymentRows } from './PaymentRows';
+import { PendingCharge } from './PendingCharge';
+import { TenderForm } from './TenderForm';
+import type { PaymentControls } from './usePayment';
+
+type PaymentStepProps = {
+  target: PaymentTargetResponse;
+  /** The latest payment since the sheet opened. */
+  lastPayment: PaymentResponse | undefined;
+  controls: PaymentControls;
+};
+
+/** The balance, above the next tender or the card payment that is in progress. */
+export function PaymentStep({ target, lastPayment, controls }: PaymentStepProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const pendingPayment = target.payments.find(isReaderPending);
+  const changeCents = lastPayment?.changeCents ?? 0;
+  return (
+    <>
+      <Column gap="xs" style={styles.summary}>
+        <PaymentRows
+          totalCents={target.totalCents}
+          payments={target.payments}
+          hidesDates={target.targetType === 'sale'}
+        />
+        <Row>
+          <Text variant="bodyStrong" grow>
+            {t('checkout.leftToPay')}
+          </Text>
+          <Text variant="display" color="priceText" tabular>
+            {formatMoney(target.balanceCents)}
+          </Text>
+        </Row>
+      </Column>
+      {changeCents > 0 && (
+        <TotalRow variant="settled" label={t('checkout.change')} value={formatMoney(changeCents)} />
+      )}
+      {lastPayment?.status === 'failed' && (
+        <Notice variant="error" message={t('checkout.reader.failed')} />
+      )}
+      {pendingPayment ? (
+        <PendingCharge key={pendingPayment.id} payment={pendingPayment} isBusy={controls.isBusy} />
+      ) : (
+        <TenderForm
+          key={target.balanceCents}
+          target={target}
+          isBusy={controls.isBusy}
+          onSubmit={controls.submitTender}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { padding: 14, borderRadius: radii.card, backgroundColor: colors.primarySurface },
+});

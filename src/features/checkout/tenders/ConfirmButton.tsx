@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components';
+import { useFormatter } from '@/features/workspace';
+
+import type { TenderProps } from '../types';
+
+type ConfirmButtonProps = Pick<TenderProps, 'method' | 'amountCents' | 'isBusy'> & {
+  disabled?: boolean;
+  onPress(): void;
+};
+
+export function ConfirmButton(props: ConfirmButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  return (
+    <Button
+      label={t(`checkout.confirm.${props.method}`, { amount: formatMoney(props.amountCents) })}
+      disabled={props.disabled || props.amountCents <= 0}
+      isBusy={props.isBusy}
+      requiresConnection
+      onPress={props.onPress}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import type { PaymentTargetResponse } from '@/api';
+
+import type { TenderDefinition } from '../types';
+import { CashTender } from './CashTender';
+import { ChequeTender } from './ChequeTender';
+import { GiftCardTender } from './GiftCardTender';
+import { ReaderTender } from './ReaderTender';
+import { VoucherTender } from './VoucherTender';
+
+/** The tenders that Checkout offers for `target`, in the order of their tiles. */
+export function useTenders(target: PaymentTargetResponse): TenderDefinition[] {
+  const tenders: TenderDefinition[] = [
+    { method: 'card', icon: 'credit-card', Form: ReaderTender },
+    { method: 'cash', icon: 'euro', Form: CashTender, opensDrawer: true },
+    { method: 'giftcard', icon: 'gift', Form: GiftCardTender },
+    { method: 'voucher', icon: 'sun', Form: VoucherTender, opensDrawer: true, asksForAmount: true },
+    { method: 'cheque', icon: 'edit-3', Form: ChequeTender, opensDrawer: true },
+    { method: 'terminal', icon: 'tablet', Form: ReaderTender },
+  ];
+  return tenders.filter(({ isOffered = true }) => isOffered);
+}
