@@ -30,6 +30,7 @@ type SectionName = keyof SectionParams;
 function MenuItem(props: { name: SectionName; isActive: boolean; onPress(): void }): ReactElement {
   const { t } = useTranslation();
   const color = props.isActive ? 'onBrand' : 'textPrimary';
+  const SectionBadge = SECTIONS[props.name].badge;
   return (
     <Touchable
       role="link"
@@ -40,6 +41,7 @@ function MenuItem(props: { name: SectionName; isActive: boolean; onPress(): void
       <Text variant={props.isActive ? 'bodyStrong' : 'label'} color={color} grow>
         {t(`shell.sections.${props.name}`)}
       </Text>
+      {SectionBadge && <SectionBadge />}
     </Touchable>
   );
 }

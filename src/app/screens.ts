@@ -6,15 +6,20 @@ import type { DetailParams, SectionParams, StackParams } from '@/constants/route
 import type { PageProps } from '@/lib/navigation';
 
 import { CheckInPage } from './(staff)/check-in/page';
+import { LowStockBadge } from './(staff)/inventory/components/LowStockBadge';
+import { InventoryPage } from './(staff)/inventory/page';
 import { NewBookingPage } from './(staff)/new-booking/page';
 import { OrganizationPage } from './(staff)/organization/page';
 import { OwnPinPage } from './(staff)/own-pin/page';
+import { ProductPage } from './(staff)/product/page';
+import { ProductEditPage } from './(staff)/product-edit/page';
 import { ReservationPage } from './(staff)/reservation/page';
 import { ReservationsPage } from './(staff)/reservations/page';
 import { SettingsPage } from './(staff)/settings/page';
 import { SlotPage } from './(staff)/slot/page';
 import { TillEditorPage } from './(staff)/till-editor/page';
 import { TillsPage } from './(staff)/tills/page';
+import { TillPage } from './(staff)/till/page';
 import { TodayPage } from './(staff)/today/page';
 
 export type ScreenDefinition<Name extends keyof StackParams> = {
@@ -30,6 +35,8 @@ export const DRAWER_GROUPS = ['frontDesk', 'manage'] as const;
 type SectionDefinition<Name extends keyof SectionParams> = ScreenDefinition<Name> & {
   icon: IconName;
   group: (typeof DRAWER_GROUPS)[number];
+  /** Shown after the section's name in the drawer. */
+  badge?: ComponentType;
 };
 
 /** In the order of the drawer. */
@@ -49,7 +56,22 @@ export const SECTIONS: { [Name in keyof SectionParams]: SectionDefinition<Name> 
     icon: 'maximize',
     group: 'frontDesk',
   },
+  Till: {
+    page: TillPage,
+    path: 'till',
+    permissions: ['sale.create'],
+    icon: 'shopping-cart',
+    group: 'frontDesk',
+  },
   Settings: { page: SettingsPage, path: 'settings', icon: 'settings', group: 'manage' },
+  Inventory: {
+    page: InventoryPage,
+    path: 'inventory',
+    permissions: ['inventory.view', 'inventory.manage'],
+    icon: 'package',
+    group: 'manage',
+    badge: LowStockBadge,
+  },
 };
 
 export const DETAILS: { [Name in keyof DetailParams]: ScreenDefinition<Name> } = {
@@ -67,6 +89,12 @@ export const DETAILS: { [Name in keyof DetailParams]: ScreenDefinition<Name> } =
     path: 'reservations/:reservationId',
     permissions: ['reservation.view'],
   },
+  Product: {
+    page: ProductPage,
+    path: 'products/:productId',
+    permissions: ['inventory.view', 'inventory.manage'],
+  },
+  ProductEdit: { page: ProductEditPage, path: 'product-editor', permissions: ['inventory.manage'] },
   NewBooking: { page: NewBookingPage, path: 'new-booking', permissions: ['reservation.create'] },
 };
 

@@ -3,6 +3,8 @@ export type SectionParams = {
   Today: undefined;
   Reservations: undefined;
   CheckIn: undefined;
+  Till: undefined;
+  Inventory: undefined;
   Settings: undefined;
 };
 
@@ -14,6 +16,8 @@ export type DetailParams = {
   TillEditor: { tillId?: string } | undefined;
   Slot: { slotId: string };
   Reservation: { reservationId: string };
+  Product: { productId: string };
+  ProductEdit: { productId?: string; barcode?: string } | undefined;
   NewBooking: { date?: string; slotId?: string } | undefined;
 };
 

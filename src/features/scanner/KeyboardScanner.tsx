@@ -2,11 +2,13 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput } from 'react-native';
 
+import { hasFocusedInput } from '@/services/inputFocus';
+
 const REFOCUS_INTERVAL_MS = 300;
 
 /**
  * Receives codes from a scanner that acts as a keyboard, through an invisible input that keeps
- * the focus without raising the soft keyboard. Mount it only while no other input needs the focus.
+ * the focus without raising the soft keyboard. It yields the focus to any input that the user taps.
  */
 export function KeyboardScanner({ onScan }: { onScan(code: string): void }): ReactElement {
   const { t } = useTranslation();
@@ -14,7 +16,7 @@ export function KeyboardScanner({ onScan }: { onScan(code: string): void }): Rea
 
   useEffect(() => {
     const timer = setInterval(() => {
-      if (!inputRef.current?.isFocused()) inputRef.current?.focus();
+      if (!hasFocusedInput()) inputRef.current?.focus();
     }, REFOCUS_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);

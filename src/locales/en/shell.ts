@@ -24,6 +24,8 @@ export const shell = {
     Today: 'Today',
     Reservations: 'Reservations',
     CheckIn: 'Check-in',
+    Till: 'Till',
+    Inventory: 'Inventory',
   },
   signOut: 'Sign out',
   signOutMessage: 'You will need a new code by e-mail to sign in again.',

@@ -24,6 +24,8 @@ export const shell = {
     Today: 'Aujourd’hui',
     Reservations: 'Réservations',
     CheckIn: 'Contrôle d’accès',
+    Till: 'Caisse',
+    Inventory: 'Stocks',
   },
   signOut: 'Se déconnecter',
   signOutMessage: 'Il vous faudra un nouveau code par e-mail pour vous reconnecter.',

@@ -14,6 +14,7 @@ from gatehouse_dev.demo.bookings import seed_bookings
 from gatehouse_dev.demo.customers import seed_customers
 from gatehouse_dev.demo.opening_hours import seed_opening_hours
 from gatehouse_dev.demo.presentation import seed_presentation
+from gatehouse_dev.demo.inventory import seed_inventory
 from gatehouse_dev.demo.scenario import Scenario
 from gatehouse_dev.demo.tills import seed_tills
 from gatehouse_dev.demo.venues import seed_activities, seed_team
@@ -25,6 +26,7 @@ STEPS = [
     seed_presentation,
     seed_opening_hours,
     seed_tills,
+    seed_inventory,
     seed_customers,
     seed_bookings,
 ]

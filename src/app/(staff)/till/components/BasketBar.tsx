@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Column, Icon, Row, Text, Touchable } from '@/components';
+import { colors, radii, shadows, sizes, spacing } from '@/constants/theme';
+import { useFormatter } from '@/features/workspace';
+import { countUnits, useBasketStore } from '@/stores/basketStore';
+
+import { PayButton } from './BasketSummary';
+import { useBasketTotals } from '../pricing';
+import type { PaymentAction } from '../types';
+
+/** The room that the grid leaves after its last row for the bar. */
+export const BASKET_BAR_CLEARANCE = sizes.control + 2 * spacing.xl;
+
+export function BasketCount(): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const count = useBasketStore((basket) => countUnits(basket.lines));
+  return (
+    <Column gap="none">
+      <Text variant="metadata">{t('selling.basket.itemCount', { count })}</Text>
+      <Text variant="title" tabular>
+        {formatMoney(useBasketTotals().totalCents)}
+      </Text>
+    </Column>
+  );
+}
+
+/** The phone's floating basket. */
+export function BasketBar({ onOpen, ...payment }: PaymentAction & { onOpen(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Row style={[styles.bar, { bottom: bottom + spacing.md }]}>
+      <Touchable accessibilityHint={t('selling.basket.open')} onPress={onOpen} style={styles.count}>
+        <Icon name="chevron-up" size={24} color="primary" />
+        <BasketCount />
+      </Touchable>
+      <PayButton {...payment} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    padding: 10,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  count: {
+    minWidth: '52%',
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.xs,
+  },
+});

@@ -1,0 +1,2 @@
+export * from './DiscountSheet';
+export * from './useDiscountDescription';

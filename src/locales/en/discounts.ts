@@ -1,0 +1,18 @@
+export const discounts = {
+  amount: 'Amount',
+  apply: 'Apply discount',
+  approvalNeeded: 'A manager will approve this with their PIN.',
+  basketWithoutGiftCards: 'Whole basket, except gift cards',
+  give: 'Give a discount',
+  newTotal: 'After discount',
+  percent: 'Percentage',
+  quickPercentages: 'Usual percentages',
+  reason: 'Reason',
+  remove: 'Remove discount',
+  saved: 'Discount saved',
+  size: 'Discount of',
+  target: 'Apply to',
+  title: 'Discount',
+  wholeBasket: 'Whole basket',
+  wholeReservation: 'Whole reservation',
+};

@@ -1,0 +1,18 @@
+export const discounts = {
+  amount: 'Montant',
+  apply: 'Appliquer la remise',
+  approvalNeeded: 'Un responsable la validera avec son code PIN.',
+  basketWithoutGiftCards: 'Tout le panier, hors cartes cadeaux',
+  give: 'Accorder une remise',
+  newTotal: 'Après remise',
+  percent: 'Pourcentage',
+  quickPercentages: 'Pourcentages courants',
+  reason: 'Motif',
+  remove: 'Retirer la remise',
+  saved: 'Remise enregistrée',
+  size: 'Remise de',
+  target: 'Appliquer à',
+  title: 'Remise',
+  wholeBasket: 'Tout le panier',
+  wholeReservation: 'Toute la réservation',
+};

@@ -1,0 +1,3 @@
+export function hasFocusedInput(): boolean {
+  return document.activeElement?.matches('input, textarea') ?? false;
+}

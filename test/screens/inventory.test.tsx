@@ -1,0 +1,145 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { expectNoText, expectText, pressControl, renderApp, typeText } from '../support/app';
+import { createProduct } from '../support/inventory';
+import { createMember, createVenue } from '../support/venue';
+
+let venue;
+
+beforeEach(async () => {
+  venue = await createVenue();
+});
+
+function openInventory(path = 'inventory', apiClient = venue.owner) {
+  return renderApp(apiClient, { path });
+}
+
+async function listProducts() {
+  return (await venue.owner.get('/products', { locationId: venue.location.id })).items;
+}
+
+async function scanWithKeyboard(text) {
+  const input = await screen.findByLabelText('Barcode scanner input');
+  await act(async () => fireEvent(input, 'submitEditing', { nativeEvent: { text } }));
+}
+
+test('the empty inventory offers "Add product", and lists the product once saved', async () => {
+  await openInventory();
+  await expectText('No products yet');
+
+  await pressControl('Add product');
+  await typeText('Name', 'Guide book');
+  await typeText('Price with VAT', '9,50');
+  await typeText('VAT', '5,5');
+  await typeText('Opening stock', '17');
+  await pressControl('Save');
+
+  await expectText('Guide book');
+  expect(await listProducts()).toMatchObject([{ priceCents: 950, vatRate: '5.5', stockQty: 17 }]);
+});
+
+test('an invalid reorder level is reported beside its field', async () => {
+  await openInventory('product-editor');
+
+  await typeText('Reorder level', '2.5');
+  await pressControl('Save');
+
+  await expectText('Enter a whole number from 0 to 1000000.');
+});
+
+test('a barcode that is in use names the other product', async () => {
+  await createProduct(venue);
+  await openInventory('product-editor?barcode=3760000000123');
+
+  await typeText('Name', 'Cap');
+  await typeText('Price with VAT', '14');
+  await pressControl('Save');
+
+  await expectText('“Mug” already has this barcode.');
+});
+
+test('the low-stock filter hides products above their reorder level', async () => {
+  await createProduct(venue, { stockQty: 5, reorderLevel: 5 });
+  await createProduct(venue, { name: 'Cap', barcode: null });
+  await openInventory();
+  await expectText('Cap');
+
+  await pressControl('Low stock · 1', 'checkbox');
+
+  await expectNoText('Cap');
+  await expectText('Mug');
+});
+
+test('the drawer counts the products that are low on stock', async () => {
+  await createProduct(venue, { stockQty: 5, reorderLevel: 5 });
+
+  await openInventory('');
+
+  const options = { includeHiddenElements: true };
+  expect(await screen.findByLabelText('1 product is low on stock', options)).toBeTruthy();
+});
+
+test('a scanner on the wrong keyboard layout opens the product', async () => {
+  await createProduct(venue);
+  await openInventory();
+
+  await scanWithKeyboard('"è-ààààààà&é"');
+
+  await expectText('3760000000123');
+});
+
+test('an unknown barcode offers a new product with that barcode', async () => {
+  await createProduct(venue);
+  await openInventory();
+
+  await scanWithKeyboard('4006381333931');
+  await expectText('No product has this barcode.');
+  await pressControl('Add product');
+
+  expect(await screen.findByDisplayValue('4006381333931')).toBeOnTheScreen();
+});
+
+test('a loss beyond the stock is saved, with a warning', async () => {
+  const product = await createProduct(venue, { stockQty: 2 });
+  await openInventory(`products/${product.id}`);
+
+  await pressControl('Add movement');
+  await pressControl('Loss', 'radio');
+  await typeText('Quantity lost', '3');
+  await pressControl('Save');
+
+  await expectText('Negative stock');
+  expect(await listProducts()).toMatchObject([{ stockQty: -1 }]);
+});
+
+test('an adjustment accepts a counted quantity of zero', async () => {
+  const product = await createProduct(venue);
+  await openInventory(`products/${product.id}`);
+
+  await pressControl('Add movement');
+  await pressControl('Adjustment', 'radio');
+  await typeText('Quantity counted', '0');
+  await pressControl('Save');
+
+  await expectText('−20');
+});
+
+test('a new supplier is listed', async () => {
+  await openInventory();
+
+  await pressControl('Suppliers', 'tab');
+  await pressControl('Add supplier');
+  await typeText('Name', 'Atelier Brive');
+  await pressControl('Save');
+
+  await expectText('Atelier Brive');
+});
+
+test('a cashier sees the stock and cannot change it', async () => {
+  const product = await createProduct(venue);
+
+  await openInventory(`products/${product.id}`, await createMember(venue, 'cashier'));
+
+  await expectText('In stock');
+  expect(screen.queryByRole('button', { name: /Edit|Add movement/ })).toBeNull();
+});
