@@ -3,11 +3,11 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
   getInventorySummaryOptions,
   type InventorySummary,
-  listProducts,
   listSuppliersOptions,
   type ProductResponse,
   type SupplierResponse,
 } from '@/api';
+import { listProducts } from '@/api/generated/sdk.gen';
 import { useWorkspace } from '@/features/workspace';
 
 export function useInventorySummaryQuery(): UseQueryResult<InventorySummary, unknown> {

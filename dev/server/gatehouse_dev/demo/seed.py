@@ -12,9 +12,9 @@ from gatehouse.jobs.models import Job
 from gatehouse.organizations.models import Organization
 from gatehouse_dev.demo.bookings import seed_bookings
 from gatehouse_dev.demo.customers import seed_customers
+from gatehouse_dev.demo.inventory import seed_inventory
 from gatehouse_dev.demo.opening_hours import seed_opening_hours
 from gatehouse_dev.demo.presentation import seed_presentation
-from gatehouse_dev.demo.inventory import seed_inventory
 from gatehouse_dev.demo.scenario import Scenario
 from gatehouse_dev.demo.tills import seed_tills
 from gatehouse_dev.demo.venues import seed_activities, seed_team
