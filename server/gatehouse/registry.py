@@ -29,6 +29,7 @@ from gatehouse.files.router import router as files_router
 from gatehouse.files.service import delete_unattached_files
 from gatehouse.gift_cards.integrity import check_gift_card_balances
 from gatehouse.gift_cards.router import router as gift_cards_router
+from gatehouse.inventory.integrity import check_stock_quantities
 from gatehouse.inventory.router import router as inventory_router
 from gatehouse.jobs.queue import delete_consumed_broker_messages
 from gatehouse.jobs.service import JobHandler, enqueue_due_jobs
@@ -99,6 +100,7 @@ PERIODIC_TASKS: dict[Callable[[Transaction], Awaitable[None]], timedelta] = {
 INTEGRITY_CHECKS: list[IntegrityCheck] = [
     check_journal_chains,
     check_booked_counts,
+    check_stock_quantities,
     check_line_amounts,
     check_bill_amounts,
     check_payment_amounts,

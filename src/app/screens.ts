@@ -17,9 +17,9 @@ import { ReservationPage } from './(staff)/reservation/page';
 import { ReservationsPage } from './(staff)/reservations/page';
 import { SettingsPage } from './(staff)/settings/page';
 import { SlotPage } from './(staff)/slot/page';
+import { TillPage } from './(staff)/till/page';
 import { TillEditorPage } from './(staff)/till-editor/page';
 import { TillsPage } from './(staff)/tills/page';
-import { TillPage } from './(staff)/till/page';
 import { TodayPage } from './(staff)/today/page';
 
 export type ScreenDefinition<Name extends keyof StackParams> = {

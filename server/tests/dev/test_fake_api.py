@@ -38,6 +38,32 @@ async def test_issued_ticket_scans_as_valid(client, reservation):
     assert scan["result"] == "valid"
 
 
+async def test_paid_sale_logs_a_stock_movement(client):
+    [till] = (await get_json(client, "/tills"))["items"]
+    [product] = (await get_json(client, "/till-catalog"))["products"]
+    lines = [{"productId": product["id"], "qty": 2}]
+    payments = [{"method": "cash", "amountCents": 2400}]
+
+    await post_json(client, "/sales", tillId=till["id"], lines=lines, payments=payments)
+
+    [movement] = (await get_json(client, "/stock-movements"))["items"]
+    assert (movement["kind"], movement["resultingStockQty"]) == ("sale", 18)
+
+
+async def test_stock_movement_changes_the_stock(client):
+    [product] = (await get_json(client, "/till-catalog"))["products"]
+
+    await post_json(client, "/stock-movements", productId=product["id"], kind="receipt", qty=5)
+
+    assert (await get_json(client, f"/products/{product['id']}"))["stockQty"] == 25
+
+
+async def test_payment_target_has_the_balance_of_the_reservation(client, reservation):
+    target = await get_json(client, f"/payment-targets/reservation/{reservation['id']}")
+
+    assert target["payableCents"] == 5000
+
+
 @pytest.mark.parametrize(
     ("switch", "expected_status"), [("conflict", 409), ("forbidden", 403), ("offline", 502)]
 )

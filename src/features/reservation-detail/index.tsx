@@ -27,6 +27,7 @@ import { NoShowSheet } from './sheets/NoShowSheet';
 import { NoteSheet } from './sheets/NoteSheet';
 import { QuantitiesSheet } from './sheets/QuantitiesSheet';
 import { ResendSheet } from './sheets/ResendSheet';
+import { ReservationDiscountSheet } from './sheets/ReservationDiscountSheet';
 import { UndoCheckInSheet } from './sheets/UndoCheckInSheet';
 import type { SheetName, SheetProps } from './types';
 
@@ -42,6 +43,7 @@ const SHEETS: Record<SheetName, ComponentType<SheetProps>> = {
       onClose={onClose}
     />
   ),
+  discount: ReservationDiscountSheet,
   move: MoveSheet,
   noShow: NoShowSheet,
   note: NoteSheet,

@@ -5,6 +5,7 @@ export type SheetName =
   | 'cancel'
   | 'checkIn'
   | 'checkout'
+  | 'discount'
   | 'move'
   | 'noShow'
   | 'note'

@@ -6,9 +6,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query, Request
 
 from gatehouse.auth.schemas import CurrentMember, SignInResponse
-from gatehouse.billing.schemas import PaymentResponse
 from gatehouse.catalog.schemas import ActivityResponse
-from gatehouse.checkout.schemas import PaymentCreate
 from gatehouse.core.clock import get_current_time
 from gatehouse.core.codes import REFERENCE_LENGTH, generate_code, normalize_code
 from gatehouse.core.database import generate_id
@@ -181,31 +179,6 @@ async def create_reservation(body: ReservationCreate, store: FakeStore) -> Reser
     slot.available_count -= len(tickets)
     store.reservations[reservation.id] = reservation
     return reservation
-
-
-@router.post("/payments", status_code=201)
-async def create_payment(body: PaymentCreate, store: FakeStore) -> PaymentResponse:
-    payment = PaymentResponse.from_record(
-        body,
-        id=generate_id(),
-        status="succeeded",
-        kind="payment",
-        excess_cents=0,
-        refunded_cents=0,
-        original_payment_id=None,
-        reason=None,
-        gift_card_id=None,
-        receipt_id=None,
-        business_date=get_current_time().date(),
-        change_cents=(body.tendered_cents or body.amount_cents) - body.amount_cents,
-        member_id=store.member.id,
-        created_at=get_current_time(),
-    )
-    reservation = store.reservations[body.target_id]
-    reservation.payments.append(payment)
-    reservation.paid_cents = sum(item.amount_cents for item in reservation.payments)
-    reservation.balance_cents = (reservation.total_cents or 0) - reservation.paid_cents
-    return payment
 
 
 @router.post("/tickets/scan")

@@ -11,7 +11,10 @@ from gatehouse.core.database import generate_id
 from gatehouse.core.permissions import Permission, Role
 from gatehouse.customers.schemas import CustomerResponse
 from gatehouse.daily_plan.schemas import SlotResponse
+from gatehouse.inventory.schemas import ProductCreate, ProductResponse, StockMovementResponse
 from gatehouse.reservations.schemas import ReservationDetail
+from gatehouse.sales.schemas import SaleDetail
+from gatehouse.tills.schemas import CashSessionResponse, TillResponse
 from gatehouse.venues.schemas import LocationResponse
 
 TIMEZONE = "Europe/Paris"
@@ -23,6 +26,10 @@ class Store:
     location: LocationResponse
     activity: ActivityResponse
     slots: dict[UUID, SlotResponse]
+    till: TillResponse
+    products: dict[UUID, ProductResponse]
+    movements: list[StockMovementResponse] = field(default_factory=list)
+    sales: dict[UUID, SaleDetail] = field(default_factory=dict)
     customers: dict[UUID, CustomerResponse] = field(default_factory=dict)
     reservations: dict[UUID, ReservationDetail] = field(default_factory=dict)
 
@@ -79,6 +86,38 @@ def build_slot(activity: ActivityResponse, day_offset: int, hour: int) -> SlotRe
     )
 
 
+def build_product(request: ProductCreate) -> ProductResponse:
+    is_low_stock = request.tracks_stock and request.stock_qty <= request.reorder_level
+    return ProductResponse.from_record(
+        request, id=generate_id(), is_low_stock=is_low_stock, archived=False, version=1
+    )
+
+
+def build_till(location_id: UUID) -> TillResponse:
+    till_id = generate_id()
+    return TillResponse(
+        id=till_id,
+        location_id=location_id,
+        name="Front till",
+        member_ids=[],
+        printer_address=None,
+        paper_width_mm=80,
+        prints_by_default=False,
+        checks_in_by_default=False,
+        active=True,
+        locked_at=None,
+        current_member_id=None,
+        version=1,
+        cash_session=CashSessionResponse(
+            id=generate_id(),
+            till_id=till_id,
+            number=1,
+            opened_at=get_current_time(),
+            opening_float_cents=10_000,
+        ),
+    )
+
+
 def create_store() -> Store:
     location = LocationResponse(
         id=generate_id(), name="Parc des Cimes", timezone=TIMEZONE, address="Sarlat", version=1
@@ -93,4 +132,16 @@ def create_store() -> Store:
         permissions=list(Permission),
         organization=OrganizationSummary(id=generate_id(), name="Vallée Aventures"),
     )
-    return Store(member, location, activity, {slot.id: slot for slot in slots})
+    product = build_product(
+        ProductCreate(
+            location_id=location.id, name="Mug", price_cents=1200, vat_rate="20", stock_qty=20
+        )
+    )
+    return Store(
+        member,
+        location,
+        activity,
+        slots={slot.id: slot for slot in slots},
+        till=build_till(location.id),
+        products={product.id: product},
+    )

@@ -27,7 +27,7 @@ export type CatalogItem = {
 
 export const GIFT_CARD_ID = 'gift_card';
 
-/** The next slot with room, or else the latest one that is still in progress. */
+/** The next slot with room, or else one in progress, as the server would choose. */
 export function findNextSlot(
   slots: readonly SlotResponse[],
   activityId: string,
@@ -40,7 +40,7 @@ export function findNextSlot(
       slot.availableCount > 0 &&
       !hasEnded(slot, now),
   );
-  return candidates.find((slot) => !hasStarted(slot, now)) ?? candidates.at(-1);
+  return candidates.find((slot) => !hasStarted(slot, now)) ?? candidates[0];
 }
 
 export function buildTicketItems(activity: ActivityResponse, slotHint: string): CatalogItem[] {

@@ -13,7 +13,14 @@ import { useIsOnline } from '@/stores/connectionStore';
 
 type BasketContent = Pick<Basket, 'lines' | 'discount'>;
 
-function toSaleLines({ kind, itemId, unitCents, qty, slot, discount }: BasketLine): SaleLineInput[] {
+function toSaleLines({
+  kind,
+  itemId,
+  unitCents,
+  qty,
+  slot,
+  discount,
+}: BasketLine): SaleLineInput[] {
   if (kind === 'product') return [{ productId: itemId, qty, discount }];
   if (kind === 'ticket_type') return [{ ticketTypeId: itemId, slotId: slot?.id, qty, discount }];
   // Each gift card has its own code, and therefore its own line.

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { createSaleMutation, type SaleCreate } from '@/api';
 import { useWrite } from '@/features/data';
 import { CapacityRefusalSheet, useCapacityRefusal } from '@/features/reservations';
-import { toApprovalHeaders, useApproval } from '@/features/till';
+import { type ApprovalHeaders, toApprovalHeaders, useApproval } from '@/features/till';
 import { useBasketStore } from '@/stores/basketStore';
 
 import { toSaleContent } from './pricing';
@@ -18,7 +18,7 @@ type BasketPayment = {
 /** Turns the basket into an open sale, which opens Checkout. */
 export function useBasketPayment(tillId: string): BasketPayment {
   const approval = useApproval();
-  const capacity = useCapacityRefusal<{ body: SaleCreate }>();
+  const capacity = useCapacityRefusal<{ body: SaleCreate; headers?: ApprovalHeaders }>();
   const createSale = useWrite(createSaleMutation(), {
     onError: capacity.handleError,
     onSuccess: (sale) =>

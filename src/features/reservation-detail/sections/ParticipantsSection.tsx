@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountRow, Section, TextButton } from '@/components';
-import { useFormatter } from '@/features/workspace';
+import { AmountRow, Row, Section, TextButton } from '@/components';
+import { useFormatter, useHasPermission } from '@/features/workspace';
+import { joinDetails } from '@/lib/text';
 
 import type { SectionProps } from '../types';
 import { useCanEdit } from '../useReservationEdit';
@@ -10,21 +11,39 @@ import { useCanEdit } from '../useReservationEdit';
 export function ParticipantsSection({ reservation, openSheet }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  const editButton = useCanEdit(reservation) && (
-    <TextButton
-      label={t('common.edit')}
-      requiresConnection
-      onPress={() => openSheet('quantities')}
-    />
+  const canSeeAmounts = useHasPermission('amount.view');
+  const actions = useCanEdit(reservation) && (
+    <Row gap="lg">
+      {canSeeAmounts && (
+        <TextButton
+          label={t('discounts.title')}
+          requiresConnection
+          onPress={() => openSheet('discount')}
+        />
+      )}
+      <TextButton
+        label={t('common.edit')}
+        requiresConnection
+        onPress={() => openSheet('quantities')}
+      />
+    </Row>
   );
   return (
-    <Section title={t('booking.steps.participants')} action={editButton}>
-      {reservation.lines.map(({ id, qty, label, totalCents }) => (
-        <AmountRow
-          key={id}
-          label={`${qty} × ${label}`}
-          value={totalCents === null ? '' : formatMoney(totalCents)}
-        />
+    <Section title={t('booking.steps.participants')} action={actions}>
+      {reservation.lines.map(({ id, qty, label, totalCents, discountCents, discountReason }) => (
+        <Fragment key={id}>
+          <AmountRow
+            label={`${qty} × ${label}`}
+            value={totalCents === null ? '' : formatMoney(totalCents + (discountCents ?? 0))}
+          />
+          {discountCents ? (
+            <AmountRow
+              label={joinDetails(t('discounts.title'), discountReason)}
+              value={`−${formatMoney(discountCents)}`}
+              color="success"
+            />
+          ) : null}
+        </Fragment>
       ))}
     </Section>
   );

@@ -30,7 +30,10 @@ export function BasketCount(): ReactElement {
 }
 
 /** The phone's floating basket. */
-export function BasketBar({ onOpen, ...payment }: PaymentAction & { onOpen(): void }): ReactElement {
+export function BasketBar({
+  onOpen,
+  ...payment
+}: PaymentAction & { onOpen(): void }): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   return (

@@ -9,12 +9,7 @@ import { hasEnded } from '@/features/slots';
 import { useFormatter, useToday, useWorkspace } from '@/features/workspace';
 import { toBusinessDate } from '@/lib/dates';
 import { computeTotal } from '@/lib/money';
-import {
-  type BasketLine,
-  countUnits,
-  setLineQuantity,
-  useBasketStore,
-} from '@/stores/basketStore';
+import { type BasketLine, countUnits, setLineQuantity, useBasketStore } from '@/stores/basketStore';
 
 import { QuantityStepper } from './QuantityStepper';
 import type { BasketActions } from '../types';
