@@ -12,6 +12,8 @@ from gatehouse.billing.integrity import (
     check_line_amounts,
     check_payment_amounts,
 )
+from gatehouse.cash_reports.integrity import check_journaled_records, check_payments_journaled
+from gatehouse.cash_reports.router import router as cash_reports_router
 from gatehouse.catalog.router import router as catalog_router
 from gatehouse.checkout.admission_router import router as admission_router
 from gatehouse.checkout.reservation_router import router as checkout_reservation_router
@@ -67,6 +69,7 @@ ROUTERS = [
     daily_plan_router,
     reservations_router,
     tills_router,
+    cash_reports_router,
     gift_cards_router,
     sales_router,
     checkout_router,
@@ -99,6 +102,8 @@ PERIODIC_TASKS: dict[Callable[[Transaction], Awaitable[None]], timedelta] = {
 
 INTEGRITY_CHECKS: list[IntegrityCheck] = [
     check_journal_chains,
+    check_journaled_records,
+    check_payments_journaled,
     check_booked_counts,
     check_stock_quantities,
     check_line_amounts,

@@ -171,7 +171,10 @@ class Allocation(LocationRecord):
     """A signed share of a payment. Append-only; a trigger enforces this."""
 
     __tablename__ = "allocations"
-    __table_args__ = (Index(None, "location_id", "business_date"),)
+    __table_args__ = (
+        Index(None, "location_id", "business_date"),
+        Index("ix_allocations_reallocations", "location_id", postgresql_where="is_reallocation"),
+    )
 
     bill_id: Mapped[UUID] = create_foreign_key("bills", index=True)
     payment_id: Mapped[UUID] = create_foreign_key("payments", index=True)
