@@ -24,6 +24,7 @@ from gatehouse.core.health import router as health_router
 from gatehouse.core.idempotency import delete_expired_idempotency_records
 from gatehouse.core.integrity import IntegrityCheck
 from gatehouse.core.rate_limits import delete_expired_rate_limit_counters
+from gatehouse.customer_history.router import router as customer_history_router
 from gatehouse.customers.router import router as customers_router
 from gatehouse.daily_plan.router import router as daily_plan_router
 from gatehouse.documents import models as document_models  # noqa: F401
@@ -63,6 +64,7 @@ ROUTERS = [
     audit_log_router,
     shifts_router,
     customers_router,
+    customer_history_router,
     catalog_router,
     opening_hours_router,
     inventory_router,

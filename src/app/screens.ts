@@ -5,7 +5,11 @@ import type { IconName } from '@/components';
 import type { DetailParams, SectionParams, StackParams } from '@/constants/routes';
 import type { PageProps } from '@/lib/navigation';
 
+import { AuditLogPage } from './(staff)/audit-log/page';
 import { CheckInPage } from './(staff)/check-in/page';
+import { CustomerPage } from './(staff)/customers/detail/page';
+import { CustomerEditPage } from './(staff)/customers/edit/page';
+import { CustomersPage } from './(staff)/customers/page';
 import { LowStockBadge } from './(staff)/inventory/components/LowStockBadge';
 import { InventoryPage } from './(staff)/inventory/page';
 import { NewBookingPage } from './(staff)/new-booking/page';
@@ -15,8 +19,17 @@ import { ProductPage } from './(staff)/product/page';
 import { ProductEditPage } from './(staff)/product-edit/page';
 import { ReservationPage } from './(staff)/reservation/page';
 import { ReservationsPage } from './(staff)/reservations/page';
+import { SchedulePage } from './(staff)/schedule/page';
 import { SettingsPage } from './(staff)/settings/page';
 import { SlotPage } from './(staff)/slot/page';
+import { MemberEditPage } from './(staff)/team/edit/page';
+import { MemberPage } from './(staff)/team/member/page';
+import { TeamPage } from './(staff)/team/page';
+import {
+  MemberPermissionsPage,
+  RolePermissionsPage,
+  RolesPage,
+} from './(staff)/team/permissions/pages';
 import { TillPage } from './(staff)/till/page';
 import { TillEditorPage } from './(staff)/till-editor/page';
 import { TillsPage } from './(staff)/tills/page';
@@ -63,6 +76,14 @@ export const SECTIONS: { [Name in keyof SectionParams]: SectionDefinition<Name> 
     icon: 'shopping-cart',
     group: 'frontDesk',
   },
+  Schedule: { page: SchedulePage, path: 'schedule', icon: 'calendar', group: 'manage' },
+  Customers: {
+    page: CustomersPage,
+    path: 'customers',
+    permissions: ['customer.view'],
+    icon: 'users',
+    group: 'manage',
+  },
   Settings: { page: SettingsPage, path: 'settings', icon: 'settings', group: 'manage' },
   Inventory: {
     page: InventoryPage,
@@ -80,6 +101,27 @@ export const DETAILS: { [Name in keyof DetailParams]: ScreenDefinition<Name> } =
     path: 'settings/organization',
     permissions: ['organization.manage'],
   },
+  Team: { page: TeamPage, path: 'team', permissions: ['member.manage', 'permission.manage'] },
+  Member: {
+    page: MemberPage,
+    path: 'team/:memberId',
+    permissions: ['member.manage', 'permission.manage'],
+  },
+  MemberEdit: { page: MemberEditPage, path: 'edit-member', permissions: ['member.manage'] },
+  MemberPermissions: {
+    page: MemberPermissionsPage,
+    path: 'team/:memberId/permissions',
+    permissions: ['permission.manage'],
+  },
+  Roles: { page: RolesPage, path: 'roles', permissions: ['permission.manage'] },
+  RolePermissions: {
+    page: RolePermissionsPage,
+    path: 'roles/:role(manager|cashier|staff)',
+    permissions: ['permission.manage'],
+  },
+  AuditLog: { page: AuditLogPage, path: 'audit-log', permissions: ['audit.view'] },
+  Customer: { page: CustomerPage, path: 'customers/:customerId', permissions: ['customer.view'] },
+  CustomerEdit: { page: CustomerEditPage, path: 'edit-customer', permissions: ['customer.edit'] },
   OwnPin: { page: OwnPinPage, path: 'settings/pin' },
   Tills: { page: TillsPage, path: 'settings/tills', permissions: ['till.manage'] },
   TillEditor: { page: TillEditorPage, path: 'settings/till', permissions: ['till.manage'] },

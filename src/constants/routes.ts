@@ -5,12 +5,23 @@ export type SectionParams = {
   CheckIn: undefined;
   Till: undefined;
   Inventory: undefined;
+  Schedule: undefined;
+  Customers: undefined;
   Settings: undefined;
 };
 
 /** The screens that are pushed above a section. */
 export type DetailParams = {
   Organization: undefined;
+  Team: undefined;
+  Member: { memberId: string };
+  MemberEdit: { memberId?: string } | undefined;
+  MemberPermissions: { memberId: string };
+  Roles: undefined;
+  RolePermissions: { role: 'manager' | 'cashier' | 'staff' };
+  AuditLog: { memberId?: string } | undefined;
+  Customer: { customerId: string };
+  CustomerEdit: { customerId?: string } | undefined;
   OwnPin: undefined;
   Tills: undefined;
   TillEditor: { tillId?: string } | undefined;

@@ -13,18 +13,22 @@ from gatehouse.catalog.models import Activity, TicketType
 from gatehouse.core.context import Context
 from gatehouse.core.permissions import Permission
 from gatehouse.customers.models import Customer
+from gatehouse.inventory.models import Product
 from gatehouse.organizations.models import Location, Member
 from gatehouse.reservations.models import Reservation
 from gatehouse.scheduling.models import Slot
+from gatehouse.tills.models import CashSession, Till
 
 SELECT_MEMBER = select(Member.id, Member.display_name.label("name"))
 
 # Each statement selects `id` and the fields of `AuditSubject`.
 STATEMENTS_BY_SUBJECT_TYPE: dict[str, Select[Any]] = {
     "activity": select(Activity.id, Activity.name),
+    "cash_session": select(CashSession.id, Till.name).join(Till, Till.id == CashSession.till_id),
     "customer": select(Customer.id, Customer.name),
     "location": select(Location.id, Location.name),
     "member": SELECT_MEMBER,
+    "product": select(Product.id, Product.name),
     "reservation": select(Reservation.id, Reservation.ref.label("name")),
     "shift": SELECT_MEMBER,
     "slot": select(Slot.id, Activity.name, Slot.starts_at).join(
@@ -33,6 +37,7 @@ STATEMENTS_BY_SUBJECT_TYPE: dict[str, Select[Any]] = {
     "ticket_type": select(
         TicketType.id, (Activity.name + " · " + TicketType.label).label("name")
     ).join(Activity, Activity.id == TicketType.activity_id),
+    "till": select(Till.id, Till.name),
 }
 
 

@@ -15,7 +15,7 @@ SEARCH_TEXT_EXPRESSION = (
 class Customer(OrganizationRecord):
     __tablename__ = "customers"
     __table_args__ = (
-        Index(None, "organization_id", "name", "id"),
+        Index(None, "organization_id", "sort_name", "id"),
         Index(
             None,
             "search_text",
@@ -34,5 +34,7 @@ class Customer(OrganizationRecord):
     # The language of the customer's e-mails; None uses the organization's.
     language: Mapped[Language | None]
     search_text: Mapped[str] = mapped_column(Computed(SEARCH_TEXT_EXPRESSION), deferred=True)
+    # Orders the list regardless of case, accents and the database's collation.
+    sort_name: Mapped[str] = mapped_column(Computed("normalize_search_text(name)"), deferred=True)
     version: Mapped[int] = mapped_column(default=1)
     created_at: Mapped[datetime]

@@ -2,7 +2,7 @@ import re
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, and_, false, func, or_, tuple_
+from sqlalchemy import ColumnElement, and_, false, func, literal, or_, tuple_
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry
@@ -81,10 +81,11 @@ async def list_duplicates(context: Context, query: DuplicateQuery) -> list[Custo
 async def list_customers(context: Context, query: CustomerQuery) -> Page[CustomerResponse]:
     statement = context.select_records(Customer).where(match_customer(query.search))
     if query.cursor:
-        sort_key = decode_cursor(query.cursor, CURSOR_ADAPTER)
-        statement = statement.where(tuple_(Customer.name, Customer.id) > sort_key)
+        name, customer_id = decode_cursor(query.cursor, CURSOR_ADAPTER)
+        sort_key = tuple_(func.normalize_search_text(name), literal(customer_id))
+        statement = statement.where(tuple_(Customer.sort_name, Customer.id) > sort_key)
     customers = await context.db_session.scalars(
-        statement.order_by(Customer.name, Customer.id).limit(query.limit + 1)
+        statement.order_by(Customer.sort_name, Customer.id).limit(query.limit + 1)
     )
     items = [CustomerResponse.from_record(customer) for customer in customers]
     return create_page(items, query.limit, lambda item: (item.name, item.id))

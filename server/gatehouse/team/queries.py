@@ -44,7 +44,6 @@ async def list_members(context: Context, *filters: ColumnElement[bool]) -> list[
                 member,
                 permissions=sorted(actor.permissions),
                 override_count=len(member.permission_overrides),
-                has_pin=member.pin_hash is not None,
                 device_count=device_count,
                 can_manage=can_grant(context.actor, actor),
             )

@@ -89,3 +89,14 @@ async def test_customer_is_not_their_own_duplicate(venue):
     names = await list_duplicate_names(venue, email="anna@example.org", excludedId=customer["id"])
 
     assert names == []
+
+
+async def test_pages_are_ordered_regardless_of_case_and_accents(venue):
+    for name in ["Zoé", "École", "de Vries"]:
+        await create_customer(venue.owner, name=name)
+    first_page = await get_json(venue.owner, "/customers", limit=3)
+
+    second_page = await get_json(venue.owner, "/customers", cursor=first_page["nextCursor"])
+
+    names = [customer["name"] for customer in first_page["items"] + second_page["items"]]
+    assert names == ["Camille Roux", "de Vries", "École", "Zoé"]

@@ -53,7 +53,8 @@ export function useWrite<Data, Error, Variables extends { headers?: object }>(
     } else if (getProblem(error)?.code === 'version_conflict') {
       showToast('error', message, {
         label: t('common.reload'),
-        onPress: () => options.onReload?.(),
+        // The form must restart from the current record, so the refetch finishes first.
+        onPress: () => void queryClient.invalidateQueries().then(options.onReload),
       });
     } else {
       showToast('error', message);

@@ -8,7 +8,9 @@ import { joinDetails } from '@/lib/text';
 
 import { getCustomerName, getReservationStatus } from './reservationStatus';
 
-function BalanceLabel({ reservation }: { reservation: ReservationSummary }): ReactElement | null {
+type Amounts = Pick<ReservationSummary, 'balanceCents' | 'paidCents'>;
+
+export function BalanceLabel({ reservation }: { reservation: Amounts }): ReactElement | null {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { balanceCents, paidCents } = reservation;

@@ -21,6 +21,8 @@ import { useFormatter, useHasPermission } from '@/features/workspace';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 import { useIsOnline } from '@/stores/connectionStore';
 
+import { SlotGuides } from './SlotGuides';
+
 const MAX_CAPACITY = 100_000;
 
 function OpenToggle({ slot }: { slot: SlotResponse }): ReactElement {
@@ -103,6 +105,7 @@ export function SlotSummaryCard({ slot }: { slot: SlotResponse }): ReactElement 
             {formatTimeRange(slot)}
           </Text>
           <Text variant="metadata">{formatDateHeading(slot.businessDate, 'long')}</Text>
+          <SlotGuides slotId={slot.id} />
         </Column>
         <Badge {...getSlotStatus(slot, useCurrentTime())} />
       </Row>

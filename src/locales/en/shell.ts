@@ -23,6 +23,8 @@ export const shell = {
     Settings: 'Settings',
     Today: 'Today',
     Reservations: 'Reservations',
+    Schedule: 'Schedule',
+    Customers: 'Customers',
     CheckIn: 'Check-in',
     Till: 'Till',
     Inventory: 'Inventory',

@@ -59,7 +59,7 @@ export const audit = {
     change_mailed: 'Modification envoyée par e-mail',
     hold_abandoned: 'Abandonnée par le visiteur avant le paiement',
     hold_confirmed: 'Confirmée après paiement',
-    hold_expired: 'Non payée à temps : places libérées',
+    hold_expired: 'Non payée à temps : places libérées',
     mail_failed: 'L’e-mail n’a pas pu être remis',
     marked_no_show: 'Absence enregistrée',
     moved: 'Déplacée du {{previousStartsAt}} au {{startsAt}}',
@@ -74,9 +74,9 @@ export const audit = {
     tickets_sent: 'Billets envoyés par e-mail',
   },
   resource: {
-    created: 'Ressource « {{name}} » ajoutée',
-    deleted: 'Ressource « {{name}} » supprimée',
-    updated: 'Ressource « {{name}} » modifiée',
+    created: 'Ressource « {{name}} » ajoutée',
+    deleted: 'Ressource « {{name}} » supprimée',
+    updated: 'Ressource « {{name}} » modifiée',
   },
   role: {
     permissions_changed: 'Droits du rôle $t(shell.roles.{{role}}) modifiés',

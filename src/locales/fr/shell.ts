@@ -23,6 +23,8 @@ export const shell = {
     Settings: 'Réglages',
     Today: 'Aujourd’hui',
     Reservations: 'Réservations',
+    Schedule: 'Planning',
+    Customers: 'Clients',
     CheckIn: 'Contrôle d’accès',
     Till: 'Caisse',
     Inventory: 'Stocks',

@@ -40,4 +40,7 @@ async def seed_customers(scenario: Scenario) -> None:
         name = f"{FIRST_NAMES[index % len(FIRST_NAMES)]} {LAST_NAMES[index % len(LAST_NAMES)]}"
         scenario.families.append(await create_customer(context, build_customer(name, index)))
     for index, name in enumerate(GROUP_NAMES, FAMILY_COUNT):
-        scenario.groups.append(await create_customer(context, build_customer(name, index)))
+        request = build_customer(name, index)
+        request.company = name
+        request.billing_address = f"{index - FAMILY_COUNT + 3} rue des Tilleuls\n24000 Périgueux"
+        scenario.groups.append(await create_customer(context, request))

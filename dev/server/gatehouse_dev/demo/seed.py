@@ -16,6 +16,7 @@ from gatehouse_dev.demo.inventory import seed_inventory
 from gatehouse_dev.demo.opening_hours import seed_opening_hours
 from gatehouse_dev.demo.presentation import seed_presentation
 from gatehouse_dev.demo.scenario import Scenario
+from gatehouse_dev.demo.shifts import seed_shifts
 from gatehouse_dev.demo.tills import seed_tills
 from gatehouse_dev.demo.venues import seed_activities, seed_team
 from gatehouse_dev.fakes import FakeClock, FakeJobQueue, FakeMailer
@@ -27,6 +28,7 @@ STEPS = [
     seed_opening_hours,
     seed_tills,
     seed_inventory,
+    seed_shifts,
     seed_customers,
     seed_bookings,
 ]

@@ -25,5 +25,8 @@ export type SettingsEntry = {
 export const SETTINGS_ENTRIES: SettingsEntry[] = [
   { group: 'venue', icon: 'briefcase', title: 'settings.organization.title', hint: 'settings.organization.hint', permissions: ['organization.manage'], route: 'Organization' },
   { group: 'sales', icon: 'monitor', title: 'tills.title', hint: 'tills.settingsHint', permissions: ['till.manage'], route: 'Tills' },
+  { group: 'team', icon: 'users', title: 'team.title', hint: 'team.hint', permissions: ['member.manage', 'permission.manage'], route: 'Team' },
+  { group: 'team', icon: 'shield', title: 'permissions.title', hint: 'permissions.hint', permissions: ['permission.manage'], route: 'Roles' },
+  { group: 'team', icon: 'list', title: 'auditLog.title', hint: 'auditLog.hint', permissions: ['audit.view'], route: 'AuditLog' },
   { group: 'account', icon: 'key', title: 'pin.own.title', hint: 'pin.own.hint', route: 'OwnPin' },
 ];

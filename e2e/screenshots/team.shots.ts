@@ -1,0 +1,99 @@
+import { createLocation, createOrganization } from '../../test/support/venue';
+import { getControl } from '../support/device';
+import { test } from '../support/screenshots';
+
+async function findMember(app, email) {
+  return (await app.owner.get('/members')).items.find((member) => member.email === email);
+}
+
+test('schedule', async ({ app, page, context }) => {
+  await app.openAs('manager', '/schedule');
+  await app.capture('schedule');
+  await getControl(page, /^Hugo Bernard (has|a des)/).click();
+  await app.capture('schedule-conflicts');
+  await getControl(page, /^14:00/).click();
+  await app.capture('schedule-shift');
+  await app.press('common.close');
+  await app.press('schedule.tabs.resources', 'tab');
+  await app.capture('schedule-resources');
+  await getControl(page, 'Safety boat').click();
+  await app.capture('schedule-resource');
+  await app.press('common.close');
+  await app.press('schedule.tabs.activities', 'tab');
+  await app.capture('schedule-activities');
+  await getControl(page, /^Treetop course · (Saturday|samedi)/).click();
+  await app.capture('schedule-activity-day');
+  await app.press('common.close');
+  await app.press('schedule.tabs.staff', 'tab');
+  await app.press('schedule.nextWeek');
+  await app.capture('schedule-empty');
+  await app.press('schedule.copy.action');
+  await app.capture('schedule-copy');
+  await app.press('common.close');
+  await app.press('schedule.previousWeek');
+  await context.setOffline(true);
+  await app.capture('schedule-offline');
+});
+
+test('own shifts', async ({ app }) => {
+  await app.openAs('staff', '/schedule');
+  await app.capture('schedule-own');
+});
+
+test('team', async ({ app, page }) => {
+  await app.openAs('owner', '/team');
+  await app.capture('team');
+  await getControl(page, /Sofia Duarte/).click();
+  await app.capture('team-member');
+  await getControl(page, new RegExp(app.t('team.deactivate.action'))).click();
+  await app.capture('team-member-deactivate');
+  await page.goto('/edit-member');
+  await app.capture('team-invite');
+  await app.press('team.sendInvitation');
+  await app.capture('team-invite-errors');
+});
+
+test('permissions and audit log', async ({ app, page }) => {
+  const member = await findMember(app, 'theo@example.org');
+  await app.owner.put(`/members/${member.id}/permissions`, {
+    version: member.version,
+    permissions: [...member.permissions, 'slot.close'],
+  });
+  await app.openAs('owner', '/roles');
+  await app.capture('team-roles');
+  await page.goto('/roles/cashier');
+  await app.capture('team-role-permissions');
+  await page.goto(`/team/${member.id}/permissions`);
+  await app.capture('team-member-permissions');
+  await page.goto('/audit-log');
+  await app.capture('audit-log');
+  await app.press('auditLog.filters.subject', 'checkbox');
+  await app.capture('audit-log-subjects');
+});
+
+test('customers', async ({ app, page }) => {
+  await app.openAs('cashier', '/customers');
+  await app.capture('customers');
+  await app.fill('booking.searchCustomer', 'moulin');
+  await getControl(page, /École Jean Moulin/).click();
+  await app.capture('customer');
+  await app.press('common.edit');
+  await app.capture('customer-edit');
+  await page.goto('/edit-customer');
+  await app.fill('booking.phone', '+33 6 39 98 12 34');
+  await app.capture('customer-duplicate');
+});
+
+test('team, customers and resources of a new organization', async ({ app, page }) => {
+  const owner = await createOrganization();
+  await app.openAs(owner, '/team', (await createLocation(owner)).id);
+  await app.capture('team-empty');
+  await page.goto('/customers');
+  await app.capture('customers-empty');
+  await page.goto('/schedule');
+  await app.press('schedule.tabs.resources', 'tab');
+  await app.capture('schedule-resources-empty');
+  await page.route('**/schedule?*', (route) => route.fulfill({ status: 500, json: {} }));
+  await app.press('schedule.nextWeek');
+  await app.capture('schedule-error');
+});

@@ -1,0 +1,77 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { ScheduledShift, ShiftConflict } from '@/api';
+import { Column, Icon, ListRow, Notice, Sheet, Text, Touchable } from '@/components';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { useFormatter, useWorkspace } from '@/features/workspace';
+import { joinDetails } from '@/lib/text';
+
+import { describeAssignment, type TabProps } from '../schedule';
+
+export function ConflictBanner({ schedule, onOpenShift }: TabProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDate, formatTimeRange } = useFormatter();
+  const locationId = useWorkspace().location.id;
+  const [isOpen, setIsOpen] = useState(false);
+  const { conflicts } = schedule;
+  const [firstConflict] = conflicts;
+  if (!firstConflict) return null;
+
+  function describeConflict({ kind, shifts }: ShiftConflict): string {
+    // The overlap begins with the second shift.
+    const shift = shifts[1] as ScheduledShift;
+    return t(`schedule.conflict.${kind}`, {
+      name: kind === 'member' ? shift.memberName : shift.resourceName,
+      date: formatDate(shift.businessDate, 'long'),
+    });
+  }
+
+  return (
+    <>
+      <Touchable onPress={() => setIsOpen(true)} style={styles.banner}>
+        <Icon name="alert-triangle" size={18} color="errorText" />
+        <Text variant="label" color="errorText" grow>
+          {conflicts.length === 1
+            ? describeConflict(firstConflict)
+            : t('schedule.conflict.several', { conflictCount: conflicts.length })}
+        </Text>
+        <Icon name="chevron-right" size={18} color="errorText" />
+      </Touchable>
+      {isOpen && (
+        <Sheet title={t('schedule.conflict.title')} onClose={() => setIsOpen(false)}>
+          {conflicts.map((conflict) => (
+            <Column key={`${conflict.kind}:${conflict.shifts[0]?.id}`} gap="none">
+              <Notice variant="error" message={describeConflict(conflict)} />
+              {conflict.shifts.map((shift) => (
+                <ListRow
+                  key={shift.id}
+                  title={joinDetails(formatTimeRange(shift), shift.memberName)}
+                  subtitle={describeAssignment(shift, locationId)}
+                  onPress={() => {
+                    setIsOpen(false);
+                    onOpenShift(shift);
+                  }}
+                />
+              ))}
+            </Column>
+          ))}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.errorContainer,
+  },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { MAX_FONT_SCALE, Text, Touchable } from '@/components';
+import { colors, radii, sizes } from '@/constants/theme';
+
+const PALETTES = {
+  normal: { background: 'primaryContainer', border: 'primaryContainer', text: 'primaryText' },
+  conflict: { background: 'errorContainer', border: 'error', text: 'errorText' },
+  muted: { background: 'track', border: 'track', text: 'textPrimary' },
+} as const;
+
+export type Tile = {
+  id: string;
+  title: string;
+  subtitle: string;
+  accessibilityLabel: string;
+  variant: keyof typeof PALETTES;
+  onPress(): void;
+};
+
+/** The grid's cells have fixed sizes, which must grow with the text. */
+export function useGridScale(): number {
+  return Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
+}
+
+export function GridTile({ tile }: { tile: Tile }): ReactElement {
+  const palette = PALETTES[tile.variant];
+  const height = sizes.touchTarget * useGridScale();
+  return (
+    <Touchable
+      aria-label={tile.accessibilityLabel}
+      onPress={tile.onPress}
+      style={[
+        styles.tile,
+        {
+          height,
+          backgroundColor: colors[palette.background],
+          borderColor: colors[palette.border],
+        },
+      ]}
+    >
+      <Text variant="badge" color={palette.text} numberOfLines={1}>
+        {tile.title}
+      </Text>
+      {tile.subtitle ? (
+        <Text variant="caption" color={palette.text} numberOfLines={1}>
+          {tile.subtitle}
+        </Text>
+      ) : null}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    justifyContent: 'center',
+    paddingHorizontal: 5,
+    borderWidth: 1.5,
+    borderRadius: radii.small,
+  },
+});

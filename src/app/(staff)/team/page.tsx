@@ -1,0 +1,129 @@
+import { useQuery } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listMembersOptions, type MemberResponse } from '@/api';
+import {
+  Avatar,
+  Card,
+  CardList,
+  Column,
+  EmptyState,
+  FloatingButton,
+  Icon,
+  ListHeading,
+  PageHeader,
+  Row,
+  SearchField,
+  Text,
+} from '@/components';
+import { QueryPage, useRefresh } from '@/features/data';
+import { DetailScreen } from '@/features/shell';
+import { useHasPermission } from '@/features/workspace';
+import type { PageProps } from '@/lib/navigation';
+
+import { MemberLabels, useLocationNames } from './components/MemberLabels';
+
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+function filterMembers(members: MemberResponse[], search: string): MemberResponse[] {
+  const words = normalizeText(search).split(/\s+/);
+  return members.filter(({ displayName, email }) =>
+    words.every((word) => normalizeText(`${displayName} ${email}`).includes(word)),
+  );
+}
+
+function MemberCard(props: { member: MemberResponse; onPress(): void }): ReactElement {
+  const { member } = props;
+  return (
+    <Card onPress={props.onPress}>
+      <Row gap="md">
+        <Avatar name={member.displayName} size={44} />
+        <Column gap="xs" grow>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {member.displayName}
+          </Text>
+          <MemberLabels member={member} />
+          <Text variant="metadata" numberOfLines={2}>
+            {useLocationNames(member)}
+          </Text>
+        </Column>
+        <Icon name="chevron-right" color="textSecondary" />
+      </Row>
+    </Card>
+  );
+}
+
+export function TeamPage({ navigation }: PageProps<'Team'>): ReactElement {
+  const { t } = useTranslation();
+  const canInvite = useHasPermission('member.manage');
+  const refresh = useRefresh();
+  const [search, setSearch] = useState('');
+  const query = useQuery(listMembersOptions());
+
+  function renderMembers(members: MemberResponse[]): ReactElement {
+    return (
+      <CardList
+        items={members}
+        hasFloatingButton={canInvite}
+        onRefresh={refresh}
+        renderItem={(member, index) => (
+          <>
+            {!member.active && members[index - 1]?.active && (
+              <ListHeading title={t('team.formerMembers')} />
+            )}
+            <MemberCard
+              member={member}
+              onPress={() => navigation.navigate('Member', { memberId: member.id })}
+            />
+          </>
+        )}
+        footer={
+          members.length === 0 ? (
+            <EmptyState
+              icon="search"
+              title={t('common.nothingMatches')}
+              action={{
+                label: t('common.clearSearch'),
+                variant: 'secondary',
+                onPress: () => setSearch(''),
+              }}
+            />
+          ) : (
+            query.data?.items.length === 1 && (
+              <EmptyState
+                icon="user-plus"
+                title={t('team.aloneTitle')}
+                message={t('team.aloneMessage')}
+              />
+            )
+          )
+        }
+      />
+    );
+  }
+
+  return (
+    <DetailScreen title={t('team.title')}>
+      <PageHeader>
+        <SearchField placeholder={t('team.search')} value={search} onChangeText={setSearch} />
+      </PageHeader>
+      <QueryPage query={query}>
+        {({ items }) => renderMembers(filterMembers(items, search))}
+      </QueryPage>
+      {canInvite && (
+        <FloatingButton
+          label={t('team.invite')}
+          icon="user-plus"
+          requiresConnection
+          onPress={() => navigation.navigate('MemberEdit')}
+        />
+      )}
+    </DetailScreen>
+  );
+}

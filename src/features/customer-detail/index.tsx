@@ -1,0 +1,66 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  type CustomerResponse,
+  getCustomerOptions,
+  listCustomerHistoryInfiniteOptions,
+} from '@/api';
+import { Button, EmptyState, Footer, ListHeading } from '@/components';
+import { PagedList, QueryPage, usePagedQuery } from '@/features/data';
+import { useHasPermission } from '@/features/workspace';
+import { useStackNavigation } from '@/lib/navigation';
+
+import { BillingSection, ContactCard } from './ContactCard';
+import { CustomerTotals } from './CustomerTotals';
+import { HistoryCard } from './HistoryCard';
+
+function LoadedCustomer({ customer }: { customer: CustomerResponse }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const canEdit = useHasPermission('customer.edit');
+  const historyQuery = usePagedQuery(
+    listCustomerHistoryInfiniteOptions({ path: { customer_id: customer.id } }),
+  );
+  return (
+    <>
+      <PagedList
+        query={historyQuery}
+        header={
+          <>
+            <ContactCard customer={customer} />
+            <CustomerTotals customerId={customer.id} />
+            <BillingSection customer={customer} />
+            <ListHeading title={t('reservations.history')} />
+          </>
+        }
+        renderItem={(item) => <HistoryCard item={item} />}
+        emptyState={
+          <EmptyState
+            icon="bookmark"
+            title={t('customers.noHistoryTitle')}
+            message={t('customers.noHistoryMessage')}
+          />
+        }
+      />
+      {canEdit && (
+        <Footer>
+          <Button
+            label={t('common.edit')}
+            icon="edit-2"
+            grow
+            onPress={() => navigation.navigate('CustomerEdit', { customerId: customer.id })}
+          />
+        </Footer>
+      )}
+    </>
+  );
+}
+
+export function CustomerDetail({ customerId }: { customerId: string }): ReactElement {
+  const query = useQuery(getCustomerOptions({ path: { customer_id: customerId } }));
+  return (
+    <QueryPage query={query}>{(customer) => <LoadedCustomer customer={customer} />}</QueryPage>
+  );
+}
