@@ -26,6 +26,12 @@ export function SignedInApp({ token }: { token: string }): ReactElement {
     [member, locations, location],
   );
 
+  // An only location counts as chosen, so that adding a second does not bring the picker back.
+  const currentLocationId = location?.id;
+  useEffect(() => {
+    if (currentLocationId) usePreferencesStore.setState({ locationId: currentLocationId });
+  }, [currentLocationId]);
+
   // The device keeps the language for the sign-in screen.
   const language = member?.language;
   useEffect(() => {

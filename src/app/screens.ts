@@ -5,14 +5,25 @@ import type { IconName } from '@/components';
 import type { DetailParams, SectionParams, StackParams } from '@/constants/routes';
 import type { PageProps } from '@/lib/navigation';
 
+import { ActivityPage } from './(staff)/activities/detail';
+import { ActivityEditorPage } from './(staff)/activities/editor';
+import { ActivitiesPage } from './(staff)/activities/page';
+import { TicketTypePage } from './(staff)/activities/ticketType';
 import { AuditLogPage } from './(staff)/audit-log/page';
 import { CheckInPage } from './(staff)/check-in/page';
+import { NewClosurePage } from './(staff)/closures/newClosure';
+import { ClosuresPage } from './(staff)/closures/page';
+import { SlotRangePage } from './(staff)/closures/slotRange';
 import { CustomerPage } from './(staff)/customers/detail/page';
 import { CustomerEditPage } from './(staff)/customers/edit/page';
 import { CustomersPage } from './(staff)/customers/page';
 import { LowStockBadge } from './(staff)/inventory/components/LowStockBadge';
 import { InventoryPage } from './(staff)/inventory/page';
+import { LocationEditorPage } from './(staff)/locations/editor';
+import { LocationsPage } from './(staff)/locations/page';
 import { NewBookingPage } from './(staff)/new-booking/page';
+import { NewSlotPage } from './(staff)/new-slot/page';
+import { OpeningRulePage } from './(staff)/opening-rule/page';
 import { OrganizationPage } from './(staff)/organization/page';
 import { OwnPinPage } from './(staff)/own-pin/page';
 import { ProductPage } from './(staff)/product/page';
@@ -125,6 +136,41 @@ export const DETAILS: { [Name in keyof DetailParams]: ScreenDefinition<Name> } =
   OwnPin: { page: OwnPinPage, path: 'settings/pin' },
   Tills: { page: TillsPage, path: 'settings/tills', permissions: ['till.manage'] },
   TillEditor: { page: TillEditorPage, path: 'settings/till', permissions: ['till.manage'] },
+  Locations: { page: LocationsPage, path: 'settings/locations', permissions: ['location.manage'] },
+  LocationEditor: {
+    page: LocationEditorPage,
+    path: 'settings/location',
+    permissions: ['location.manage'],
+  },
+  Activities: {
+    page: ActivitiesPage,
+    path: 'activities',
+    permissions: ['catalog.manage', 'slot.manage'],
+  },
+  Activity: {
+    page: ActivityPage,
+    path: 'activities/:activityId',
+    permissions: ['catalog.manage', 'slot.manage'],
+  },
+  ActivityEditor: {
+    page: ActivityEditorPage,
+    path: 'edit-activity',
+    permissions: ['catalog.manage'],
+  },
+  TicketType: {
+    page: TicketTypePage,
+    path: 'activities/:activityId/price',
+    permissions: ['catalog.manage'],
+  },
+  OpeningRule: {
+    page: OpeningRulePage,
+    path: 'activities/:activityId/hours',
+    permissions: ['slot.manage'],
+  },
+  Closures: { page: ClosuresPage, path: 'closures', permissions: ['slot.close'] },
+  NewClosure: { page: NewClosurePage, path: 'new-closure', permissions: ['slot.close'] },
+  SlotRange: { page: SlotRangePage, path: 'close-sessions', permissions: ['slot.close'] },
+  NewSlot: { page: NewSlotPage, path: 'new-session', permissions: ['slot.manage'] },
   Slot: { page: SlotPage, path: 'sessions/:slotId', permissions: ['slot.view'] },
   Reservation: {
     page: ReservationPage,

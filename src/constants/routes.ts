@@ -25,6 +25,17 @@ export type DetailParams = {
   OwnPin: undefined;
   Tills: undefined;
   TillEditor: { tillId?: string } | undefined;
+  Locations: undefined;
+  LocationEditor: { locationId?: string } | undefined;
+  Activities: undefined;
+  Activity: { activityId: string };
+  ActivityEditor: { activityId?: string } | undefined;
+  TicketType: { activityId: string; ticketTypeId?: string };
+  OpeningRule: { activityId: string; ruleId?: string };
+  Closures: undefined;
+  NewClosure: undefined;
+  SlotRange: { date?: string } | undefined;
+  NewSlot: { date?: string } | undefined;
   Slot: { slotId: string };
   Reservation: { reservationId: string };
   Product: { productId: string };

@@ -4,4 +4,5 @@ export * from './showFieldErrors';
 export * from './useFileDownload';
 export * from './usePagedQuery';
 export * from './useRefresh';
+export * from './useReload';
 export * from './useWrite';

@@ -21,6 +21,7 @@ import { useFormatter, useHasPermission } from '@/features/workspace';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 import { useIsOnline } from '@/stores/connectionStore';
 
+import { RemoveSlotButton } from './RemoveSlotButton';
 import { SlotGuides } from './SlotGuides';
 
 const MAX_CAPACITY = 100_000;
@@ -119,6 +120,9 @@ export function SlotSummaryCard({ slot }: { slot: SlotResponse }): ReactElement 
       {canClose && <OpenToggle slot={slot} />}
       {canManage && <Divider />}
       {canManage && <CapacityEditor slot={slot} />}
+      {canManage && !slot.isGenerated && slot.bookedCount === 0 && (
+        <RemoveSlotButton slotId={slot.id} />
+      )}
     </Card>
   );
 }

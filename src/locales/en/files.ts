@@ -1,5 +1,6 @@
 export const files = {
   chooseImage: 'Choose an image',
+  imageHint: 'JPEG, PNG or WebP, up to 10 MB.',
   removeImage: 'Remove the image',
   replaceImage: 'Replace',
   unreadable: 'This file could not be opened. Try another one.',

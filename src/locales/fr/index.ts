@@ -1,3 +1,4 @@
+export * from './activities';
 export * from './audit';
 export * from './auditLog';
 export * from './booking';
@@ -13,6 +14,7 @@ export * from './network';
 export * from './permissions';
 export * from './pin';
 export * from './printing';
+export * from './openingHours';
 export * from './reservations';
 export * from './scanner';
 export * from './schedule';

@@ -6,10 +6,16 @@ import { Column, ListRow, Message, Text, TextButton } from '@/components';
 import { WelcomeScreen } from '@/features/shell';
 import { selectLocation, useSignOut } from '@/features/workspace';
 
+import { FirstLocationForm } from './FirstLocationForm';
+
 type LocationPickerPageProps = { member: CurrentMember; locations: LocationResponse[] };
 
 export function LocationPickerPage({ member, locations }: LocationPickerPageProps): ReactElement {
   const { t } = useTranslation();
+  const signOut = useSignOut();
+  if (locations.length === 0 && member.role === 'owner') {
+    return <FirstLocationForm organizationName={member.organization.name} />;
+  }
   return (
     <WelcomeScreen>
       {locations.length === 0 ? (
@@ -34,7 +40,7 @@ export function LocationPickerPage({ member, locations }: LocationPickerPageProp
           ))}
         </Column>
       )}
-      <TextButton label={t('shell.signOut')} onPress={useSignOut()} />
+      <TextButton label={t('shell.signOut')} onPress={signOut} />
     </WelcomeScreen>
   );
 }

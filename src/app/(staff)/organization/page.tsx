@@ -11,8 +11,8 @@ import {
   updateOrganizationMutation,
 } from '@/api';
 import { getProblem } from '@/api/errors';
-import { FormSelect, FormTextField, Section, showToast } from '@/components';
-import { QueryPage, useWrite } from '@/features/data';
+import { FormSection, FormSelect, FormTextField, showToast } from '@/components';
+import { QueryPage, useReload, useWrite } from '@/features/data';
 import { FormImageField } from '@/features/files';
 import { DetailScreen, FormPage } from '@/features/shell';
 import { LANGUAGES } from '@/lib/language';
@@ -36,7 +36,9 @@ function OrganizationForm({ organization, onReload }: OrganizationFormProps): Re
     onReload,
     onError: (error): boolean => {
       const problems = getProblem(error)?.errors ?? [];
-      const fields = IDENTIFIER_FIELDS.filter((name) => problems.some((p) => p.field === name));
+      const fields = IDENTIFIER_FIELDS.filter((name) =>
+        problems.some(({ field }) => field === name),
+      );
       for (const name of fields)
         form.setFieldError(name, t(`settings.organization.invalid.${name}`));
       if (fields.length > 0) showToast('error', t('validation.checkFields'));
@@ -45,12 +47,12 @@ function OrganizationForm({ organization, onReload }: OrganizationFormProps): Re
   });
   return (
     <FormPage form={form} isPending={write.isPending} isSaved={write.isSuccess}>
-      <Section title={t('settings.organization.identity')}>
+      <FormSection title={t('settings.organization.identity')}>
         <FormTextField name="name" kind="name" label={t('settings.organization.name')} />
         <FormImageField
           name="logoFileId"
           label={t('settings.organization.logo')}
-          hint={t('settings.organization.logoHint')}
+          hint={t('files.imageHint')}
           resizeMode="contain"
         />
         <FormSelect
@@ -59,14 +61,14 @@ function OrganizationForm({ organization, onReload }: OrganizationFormProps): Re
           hint={t('settings.organization.languageHint')}
           options={LANGUAGES.map((value) => ({ value, label: t(`shell.languages.${value}`) }))}
         />
-      </Section>
-      <Section title={t('settings.organization.legalDetails')}>
+      </FormSection>
+      <FormSection title={t('settings.organization.legalDetails')}>
         <FormTextField name="legalName" kind="name" label={t('settings.organization.legalName')} />
         <FormTextField name="address" kind="multiline" label={t('settings.organization.address')} />
         <FormTextField name="siren" inputMode="numeric" label={t('settings.organization.siren')} />
         <FormTextField name="vatNumber" kind="code" label={t('settings.organization.vatNumber')} />
-      </Section>
-      <Section title={t('settings.organization.bankDetails')}>
+      </FormSection>
+      <FormSection title={t('settings.organization.bankDetails')}>
         <FormTextField
           name="iban"
           kind="code"
@@ -74,7 +76,7 @@ function OrganizationForm({ organization, onReload }: OrganizationFormProps): Re
           hint={t('settings.organization.ibanHint')}
         />
         <FormTextField name="bic" kind="code" label={t('settings.organization.bic')} />
-      </Section>
+      </FormSection>
     </FormPage>
   );
 }
@@ -82,16 +84,12 @@ function OrganizationForm({ organization, onReload }: OrganizationFormProps): Re
 export function OrganizationPage(): ReactElement {
   const { t } = useTranslation();
   const query = useQuery(getOrganizationOptions());
-  const [reloadCount, setReloadCount] = useState(0);
+  const { key, reload } = useReload();
   return (
     <DetailScreen title={t('settings.organization.title')}>
       <QueryPage query={query}>
         {(organization) => (
-          <OrganizationForm
-            key={reloadCount}
-            organization={organization}
-            onReload={() => setReloadCount(reloadCount + 1)}
-          />
+          <OrganizationForm key={key} organization={organization} onReload={reload} />
         )}
       </QueryPage>
     </DetailScreen>

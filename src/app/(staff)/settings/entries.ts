@@ -23,6 +23,9 @@ export type SettingsEntry = {
 /** One row of the Settings page per line. */
 // prettier-ignore
 export const SETTINGS_ENTRIES: SettingsEntry[] = [
+  { group: 'venue', icon: 'flag', title: 'activities.title', hint: 'activities.hint', permissions: ['catalog.manage', 'slot.manage'], route: 'Activities' },
+  { group: 'venue', icon: 'moon', title: 'openingHours.closures.title', hint: 'openingHours.closures.hint', permissions: ['slot.close'], route: 'Closures' },
+  { group: 'venue', icon: 'map-pin', title: 'settings.locations.title', hint: 'settings.locations.hint', permissions: ['location.manage'], route: 'Locations' },
   { group: 'venue', icon: 'briefcase', title: 'settings.organization.title', hint: 'settings.organization.hint', permissions: ['organization.manage'], route: 'Organization' },
   { group: 'sales', icon: 'monitor', title: 'tills.title', hint: 'tills.settingsHint', permissions: ['till.manage'], route: 'Tills' },
   { group: 'team', icon: 'users', title: 'team.title', hint: 'team.hint', permissions: ['member.manage', 'permission.manage'], route: 'Team' },

@@ -21,7 +21,8 @@ import { useBreakpoint } from '@/lib/useBreakpoint';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 
 import { DayTotals } from './components/DayTotals';
-import { EmptyDay } from './components/EmptyDay';
+import { EmptyDay, NoActivities } from './components/EmptyDay';
+import { PlanningButton } from './components/PlanningButton';
 import { NowMarker, TimelineRow } from './components/Timeline';
 
 /** With more ended slots than this, they are collapsed so that the current ones are in view. */
@@ -54,13 +55,16 @@ export function TodayPage({ navigation }: PageProps<'Today'>): ReactElement {
 
   function renderFooter(): ReactElement | false {
     if (!slotsQuery.data) return <QueryPlaceholder query={slotsQuery} />;
-    if (slots.length === 0)
-      return <EmptyDay date={date} hasActivities={hasActivities} onChangeDate={setChosenDate} />;
+    if (!hasActivities) return <NoActivities />;
+    if (slots.length === 0) return <EmptyDay date={date} onChangeDate={setChosenDate} />;
     return date === today && !nextSlot && <NowMarker now={now} />;
   }
 
   return (
-    <SectionScreen title={t('shell.sections.Today')}>
+    <SectionScreen
+      title={t('shell.sections.Today')}
+      actions={hasActivities && <PlanningButton date={date < today ? today : date} />}
+    >
       <SplitView detail={paneSlot && <SlotDetail key={paneSlot.id} slotId={paneSlot.id} />}>
         <CardList
           items={collapsesEnded ? currentSlots : slots}

@@ -1,0 +1,139 @@
+import { useFormik } from 'formik';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import {
+  type ActivityResponse,
+  type Admission,
+  createActivityMutation,
+  type SlotChanges,
+  updateActivityMutation,
+} from '@/api';
+import { describeError, getProblem } from '@/api/errors';
+import { FieldRow, FormSection, FormSelect, FormTextField, FormToggle } from '@/components';
+import { showFieldErrors, useReload, useWrite } from '@/features/data';
+import { FormImageField } from '@/features/files';
+import { ActivityQueryPage, useKeptSlotsReport } from '@/features/opening-hours';
+import { DetailScreen, FormPage } from '@/features/shell';
+import { useWorkspace } from '@/features/workspace';
+import { type PageProps, useStackNavigation } from '@/lib/navigation';
+import { createIntegerSchema, requiredTextSchema } from '@/lib/validation';
+
+import { SetupSteps } from './components/SetupSteps';
+
+const ADMISSIONS: Admission[] = ['timed', 'open'];
+const SCHEMA = object({
+  name: requiredTextSchema,
+  durationMin: createIntegerSchema(1, 24 * 60),
+  capacity: createIntegerSchema(0, 100_000),
+});
+
+function ActivityForm(props: { activity?: ActivityResponse; onReload?(): void }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const locationId = useWorkspace().location.id;
+  const [activity] = useState(props.activity);
+  const [saved, setSaved] = useState<{ id: string; slotChanges?: SlotChanges }>();
+  const report = useKeptSlotsReport(navigation.goBack);
+  const form = useFormik({
+    initialValues: {
+      name: activity?.name ?? '',
+      admission: activity?.admission ?? 'timed',
+      durationMin: String(activity?.durationMin ?? 60),
+      capacity: String(activity?.capacity ?? ''),
+      onlineSellable: activity?.onlineSellable ?? true,
+      description: activity?.description ?? '',
+      photoFileId: activity?.photoFileId ?? null,
+    },
+    validationSchema: SCHEMA,
+    onSubmit: async ({ durationMin, capacity, ...values }) => {
+      const body = { ...values, durationMin: Number(durationMin), capacity: Number(capacity) };
+      if (!activity) return create.submit({ body: { ...body, locationId } });
+      const path = { activity_id: activity.id };
+      update.submit({ path, body: { ...body, version: activity.version } });
+    },
+  });
+
+  function showError(error: unknown): boolean {
+    if (getProblem(error)?.code !== 'admission_locked') return showFieldErrors(form, error);
+    form.setFieldError('admission', describeError(error));
+    return false;
+  }
+  const options = { onSuccess: setSaved, onError: showError, onReload: props.onReload };
+  const create = useWrite(createActivityMutation(), options);
+  const update = useWrite(updateActivityMutation(), options);
+
+  function leaveForm(): void {
+    if (saved?.slotChanges) report.showResult(saved.slotChanges);
+    else if (saved) navigation.replace('Activity', { activityId: saved.id });
+  }
+
+  const isTimed = form.values.admission === 'timed';
+  return (
+    <FormPage
+      form={form}
+      isPending={create.isPending || update.isPending}
+      isSaved={saved !== undefined}
+      onSaved={leaveForm}
+      submitLabel={activity ? undefined : t('common.continue')}
+    >
+      {!activity && <SetupSteps step="activity" />}
+      <FormSection title={t('activities.steps.activity')}>
+        <FormTextField name="name" label={t('common.name')} />
+        <FormSelect
+          name="admission"
+          label={t('activities.admission')}
+          hint={t(`activities.admissionHints.${form.values.admission}`)}
+          options={ADMISSIONS.map((value) => ({
+            value,
+            label: t(`activities.admissions.${value}`),
+            hint: t(`activities.admissionHints.${value}`),
+            icon: value === 'timed' ? 'clock' : 'sun',
+          }))}
+        />
+        <FieldRow>
+          <FormTextField
+            name="durationMin"
+            kind="integer"
+            unit="min"
+            label={t(isTimed ? 'activities.duration' : 'activities.visitDuration')}
+          />
+          <FormTextField
+            name="capacity"
+            kind="integer"
+            label={t(isTimed ? 'activities.capacityPerSlot' : 'activities.capacityPerDay')}
+          />
+        </FieldRow>
+      </FormSection>
+      <FormSection title={t('activities.website')}>
+        <FormToggle name="onlineSellable" label={t('activities.sellOnline')} />
+        <FormTextField name="description" kind="multiline" label={t('activities.description')} />
+        <FormImageField
+          name="photoFileId"
+          label={t('activities.photo')}
+          hint={t('files.imageHint')}
+          resizeMode="cover"
+        />
+      </FormSection>
+      {report.sheet}
+    </FormPage>
+  );
+}
+
+export function ActivityEditorPage({ route }: PageProps<'ActivityEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const { key, reload } = useReload();
+  const activityId = route.params?.activityId;
+  return (
+    <DetailScreen title={t(activityId ? 'activities.edit' : 'activities.new')}>
+      {activityId ? (
+        <ActivityQueryPage activityId={activityId}>
+          {(activity) => <ActivityForm key={key} activity={activity} onReload={reload} />}
+        </ActivityQueryPage>
+      ) : (
+        <ActivityForm />
+      )}
+    </DetailScreen>
+  );
+}

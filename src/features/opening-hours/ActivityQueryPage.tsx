@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ActivityResponse } from '@/api';
+import { EmptyState, ScrollPage } from '@/components';
+import { QueryPage } from '@/features/data';
+import { useActivitiesQuery } from '@/features/slots';
+
+type ActivityQueryPageProps = {
+  activityId: string;
+  children(activity: ActivityResponse): ReactNode;
+};
+
+/** A `QueryPage` for one activity of the current location. */
+export function ActivityQueryPage({ activityId, children }: ActivityQueryPageProps): ReactElement {
+  const { t } = useTranslation();
+  const { data, error, refetch, isFetching } = useActivitiesQuery();
+  const activity = data?.find(({ id }) => id === activityId);
+  // A new activity is missing from the cached list until its refetch ends.
+  if (!activity && data && !isFetching && !error) {
+    return (
+      <ScrollPage>
+        <EmptyState icon="flag" title={t('activities.notFound')} />
+      </ScrollPage>
+    );
+  }
+  return <QueryPage query={{ data: activity, error, refetch }}>{children}</QueryPage>;
+}

@@ -1,0 +1,4 @@
+export * from './ActivityQueryPage';
+export * from './formatting';
+export * from './KeptSlots';
+export * from './queries';
