@@ -60,9 +60,15 @@ function ActivityForm(props: { activity?: ActivityResponse; onReload?(): void })
     form.setFieldError('admission', describeError(error));
     return false;
   }
-  const options = { onSuccess: setSaved, onError: showError, onReload: props.onReload };
-  const create = useWrite(createActivityMutation(), options);
-  const update = useWrite(updateActivityMutation(), options);
+  const create = useWrite(createActivityMutation(), {
+    onSuccess: (data) => setSaved(data),
+    onError: showError,
+  });
+  const update = useWrite(updateActivityMutation(), {
+    onSuccess: (data) => setSaved(data),
+    onError: showError,
+    onReload: props.onReload,
+  });
 
   function leaveForm(): void {
     if (saved?.slotChanges) report.showResult(saved.slotChanges);

@@ -26,7 +26,7 @@ export function NewClosurePage({ navigation }: PageProps<'NewClosure'>): ReactEl
     onSubmit: async (values) => write.submit({ body: { ...values, locationId } }),
   });
   const write = useWrite(createClosureMutation(), {
-    onSuccess: setClosure,
+    onSuccess: (data) => setClosure(data),
     onError: (error): boolean => showFieldErrors(form, error),
   });
   return (

@@ -27,7 +27,7 @@ export function SlotRangePage({ navigation, route }: PageProps<'SlotRange'>): Re
     onSubmit: async (values) => write.submit({ body: { ...values, locationId, status } }),
   });
   const write = useWrite(setSlotRangeStatusMutation(), {
-    onSuccess: setResult,
+    onSuccess: (data) => setResult(data),
     onError: (error): boolean => showFieldErrors(form, error),
   });
 
