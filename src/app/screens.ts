@@ -10,6 +10,8 @@ import { ActivityEditorPage } from './(staff)/activities/editor';
 import { ActivitiesPage } from './(staff)/activities/page';
 import { TicketTypePage } from './(staff)/activities/ticketType';
 import { AuditLogPage } from './(staff)/audit-log/page';
+import { CashDrawersPage } from './(staff)/cash-drawers/page';
+import { CashSessionPage } from './(staff)/cash-session/page';
 import { CheckInPage } from './(staff)/check-in/page';
 import { NewClosurePage } from './(staff)/closures/newClosure';
 import { ClosuresPage } from './(staff)/closures/page';
@@ -21,6 +23,7 @@ import { LowStockBadge } from './(staff)/inventory/components/LowStockBadge';
 import { InventoryPage } from './(staff)/inventory/page';
 import { LocationEditorPage } from './(staff)/locations/editor';
 import { LocationsPage } from './(staff)/locations/page';
+import { JournalPage } from './(staff)/journal/page';
 import { NewBookingPage } from './(staff)/new-booking/page';
 import { NewSlotPage } from './(staff)/new-slot/page';
 import { OpeningRulePage } from './(staff)/opening-rule/page';
@@ -87,6 +90,13 @@ export const SECTIONS: { [Name in keyof SectionParams]: SectionDefinition<Name> 
     icon: 'shopping-cart',
     group: 'frontDesk',
   },
+  CashDrawers: {
+    page: CashDrawersPage,
+    path: 'cash-drawers',
+    permissions: ['cash_session.operate', 'journal.view'],
+    icon: 'inbox',
+    group: 'frontDesk',
+  },
   Schedule: { page: SchedulePage, path: 'schedule', icon: 'calendar', group: 'manage' },
   Customers: {
     page: CustomersPage,
@@ -133,6 +143,12 @@ export const DETAILS: { [Name in keyof DetailParams]: ScreenDefinition<Name> } =
   AuditLog: { page: AuditLogPage, path: 'audit-log', permissions: ['audit.view'] },
   Customer: { page: CustomerPage, path: 'customers/:customerId', permissions: ['customer.view'] },
   CustomerEdit: { page: CustomerEditPage, path: 'edit-customer', permissions: ['customer.edit'] },
+  CashSession: {
+    page: CashSessionPage,
+    path: 'cash-drawers/:cashSessionId',
+    permissions: ['cash_session.operate', 'journal.view'],
+  },
+  Journal: { page: JournalPage, path: 'journal', permissions: ['journal.view'] },
   OwnPin: { page: OwnPinPage, path: 'settings/pin' },
   Tills: { page: TillsPage, path: 'settings/tills', permissions: ['till.manage'] },
   TillEditor: { page: TillEditorPage, path: 'settings/till', permissions: ['till.manage'] },

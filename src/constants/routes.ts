@@ -4,6 +4,7 @@ export type SectionParams = {
   Reservations: undefined;
   CheckIn: undefined;
   Till: undefined;
+  CashDrawers: undefined;
   Inventory: undefined;
   Schedule: undefined;
   Customers: undefined;
@@ -22,6 +23,8 @@ export type DetailParams = {
   AuditLog: { memberId?: string } | undefined;
   Customer: { customerId: string };
   CustomerEdit: { customerId?: string } | undefined;
+  CashSession: { cashSessionId: string };
+  Journal: undefined;
   OwnPin: undefined;
   Tills: undefined;
   TillEditor: { tillId?: string } | undefined;

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { leaveTillMutation } from '@/api';
 import { Column, ConfirmSheet, IconButton, ListRow, Sheet } from '@/components';
 import { useWrite } from '@/features/data';
-import { useSignOut, useWorkspace } from '@/features/workspace';
+import { useHasPermission, useSignOut, useWorkspace } from '@/features/workspace';
+import { useStackNavigation } from '@/lib/navigation';
 import { selectTill } from '@/stores/tillStore';
 
 import { LockButton } from './LockButton';
@@ -40,7 +41,10 @@ export function TillActions(): ReactElement | null {
   const till = useCurrentTill();
   const [openSheet, setOpenSheet] = useState<'menu' | 'leave' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  const navigation = useStackNavigation();
+  const canOperate = useHasPermission('cash_session.operate');
   if (!till) return null;
+  const cashSessionId = till.cashSession?.id;
   return (
     <>
       <IconButton
@@ -53,6 +57,17 @@ export function TillActions(): ReactElement | null {
       {openSheet === 'menu' && (
         <Sheet title={till.name} onClose={closeSheet}>
           <Column gap="none">
+            {canOperate && cashSessionId && (
+              <ListRow
+                icon="inbox"
+                title={t('drawers.report.drawer')}
+                subtitle={t('drawers.menuHint')}
+                onPress={() => {
+                  closeSheet();
+                  navigation.navigate('CashSession', { cashSessionId });
+                }}
+              />
+            )}
             <ListRow
               icon="log-out"
               title={t('tills.leave.action')}

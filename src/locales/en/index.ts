@@ -7,6 +7,7 @@ export * from './checkout';
 export * from './common';
 export * from './customers';
 export * from './discounts';
+export * from './drawers';
 export * from './errors';
 export * from './files';
 export * from './inventory';

@@ -26,6 +26,7 @@ export const shell = {
     Schedule: 'Schedule',
     Customers: 'Customers',
     CheckIn: 'Check-in',
+    CashDrawers: 'Cash drawers',
     Till: 'Till',
     Inventory: 'Inventory',
   },

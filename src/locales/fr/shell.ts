@@ -26,6 +26,7 @@ export const shell = {
     Schedule: 'Planning',
     Customers: 'Clients',
     CheckIn: 'Contrôle d’accès',
+    CashDrawers: 'Suivi des caisses',
     Till: 'Caisse',
     Inventory: 'Stocks',
   },

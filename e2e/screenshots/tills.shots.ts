@@ -1,0 +1,106 @@
+import { createOpenTill, createPinMember, createTill, PIN } from '../../test/support/tills';
+import { createMember, createVenue } from '../../test/support/venue';
+import { getControl } from '../support/device';
+import { test } from '../support/screenshots';
+
+async function enterPin(app, page, pin, submitKey) {
+  for (const digit of pin) await getControl(page, digit).click();
+  if (submitKey) await app.press(submitKey);
+}
+
+/** Lockouts and closings change their venue, so each run gets its own. */
+async function createStaffedVenue() {
+  const venue = await createVenue();
+  const staff = await Promise.all([
+    createPinMember(venue, 'cashier', 'Sofia Duarte'),
+    createPinMember(venue, 'manager', 'Léa Morvan'),
+    createPinMember(venue, 'cashier', 'Hugo Bernard'),
+    createMember(venue, 'cashier', 'Théo Nguyen'),
+  ]);
+  return { venue, cashier: staff[0], memberIds: staff.map(({ member }) => member.id) };
+}
+
+test('PIN pad', async ({ app, page, context }) => {
+  const { venue, cashier, memberIds } = await createStaffedVenue();
+  await createTill(venue, { memberIds });
+  await createOpenTill(venue, { name: 'Shop' });
+  await app.openAs(cashier, '/till');
+  await app.capture('till-choose');
+  await getControl(page, /Front till/).click();
+  await app.capture('till-open-drawer');
+  await app.press('pin.lock.action');
+  await getControl(page, 'Sofia Duarte', 'radio').click();
+  await enterPin(app, page, '482');
+  await app.capture('pin-pad');
+  await page.keyboard.type('7\n');
+  await app.press('tills.menu');
+  await app.capture('till-menu');
+  await app.press('common.close');
+  await app.press('pin.lock.action');
+  await getControl(page, 'Hugo Bernard', 'radio').click();
+  await enterPin(app, page, '0000', 'pin.pad.unlock');
+  await app.capture('pin-pad-wrong');
+  for (let index = 0; index < 4; index += 1) await enterPin(app, page, '0000', 'pin.pad.unlock');
+  await app.capture('pin-pad-lockout');
+  await context.setOffline(true);
+  await app.capture('pin-pad-offline');
+});
+
+test('approval by PIN', async ({ app, page }) => {
+  const { venue, cashier } = await createStaffedVenue();
+  await venue.owner.post('/customers', { name: 'Camille Roux' });
+  await app.openAs(cashier, `/new-booking?slotId=${venue.slot.id}`);
+  await page.getByLabel('Adult', { exact: true }).fill('11');
+  await app.press('common.continue');
+  await app.fill('booking.searchCustomer', 'Camille');
+  await getControl(page, /^Camille Roux/).click();
+  await app.press('booking.confirm');
+  await app.capture('approval-refusal');
+  await app.press('pin.approval.ask');
+  await enterPin(app, page, PIN);
+  await app.capture('approval-pin');
+});
+
+test('till settings', async ({ app, page }) => {
+  await app.openAs('manager', '/settings/tills');
+  await app.capture('settings-tills');
+  await getControl(page, /Welcome desk/).click();
+  await app.capture('settings-till');
+  await page.getByText(app.t('tills.editor.active')).scrollIntoViewIfNeeded();
+  await app.capture('settings-till-printer');
+  await page.goto('/settings/pin');
+  await app.capture('settings-pin');
+  await app.press('pin.change');
+  await app.capture('settings-pin-change');
+});
+
+test('cash drawers', async ({ app, page }) => {
+  await app.openAs('manager', '/cash-drawers');
+  await app.capture('cash-drawers');
+  const listSessions = (status) =>
+    app.owner.get('/cash-sessions', { locationId: app.park.id, status });
+  await page.goto(`/cash-drawers/${(await listSessions('open')).items[0].id}`);
+  await app.capture('cash-drawer');
+  await app.press('drawers.movement.action');
+  await app.press('drawers.movement.out.confirm');
+  await app.capture('cash-drawer-movement-errors');
+  await app.press('common.close');
+  await app.press('drawers.close.action');
+  await app.fill('drawers.counted', '150');
+  await app.capture('cash-drawer-close');
+  await app.press('drawers.close.countCoins', 'switch');
+  await app.capture('cash-drawer-count');
+  await page.goto(`/cash-drawers/${(await listSessions('closed')).items[0].id}`);
+  await app.capture('z-report');
+  await page.getByText(app.t('drawers.report.byDay')).scrollIntoViewIfNeeded();
+  await app.capture('z-report-vat');
+  await page.goto('/journal');
+  await app.capture('journal');
+});
+
+test('cash drawers of a new venue', async ({ app, page }) => {
+  await app.openAs((await createVenue()).owner, '/cash-drawers');
+  await app.capture('cash-drawers-empty');
+  await page.goto('/journal');
+  await app.capture('journal-empty');
+});

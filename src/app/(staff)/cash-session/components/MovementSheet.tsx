@@ -1,0 +1,93 @@
+import { type FormikProps, FormikProvider, useFormik } from 'formik';
+import { t as translate } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object, string } from 'yup';
+
+import { type CashReport, createCashMovementMutation, getCashReportQueryKey } from '@/api';
+import { describeError, getProblem } from '@/api/errors';
+import {
+  Button,
+  FormTextField,
+  SegmentedControl,
+  Sheet,
+  showToast,
+  useSheetDiscardGuard,
+} from '@/components';
+import { showFieldErrors, useWrite } from '@/features/data';
+import { parseMoney } from '@/lib/money';
+import { requiredTextSchema } from '@/lib/validation';
+
+const DIRECTIONS = ['out', 'in'] as const;
+
+type MovementValues = { direction: (typeof DIRECTIONS)[number]; amount: string; reason: string };
+
+const INITIAL_VALUES: MovementValues = { direction: 'out', amount: '', reason: '' };
+const SCHEMA = object({
+  amount: string().test(
+    'positiveMoney',
+    () => translate('validation.amount'),
+    (text) => Boolean(parseMoney(text ?? '')),
+  ),
+  reason: requiredTextSchema,
+});
+
+type MovementSheetProps = { report: CashReport; onClose(): void };
+
+function MovementForm({ report, onClose }: MovementSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const path = { cash_session_id: report.id };
+  const write = useWrite(createCashMovementMutation(), {
+    updatedQueryKey: getCashReportQueryKey({ path }),
+    onSuccess: () => {
+      showToast('success', t('drawers.movement.done'));
+      onClose();
+    },
+    onError: (error): boolean => {
+      if (getProblem(error)?.code !== 'cash_insufficient') return showFieldErrors(form, error);
+      form.setFieldError('amount', describeError(error));
+      return true;
+    },
+  });
+  const form: FormikProps<MovementValues> = useFormik({
+    initialValues: INITIAL_VALUES,
+    validationSchema: SCHEMA,
+    onSubmit: ({ amount, ...values }) =>
+      write.submit({ path, body: { ...values, amountCents: parseMoney(amount) ?? 0 } }),
+  });
+  const { direction, amount, reason } = form.values;
+  useSheetDiscardGuard(Boolean(amount || reason));
+  return (
+    <FormikProvider value={form}>
+      <SegmentedControl
+        options={DIRECTIONS.map((value) => ({
+          value,
+          label: t(`drawers.movement.${value}.label`),
+        }))}
+        value={direction}
+        onChange={(value) => void form.setFieldValue('direction', value)}
+      />
+      <FormTextField name="amount" label={t('drawers.movement.amount')} kind="decimal" unit="€" />
+      <FormTextField
+        name="reason"
+        label={t('drawers.movement.reason')}
+        hint={t(`drawers.movement.${direction}.hint`)}
+      />
+      <Button
+        label={t(`drawers.movement.${direction}.confirm`)}
+        isBusy={write.isPending}
+        requiresConnection
+        onPress={form.submitForm}
+      />
+    </FormikProvider>
+  );
+}
+
+export function MovementSheet(props: MovementSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('drawers.movement.action')} onClose={props.onClose}>
+      <MovementForm {...props} />
+    </Sheet>
+  );
+}

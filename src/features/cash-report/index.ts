@@ -1,0 +1,3 @@
+export * from './ReportCards';
+export * from './sections';
+export * from './variance';

@@ -1,0 +1,13 @@
+import { t } from 'i18next';
+
+import type { Status } from '@/components';
+import type { Formatter } from '@/features/workspace';
+
+/** Counted minus expected cash, in words. */
+export function describeVariance(varianceCents: number, formatter: Formatter): Status {
+  if (varianceCents === 0) return { label: t('drawers.variance.none'), tone: 'success' };
+  const amount = formatter.formatMoney(Math.abs(varianceCents));
+  return varianceCents < 0
+    ? { label: t('drawers.variance.short', { amount }), tone: 'error' }
+    : { label: t('drawers.variance.over', { amount }), tone: 'warning' };
+}
