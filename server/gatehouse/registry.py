@@ -38,6 +38,11 @@ from gatehouse.jobs.queue import delete_consumed_broker_messages
 from gatehouse.jobs.service import JobHandler, enqueue_due_jobs
 from gatehouse.journal.integrity import check_journal_chains
 from gatehouse.live.router import router as live_router
+from gatehouse.online_booking import gift_card_orders, links
+from gatehouse.online_booking.limits import delete_expired_booking_clients
+from gatehouse.online_booking.pages import router as pages_router
+from gatehouse.online_booking.public_router import router as public_router
+from gatehouse.online_booking.router import router as online_booking_router
 from gatehouse.opening_hours.generation import extend_generated_slots
 from gatehouse.opening_hours.router import router as opening_hours_router
 from gatehouse.receipts import mail as receipt_mail
@@ -79,6 +84,9 @@ ROUTERS = [
     receipts_router,
     checkout_sale_router,
     checkout_reservation_router,
+    online_booking_router,
+    public_router,
+    pages_router,
 ]
 
 JOB_HANDLERS: dict[str, JobHandler] = {
@@ -88,6 +96,8 @@ JOB_HANDLERS: dict[str, JobHandler] = {
     invitations.SEND_INVITATION_JOB: invitations.send_invitation,
     reservation_mail.SEND_MAIL_JOB: reservation_mail.send_reservation_mail,
     holds.RELEASE_HOLDS_JOB: holds.run_release_job,
+    links.SEND_LINK_JOB: links.send_link,
+    gift_card_orders.SEND_GIFT_CARD_JOB: gift_card_orders.send_gift_card,
 }
 
 PERIODIC_TASKS: dict[Callable[[Transaction], Awaitable[None]], timedelta] = {
@@ -98,6 +108,7 @@ PERIODIC_TASKS: dict[Callable[[Transaction], Awaitable[None]], timedelta] = {
     delete_unattached_files: timedelta(minutes=10),
     delete_expired_idempotency_records: timedelta(minutes=10),
     delete_expired_rate_limit_counters: timedelta(minutes=10),
+    delete_expired_booking_clients: timedelta(minutes=10),
     delete_expired_approvals: timedelta(minutes=10),
     sign_in.delete_expired_credentials: timedelta(minutes=10),
 }

@@ -13,6 +13,8 @@ const TAGS_BY_ENTITY: Record<Entity, readonly string[]> = {
   customer: ['customers', 'reservations'],
   location: ['locations'],
   organization: ['auth', 'locations'],
+  online_booking: ['online_booking'],
+  payment_link: ['online_booking'],
   product: ['inventory'],
   reservation: ['reservations', 'slots'],
   resource: ['schedule'],

@@ -83,6 +83,9 @@ class AuditAction(StrEnum):
     SHIFT_WEEK_COPIED = "shift.week_copied"
 
     GIFT_CARD_VALIDITY_CHANGED = "gift_card.validity_changed"
+    LOCATION_WIDGET_CHANGED = "location.widget_changed"
+    PAYMENT_LINK_REFUNDED = "payment.link_refunded"
+    ORGANIZATION_PAYMENT_PROVIDER_CHANGED = "organization.payment_provider_changed"
     PAYMENT_CORRECTED = "payment.corrected"
     SALE_CANCELLED = "sale.cancelled"
     SALE_DISCOUNTED = "sale.discounted"

@@ -130,6 +130,11 @@ class Payment(LocationRecord):
     __tablename__ = "payments"
     __table_args__ = (
         Index(None, "target_id"),
+        Index(
+            "ix_payments_link_refunds",
+            "location_id",
+            postgresql_where="method = 'link' AND amount_cents < 0",
+        ),
         Index(None, "location_id", "business_date"),
         # Without the pending list, a lookup never scans the latest inserts one by one.
         Index(None, "bill_ids", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
@@ -174,6 +179,11 @@ class Allocation(LocationRecord):
     __table_args__ = (
         Index(None, "location_id", "business_date"),
         Index("ix_allocations_reallocations", "location_id", postgresql_where="is_reallocation"),
+        Index(
+            "ix_allocations_overpayments",
+            "location_id",
+            postgresql_where="category = 'overpayment'",
+        ),
     )
 
     bill_id: Mapped[UUID] = create_foreign_key("bills", index=True)

@@ -8,11 +8,19 @@ from uuid import UUID
 from gatehouse.audit.models import AuditAction
 from gatehouse.billing.batch import PaymentBatch
 from gatehouse.billing.ledger import Ledger
-from gatehouse.billing.models import Line, Payment, PaymentStatus, PaymentTargetType, ReceiptKind
+from gatehouse.billing.models import (
+    Line,
+    Payment,
+    PaymentMethod,
+    PaymentStatus,
+    PaymentTargetType,
+    ReceiptKind,
+)
 from gatehouse.core.context import Context
 from gatehouse.core.errors import ApiError
 from gatehouse.reservations.aggregate import ReservationAggregate, load_reservations
 from gatehouse.reservations.errors import ReservationInOpenSaleError
+from gatehouse.reservations.holds import confirm_hold
 from gatehouse.reservations.models import Reservation, ReservationStatus
 from gatehouse.sales.aggregate import SaleAggregate, load_sale
 from gatehouse.sales.errors import SaleStatusError
@@ -125,6 +133,15 @@ class ReservationTarget(PaymentTarget):
 
     def get_refund_refusal(self) -> ApiError | None:
         return self.get_payment_refusal()
+
+    async def settle(self, payment: Payment) -> None:
+        """Any money confirms a hold, except a gift card that leaves the rest to pay online."""
+        await super().settle(payment)
+        [aggregate] = self.reservations
+        is_decisive = self.balance_cents <= 0 or payment.method is not PaymentMethod.GIFT_CARD
+        has_succeeded = payment.status is PaymentStatus.SUCCEEDED
+        if aggregate.reservation.is_online_hold and has_succeeded and is_decisive:
+            confirm_hold(aggregate)
 
 
 @dataclass

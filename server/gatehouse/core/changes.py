@@ -31,6 +31,8 @@ class Entity(StrEnum):
     PAYMENT = "payment"
     SALE = "sale"
     LOCATION = "location"
+    ONLINE_BOOKING = "online_booking"
+    PAYMENT_LINK = "payment_link"
     ORGANIZATION = "organization"
     PRODUCT = "product"
     RESERVATION = "reservation"

@@ -45,6 +45,8 @@ class Permission(StrEnum):
     CATALOG_MANAGE = "catalog.manage"
     LOCATION_MANAGE = "location.manage"
     ORGANIZATION_MANAGE = "organization.manage"
+    ONLINE_BOOKING_MANAGE = "online_booking.manage"
+    PAYMENT_PROVIDER_MANAGE = "payment_provider.manage"
     MEMBER_MANAGE = "member.manage"
     PERMISSION_MANAGE = "permission.manage"
     AUDIT_VIEW = "audit.view"
@@ -88,6 +90,7 @@ MANAGER_PERMISSIONS = CASHIER_PERMISSIONS | {
     Permission.JOURNAL_VIEW,
     Permission.TILL_MANAGE,
     Permission.CATALOG_MANAGE,
+    Permission.ONLINE_BOOKING_MANAGE,
 }
 DEFAULT_PERMISSIONS = {
     Role.OWNER: frozenset(Permission),

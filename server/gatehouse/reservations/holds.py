@@ -9,6 +9,9 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, ScalarSelect, func, select
 
 from gatehouse.audit.models import AuditAction
+from gatehouse.billing.batch import PaymentBatch
+from gatehouse.billing.models import PaymentMethod, PaymentTargetType, ReceiptKind
+from gatehouse.billing.refunds import reverse_payment
 from gatehouse.core.context import Actor, Context
 from gatehouse.jobs.service import schedule_job
 from gatehouse.reservations.aggregate import ReservationAggregate, lock_reservation
@@ -49,11 +52,28 @@ def confirm_hold(aggregate: ReservationAggregate) -> None:
     schedule_tickets_mail(aggregate.context, aggregate.reservation.id)
 
 
+async def return_gift_card_debits(aggregate: ReservationAggregate) -> PaymentBatch:
+    """The caller closes the returned batch."""
+    batch = PaymentBatch(
+        aggregate.ledger,
+        PaymentTargetType.RESERVATION,
+        aggregate.reservation.id,
+        receipt_kind=ReceiptKind.CANCELLATION,
+        receipt_lines=[],
+    )
+    for payment in list(aggregate.ledger.payments.values()):
+        if payment.method is PaymentMethod.GIFT_CARD:
+            await reverse_payment(batch, payment)
+    return batch
+
+
 async def end_holds(context: Context, reservation_ids: Sequence[UUID], action: AuditAction) -> None:
     """Cancel the pending reservations, which the caller has locked, and free their capacity."""
     counts_by_slot: Counter[UUID] = Counter()
+    batches = []
     for reservation_id in reservation_ids:
         aggregate = await lock_reservation(context, reservation_id)
+        batches.append(await return_gift_card_debits(aggregate))
         for line in aggregate.lines:
             aggregate.ledger.set_line_total(line, 0)
         aggregate.ledger.rebalance_allocations()
@@ -62,12 +82,14 @@ async def end_holds(context: Context, reservation_ids: Sequence[UUID], action: A
         counts_by_slot[aggregate.slot.id] += aggregate.reservation.participant_count
     for slot_id, count in sorted(counts_by_slot.items()):
         await change_booked_count(context, slot_id, -count)
+    for batch in batches:
+        await batch.close()
 
 
 async def release_overdue_holds(
     context: Context, location_id: UUID, *, except_id: UUID | None = None
 ) -> None:
-    """Covers the whole location, because slots that share a resource limit each other."""
+    """End the location's holds that are past their deadline, as the server rather than a member."""
     system_context = context.bind_actor(Actor.create_system_actor(context.actor.organization_id))
     reservation_ids = await context.db_session.scalars(
         context.select_records(Reservation)

@@ -60,5 +60,10 @@ class Reservation(LocationRecord):
         return self.participant_count >= MIN_GROUP_SIZE
 
     @property
+    def is_online_hold(self) -> bool:
+        is_pending = self.status is ReservationStatus.PENDING
+        return is_pending and self.sale_id is None and self.hold_expires_at is not None
+
+    @property
     def is_in_open_sale(self) -> bool:
         return self.sale_id is not None and self.status is ReservationStatus.PENDING

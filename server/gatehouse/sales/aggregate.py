@@ -79,6 +79,10 @@ class SaleAggregate:
             await apply_cancellation(aggregate)
         self._publish_change()
 
+    async def close_if_overdue(self) -> None:
+        if self.sale.status is SaleStatus.OPEN and self.status is SaleStatus.EXPIRED:
+            await self.close(SaleStatus.EXPIRED)
+
     async def _complete(self) -> None:
         context, sale, ledger = self.context, self.sale, self.ledger
         sale.status = SaleStatus.PAID
@@ -115,8 +119,7 @@ async def load_sale(context: Context, sale_id: UUID, *, lock: bool) -> SaleAggre
 
 async def expire_sale(context: Context, payload: dict[str, Any]) -> None:
     aggregate = await load_sale(context, UUID(payload["sale_id"]), lock=True)
-    if aggregate.sale.status is SaleStatus.OPEN and aggregate.status is SaleStatus.EXPIRED:
-        await aggregate.close(SaleStatus.EXPIRED)
+    await aggregate.close_if_overdue()
 
 
 async def schedule_sale_expiries(transaction: Transaction) -> None:

@@ -13,6 +13,7 @@ from gatehouse.organizations.models import Organization
 from gatehouse_dev.demo.bookings import seed_bookings
 from gatehouse_dev.demo.customers import seed_customers
 from gatehouse_dev.demo.inventory import seed_inventory
+from gatehouse_dev.demo.online_booking import seed_online_booking
 from gatehouse_dev.demo.opening_hours import seed_opening_hours
 from gatehouse_dev.demo.presentation import seed_presentation
 from gatehouse_dev.demo.scenario import Scenario
@@ -31,6 +32,7 @@ STEPS = [
     seed_shifts,
     seed_customers,
     seed_bookings,
+    seed_online_booking,
 ]
 
 

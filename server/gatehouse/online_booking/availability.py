@@ -1,0 +1,165 @@
+"""What a location offers online, and when."""
+
+from collections import defaultdict
+from datetime import date, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, case, select
+
+from gatehouse.catalog.models import Activity, Admission, TicketType
+from gatehouse.core.clock import to_business_date
+from gatehouse.core.context import Context
+from gatehouse.daily_plan.service import select_available_count
+from gatehouse.files.service import build_image_url
+from gatehouse.online_booking.colors import build_theme
+from gatehouse.online_booking.errors import NotSoldOnlineError
+from gatehouse.online_booking.models import PaymentMode, WidgetSettings
+from gatehouse.online_booking.provider import has_enabled_provider
+from gatehouse.online_booking.public_schemas import (
+    Availability,
+    GiftCardLimits,
+    PublicActivity,
+    PublicDay,
+    PublicLocation,
+    PublicSlot,
+)
+from gatehouse.online_booking.settings import get_enabled_settings, get_widget_settings
+from gatehouse.organizations.service import get_location
+from gatehouse.scheduling.models import Slot, SlotStatus
+
+IS_ONLINE_ACTIVITY = Activity.online_sellable & ~Activity.archived
+IS_ONLINE_TICKET_TYPE = ~TicketType.staff_only & ~TicketType.archived
+# The lead time counts back from this: open admission can be bought for a day that has begun.
+LAST_ENTRY_AT = case((Activity.admission == Admission.OPEN, Slot.ends_at), else_=Slot.starts_at)
+
+
+def select_status(now: datetime, settings: WidgetSettings) -> ColumnElement[str]:
+    """The availability of the enclosing query's `Slot` of its `Activity`."""
+    earliest_entry_at = now + timedelta(minutes=settings.lead_time_min)
+    return case(
+        (Slot.status != SlotStatus.OPEN, Availability.CLOSED.value),
+        (earliest_entry_at > LAST_ENTRY_AT, Availability.TOO_LATE.value),
+        (select_available_count(now) == 0, Availability.SOLD_OUT.value),
+        else_=Availability.AVAILABLE.value,
+    )
+
+
+async def list_public_activities(
+    context: Context, settings: WidgetSettings
+) -> list[PublicActivity]:
+    ticket_types_by_activity: defaultdict[UUID, list[TicketType]] = defaultdict(list)
+    for ticket_type in await context.db_session.scalars(
+        context.select_records(TicketType)
+        .where(TicketType.location_id == settings.location_id, IS_ONLINE_TICKET_TYPE)
+        .order_by(TicketType.id)
+    ):
+        ticket_types_by_activity[ticket_type.activity_id].append(ticket_type)
+    next_available_date = (
+        select(Slot.business_date)
+        .where(Slot.activity_id == Activity.id, Slot.starts_at > context.now - timedelta(days=1))
+        .where(select_status(context.now, settings) == Availability.AVAILABLE.value)
+        .order_by(Slot.starts_at)
+        .limit(1)
+        .scalar_subquery()
+    )
+    rows = await context.db_session.execute(
+        context.select_records(Activity)
+        .add_columns(next_available_date)
+        .where(Activity.id.in_(ticket_types_by_activity), IS_ONLINE_ACTIVITY)
+        .order_by(Activity.id)
+    )
+    return [
+        PublicActivity.from_record(
+            activity,
+            photo_url=build_image_url(context.settings, activity.photo_file_id),
+            next_available_date=business_date,
+            ticket_types=ticket_types_by_activity[activity.id],
+        )
+        for activity, business_date in rows
+    ]
+
+
+async def describe_location(context: Context, location_id: UUID) -> PublicLocation:
+    """Answers for a disabled location too, because private pages need its name and colours."""
+    location = await get_location(context, location_id)
+    settings = await get_widget_settings(context, location_id)
+    has_provider = await has_enabled_provider(context)
+    return PublicLocation(
+        id=location.id,
+        name=location.name,
+        address=location.address,
+        timezone=location.timezone,
+        today=to_business_date(context.now, location.timezone),
+        is_enabled=settings.enabled,
+        theme=build_theme(settings.primary_color, settings.accent_color),
+        terms_url=settings.terms_url,
+        has_payment_provider=has_provider,
+        pays_online=has_provider and settings.payment_mode is PaymentMode.ONLINE,
+        gift_card_limits=GiftCardLimits() if has_provider and settings.sells_gift_cards else None,
+        activities=await list_public_activities(context, settings) if settings.enabled else [],
+    )
+
+
+async def check_online_activity(context: Context, location_id: UUID, activity_id: UUID) -> None:
+    if not await context.db_session.scalar(
+        select(IS_ONLINE_ACTIVITY).where(
+            Activity.id == activity_id, Activity.location_id == location_id
+        )
+    ):
+        raise NotSoldOnlineError(entity=Activity.__name__, id=activity_id)
+
+
+def select_slots(context: Context, settings: WidgetSettings) -> Select[tuple[Slot]]:
+    return (
+        context.select_records(Slot)
+        .join(Activity, Activity.id == Slot.activity_id)
+        .where(Slot.location_id == settings.location_id)
+    )
+
+
+async def list_days(
+    context: Context, location_id: UUID, activity_id: UUID, month: date
+) -> list[PublicDay]:
+    settings = await get_enabled_settings(context, location_id)
+    await check_online_activity(context, location_id, activity_id)
+    start_date = month.replace(day=1)
+    end_date = (start_date + timedelta(days=31)).replace(day=1)
+    rows = await context.db_session.execute(
+        select_slots(context, settings)
+        .with_only_columns(Slot.business_date, select_status(context.now, settings))
+        .where(Slot.activity_id == activity_id, Slot.status != SlotStatus.CANCELLED)
+        .where(Slot.business_date >= start_date, Slot.business_date < end_date)
+        .distinct()
+    )
+    statuses_by_date: defaultdict[date, set[str]] = defaultdict(set)
+    for business_date, status in rows:
+        statuses_by_date[business_date].add(status)
+    return [
+        PublicDay(
+            business_date=business_date,
+            status=next(status for status in Availability if status in statuses),
+        )
+        for business_date, statuses in sorted(statuses_by_date.items())
+    ]
+
+
+async def list_slots(
+    context: Context, location_id: UUID, activity_id: UUID, business_date: date
+) -> list[PublicSlot]:
+    settings = await get_enabled_settings(context, location_id)
+    await check_online_activity(context, location_id, activity_id)
+    rows = await context.db_session.execute(
+        select_slots(context, settings)
+        .add_columns(select_status(context.now, settings), select_available_count(context.now))
+        .where(Slot.activity_id == activity_id, Slot.status != SlotStatus.CANCELLED)
+        .where(Slot.business_date == business_date)
+        .order_by(Slot.starts_at)
+    )
+    return [
+        PublicSlot.from_record(
+            slot,
+            status=status,
+            available_count=available_count if status == Availability.AVAILABLE else 0,
+        )
+        for slot, status, available_count in rows
+    ]

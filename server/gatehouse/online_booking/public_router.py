@@ -1,0 +1,190 @@
+"""The routes of the widget and of the provider. None takes a bearer token or a cookie."""
+
+from typing import Annotated
+from urllib.parse import quote
+from uuid import UUID
+
+from fastapi import Query, Request, Response
+from fastapi.concurrency import run_in_threadpool
+
+from gatehouse.core.context import Actor
+from gatehouse.core.errors import InvalidFieldError, NotFoundError
+from gatehouse.core.pagination import Page
+from gatehouse.core.routing import RequestTransaction, create_router
+from gatehouse.core.schemas import LocalDate
+from gatehouse.gift_cards.models import GiftCard
+from gatehouse.mail.service import Attachment
+from gatehouse.online_booking import availability, booking, gift_card_orders, provider, webhook
+from gatehouse.online_booking.dependencies import (
+    BookingAccess,
+    LocationAccess,
+    OrderAccess,
+    admit_request,
+)
+from gatehouse.online_booking.models import PaymentProvider
+from gatehouse.online_booking.public_schemas import (
+    BookingCreate,
+    GiftCardOrderCreate,
+    GiftCardRedemption,
+    PublicBooking,
+    PublicDay,
+    PublicGiftCardOrder,
+    PublicLocation,
+    PublicPayment,
+    PublicSlot,
+)
+from gatehouse.online_booking.qr_code import render_qr_code_svg
+from gatehouse.reservations import attachments
+from gatehouse.reservations.errors import ReservationStatusError
+from gatehouse.reservations.mail import STATUSES_WITHOUT_TICKETS
+from gatehouse.tickets.models import Ticket
+
+MAX_WEBHOOK_BYTES = 64 * 1024
+
+router = create_router("public")
+
+
+def create_download_response(file: Attachment) -> Response:
+    headers = {
+        "Content-Disposition": f'attachment; filename="{quote(file.filename)}"',
+        "Cache-Control": "no-store",
+    }
+    return Response(file.content, media_type=file.media_type, headers=headers)
+
+
+async def get_confirmed_view(access: BookingAccess) -> attachments.CustomerView:
+    if access.record.status in STATUSES_WITHOUT_TICKETS:
+        raise ReservationStatusError(status=access.record.status)
+    return await attachments.get_customer_view(access.context, access.record)
+
+
+@router.get("/public/locations/{location_id}")
+async def get_public_location(access: LocationAccess) -> PublicLocation:
+    return await availability.describe_location(access.context, access.record.id)
+
+
+@router.get("/public/locations/{location_id}/activities/{activity_id}/days")
+async def list_public_days(
+    access: LocationAccess,
+    activity_id: UUID,
+    month: Annotated[LocalDate, Query(description="Any date of the month.")],
+) -> Page[PublicDay]:
+    """The days of one month that have slots."""
+    days = await availability.list_days(access.context, access.record.id, activity_id, month)
+    return Page(items=days)
+
+
+@router.get("/public/locations/{location_id}/activities/{activity_id}/slots")
+async def list_public_slots(
+    access: LocationAccess, activity_id: UUID, date: Annotated[LocalDate, Query()]
+) -> Page[PublicSlot]:
+    slots = await availability.list_slots(access.context, access.record.id, activity_id, date)
+    return Page(items=slots)
+
+
+@router.post("/public/locations/{location_id}/bookings", status_code=201)
+async def create_public_booking(
+    request: Request, access: LocationAccess, body: BookingCreate
+) -> PublicBooking:
+    """Holds the places for 30 minutes, or confirms at once when nothing is paid online."""
+    client = await admit_request(request, access.context, access.record.id)
+    return await booking.create_booking(access.context, access.record.id, body, client)
+
+
+@router.get("/public/bookings/{token}")
+async def get_public_booking(access: BookingAccess) -> PublicBooking:
+    return await booking.describe_booking(access.context, access.record.id)
+
+
+@router.post("/public/bookings/{token}/gift-card")
+async def redeem_public_gift_card(
+    request: Request, access: BookingAccess, body: GiftCardRedemption
+) -> PublicBooking:
+    await admit_request(request, access.context, access.record.location_id)
+    await booking.redeem_gift_card(access.context, access.record, body.code)
+    return await booking.describe_booking(access.context, access.record.id)
+
+
+@router.post("/public/bookings/{token}/release")
+async def release_public_hold(access: BookingAccess) -> PublicBooking:
+    await booking.abandon_hold(access.context, access.record.id)
+    return await booking.describe_booking(access.context, access.record.id)
+
+
+@router.post("/public/bookings/{token}/payment-link", status_code=201)
+async def create_public_payment_link(request: Request, access: BookingAccess) -> PublicPayment:
+    await admit_request(request, access.context, access.record.location_id)
+    return await booking.create_balance_link(access.context, access.record.id)
+
+
+@router.get("/public/bookings/{token}/tickets.pdf", response_class=Response)
+async def download_public_tickets(request: Request, access: BookingAccess) -> Response:
+    await admit_request(request, access.context, access.record.location_id)
+    view = await get_confirmed_view(access)
+    return create_download_response(await attachments.render_tickets_file(view))
+
+
+@router.get("/public/bookings/{token}/calendar.ics", response_class=Response)
+async def download_public_calendar(access: BookingAccess) -> Response:
+    view = await get_confirmed_view(access)
+    return create_download_response(attachments.render_calendar_file(access.context, view))
+
+
+@router.get("/public/bookings/{token}/tickets/{ticket_id}/qr-code.svg", response_class=Response)
+async def get_public_qr_code(access: BookingAccess, ticket_id: UUID) -> Response:
+    ticket = await access.context.get_record(Ticket, ticket_id)
+    if ticket.reservation_id != access.record.id:
+        raise NotFoundError(entity=Ticket.__name__, id=ticket_id)
+    return Response(
+        await run_in_threadpool(render_qr_code_svg, ticket.code),
+        media_type="image/svg+xml",
+        headers={"Cache-Control": "private, max-age=86400"},
+    )
+
+
+@router.post("/public/locations/{location_id}/gift-card-orders", status_code=201)
+async def create_gift_card_order(
+    request: Request, access: LocationAccess, body: GiftCardOrderCreate
+) -> PublicGiftCardOrder:
+    await admit_request(request, access.context, access.record.id)
+    order = await gift_card_orders.create_order(access.context, access.record.id, body)
+    return await gift_card_orders.describe_order(access.context, order)
+
+
+@router.get("/public/gift-card-orders/{token}")
+async def get_gift_card_order(access: OrderAccess) -> PublicGiftCardOrder:
+    return await gift_card_orders.describe_order(access.context, access.record)
+
+
+@router.get("/public/gift-card-orders/{token}/gift-card.pdf", response_class=Response)
+async def download_gift_card(request: Request, access: OrderAccess) -> Response:
+    context, order = access.context, access.record
+    await admit_request(request, context, order.location_id)
+    gift_card = await gift_card_orders.find_gift_card(context, order)
+    if gift_card is None:
+        raise NotFoundError(entity=GiftCard.__name__, id=order.id)
+    card = await gift_card_orders.build_printed_card(context, order, gift_card)
+    return create_download_response(await gift_card_orders.render_gift_card_file(order, card))
+
+
+async def read_webhook_body(request: Request) -> bytes:
+    body = b""
+    async for chunk in request.stream():
+        body += chunk
+        if len(body) > MAX_WEBHOOK_BYTES:
+            raise InvalidFieldError(field="body", message=f"exceeds {MAX_WEBHOOK_BYTES} bytes")
+    return body
+
+
+@router.post("/payments/webhook/{organization_id}", status_code=204)
+async def receive_payment_webhook(
+    organization_id: UUID, request: Request, transaction: RequestTransaction
+) -> None:
+    """A `payment.succeeded` or `payment.failed` event, signed as Standard Webhooks specifies."""
+    body = await read_webhook_body(request)
+    context = transaction.bind_actor(Actor.create_system_actor(organization_id))
+    record = await provider.find_provider(context)
+    if record is None:
+        raise NotFoundError(entity=PaymentProvider.__name__, id=organization_id)
+    event = provider.verify_webhook(context.settings, record, body, request.headers)
+    await webhook.apply_event(context, event)

@@ -1,0 +1,190 @@
+"""The schemas of the public API. No response holds a customer's details."""
+
+from datetime import date, datetime
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field, StrictBool
+
+from gatehouse.catalog.models import Admission
+from gatehouse.core.schemas import (
+    Email,
+    Language,
+    Name,
+    Phone,
+    RequestModel,
+    ResponseModel,
+    SingleLineText,
+)
+from gatehouse.reservations.schemas import LineQuantity, Participants
+from gatehouse.tickets.models import TicketStatus
+
+MAX_PARTICIPANT_COUNT = 20
+MIN_GIFT_CARD_CENTS = 500
+MAX_GIFT_CARD_CENTS = 50_000
+
+
+class Availability(StrEnum):
+    """A day takes the first of these that one of its slots has."""
+
+    AVAILABLE = "available"
+    SOLD_OUT = "sold_out"
+    TOO_LATE = "too_late"
+    CLOSED = "closed"
+
+
+class PublicBookingStatus(StrEnum):
+    # Waiting for an online payment.
+    HELD = "held"
+    # Waiting for the venue, as for a quote.
+    PENDING = "pending"
+    CONFIRMED = "confirmed"
+    EXPIRED = "expired"
+    CANCELLED = "cancelled"
+
+
+class Theme(ResponseModel):
+    """Each `on…` colour is readable on its colour, and each `…Text` on white and its container."""
+
+    primary: str
+    on_primary: str
+    primary_text: str
+    primary_container: str
+    accent: str
+    on_accent: str
+    accent_text: str
+    accent_container: str
+
+
+class PublicTicketType(ResponseModel):
+    id: UUID
+    label: str
+    price_cents: int
+
+
+class PublicActivity(ResponseModel):
+    id: UUID
+    name: str
+    description: str
+    photo_url: str | None
+    duration_min: int
+    admission: Admission
+    next_available_date: date | None
+    ticket_types: list[PublicTicketType]
+
+
+class GiftCardLimits(ResponseModel):
+    min_cents: int = MIN_GIFT_CARD_CENTS
+    max_cents: int = MAX_GIFT_CARD_CENTS
+
+
+class PublicLocation(ResponseModel):
+    id: UUID
+    name: str
+    address: str
+    timezone: str
+    today: date
+    is_enabled: bool
+    theme: Theme
+    terms_url: str | None
+    has_payment_provider: bool
+    pays_online: bool
+    gift_card_limits: Annotated[GiftCardLimits | None, Field(description="Null if none are sold.")]
+    max_participant_count: int = MAX_PARTICIPANT_COUNT
+    activities: list[PublicActivity]
+
+
+class PublicDay(ResponseModel):
+    business_date: date
+    status: Availability
+
+
+class PublicSlot(ResponseModel):
+    id: UUID
+    starts_at: datetime
+    ends_at: datetime
+    business_date: date
+    status: Availability
+    available_count: int
+
+
+class Buyer(RequestModel):
+    name: Name
+    email: Email
+    phone: Phone | None = None
+    language: Language
+    accepts_terms: Annotated[
+        StrictBool, Field(description="Must be true when the location has terms.")
+    ] = False
+
+
+def validate_party_size(lines: list[LineQuantity]) -> list[LineQuantity]:
+    if sum(line.qty for line in lines) > MAX_PARTICIPANT_COUNT:
+        raise ValueError(f"the quantities must add up to at most {MAX_PARTICIPANT_COUNT}")
+    return lines
+
+
+class BookingCreate(RequestModel):
+    slot_id: UUID
+    lines: Annotated[Participants, AfterValidator(validate_party_size)]
+    buyer: Buyer
+
+
+class GiftCardRedemption(RequestModel):
+    code: Name
+
+
+class PublicPayment(ResponseModel):
+    checkout_url: str
+    amount_cents: int
+    has_failed: bool
+
+
+class PublicLine(ResponseModel):
+    label: str
+    qty: int
+    total_cents: int
+
+
+class PublicTicket(ResponseModel):
+    id: UUID
+    code: str
+    label: str
+    status: TicketStatus
+
+
+class PublicBooking(ResponseModel):
+    token: Annotated[str, Field(description="The secret that gives access to this booking.")]
+    ref: str
+    status: PublicBookingStatus
+    hold_remaining_min: int
+    activity_name: str
+    starts_at: datetime
+    ends_at: datetime
+    business_date: date
+    lines: list[PublicLine]
+    total_cents: int
+    paid_cents: int
+    balance_cents: int
+    payment: PublicPayment | None
+    tickets: list[PublicTicket]
+
+
+class GiftCardOrderCreate(RequestModel):
+    amount_cents: Annotated[int, Field(strict=True, ge=MIN_GIFT_CARD_CENTS, le=MAX_GIFT_CARD_CENTS)]
+    recipient_name: SingleLineText = ""
+    message: SingleLineText = ""
+    buyer: Buyer
+
+
+class PublicGiftCard(ResponseModel):
+    code: str
+    expires_on: date
+
+
+class PublicGiftCardOrder(ResponseModel):
+    token: str
+    amount_cents: int
+    payment: Annotated[PublicPayment | None, Field(description="Null once paid or expired.")]
+    gift_card: PublicGiftCard | None

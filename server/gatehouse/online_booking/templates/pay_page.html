@@ -1,0 +1,16 @@
+{% extends "online_booking/templates/page.html" %}
+{% block title %}{{ t("online_booking.%s_heading" % state) }}{% endblock %}
+{% block content %}
+{% set amount = localizer.format_money(link.amount_cents) %}
+<div class="card">
+<h2>{{ t("online_booking.%s_heading" % state) }}</h2>
+{% if state not in ("expired", "unavailable") %}
+<p class="amount {{ state }}">{{ amount }}</p>
+{% endif %}
+<p>{{ t("online_booking.%s_text" % state) }}</p>
+{% if state in ("ready", "failed") %}
+<a class="button" href="{{ checkout_url }}">{{ t("online_booking.pay", amount=amount) }}</a>
+<p class="note">{{ t("online_booking.link_validity", time=localizer.format_time(link.expires_at, location.timezone)) }}</p>
+{% endif %}
+</div>
+{% endblock %}

@@ -1,0 +1,226 @@
+import pytest
+
+from tests.support.factories import (
+    cancel_reservation,
+    create_activity,
+    create_customer,
+    create_reservation,
+    create_slot,
+    create_ticket_type,
+    create_venue,
+    get_json,
+    get_slot,
+    patch_slot,
+)
+from tests.support.online_booking import (
+    BUYER,
+    build_booking,
+    create_booking,
+    find_reservation,
+    get_public_slot,
+    pay_online,
+    post_booking,
+    put_provider,
+    put_settings,
+)
+
+
+async def test_booking_is_a_pending_widget_reservation_at_the_server_price(online, booking):
+    reservation = await find_reservation(online, booking)
+
+    assert (reservation["source"], reservation["status"]) == ("widget", "pending")
+    assert (reservation["totalCents"], reservation["tickets"]) == (5000, [])
+
+
+async def test_client_cannot_send_a_price(online):
+    lines = [{"ticketTypeId": online.adult["id"], "qty": 1, "unitCents": 1}]
+
+    assert (await post_booking(online, lines=lines)).status_code == 422
+
+
+@pytest.mark.parametrize(
+    ("settings_values", "expected_code"),
+    [
+        ({"enabled": False}, "online_booking_disabled"),
+        ({"activityIds": []}, "not_sold_online"),
+        ({"leadTimeMin": 241}, "booking_too_late"),
+        ({"termsUrl": "https://example.org/terms"}, "validation_failed"),
+    ],
+)
+async def test_settings_are_enforced(online, settings_values, expected_code):
+    await put_settings(online, **settings_values)
+
+    assert (await post_booking(online)).json()["code"] == expected_code
+
+
+async def test_closed_slot_is_refused(online):
+    await patch_slot(online, status="closed")
+
+    assert (await post_booking(online)).json()["code"] == "slot_closed"
+
+
+async def test_refusal_for_capacity_says_what_is_left_and_adds_no_customer(online):
+    await create_reservation(online, 8)
+
+    response = await post_booking(online, 3)
+
+    assert response.json()["values"]["availableCount"] == 2
+    assert (await get_json(online.owner, "/customers", search="Zoé"))["items"] == []
+
+
+async def test_staff_only_ticket_type_is_neither_listed_nor_sold(online):
+    school = await create_ticket_type(online.owner, online.activity, label="School", staffOnly=True)
+
+    response = await post_booking(online, lines=[{"ticketTypeId": school["id"], "qty": 1}])
+
+    [activity] = (await get_json(online.visitor, online.public_path))["activities"]
+    assert [ticket_type["label"] for ticket_type in activity["ticketTypes"]] == ["Adult", "Child"]
+    assert response.json()["code"] == "not_sold_online"
+
+
+async def test_slot_of_another_organization_is_not_found(online, server):
+    other_venue = await create_venue(server)
+
+    assert (await post_booking(online, slotId=other_venue.slot["id"])).status_code == 404
+
+
+async def test_cancelled_places_are_offered_again(online):
+    await patch_slot(online, capacity=6)
+    await create_reservation(online, 4)
+    reservation = await create_reservation(online, 2)
+    assert (await get_public_slot(online))["status"] == "sold_out"
+
+    await cancel_reservation(online, reservation)
+
+    assert (await get_public_slot(online))["availableCount"] == 2
+
+
+async def test_calendar_gives_each_day_its_best_status(online):
+    await create_slot(online.owner, online.activity, "2027-07-09T14:00:00+02:00")
+    await create_slot(online.owner, online.activity, "2027-07-10T10:30:00+02:00")
+    await create_slot(online.owner, online.activity, "2027-07-11T14:00:00+02:00", capacity=0)
+
+    path = f"{online.public_path}/activities/{online.activity['id']}/days"
+    days = (await get_json(online.visitor, path, month="2027-07-01"))["items"]
+
+    assert [day["status"] for day in days] == ["too_late", "available", "sold_out"]
+
+
+async def test_next_available_date_skips_a_full_day(online):
+    await create_reservation(online, 10)
+    await create_slot(online.owner, online.activity, "2027-08-02T14:00:00+02:00")
+
+    [activity] = (await get_json(online.visitor, online.public_path))["activities"]
+
+    assert activity["nextAvailableDate"] == "2027-08-02"
+
+
+async def test_open_admission_is_sold_after_the_day_has_begun(online):
+    garden = await create_activity(online.owner, online.location, admission="open", durationMin=540)
+    entry = await create_ticket_type(online.owner, garden)
+    slot = await create_slot(online.owner, garden, "2027-07-10T09:00:00+02:00")
+
+    lines = [{"ticketTypeId": entry["id"], "qty": 1}]
+    assert (await post_booking(online, slotId=slot["id"], lines=lines)).status_code == 201
+
+
+async def test_free_booking_is_confirmed_without_a_link_or_an_expiry(online):
+    infant = await create_ticket_type(online.owner, online.activity, priceCents=0)
+
+    booking = await create_booking(online, lines=[{"ticketTypeId": infant["id"], "qty": 1}])
+
+    assert (booking["status"], booking["payment"], booking["holdRemainingMin"]) == (
+        "confirmed",
+        None,
+        0,
+    )
+
+
+async def test_booking_is_paid_on_site_without_a_provider(online):
+    await put_provider(online, enabled=False)
+
+    booking = await create_booking(online)
+
+    assert (booking["status"], booking["balanceCents"]) == ("confirmed", 5000)
+    assert len(booking["tickets"]) == 2
+
+
+async def test_repeated_request_books_once(online):
+    arguments = {"json": build_booking(online), "headers": {"Idempotency-Key": "booking"}}
+
+    for _ in range(2):
+        await online.visitor.post(f"{online.public_path}/bookings", **arguments)
+
+    assert (await get_slot(online))["bookedCount"] == 2
+
+
+async def test_existing_customer_is_neither_altered_nor_used_by_e_mail_alone(online):
+    customer = await create_customer(online.owner, email=BUYER["email"], phone="0639981234")
+
+    booking = await create_booking(online, buyer=BUYER | {"phone": "0639980000"})
+
+    assert (await find_reservation(online, booking))["customerId"] != customer["id"]
+    assert (await get_json(online.owner, "/customers", search="Camille zoe"))["items"] == [customer]
+
+
+async def test_returning_buyer_keeps_one_customer_and_gets_mail_in_the_booking_language(
+    online, server, mailer
+):
+    customer = await create_customer(online.owner, **BUYER)
+
+    booking = await create_booking(online, buyer=BUYER | {"language": "fr"})
+    await pay_online(online, booking["payment"])
+    await server.run_due_jobs()
+
+    assert (await find_reservation(online, booking))["customerId"] == customer["id"]
+    assert mailer.messages[0]["Subject"].startswith("Vos billets")
+
+
+async def test_line_break_in_a_name_is_refused(online):
+    response = await post_booking(online, buyer=BUYER | {"name": "Zoé\r\nBcc: other@example.org"})
+
+    assert response.json()["errors"][0]["field"] == "buyer.name"
+
+
+async def test_altered_token_is_not_found(online, booking):
+    token = booking["token"][:-4] + booking["token"][-4:].swapcase()[::-1] + "A"
+
+    assert (await online.visitor.get(f"/public/bookings/{token}")).status_code == 404
+
+
+async def test_fourth_unpaid_booking_of_a_client_is_refused(online, server):
+    statuses = [(await post_booking(online, 1)).status_code for _ in range(4)]
+    other_client = server.create_client(client_address="192.0.2.7")
+
+    assert statuses == [201, 201, 201, 429]
+    assert (await post_booking(online, 1, client=other_client)).status_code == 201
+
+
+async def test_client_cannot_hold_more_than_thirty_places(online):
+    await patch_slot(online, capacity=100)
+    await create_booking(online, 20)
+
+    assert (await post_booking(online, 11)).json()["code"] == "too_many_unpaid_bookings"
+
+
+async def test_paid_bookings_do_not_count_towards_the_cap(online):
+    for _ in range(3):
+        await pay_online(online, (await create_booking(online, 1))["payment"])
+
+    assert (await post_booking(online, 1)).status_code == 201
+
+
+async def test_addresses_of_one_ipv6_network_share_the_cap(online, server):
+    clients = [server.create_client(client_address=f"2001:db8::{index}") for index in range(4)]
+
+    responses = [await post_booking(online, 1, client=client) for client in clients]
+
+    assert responses[-1].status_code == 429
+
+
+async def test_refused_requests_count_towards_the_rate_limit(online, booking):
+    path = f"/public/bookings/{booking['token']}/gift-card"
+
+    responses = [await online.visitor.post(path, json={"code": "XXXX"}) for _ in range(30)]
+
+    assert [response.status_code for response in responses[-2:]] == [404, 429]

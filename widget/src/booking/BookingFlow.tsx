@@ -1,0 +1,193 @@
+import type { VNode } from 'preact';
+import { useState } from 'preact/hooks';
+
+import { ActivityList } from './ActivityList';
+import { BookingStatus } from './BookingStatus';
+import { BookingSummary } from './BookingSummary';
+import { DatePicker } from './DatePicker';
+import { ParticipantCounters } from './ParticipantCounters';
+import { type Quantities, summarizeSelection } from './selection';
+import type { RequestError } from '../api/client';
+import type { BookingCreate, PublicActivity, PublicBooking, PublicSlot } from '../api/types';
+import { useWrite } from '../api/useWrite';
+import {
+  ContactFields,
+  type ContactProps,
+  isContactValid,
+  toBuyer,
+} from '../components/ContactFields';
+import { ErrorAlert, Notice } from '../components/feedback';
+import { Form, SubmitButton } from '../components/Form';
+import { Step, type StepName, TotalBar } from '../components/Step';
+import { useFormatter, useLanguage, useLocation, useMessages } from '../context';
+
+type BookingFlowProps = ContactProps & { initialActivityId?: string; onBuyGiftCard(): void };
+
+/** Holds everything that the visitor chose or typed, so that no refusal or failure loses it. */
+export function BookingFlow(props: BookingFlowProps): VNode {
+  const messages = useMessages();
+  const language = useLanguage();
+  const location = useLocation();
+  const { formatDate, formatTimeRange } = useFormatter();
+  const [activity, setActivity] = useState(
+    location.activities.find(({ id }) => id === props.initialActivityId),
+  );
+  const [step, setStep] = useState<StepName>(activity ? 'date' : 'activity');
+  const [slot, setSlot] = useState<PublicSlot>();
+  const [quantities, setQuantities] = useState<Quantities>({});
+  const [refusal, setRefusal] = useState<RequestError>();
+  const [booking, setBooking] = useState<PublicBooking>();
+
+  function showStep(nextStep: StepName, nextRefusal?: RequestError): void {
+    setStep(nextStep);
+    setRefusal(nextRefusal);
+    setBooking(undefined);
+  }
+
+  /** Returns to the step at which the visitor can resolve the refusal. */
+  function handleRefusal(error: RequestError): boolean {
+    const { code = '', values } = error.problem ?? {};
+    if (!slot || !['capacity_exceeded', 'slot_closed', 'booking_too_late'].includes(code)) {
+      return false;
+    }
+    const availableCount = Number(values?.availableCount ?? 0);
+    setSlot({ ...slot, availableCount });
+    showStep(availableCount > 0 ? 'participants' : 'date', error);
+    return true;
+  }
+
+  const createBooking = useWrite<BookingCreate, PublicBooking>(`locations/${location.id}/bookings`, {
+    onSuccess: setBooking,
+    onError: handleRefusal,
+  });
+
+  function selectActivity(nextActivity: PublicActivity): void {
+    if (nextActivity !== activity) setSlot(undefined);
+    setActivity(nextActivity);
+    showStep('date');
+  }
+
+  const steps: StepName[] = ['activity', 'date', 'participants', 'details'];
+  if (location.paysOnline) steps.push('payment');
+  const progress = { steps, current: step };
+
+  if (booking) {
+    return (
+      <BookingStatus
+        token={booking.token}
+        flow={{
+          booking,
+          steps,
+          email: props.contact.email,
+          onEdit: () => showStep('details'),
+          onRestart: () => {
+            setQuantities({});
+            showStep('activity');
+          },
+        }}
+      />
+    );
+  }
+
+  if (step === 'activity' || !activity) {
+    return (
+      <Step progress={progress} title={messages.activityTitle}>
+        <ActivityList onSelect={selectActivity} onBuyGiftCard={props.onBuyGiftCard} />
+      </Step>
+    );
+  }
+
+  if (step === 'date' || !slot) {
+    return (
+      <Step
+        progress={progress}
+        title={messages.dateTitle}
+        subtitle={activity.name}
+        onBack={() => showStep('activity')}
+      >
+        <ErrorAlert error={refusal} />
+        <DatePicker
+          activity={activity}
+          initialDate={slot?.businessDate ?? activity.nextAvailableDate}
+          onSelect={(nextSlot) => {
+            setSlot(nextSlot);
+            showStep('participants');
+          }}
+        />
+      </Step>
+    );
+  }
+
+  const selection = summarizeSelection(activity, slot, quantities);
+  const countLabel = messages.ticketCount(selection.participantCount);
+
+  if (step === 'participants') {
+    const { participantCount } = selection;
+    return (
+      <Step
+        progress={progress}
+        title={messages.participantsTitle}
+        subtitle={`${activity.name} · ${formatDate(slot.businessDate, 'short')} · ${formatTimeRange(slot)}`}
+        onBack={() => showStep('date')}
+      >
+        {participantCount > slot.availableCount && <ErrorAlert error={refusal} />}
+        <ParticipantCounters
+          activity={activity}
+          availableCount={slot.availableCount}
+          participantCount={participantCount}
+          quantities={quantities}
+          onChange={setQuantities}
+        />
+        <TotalBar label={countLabel} totalCents={selection.totalCents}>
+          <button
+            type="button"
+            className="button"
+            disabled={participantCount === 0 || participantCount > slot.availableCount}
+            onClick={() => showStep('details')}
+          >
+            {messages.continue}
+          </button>
+        </TotalBar>
+      </Step>
+    );
+  }
+
+  const hasAmountDue = selection.totalCents > 0;
+  const body = {
+    slotId: slot.id,
+    lines: selection.lines.map(({ ticketTypeId, qty }) => ({ ticketTypeId, qty })),
+    buyer: toBuyer(props.contact, language),
+  };
+  return (
+    <Step progress={progress} title={messages.detailsTitle} onBack={() => showStep('participants')}>
+      <Form
+        isValid={isContactValid(props.contact, location)}
+        onSubmit={() => createBooking.submit(body)}
+      >
+        {(showsErrors) => (
+          <>
+            <div className="columns">
+              <ContactFields {...props} showsErrors={showsErrors} />
+              <div className="stack">
+                <BookingSummary booking={selection} />
+                {hasAmountDue && !location.paysOnline && <Notice text={messages.payOnSite} />}
+              </div>
+            </div>
+            <TotalBar
+              label={countLabel}
+              totalCents={selection.totalCents}
+              error={createBooking.error}
+            >
+              <SubmitButton
+                label={
+                  hasAmountDue && location.paysOnline ? messages.continue : messages.confirmBooking
+                }
+                isBusy={createBooking.isPending}
+              />
+            </TotalBar>
+          </>
+        )}
+      </Form>
+    </Step>
+  );
+}

@@ -1,0 +1,114 @@
+import type { VNode } from 'preact';
+import { useState } from 'preact/hooks';
+
+import { Calendar } from './Calendar';
+import type { PublicActivity, PublicDay, PublicSlot } from '../api/types';
+import { useResource } from '../api/useResource';
+import { Notice, ResourcePlaceholder } from '../components/feedback';
+import { useFormatter, useLocation, useMessages } from '../context';
+import { getMonthStart } from '../lib/dates';
+
+const AVAILABILITY_POLL_INTERVAL_MS = 30_000;
+const LOW_AVAILABILITY_COUNT = 10;
+
+type SlotListProps = {
+  activity: PublicActivity;
+  path: string;
+  onSelect(slot: PublicSlot): void;
+};
+
+function SlotList({ activity, path, onSelect }: SlotListProps): VNode {
+  const messages = useMessages();
+  const { timezone } = useLocation();
+  const { formatTime, formatTimeRange } = useFormatter();
+  const slots = useResource<{ items: PublicSlot[] }>(path, {
+    getPollIntervalMs: () => AVAILABILITY_POLL_INTERVAL_MS,
+  });
+  if (!slots.data) return <ResourcePlaceholder resource={slots} />;
+  const isOpenAdmission = activity.admission === 'open';
+  return (
+    <>
+      <div className={isOpenAdmission ? 'stack' : 'choices'}>
+        {slots.data.items.map((slot) => (
+          <button
+            key={slot.id}
+            type="button"
+            className={`choice ${slot.status}`}
+            disabled={slot.status !== 'available'}
+            onClick={() => onSelect(slot)}
+          >
+            <strong>{isOpenAdmission ? formatTimeRange(slot) : formatTime(slot.startsAt)}</strong>{' '}
+            {slot.status === 'available' && slot.availableCount <= LOW_AVAILABILITY_COUNT ? (
+              <span className="low">{messages.placesLeft(slot.availableCount)}</span>
+            ) : (
+              <span>{messages.availability[slot.status]}</span>
+            )}
+          </button>
+        ))}
+      </div>
+      {Intl.DateTimeFormat().resolvedOptions().timeZone !== timezone && (
+        <p className="muted">{messages.localTimes}</p>
+      )}
+    </>
+  );
+}
+
+type DatePickerProps = {
+  activity: PublicActivity;
+  initialDate: string | null;
+  onSelect(slot: PublicSlot): void;
+};
+
+export function DatePicker({ activity, initialDate, onSelect }: DatePickerProps): VNode {
+  const messages = useMessages();
+  const location = useLocation();
+  const { formatDate } = useFormatter();
+  const [date, setDate] = useState(initialDate);
+  const [monthStart, setMonthStart] = useState(getMonthStart(initialDate ?? location.today));
+  const activityPath = `locations/${location.id}/activities/${activity.id}`;
+  const days = useResource<{ items: PublicDay[] }>(`${activityPath}/days?month=${monthStart}`, {
+    getPollIntervalMs: () => AVAILABILITY_POLL_INTERVAL_MS,
+  });
+
+  function renderTimes(): VNode {
+    if (!days.data) return <ResourcePlaceholder resource={days} />;
+    const { items } = days.data;
+    if (!date) {
+      const hasRoom = items.some(({ status }) => status === 'available');
+      return <Notice text={hasRoom ? messages.chooseDay : messages.unavailableMonth} />;
+    }
+    const day = items.find(({ businessDate }) => businessDate === date);
+    const status = day?.status ?? 'closed';
+    return (
+      <>
+        <h3>{formatDate(date, 'long')}</h3>
+        {status !== 'available' && <Notice text={messages.unavailableDay[status]} />}
+        {day && (
+          <SlotList
+            activity={activity}
+            path={`${activityPath}/slots?date=${date}`}
+            onSelect={onSelect}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <div className="columns">
+      <Calendar
+        monthStart={monthStart}
+        days={days.data?.items}
+        selectedDate={date}
+        onSelect={setDate}
+        onMonthChange={(nextMonthStart) => {
+          setMonthStart(nextMonthStart);
+          setDate(null);
+        }}
+      />
+      <div className="stack" aria-live="polite">
+        {renderTimes()}
+      </div>
+    </div>
+  );
+}
