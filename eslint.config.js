@@ -52,7 +52,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['index.ts', 'src/**/*.{ts,tsx}', 'dev/**/*.{ts,tsx}'],
+    files: ['index.ts', 'src/**/*.{ts,tsx}', 'dev/**/*.{ts,tsx}', 'widget/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

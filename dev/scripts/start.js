@@ -1,6 +1,8 @@
-// `npm run dev`: the API, the worker and Expo. With --fake, the in-memory API replaces the first two.
+// `npm run dev`: the API, the worker, the widget's build and Expo.
+// With --fake, the in-memory API replaces all but Expo.
 const { spawn } = require('node:child_process');
 const { networkInterfaces } = require('node:os');
+const path = require('node:path');
 
 const {
   exitWithMessage,
@@ -31,6 +33,15 @@ function spawnApi() {
   return spawnPython(['-m', ...args, ...listenArgs]);
 }
 
+/** Rebuilds the script that the API serves whenever the widget's source changes. */
+function spawnWidgetBuild() {
+  const vitePath = path.join(path.dirname(require.resolve('vite/package.json')), 'bin/vite.js');
+  return spawn(process.execPath, [vitePath, 'build', '--watch', '--logLevel=warn'], {
+    cwd: path.join(ROOT_DIRECTORY, 'widget'),
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
+}
+
 async function main() {
   for (const port of [appPort, apiPort]) {
     await probePort(port).catch(() =>
@@ -47,6 +58,8 @@ async function main() {
   if (isFake) {
     console.log(`Any e-mail and code sign in. Switches: http://localhost:${apiPort}/dev/switches`);
   }
+
+  if (!isFake) children.push(spawnWidgetBuild());
 
   const expoArgs = [require.resolve('expo/bin/cli'), 'start', './dev', `--port=${appPort}`];
   const env = { EXPO_OFFLINE: '1', ...process.env };

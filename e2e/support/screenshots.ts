@@ -13,7 +13,7 @@ export const DEMO_DATE = '2027-07-10';
 
 const ANIMATION_MS = 700;
 
-async function findSeriousViolations(page) {
+export async function findSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -27,6 +27,9 @@ import { JournalPage } from './(staff)/journal/page';
 import { NewBookingPage } from './(staff)/new-booking/page';
 import { NewSlotPage } from './(staff)/new-slot/page';
 import { OpeningRulePage } from './(staff)/opening-rule/page';
+import { LinkRefundsPage } from './(staff)/link-refunds/page';
+import { OnlineBookingPage } from './(staff)/online-booking/page';
+import { PaymentProviderPage } from './(staff)/payment-provider/page';
 import { OrganizationPage } from './(staff)/organization/page';
 import { OwnPinPage } from './(staff)/own-pin/page';
 import { ProductPage } from './(staff)/product/page';
@@ -149,6 +152,17 @@ export const DETAILS: { [Name in keyof DetailParams]: ScreenDefinition<Name> } =
     permissions: ['cash_session.operate', 'journal.view'],
   },
   Journal: { page: JournalPage, path: 'journal', permissions: ['journal.view'] },
+  OnlineBooking: {
+    page: OnlineBookingPage,
+    path: 'settings/online-booking',
+    permissions: ['online_booking.manage'],
+  },
+  PaymentProvider: {
+    page: PaymentProviderPage,
+    path: 'settings/payment-provider',
+    permissions: ['payment_provider.manage'],
+  },
+  LinkRefunds: { page: LinkRefundsPage, path: 'online-refunds', permissions: ['payment.refund'] },
   OwnPin: { page: OwnPinPage, path: 'settings/pin' },
   Tills: { page: TillsPage, path: 'settings/tills', permissions: ['till.manage'] },
   TillEditor: { page: TillEditorPage, path: 'settings/till', permissions: ['till.manage'] },

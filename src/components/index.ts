@@ -5,6 +5,7 @@ export * from './Button';
 export * from './Card';
 export * from './CardList';
 export * from './Chip';
+export * from './CopyField';
 export * from './Counter';
 export * from './DarkScreen';
 export * from './DatePicker';

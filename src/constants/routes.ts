@@ -25,6 +25,9 @@ export type DetailParams = {
   CustomerEdit: { customerId?: string } | undefined;
   CashSession: { cashSessionId: string };
   Journal: undefined;
+  OnlineBooking: undefined;
+  PaymentProvider: undefined;
+  LinkRefunds: undefined;
   OwnPin: undefined;
   Tills: undefined;
   TillEditor: { tillId?: string } | undefined;

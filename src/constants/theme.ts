@@ -46,6 +46,16 @@ export const pageGradient = {
   locations: [0, 0.38, 1],
 } as const;
 
+/** Suggestions for a venue's booking widget. */
+export const widgetColors = {
+  blue: colors.primary,
+  orange: colors.brand,
+  green: colors.success,
+  red: colors.error,
+  purple: colors.headerForeground,
+  black: colors.darkSurface,
+} as const;
+
 export const fonts = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',

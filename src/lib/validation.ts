@@ -51,3 +51,10 @@ export function createIntegerSchema(min: number, max: number): StringSchema {
     (text = '') => /^-?\d+$/.test(text.trim()) && Number(text) >= min && Number(text) <= max,
   );
 }
+
+export const webAddressSchema = string()
+  .trim()
+  .matches(/^https?:\/\/[^\s/]+\S*$/i, {
+    message: () => t('validation.webAddress'),
+    excludeEmptyString: true,
+  });

@@ -103,11 +103,11 @@ DEFAULT_PERMISSIONS = {
 APPROVABLE_PERMISSIONS = frozenset(
     {Permission.RESERVATION_OVERRIDE_CAPACITY, Permission.SALE_DISCOUNT, Permission.PAYMENT_REFUND}
 )
-# Staff, permission, export and deletion rights need the member's own e-mail sign-in.
+# Staff, permission, export, deletion and provider rights need the member's own e-mail sign-in.
 NON_DELEGABLE_PERMISSIONS = frozenset(
     permission
     for permission in Permission
-    if permission.startswith(("member.", "permission.", "data."))
+    if permission.startswith(("member.", "permission.", "data.", "payment_provider."))
 )
 
 

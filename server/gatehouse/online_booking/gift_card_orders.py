@@ -6,6 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from gatehouse.billing.models import Line, PaymentTargetType
+from gatehouse.checkout.targets import SaleTarget
 from gatehouse.core.codes import format_code
 from gatehouse.core.context import Context
 from gatehouse.core.localization import Localizer
@@ -47,7 +48,7 @@ async def create_order(
     aggregate = await build_sale(
         context, location, priced_lines, till_id=None, customer_id=customer.id
     )
-    await links.add_link(
+    link = await links.add_link(
         context,
         location_id=location_id,
         target_type=PaymentTargetType.SALE,
@@ -56,6 +57,7 @@ async def create_order(
         customer_id=customer.id,
         language=request.buyer.language,
     )
+    links.postpone_expiry(SaleTarget.from_aggregate(aggregate), link)
     return context.add_record(
         GiftCardOrder(
             location_id=location_id,

@@ -145,11 +145,10 @@ async def get_customer_language(context: Context, customer_id: UUID | None) -> L
     return language or (await get_organization(context)).language
 
 
-async def restart_expiry(target: PaymentTarget) -> None:
-    """Keep an open sale or a hold from expiring while its new link can be paid."""
-    if isinstance(target, SaleTarget):
-        await target.aggregate.update_status()
-        return
+def postpone_expiry(target: PaymentTarget, link: PaymentLink) -> None:
+    """A hold lasts as long as its new link. A sale outlives it, so that it can be sent again."""
+    if isinstance(target, SaleTarget) and target.aggregate.sale.expires_at:
+        target.aggregate.set_expiry(link.expires_at + LINK_LIFETIME)
     for aggregate in target.reservations:
         if aggregate.reservation.is_online_hold:
             start_hold(aggregate)
@@ -167,7 +166,7 @@ async def create_link(context: Context, request: PaymentLinkCreate) -> PaymentLi
         customer_id=target.customer_id,
         language=await get_customer_language(context, target.customer_id),
     )
-    await restart_expiry(target)
+    postpone_expiry(target, link)
     return link
 
 

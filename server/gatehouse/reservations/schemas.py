@@ -146,6 +146,7 @@ class ReservationSummary(ResponseModel):
     paid_cents: int | None
     balance_cents: int | None
     note: str
+    hold_expires_at: datetime | None
     version: int
     created_at: datetime
 

@@ -2,6 +2,7 @@
 
 from collections import Counter
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -63,11 +64,14 @@ class SaleAggregate:
         has_payment = self.ledger.paid_cents > 0 or self.ledger.pending_cents > 0
         is_covered = self.ledger.balance_cents <= 0
         expires_at = None if has_payment or is_covered else self.context.now + HOLD_DURATION
+        self.set_expiry(expires_at)
+        if is_covered:
+            await self._complete()
+
+    def set_expiry(self, expires_at: datetime | None) -> None:
         self.sale.expires_at = expires_at
         for aggregate in self.pending_reservations:
             aggregate.reservation.hold_expires_at = expires_at
-        if is_covered:
-            await self._complete()
 
     async def close(self, status: SaleStatus) -> None:
         """End an open sale: nothing is owed any more, and its capacity is freed."""

@@ -109,10 +109,18 @@ async def test_link_keeps_a_sale_open_and_completes_it(online, shop, clock):
     assert await find_violations(online) == []
 
 
+async def test_expired_link_of_a_sale_can_be_sent_again(online, shop, clock):
+    sale = await create_sale(shop, build_family_lines(shop))
+    await create_link(online, sale)
+    clock.advance_time(minutes=31)
+
+    assert (await create_link(online, sale))["status"] == "pending"
+
+
 async def test_late_payment_of_an_expired_sale_is_listed_for_refund(online, shop, clock):
     sale = await create_sale(shop, build_family_lines(shop))
     checkout = await open_checkout(online, await create_link(online, sale))
-    clock.advance_time(minutes=31)
+    clock.advance_time(minutes=61)
 
     await send_webhook(online, checkout)
 

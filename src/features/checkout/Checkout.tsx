@@ -5,6 +5,7 @@ import { cancelSaleMutation, type PaymentTargetResponse } from '@/api';
 import { isOutcomeUnknown } from '@/api/errors';
 import { Message, showToast, TextButton } from '@/components';
 import { useWrite } from '@/features/data';
+import { useUnpaidLink } from '@/features/payment-link';
 import { usePrinter } from '@/features/printing';
 import { useIsOnline } from '@/stores/connectionStore';
 
@@ -29,6 +30,7 @@ export function Checkout({ ref, target, onClose }: CheckoutProps): ReactElement 
   const isOnline = useIsOnline();
   const printer = usePrinter();
   const controls = usePayment(target);
+  const isLinkPending = useUnpaidLink(target.targetId)?.status === 'pending';
   const [isLeaving, setIsLeaving] = useState(false);
   const [earlierIds] = useState(() =>
     target.payments.filter(({ status }) => status !== 'pending').map(({ id }) => id),
@@ -64,7 +66,7 @@ export function Checkout({ ref, target, onClose }: CheckoutProps): ReactElement 
   function requestClose(): void {
     if (isPaid) onClose('paid');
     else if (!isSale || !target.isPayable) onClose('unpaid');
-    else if (hasPayments || controls.isBusy) setIsLeaving(true);
+    else if (hasPayments || isLinkPending || controls.isBusy) setIsLeaving(true);
     else if (isOnline) cancelSale();
     else onClose('unpaid');
   }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PaymentMethod, PaymentTargetResponse, Tender } from '@/api';
 import { ChoiceTile, OfflineBanner, TextButton, TextField } from '@/components';
 import { spacing } from '@/constants/theme';
+import { useUnpaidLink } from '@/features/payment-link';
 import { useFormatter } from '@/features/workspace';
 import { parseMoney } from '@/lib/money';
 
@@ -21,13 +22,15 @@ export function TenderForm({ target, isBusy, onSubmit }: TenderFormProps): React
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const tenders = useTenders(target);
-  const [method, setMethod] = useState<PaymentMethod>('cash');
+  const isLinkPending = useUnpaidLink(target.targetId)?.status === 'pending';
+  const [chosenMethod, setMethod] = useState<PaymentMethod | null>(null);
+  const method = chosenMethod ?? (isLinkPending ? 'link' : 'cash');
   const [shareText, setShareText] = useState<string | null>(null);
   const tender = tenders.find((candidate) => candidate.method === method);
   const { payableCents } = target;
   const shareCents = shareText === null ? payableCents : (parseMoney(shareText) ?? 0);
   const amountCents = shareCents <= payableCents ? shareCents : 0;
-  const takesShare = !tender?.asksForAmount;
+  const takesShare = !tender?.asksForAmount && !(method === 'link' && isLinkPending);
 
   return (
     <>

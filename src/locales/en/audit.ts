@@ -19,10 +19,12 @@ export const audit = {
     updated: 'Till settings changed',
   },
   organization: {
+    payment_provider_changed: 'Payment provider changed',
     bank_changed: 'Bank details changed',
     updated: 'Organization details changed',
   },
   location: {
+    widget_changed: 'Online booking settings changed',
     closure_added: 'Closure days added',
     closure_removed: 'Closure days removed',
     slots_closed: 'Sessions closed over a period ({{slotCount}})',
@@ -85,6 +87,8 @@ export const audit = {
     validity_changed: 'Gift card validity changed (months: {{validityMonths}})',
   },
   payment: {
+    link_refunded: '{{amountCents}} refunded through the payment provider',
+    link_refunded_noAmount: 'Refunded through the payment provider',
     receipt_mail_failed: 'Receipt no. {{number}} could not be e-mailed',
     receipt_mailed: 'Receipt no. {{number}} sent by e-mail',
     corrected: 'Payment method corrected for {{amountCents}}',

@@ -13,6 +13,7 @@ export * from './files';
 export * from './inventory';
 export * from './network';
 export * from './permissions';
+export * from './onlineBooking';
 export * from './pin';
 export * from './printing';
 export * from './openingHours';

@@ -9,5 +9,6 @@ export const validation = {
   percentage: 'Enter a percentage, such as 5.5.',
   time: 'Enter a time, such as 09:30.',
   required: 'This is required.',
+  webAddress: 'Enter a web address, such as https://example.org.',
   tooLong: 'This is too long.',
 };

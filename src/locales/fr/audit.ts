@@ -19,10 +19,12 @@ export const audit = {
     updated: 'Réglages de la caisse modifiés',
   },
   organization: {
+    payment_provider_changed: 'Prestataire de paiement modifié',
     bank_changed: 'Coordonnées bancaires modifiées',
     updated: 'Informations de l’organisation modifiées',
   },
   location: {
+    widget_changed: 'Réglages de la vente en ligne modifiés',
     closure_added: 'Jours de fermeture ajoutés',
     closure_removed: 'Jours de fermeture retirés',
     slots_closed: 'Séances fermées sur une période ({{slotCount}})',
@@ -85,6 +87,8 @@ export const audit = {
     validity_changed: 'Validité des cartes cadeaux modifiée ({{validityMonths}} mois)',
   },
   payment: {
+    link_refunded: '{{amountCents}} remboursés via le prestataire de paiement',
+    link_refunded_noAmount: 'Remboursé via le prestataire de paiement',
     receipt_mail_failed: 'Le reçu n° {{number}} n’a pas pu être envoyé',
     receipt_mailed: 'Reçu n° {{number}} envoyé par e-mail',
     corrected: 'Moyen de paiement corrigé pour {{amountCents}}',

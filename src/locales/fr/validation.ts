@@ -9,5 +9,6 @@ export const validation = {
   percentage: 'Saisissez un pourcentage, par exemple 5,5.',
   time: 'Saisissez une heure, par exemple 09:30.',
   required: 'Ce champ est obligatoire.',
+  webAddress: 'Saisissez une adresse web, par exemple https://example.org.',
   tooLong: 'Ce texte est trop long.',
 };

@@ -172,6 +172,7 @@ async def create_reservation(body: ReservationCreate, store: FakeStore) -> Reser
         payments=[],
         history=[],
         note=body.note,
+        hold_expires_at=None,
         version=1,
         created_at=get_current_time(),
     )

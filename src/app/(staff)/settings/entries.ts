@@ -31,5 +31,8 @@ export const SETTINGS_ENTRIES: SettingsEntry[] = [
   { group: 'team', icon: 'users', title: 'team.title', hint: 'team.hint', permissions: ['member.manage', 'permission.manage'], route: 'Team' },
   { group: 'team', icon: 'shield', title: 'permissions.title', hint: 'permissions.hint', permissions: ['permission.manage'], route: 'Roles' },
   { group: 'team', icon: 'list', title: 'auditLog.title', hint: 'auditLog.hint', permissions: ['audit.view'], route: 'AuditLog' },
+  { group: 'sales', icon: 'globe', title: 'onlineBooking.title', hint: 'onlineBooking.settingsHint', permissions: ['online_booking.manage'], route: 'OnlineBooking' },
+  { group: 'sales', icon: 'credit-card', title: 'paymentProvider.title', hint: 'paymentProvider.settingsHint', permissions: ['payment_provider.manage'], route: 'PaymentProvider' },
+  { group: 'sales', icon: 'rotate-ccw', title: 'linkRefunds.title', hint: 'linkRefunds.settingsHint', permissions: ['payment.refund'], route: 'LinkRefunds' },
   { group: 'account', icon: 'key', title: 'pin.own.title', hint: 'pin.own.hint', route: 'OwnPin' },
 ];

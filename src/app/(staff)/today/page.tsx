@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, CardList, FloatingButton, SplitView, TextButton } from '@/components';
 import { QueryPlaceholder, useRefresh } from '@/features/data';
+import { RefundReminder } from '@/features/payment-link';
 import { SectionScreen } from '@/features/shell';
 import { SlotDetail } from '@/features/slot-detail';
 import {
@@ -76,6 +77,7 @@ export function TodayPage({ navigation }: PageProps<'Today'>): ReactElement {
                   onChange={(day) => setChosenDate(day === today ? null : day)}
                 />
               </Card>
+              <RefundReminder />
               {slots.length > 0 && <DayTotals slots={slots} />}
               <ActivityFilter
                 slots={slotsQuery.data ?? []}

@@ -1,4 +1,5 @@
 import type { PaymentTargetResponse } from '@/api';
+import { PaymentLinkPanel, useHasPaymentProvider } from '@/features/payment-link';
 
 import type { TenderDefinition } from '../types';
 import { CashTender } from './CashTender';
@@ -9,6 +10,7 @@ import { VoucherTender } from './VoucherTender';
 
 /** The tenders that Checkout offers for `target`, in the order of their tiles. */
 export function useTenders(target: PaymentTargetResponse): TenderDefinition[] {
+  const hasPaymentProvider = useHasPaymentProvider() ?? false;
   const tenders: TenderDefinition[] = [
     { method: 'card', icon: 'credit-card', Form: ReaderTender },
     { method: 'cash', icon: 'euro', Form: CashTender, opensDrawer: true },
@@ -16,6 +18,7 @@ export function useTenders(target: PaymentTargetResponse): TenderDefinition[] {
     { method: 'voucher', icon: 'sun', Form: VoucherTender, opensDrawer: true, asksForAmount: true },
     { method: 'cheque', icon: 'edit-3', Form: ChequeTender, opensDrawer: true },
     { method: 'terminal', icon: 'tablet', Form: ReaderTender },
+    { method: 'link', icon: 'link', Form: PaymentLinkPanel, isOffered: hasPaymentProvider },
   ];
   return tenders.filter(({ isOffered = true }) => isOffered);
 }

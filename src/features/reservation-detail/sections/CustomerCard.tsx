@@ -6,6 +6,7 @@ import { Badge, Card, DetailLine, IconButton, Notice, Row, Tag, Text } from '@/c
 import { spacing } from '@/constants/theme';
 import { getCustomerName, getReservationStatus } from '@/features/reservations';
 
+import { OnlineNotices } from './OnlineNotices';
 import { useReservationActions } from '../sheets/ActionsSheet';
 import type { SectionProps } from '../types';
 
@@ -41,6 +42,7 @@ export function CustomerCard({ reservation, openSheet }: SectionProps): ReactEle
       {customer?.email ? <DetailLine icon="mail" text={customer.email} /> : null}
       {customer?.phone ? <DetailLine icon="phone" text={customer.phone} /> : null}
       {reservation.note ? <Notice message={reservation.note} /> : null}
+      <OnlineNotices reservation={reservation} />
     </Card>
   );
 }

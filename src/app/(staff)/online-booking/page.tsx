@@ -1,0 +1,174 @@
+import { useQuery } from '@tanstack/react-query';
+import { useFormik } from 'formik';
+import { t } from 'i18next';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { object, string } from 'yup';
+
+import {
+  getWidgetSettingsOptions,
+  getWidgetSettingsQueryKey,
+  updateWidgetSettingsMutation,
+  type WidgetSettingsResponse,
+} from '@/api';
+import {
+  Button,
+  Card,
+  CopyField,
+  FormSelect,
+  FormTextField,
+  FormToggle,
+  Notice,
+  Section,
+  Text,
+} from '@/components';
+import { QueryPage, showFieldErrors, useWrite } from '@/features/data';
+import { useHasPaymentProvider } from '@/features/payment-link';
+import { DetailScreen, FormPage } from '@/features/shell';
+import { useWorkspace } from '@/features/workspace';
+import { HEX_COLOR_PATTERN } from '@/lib/colors';
+import { webAddressSchema } from '@/lib/validation';
+
+import { AllowedActivities } from './components/AllowedActivities';
+import { ColorField } from './components/ColorField';
+import { ColorPreview } from './components/ColorPreview';
+
+const LEAD_TIMES_MIN = [0, 15, 30, 60, 120, 240, 720, 1440, 2880, 10_080];
+const PAYMENT_MODES = ['online', 'on_site'] as const;
+
+const colorSchema = string()
+  .required(() => t('validation.required'))
+  .matches(HEX_COLOR_PATTERN, () => t('onlineBooking.colorInvalid'));
+const SCHEMA = object({
+  primaryColor: colorSchema,
+  accentColor: colorSchema,
+  termsUrl: webAddressSchema,
+});
+
+function describeLeadTime(minutes: number): string {
+  if (minutes === 0) return t('onlineBooking.leadTimeNone');
+  if (minutes % 1440 === 0) return t('onlineBooking.leadTimeDays', { count: minutes / 1440 });
+  if (minutes % 60 === 0) return t('onlineBooking.leadTimeHours', { count: minutes / 60 });
+  return t('onlineBooking.leadTimeMinutes', { minutes });
+}
+
+type SettingsFormProps = { settings: WidgetSettingsResponse; onReload(): void };
+
+function SettingsForm({ settings, onReload }: SettingsFormProps): ReactElement {
+  const { t } = useTranslation();
+  const path = { location_id: useWorkspace().location.id };
+  const hasProvider = useHasPaymentProvider();
+  const [{ snippet, pageUrl, ...saved }] = useState(settings);
+  const form = useFormik({
+    initialValues: {
+      ...saved,
+      leadTimeMin: String(saved.leadTimeMin),
+      termsUrl: saved.termsUrl ?? '',
+    },
+    validationSchema: SCHEMA,
+    onSubmit: async ({ leadTimeMin, termsUrl, ...values }) =>
+      write.submit({
+        path,
+        body: { ...values, leadTimeMin: Number(leadTimeMin), termsUrl: termsUrl.trim() || null },
+      }),
+  });
+  const write = useWrite(updateWidgetSettingsMutation(), {
+    updatedQueryKey: getWidgetSettingsQueryKey({ path }),
+    onReload,
+    onError: (error): boolean => showFieldErrors(form, error),
+  });
+  const leadTimes = [...new Set([...LEAD_TIMES_MIN, saved.leadTimeMin])].sort((a, b) => a - b);
+
+  return (
+    <FormPage form={form} isPending={write.isPending} isSaved={write.isSuccess}>
+      <Card>
+        <FormToggle
+          name="enabled"
+          label={t('onlineBooking.enabled')}
+          hint={t('onlineBooking.enabledHint')}
+        />
+      </Card>
+      <Section title={t('onlineBooking.website')}>
+        <CopyField
+          label={t('onlineBooking.snippet')}
+          hint={t('onlineBooking.snippetHint')}
+          text={snippet}
+        />
+        <CopyField
+          label={t('onlineBooking.page')}
+          hint={t('onlineBooking.pageHint')}
+          text={pageUrl}
+        />
+        <Button
+          label={t('onlineBooking.preview')}
+          icon="external-link"
+          variant="secondary"
+          onPress={() => void Linking.openURL(pageUrl)}
+        />
+        {form.dirty && <Text variant="metadata">{t('onlineBooking.previewHint')}</Text>}
+      </Section>
+      <AllowedActivities />
+      <Section title={t('onlineBooking.rules')}>
+        <FormSelect
+          name="leadTimeMin"
+          label={t('onlineBooking.leadTime')}
+          hint={t('onlineBooking.leadTimeHint')}
+          options={leadTimes.map((value) => ({
+            value: String(value),
+            label: describeLeadTime(value),
+          }))}
+        />
+        <FormSelect
+          name="paymentMode"
+          label={t('onlineBooking.paymentMode')}
+          options={PAYMENT_MODES.map((value) => ({
+            value,
+            label: t(`onlineBooking.paymentModes.${value}`),
+            hint: t(`onlineBooking.paymentModeHints.${value}`),
+          }))}
+        />
+        <FormToggle name="sellsGiftCards" label={t('onlineBooking.sellsGiftCards')} />
+        {hasProvider === false && (
+          <Notice variant="warning" message={t('onlineBooking.providerMissing')} />
+        )}
+        <FormTextField
+          name="termsUrl"
+          kind="url"
+          label={t('onlineBooking.termsUrl')}
+          hint={t('onlineBooking.termsUrlHint')}
+        />
+      </Section>
+      <Section title={t('onlineBooking.colors')}>
+        <ColorField name="primaryColor" label={t('onlineBooking.primaryColor')} />
+        <ColorField name="accentColor" label={t('onlineBooking.accentColor')} />
+        <ColorPreview {...form.values} />
+        <Text variant="metadata">{t('onlineBooking.colorsHint')}</Text>
+      </Section>
+    </FormPage>
+  );
+}
+
+export function OnlineBookingPage(): ReactElement {
+  const { t } = useTranslation();
+  const { location } = useWorkspace();
+  const query = useQuery({
+    ...getWidgetSettingsOptions({ path: { location_id: location.id } }),
+    // The form starts from this answer, and an activity's editor changes it too.
+    gcTime: 0,
+  });
+  const [reloadCount, setReloadCount] = useState(0);
+  return (
+    <DetailScreen title={t('onlineBooking.title')}>
+      <QueryPage query={query}>
+        {(settings) => (
+          <SettingsForm
+            key={reloadCount}
+            settings={settings}
+            onReload={() => setReloadCount(reloadCount + 1)}
+          />
+        )}
+      </QueryPage>
+    </DetailScreen>
+  );
+}

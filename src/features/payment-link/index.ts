@@ -1,0 +1,3 @@
+export * from './PaymentLinkPanel';
+export * from './queries';
+export * from './RefundReminder';
