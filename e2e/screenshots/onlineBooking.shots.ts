@@ -69,7 +69,10 @@ test('widget', async ({ app, page, context, locale }, testInfo) => {
   await app.capture('widget-confirmation');
 
   await captureMail(app, page, email, /tickets|billets/, 'confirmation');
-  const { items } = await app.owner.get('/reservations', { locationId: app.park.id, search: email });
+  const { items } = await app.owner.get('/reservations', {
+    locationId: app.park.id,
+    search: email,
+  });
   const path = `/reservations/${items[0].id}`;
   const lines = items[0].lines.map(({ ticketTypeId }) => ({ ticketTypeId, qty: 2 }));
   const { version } = await app.owner.patch(path, { version: items[0].version, lines });
@@ -136,7 +139,8 @@ test('payment link', async ({ app, page }) => {
   const venue = await createOnlineVenue();
   const email = generateEmail();
   await createOnlineBooking(venue);
-  const [{ id }] = (await venue.owner.get('/reservations', { locationId: venue.location.id })).items;
+  const [{ id }] = (await venue.owner.get('/reservations', { locationId: venue.location.id }))
+    .items;
   await app.openAs(venue.owner, `/reservations/${id}`, venue.location.id);
   await app.capture('reservation-online-hold');
   await getControl(page, /50/).click();

@@ -12,7 +12,8 @@ function disableStorage() {
     throw new DOMException('storage is blocked', 'SecurityError');
   };
   Object.defineProperty(document, 'cookie', { get, set: get });
-  for (const name of ['localStorage', 'sessionStorage']) Object.defineProperty(window, name, { get });
+  for (const name of ['localStorage', 'sessionStorage'])
+    Object.defineProperty(window, name, { get });
 }
 
 /** Opens a venue's own site, on another origin than the API, with cookies and storage blocked. */

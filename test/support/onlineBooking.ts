@@ -31,5 +31,6 @@ const REQUEST_OPTIONS = {
 /** Returns a function that presses a button of the provider's page; each call is a transaction. */
 export async function openProviderPage(checkoutUrl) {
   const { headers } = await axios.get(checkoutUrl, REQUEST_OPTIONS);
-  return (outcome = 'approve') => axios.post(headers.location, `outcome=${outcome}`, REQUEST_OPTIONS);
+  return (outcome = 'approve') =>
+    axios.post(headers.location, `outcome=${outcome}`, REQUEST_OPTIONS);
 }

@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, func, select
+from sqlalchemy import BigInteger, ColumnElement, ScalarSelect, func, select
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.billing.batch import PaymentBatch
@@ -31,7 +31,7 @@ def match_overdue_hold(now: datetime) -> ColumnElement[bool]:
 def select_overdue_count(now: datetime) -> ScalarSelect[int]:
     """The part of the enclosing query's `Slot.booked_count` that overdue holds still occupy."""
     return (
-        select(func.coalesce(func.sum(Reservation.participant_count), 0))
+        select(func.coalesce(func.sum(Reservation.participant_count), 0).cast(BigInteger))
         .where(Reservation.slot_id == Slot.id, match_overdue_hold(now))
         .correlate(Slot)
         .scalar_subquery()

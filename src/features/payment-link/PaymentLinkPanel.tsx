@@ -86,7 +86,10 @@ export function PaymentLinkPanel({ target, amountCents }: PaymentLinkPanelProps)
   return (
     <>
       {link ? (
-        <Notice variant="warning" message={t(isStale ? 'paymentLink.stale' : 'paymentLink.expired')} />
+        <Notice
+          variant="warning"
+          message={t(isStale ? 'paymentLink.stale' : 'paymentLink.expired')}
+        />
       ) : (
         <Text>{t('paymentLink.introduction')}</Text>
       )}

@@ -10,7 +10,7 @@ const SUBJECTS_BY_GROUP = {
   inventory: ['inventory'],
   team: ['schedule', 'member', 'permission', 'audit'],
   reports: ['dashboard', 'data'],
-  settings: ['catalog', 'location', 'organization', 'widget'],
+  settings: ['catalog', 'location', 'organization', 'online_booking', 'payment_provider'],
 };
 
 type PermissionGroup = keyof typeof SUBJECTS_BY_GROUP;

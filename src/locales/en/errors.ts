@@ -54,8 +54,10 @@ export const errors = {
   sign_in_code_invalid: 'This code is wrong or has expired. Try again, or ask for a new one.',
   slot_closed: 'This session is closed to new bookings.',
   slot_exists: 'This activity already has a session at that time.',
-  slot_not_removable: 'This session has bookings or comes from the opening hours. Close it instead.',
-  timezone_locked: 'The time zone cannot change once there are bookings, sales, shifts or sessions edited by hand.',
+  slot_not_removable:
+    'This session has bookings or comes from the opening hours. Close it instead.',
+  timezone_locked:
+    'The time zone cannot change once there are bookings, sales, shifts or sessions edited by hand.',
   slot_not_started: 'The session has not started yet.',
   discount_exceeds_total: 'The discount cannot be more than {{totalCents}}.',
   gift_card_expired: 'This gift card has expired.',
@@ -63,11 +65,13 @@ export const errors = {
   gift_card_spent: 'This gift card has been spent, so it cannot be refunded.',
   gift_card_unknown: 'No gift card has this code.',
   no_slot_available: 'No session of {{activityName}} has enough places left today.',
-  payment_pending: 'A card payment of {{pendingCents}} is waiting. Say what the reader shows first.',
+  payment_pending:
+    'A card payment of {{pendingCents}} is waiting. Say what the reader shows first.',
   payment_status_conflict: 'This payment can no longer be changed.',
   refund_exceeds_paid: 'Only {{refundableCents}} can be refunded.',
   refund_exceeds_quantity: 'That is more than is left to refund ({{refundableQty}}).',
-  reservation_in_open_sale: 'This booking is part of an unfinished sale. Finish or cancel it first.',
+  reservation_in_open_sale:
+    'This booking is part of an unfinished sale. Finish or cancel it first.',
   sale_status_conflict: 'This sale’s status no longer allows that.',
   tender_not_allowed: 'This payment method can cover {{payableCents}} of these items.',
   total_changed: 'Prices have changed. The total is now {{totalCents}}.',

@@ -25,6 +25,8 @@ export const permissions = {
     member: { manage: 'Invite, edit and deactivate team members' },
     organization: { manage: 'Change legal and bank details' },
     payment: { refund: 'Give refunds', take: 'Take payments' },
+    online_booking: { manage: 'Set up online booking' },
+    payment_provider: { manage: 'Change the online payment provider' },
     permission: { manage: 'Change permissions' },
     reservation: {
       cancel: 'Cancel reservations',

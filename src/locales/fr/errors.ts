@@ -1,6 +1,7 @@
 export const errors = {
   activity_archived: 'Cette activité est archivée et n’est plus en vente.',
-  admission_locked: 'Le type d’entrée ne peut plus changer dès qu’il y a des horaires ou des séances.',
+  admission_locked:
+    'Le type d’entrée ne peut plus changer dès qu’il y a des horaires ou des séances.',
   amount_exceeds_balance: 'Il ne reste que {{balanceCents}} à payer.',
   barcode_in_use: '« {{name}} » a déjà ce code-barres.',
   capacity_below_booked:
@@ -45,7 +46,8 @@ export const errors = {
   cash_session_payment_pending: 'Un paiement par carte attend sa réponse. Traitez-le d’abord.',
   cash_session_open: 'Cette caisse est déjà ouverte.',
   cash_session_required: 'Cette caisse est fermée. Ouvrez-la d’abord.',
-  pin_change_denied: 'Vous ne pouvez pas définir ce code. Son titulaire le peut, en se connectant par e-mail.',
+  pin_change_denied:
+    'Vous ne pouvez pas définir ce code. Son titulaire le peut, en se connectant par e-mail.',
   pin_invalid: 'Code incorrect.',
   pin_lockout: 'Trop de codes incorrects. Réessayez dans quelques minutes.',
   pin_not_set: 'Cette personne n’a pas encore de code.',
@@ -60,7 +62,8 @@ export const errors = {
   slot_closed: 'Cette séance est fermée aux nouvelles réservations.',
   slot_exists: 'Cette activité a déjà une séance à cette heure.',
   slot_not_removable: 'Cette séance a des réservations ou provient des horaires. Fermez-la plutôt.',
-  timezone_locked: 'Le fuseau horaire ne peut plus changer dès qu’il y a des réservations, des ventes, un planning ou des séances modifiées à la main.',
+  timezone_locked:
+    'Le fuseau horaire ne peut plus changer dès qu’il y a des réservations, des ventes, un planning ou des séances modifiées à la main.',
   slot_not_started: 'La séance n’a pas encore commencé.',
   discount_exceeds_total: 'La remise ne peut pas dépasser {{totalCents}}.',
   gift_card_expired: 'Cette carte cadeau a expiré.',
@@ -68,11 +71,13 @@ export const errors = {
   gift_card_spent: 'Cette carte cadeau a été dépensée : elle ne peut pas être remboursée.',
   gift_card_unknown: 'Aucune carte cadeau ne porte ce code.',
   no_slot_available: 'Plus aucune séance de {{activityName}} n’a assez de places aujourd’hui.',
-  payment_pending: 'Un paiement par carte de {{pendingCents}} est en attente. Indiquez d’abord ce qu’affiche le lecteur.',
+  payment_pending:
+    'Un paiement par carte de {{pendingCents}} est en attente. Indiquez d’abord ce qu’affiche le lecteur.',
   payment_status_conflict: 'Ce paiement ne peut plus être modifié.',
   refund_exceeds_paid: 'Le remboursement ne peut pas dépasser {{refundableCents}}.',
   refund_exceeds_quantity: 'C’est plus que la quantité encore remboursable ({{refundableQty}}).',
-  reservation_in_open_sale: 'Cette réservation fait partie d’une vente en cours. Terminez-la ou annulez-la d’abord.',
+  reservation_in_open_sale:
+    'Cette réservation fait partie d’une vente en cours. Terminez-la ou annulez-la d’abord.',
   sale_status_conflict: 'Le statut de cette vente ne le permet plus.',
   tender_not_allowed: 'Ce moyen de paiement peut régler {{payableCents}} de ces articles.',
   total_changed: 'Les prix ont changé. Le total est maintenant de {{totalCents}}.',

@@ -28,6 +28,8 @@ export const permissions = {
     member: { manage: 'Inviter, modifier et désactiver des membres' },
     organization: { manage: 'Modifier les informations légales et bancaires' },
     payment: { refund: 'Rembourser', take: 'Encaisser' },
+    online_booking: { manage: 'Configurer la vente en ligne' },
+    payment_provider: { manage: 'Modifier le prestataire de paiement en ligne' },
     permission: { manage: 'Modifier les droits' },
     reservation: {
       cancel: 'Annuler des réservations',

@@ -29,7 +29,11 @@ export function useResource<Data>(
       (data) => isCurrent && setResult({ url, data }),
       (error: RequestError) =>
         isCurrent &&
-        setResult((previous) => ({ url, error, data: previous.url === url ? previous.data : undefined })),
+        setResult((previous) => ({
+          url,
+          error,
+          data: previous.url === url ? previous.data : undefined,
+        })),
     );
     return () => {
       isCurrent = false;

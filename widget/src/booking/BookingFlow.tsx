@@ -56,10 +56,13 @@ export function BookingFlow(props: BookingFlowProps): VNode {
     return true;
   }
 
-  const createBooking = useWrite<BookingCreate, PublicBooking>(`locations/${location.id}/bookings`, {
-    onSuccess: setBooking,
-    onError: handleRefusal,
-  });
+  const createBooking = useWrite<BookingCreate, PublicBooking>(
+    `locations/${location.id}/bookings`,
+    {
+      onSuccess: setBooking,
+      onError: handleRefusal,
+    },
+  );
 
   function selectActivity(nextActivity: PublicActivity): void {
     if (nextActivity !== activity) setSlot(undefined);

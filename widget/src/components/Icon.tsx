@@ -4,7 +4,8 @@ import type { VNode } from 'preact';
 const CIRCLE = 'M12 2a10 10 0 1 0 0 20 10 10 0 0 0 0-20';
 const PATHS = {
   alert: `${CIRCLE}M12 7v6M12 16.5v.5`,
-  calendar: 'M5 4h14a2 2 0 0 1 2 2v14a2 2 0 0 1-2 2H5a2 2 0 0 1-2-2V6a2 2 0 0 1 2-2M16 2v4M8 2v4M3 10h18',
+  calendar:
+    'M5 4h14a2 2 0 0 1 2 2v14a2 2 0 0 1-2 2H5a2 2 0 0 1-2-2V6a2 2 0 0 1 2-2M16 2v4M8 2v4M3 10h18',
   check: 'M20 6 9 17l-5-5',
   clock: `${CIRCLE}M12 6v6l4 2`,
   cross: 'M18 6 6 18M6 6l12 12',

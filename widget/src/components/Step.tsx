@@ -72,13 +72,13 @@ export function TotalBar({ label, totalCents, error, children }: TotalBarProps):
   const { formatMoney } = useFormatter();
   return (
     <div className="total-bar stack">
-    <ErrorAlert error={error} />
-    <div className="row">
-      <div aria-live="polite" aria-atomic="true">
-        <p className="muted">{label}</p>
-        <strong>{formatMoney(totalCents)}</strong>
-      </div>
-      {children}
+      <ErrorAlert error={error} />
+      <div className="row">
+        <div aria-live="polite" aria-atomic="true">
+          <p className="muted">{label}</p>
+          <strong>{formatMoney(totalCents)}</strong>
+        </div>
+        {children}
       </div>
     </div>
   );

@@ -115,7 +115,8 @@ export const en = {
   giftCardReadyText: 'We are also sending it to you by e-mail.',
   validUntil: (date: string) => `Valid until ${date}`,
   downloadGiftCard: 'Download the gift card',
-  orderExpiredText: 'The payment was not completed in time. If you were charged, we will refund it.',
+  orderExpiredText:
+    'The payment was not completed in time. If you were charged, we will refund it.',
   done: 'Done',
 
   errors: {
@@ -130,6 +131,7 @@ export const en = {
     rate_limited: 'Too many attempts. Please try again in a few minutes.',
     slot_closed: 'This time has just been closed. Please choose another.',
     too_many_unpaid_bookings: 'You have other unpaid bookings. Pay for those first, or contact us.',
-    validation_failed: 'Some details were not accepted. Check your e-mail address and phone number.',
+    validation_failed:
+      'Some details were not accepted. Check your e-mail address and phone number.',
   },
 };

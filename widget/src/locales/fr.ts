@@ -123,7 +123,8 @@ export const fr: typeof en = {
   done: 'Terminé',
 
   errors: {
-    booking_too_late: 'Il est trop tard pour réserver cet horaire en ligne. Choisissez-en un autre.',
+    booking_too_late:
+      'Il est trop tard pour réserver cet horaire en ligne. Choisissez-en un autre.',
     gift_card_expired: 'Cette carte cadeau a expiré.',
     gift_card_insufficient: 'Le solde de cette carte cadeau est épuisé.',
     gift_card_unknown: 'Ce code est inconnu. Vérifiez-le et réessayez.',

@@ -22,7 +22,13 @@ import { DetailScreen } from '@/features/shell';
 import { useFormatter, useHasPermission, useWorkspace } from '@/features/workspace';
 import { useStackNavigation } from '@/lib/navigation';
 
-function RefundCard({ refund, onComplete }: { refund: LinkRefund; onComplete(): void }): ReactElement {
+function RefundCard({
+  refund,
+  onComplete,
+}: {
+  refund: LinkRefund;
+  onComplete(): void;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { formatDateTime, formatMoney } = useFormatter();

@@ -73,7 +73,7 @@ function ProviderForm({ provider, onReload }: ProviderFormProps): ReactElement {
       }),
   });
   const write = useWrite(updatePaymentProviderMutation(), {
-    onSuccess: setResponse,
+    onSuccess: (data) => setResponse(data),
     onReload,
     onError: (error): boolean => showFieldErrors(form, error),
   });

@@ -28,7 +28,9 @@ export function ColorField({ name, label }: { name: string; label: string }): Re
               onPress={() => void helpers.setValue(color)}
               style={[styles.swatch, { backgroundColor: color }]}
             >
-              {isSelected && <Icon name="check" color={isDarkColor(color) ? 'onColor' : 'onBrand'} />}
+              {isSelected && (
+                <Icon name="check" color={isDarkColor(color) ? 'onColor' : 'onBrand'} />
+              )}
             </Touchable>
           );
         })}
