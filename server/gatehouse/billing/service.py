@@ -14,7 +14,7 @@ from gatehouse.core.context import Context
 
 
 async def get_full_labels(context: Context, lines: Collection[Line]) -> dict[UUID, str]:
-    """Return the labels by line id. A ticket's names its activity, as in "Gardens – Adult"."""
+    """Return the labels by line id. A ticket line is prefixed with its activity."""
     prefixes: dict[UUID | None, str] = {}
     if ticket_type_ids := {line.ticket_type_id for line in lines if line.ticket_type_id}:
         rows = await context.db_session.execute(
