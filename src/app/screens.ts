@@ -24,6 +24,10 @@ import { InventoryPage } from './(staff)/inventory/page';
 import { LocationEditorPage } from './(staff)/locations/editor';
 import { LocationsPage } from './(staff)/locations/page';
 import { JournalPage } from './(staff)/journal/page';
+import { GiftCardSettingsPage } from './(staff)/gift-card-settings/page';
+import { GiftCardsPage } from './(staff)/gift-cards/page';
+import { SalePage } from './(staff)/sale/page';
+import { SalesPage } from './(staff)/sales/page';
 import { NewBookingPage } from './(staff)/new-booking/page';
 import { NewSlotPage } from './(staff)/new-slot/page';
 import { OpeningRulePage } from './(staff)/opening-rule/page';
@@ -98,6 +102,20 @@ export const SECTIONS: { [Name in keyof SectionParams]: SectionDefinition<Name> 
     path: 'cash-drawers',
     permissions: ['cash_session.operate', 'journal.view'],
     icon: 'inbox',
+    group: 'frontDesk',
+  },
+  Sales: {
+    page: SalesPage,
+    path: 'sales',
+    permissions: ['sale.view'],
+    icon: 'list',
+    group: 'frontDesk',
+  },
+  GiftCards: {
+    page: GiftCardsPage,
+    path: 'gift-cards',
+    permissions: ['payment.take'],
+    icon: 'gift',
     group: 'frontDesk',
   },
   Schedule: { page: SchedulePage, path: 'schedule', icon: 'calendar', group: 'manage' },
@@ -213,6 +231,12 @@ export const DETAILS: { [Name in keyof DetailParams]: ScreenDefinition<Name> } =
     permissions: ['inventory.view', 'inventory.manage'],
   },
   ProductEdit: { page: ProductEditPage, path: 'product-editor', permissions: ['inventory.manage'] },
+  Sale: { page: SalePage, path: 'sales/:saleId', permissions: ['sale.view'] },
+  GiftCardSettings: {
+    page: GiftCardSettingsPage,
+    path: 'settings/gift-cards',
+    permissions: ['catalog.manage'],
+  },
   NewBooking: { page: NewBookingPage, path: 'new-booking', permissions: ['reservation.create'] },
 };
 

@@ -3,6 +3,8 @@ export type SectionParams = {
   Today: undefined;
   Reservations: undefined;
   CheckIn: undefined;
+  Sales: undefined;
+  GiftCards: undefined;
   Till: undefined;
   CashDrawers: undefined;
   Inventory: undefined;
@@ -44,6 +46,8 @@ export type DetailParams = {
   NewSlot: { date?: string } | undefined;
   Slot: { slotId: string };
   Reservation: { reservationId: string };
+  Sale: { saleId: string };
+  GiftCardSettings: undefined;
   Product: { productId: string };
   ProductEdit: { productId?: string; barcode?: string } | undefined;
   NewBooking: { date?: string; slotId?: string } | undefined;

@@ -1,3 +1,4 @@
+export * from './DayHeading';
 export * from './PagedList';
 export * from './QueryView';
 export * from './showFieldErrors';

@@ -5,6 +5,7 @@ import type { ReservationDetail as Reservation } from '@/api';
 import { Button, Footer, ScrollPage } from '@/components';
 import { CheckoutSheet } from '@/features/checkout';
 import { QueryPage, useRefresh } from '@/features/data';
+import { CorrectTenderSheet, RefundSheet } from '@/features/refunds';
 import {
   CheckInSheet,
   countUsedTickets,
@@ -44,10 +45,19 @@ const SHEETS: Record<SheetName, ComponentType<SheetProps>> = {
     />
   ),
   discount: ReservationDiscountSheet,
+  correctTender: ({ reservation, onClose }) => (
+    <CorrectTenderSheet payments={reservation.payments} onClose={onClose} />
+  ),
   move: MoveSheet,
   noShow: NoShowSheet,
   note: NoteSheet,
   quantities: QuantitiesSheet,
+  refund: ({ reservation, onClose }) => (
+    <RefundSheet
+      target={{ targetType: 'reservation', targetId: reservation.id }}
+      onClose={onClose}
+    />
+  ),
   resend: ResendSheet,
   undoCheckIn: UndoCheckInSheet,
 };

@@ -6,10 +6,12 @@ export type SheetName =
   | 'checkIn'
   | 'checkout'
   | 'discount'
+  | 'correctTender'
   | 'move'
   | 'noShow'
   | 'note'
   | 'quantities'
+  | 'refund'
   | 'resend'
   | 'undoCheckIn';
 

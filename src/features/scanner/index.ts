@@ -1,2 +1,3 @@
 export * from './CameraScanner';
 export * from './KeyboardScanner';
+export * from './CodeScannerSheet';

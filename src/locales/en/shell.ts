@@ -27,6 +27,8 @@ export const shell = {
     Customers: 'Customers',
     CheckIn: 'Check-in',
     CashDrawers: 'Cash drawers',
+    Sales: 'Sales',
+    GiftCards: 'Gift cards',
     Till: 'Till',
     Inventory: 'Inventory',
   },

@@ -29,3 +29,6 @@ export * from './team';
 export * from './tills';
 export * from './today';
 export * from './validation';
+export * from './giftCards';
+export * from './refunds';
+export * from './sales';

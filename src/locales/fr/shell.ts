@@ -27,6 +27,8 @@ export const shell = {
     Customers: 'Clients',
     CheckIn: 'Contrôle d’accès',
     CashDrawers: 'Suivi des caisses',
+    Sales: 'Ventes',
+    GiftCards: 'Cartes cadeaux',
     Till: 'Caisse',
     Inventory: 'Stocks',
   },

@@ -2,39 +2,17 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listReservationsInfiniteOptions } from '@/api';
-import {
-  EmptyState,
-  ListHeading,
-  PageHeader,
-  ScrollPage,
-  SearchField,
-  SplitView,
-} from '@/components';
-import { PagedList, usePagedQuery } from '@/features/data';
+import { EmptyState, PageHeader, ScrollPage, SearchField, SplitView } from '@/components';
+import { DayHeading, PagedList, usePagedQuery } from '@/features/data';
 import { ReservationDetail } from '@/features/reservation-detail';
 import { ReservationCard } from '@/features/reservations';
 import { SectionScreen } from '@/features/shell';
-import { useFormatter, useHasPermission, useToday, useWorkspace } from '@/features/workspace';
-import { countDaysBetween, type LocalDate } from '@/lib/dates';
+import { useHasPermission, useToday, useWorkspace } from '@/features/workspace';
 import type { PageProps } from '@/lib/navigation';
 import { useBreakpoint } from '@/lib/useBreakpoint';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 import { FilterChips, type Filters, hasFilters } from './components/FilterChips';
-
-function DayHeading({ date, today }: { date: LocalDate; today: LocalDate }): ReactElement {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatter();
-  const relativeNames: Record<number, string> = {
-    [-1]: t('common.yesterday'),
-    0: t('common.today'),
-    1: t('common.tomorrow'),
-  };
-  const style = date.slice(0, 4) === today.slice(0, 4) ? 'long' : 'full';
-  return (
-    <ListHeading title={relativeNames[countDaysBetween(today, date)] ?? formatDate(date, style)} />
-  );
-}
 
 export function ReservationsPage({ navigation }: PageProps<'Reservations'>): ReactElement {
   const { t } = useTranslation();

@@ -34,5 +34,6 @@ export const SETTINGS_ENTRIES: SettingsEntry[] = [
   { group: 'sales', icon: 'globe', title: 'onlineBooking.title', hint: 'onlineBooking.settingsHint', permissions: ['online_booking.manage'], route: 'OnlineBooking' },
   { group: 'sales', icon: 'credit-card', title: 'paymentProvider.title', hint: 'paymentProvider.settingsHint', permissions: ['payment_provider.manage'], route: 'PaymentProvider' },
   { group: 'sales', icon: 'rotate-ccw', title: 'linkRefunds.title', hint: 'linkRefunds.settingsHint', permissions: ['payment.refund'], route: 'LinkRefunds' },
+  { group: 'sales', icon: 'gift', title: 'shell.sections.GiftCards', hint: 'giftCards.settings.hint', permissions: ['catalog.manage'], route: 'GiftCardSettings' },
   { group: 'account', icon: 'key', title: 'pin.own.title', hint: 'pin.own.hint', route: 'OwnPin' },
 ];

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ReservationDetail } from '@/api';
 import { Column, type IconName, ListRow, OfflineBanner, Sheet } from '@/components';
+import { isCorrectable, useCanRefund } from '@/features/refunds';
 import { hasStarted } from '@/features/slots';
 import { useHasPermission } from '@/features/workspace';
 import { useCurrentTime } from '@/lib/useCurrentTime';
@@ -43,6 +44,12 @@ export function useReservationActions(reservation: ReservationDetail): Action[] 
       icon: 'user-x',
       isOffered: useHasPermission('ticket.scan') && status === 'confirmed',
       blockedReason: hasStarted(reservation.slot, now) ? undefined : t('errors.slot_not_started'),
+    },
+    {
+      sheetName: 'correctTender',
+      title: t('refunds.correct.title'),
+      icon: 'repeat',
+      isOffered: useCanRefund() && reservation.payments.some(isCorrectable),
     },
     {
       sheetName: 'cancel',

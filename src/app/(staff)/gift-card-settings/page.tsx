@@ -1,0 +1,67 @@
+import { useQuery } from '@tanstack/react-query';
+import { useFormik } from 'formik';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import {
+  getGiftCardSettingsOptions,
+  type GiftCardSettingsResponse,
+  updateGiftCardSettingsMutation,
+} from '@/api';
+import { FormTextField, Notice, Section } from '@/components';
+import { QueryPage, useWrite } from '@/features/data';
+import { DetailScreen, FormPage } from '@/features/shell';
+import { createIntegerSchema } from '@/lib/validation';
+
+const SCHEMA = object({ validityMonths: createIntegerSchema(1, 120) });
+
+type SettingsFormProps = { settings: GiftCardSettingsResponse; onReload(): void };
+
+function SettingsForm({ settings, onReload }: SettingsFormProps): ReactElement {
+  const { t } = useTranslation();
+  const [{ version, validityMonths }] = useState(settings);
+  const write = useWrite(updateGiftCardSettingsMutation(), {
+    updatedQueryKey: getGiftCardSettingsOptions().queryKey,
+    onReload,
+  });
+  const form = useFormik({
+    initialValues: { validityMonths: String(validityMonths) },
+    validationSchema: SCHEMA,
+    onSubmit: async (values) =>
+      write.submit({ body: { version, validityMonths: Number(values.validityMonths) } }),
+  });
+  return (
+    <FormPage form={form} isPending={write.isPending} isSaved={write.isSuccess}>
+      <Section title={t('giftCards.settings.validity')}>
+        <FormTextField
+          name="validityMonths"
+          label={t('giftCards.settings.validFor')}
+          hint={t('giftCards.settings.validForHint')}
+          kind="integer"
+          unit={t('giftCards.settings.months')}
+        />
+        <Notice message={t('giftCards.settings.notice')} />
+      </Section>
+    </FormPage>
+  );
+}
+
+export function GiftCardSettingsPage(): ReactElement {
+  const { t } = useTranslation();
+  const query = useQuery(getGiftCardSettingsOptions());
+  const [reloadCount, setReloadCount] = useState(0);
+  return (
+    <DetailScreen title={t('shell.sections.GiftCards')}>
+      <QueryPage query={query}>
+        {(settings) => (
+          <SettingsForm
+            key={reloadCount}
+            settings={settings}
+            onReload={() => setReloadCount(reloadCount + 1)}
+          />
+        )}
+      </QueryPage>
+    </DetailScreen>
+  );
+}

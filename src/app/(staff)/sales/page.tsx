@@ -1,0 +1,127 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listSalesInfiniteOptions, type SaleSummary } from '@/api';
+import {
+  EmptyState,
+  IconButton,
+  PageHeader,
+  ScrollPage,
+  SearchField,
+  SplitView,
+} from '@/components';
+import { DayHeading, PagedList, usePagedQuery } from '@/features/data';
+import { SaleDetail } from '@/features/sale-detail';
+import { CodeScannerSheet } from '@/features/scanner';
+import { SectionScreen } from '@/features/shell';
+import { useToday, useWorkspace } from '@/features/workspace';
+import { type LocalDate, toBusinessDate } from '@/lib/dates';
+import type { PageProps } from '@/lib/navigation';
+import { useBreakpoint } from '@/lib/useBreakpoint';
+import { useDebouncedValue } from '@/lib/useDebouncedValue';
+
+import { SaleCard } from './components/SaleCard';
+import { type Filters, hasFilters, SaleFilters } from './components/SaleFilters';
+
+export function SalesPage({ navigation }: PageProps<'Sales'>): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet } = useBreakpoint();
+  const today = useToday();
+  const { id: locationId, timezone } = useWorkspace().location;
+  const [searchText, setSearchText] = useState('');
+  const [filters, setFilters] = useState<Filters>({});
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [isScanning, setIsScanning] = useState(false);
+  const search = useDebouncedValue(searchText.trim());
+  const query = usePagedQuery(
+    listSalesInfiniteOptions({ query: { locationId, search, ...filters } }),
+  );
+
+  function getDate(sale: SaleSummary): LocalDate {
+    return toBusinessDate(sale.createdAt, timezone);
+  }
+
+  function clearFilters(): void {
+    setSearchText('');
+    setFilters({});
+  }
+
+  const emptyState =
+    search || hasFilters(filters) ? (
+      <EmptyState
+        icon="search"
+        title={t('common.nothingMatches')}
+        message={t('sales.noMatchMessage')}
+        action={{ label: t('common.clearFilters'), variant: 'secondary', onPress: clearFilters }}
+      />
+    ) : (
+      <EmptyState
+        icon="file-text"
+        title={t('sales.emptyTitle')}
+        message={t('sales.emptyMessage')}
+      />
+    );
+  const detailPane = selectedId ? (
+    <SaleDetail saleId={selectedId} />
+  ) : (
+    <ScrollPage>
+      <EmptyState
+        icon="file-text"
+        title={t('sales.selectTitle')}
+        message={t('sales.selectMessage')}
+      />
+    </ScrollPage>
+  );
+
+  return (
+    <SectionScreen title={t('shell.sections.Sales')}>
+      <SplitView detail={isTablet && detailPane}>
+        <PageHeader>
+          <SearchField
+            placeholder={t('sales.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+            action={
+              <IconButton
+                icon="maximize"
+                label={t('sales.scan')}
+                color="primary"
+                requiresConnection
+                onPress={() => setIsScanning(true)}
+              />
+            }
+          />
+          <SaleFilters filters={filters} onChange={setFilters} />
+        </PageHeader>
+        <PagedList
+          query={query}
+          emptyState={emptyState}
+          renderItem={(sale, previous) => (
+            <>
+              {(!previous || getDate(sale) !== getDate(previous)) && (
+                <DayHeading date={getDate(sale)} today={today} />
+              )}
+              <SaleCard
+                sale={sale}
+                isSelected={isTablet && sale.id === selectedId}
+                onPress={() =>
+                  isTablet
+                    ? setSelectedId(sale.id)
+                    : navigation.navigate('Sale', { saleId: sale.id })
+                }
+              />
+            </>
+          )}
+        />
+      </SplitView>
+      {isScanning && (
+        <CodeScannerSheet
+          title={t('sales.scan')}
+          hint={t('sales.scanHint')}
+          onScan={setSearchText}
+          onClose={() => setIsScanning(false)}
+        />
+      )}
+    </SectionScreen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type GiftCardEntryKind, type GiftCardEntryResponse, sdk } from '@/api';
+import { getProblem } from '@/api/errors';
+import { EmptyState, type IconName, ListRow, Section, Skeleton, Text } from '@/components';
+import { QueryView } from '@/features/data';
+import { useFormatter } from '@/features/workspace';
+import { joinDetails } from '@/lib/text';
+
+import { GiftCardFace } from './GiftCardFace';
+
+const ENTRY_ICONS: Record<GiftCardEntryKind, IconName> = {
+  issue: 'gift',
+  debit: 'shopping-bag',
+  credit: 'corner-up-left',
+  withdrawal: 'x-circle',
+};
+
+function EntryRow({ entry }: { entry: GiftCardEntryResponse }): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney, formatDateTime } = useFormatter();
+  const isCredit = entry.amountCents > 0;
+  return (
+    <ListRow
+      icon={ENTRY_ICONS[entry.kind]}
+      title={t(`giftCards.entries.${entry.kind}`)}
+      subtitle={joinDetails(formatDateTime(entry.createdAt), entry.locationName, entry.memberName)}
+      trailing={
+        <Text variant="bodyStrong" color={isCredit ? 'success' : 'textPrimary'} tabular>
+          {`${isCredit ? '+' : '−'} ${formatMoney(Math.abs(entry.amountCents))}`}
+        </Text>
+      }
+    />
+  );
+}
+
+/** Looks a code up, and shows the card with every change of its balance. */
+export function GiftCardDetail({ code }: { code: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useQuery({
+    queryKey: [{ tags: ['gift_cards'] }, 'giftCard', code],
+    queryFn: async () => (await sdk.lookUpGiftCard({ body: { code }, throwOnError: true })).data,
+    gcTime: 0,
+  });
+  if (getProblem(query.error)?.code === 'gift_card_unknown') {
+    return (
+      <EmptyState
+        icon="help-circle"
+        variant="error"
+        title={t('giftCards.unknownTitle')}
+        message={t('giftCards.unknownMessage')}
+      />
+    );
+  }
+  return (
+    <QueryView query={query} skeleton={<Skeleton cardCount={2} lineCount={4} />}>
+      {(giftCard) => (
+        <>
+          <GiftCardFace giftCard={giftCard} />
+          <Section title={t('giftCards.history')}>
+            {giftCard.entries.map((entry) => (
+              <EntryRow key={entry.id} entry={entry} />
+            ))}
+          </Section>
+        </>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './GiftCardDetail';
+export * from './GiftCardFace';

@@ -1,0 +1,2 @@
+export * from './CorrectTenderSheet';
+export * from './RefundSheet';

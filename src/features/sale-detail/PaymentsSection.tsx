@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PaymentMethod, PaymentResponse, SaleDetail } from '@/api';
+import { type IconName, ListRow, Section, Text, TextButton, TotalRow } from '@/components';
+import { CorrectTenderSheet, isCorrectable, useCanRefund } from '@/features/refunds';
+import { useFormatter } from '@/features/workspace';
+import { joinDetails } from '@/lib/text';
+
+const METHOD_ICONS: Record<PaymentMethod, IconName> = {
+  card: 'credit-card',
+  cash: 'euro',
+  cheque: 'edit-3',
+  giftcard: 'gift',
+  link: 'link',
+  terminal: 'tablet',
+  transfer: 'repeat',
+  voucher: 'sun',
+};
+
+function PaymentRow({ payment }: { payment: PaymentResponse }): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney, formatDateTime } = useFormatter();
+  const { method, kind, amountCents, changeCents, excessCents, externalRef } = payment;
+  const isPending = payment.status === 'pending';
+  const receivedColor = isPending ? 'warning' : 'success';
+  return (
+    <ListRow
+      icon={kind === 'payment' ? METHOD_ICONS[method] : 'corner-up-left'}
+      title={joinDetails(
+        kind !== 'payment' && t(`checkout.kinds.${kind}`),
+        t(`checkout.methods.${method}`),
+      )}
+      subtitle={joinDetails(
+        isPending ? t('checkout.pending') : formatDateTime(payment.createdAt),
+        externalRef && (method === 'giftcard' ? `··${externalRef}` : externalRef),
+        changeCents > 0 && t('sales.change', { amount: formatMoney(changeCents) }),
+        excessCents > 0 && t('sales.voucherExcess', { amount: formatMoney(excessCents) }),
+        payment.reason,
+      )}
+      trailing={
+        <Text variant="bodyStrong" color={amountCents < 0 ? 'textPrimary' : receivedColor} tabular>
+          {amountCents < 0 ? `− ${formatMoney(-amountCents)}` : formatMoney(amountCents)}
+        </Text>
+      }
+    />
+  );
+}
+
+export function PaymentsSection({ sale }: { sale: SaleDetail }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const [isCorrecting, setIsCorrecting] = useState(false);
+  const canCorrect = useCanRefund() && sale.payments.some(isCorrectable);
+  const payments = sale.payments.filter(({ status }) => status !== 'failed');
+  const { balanceCents } = sale;
+  if (payments.length === 0) return null;
+  return (
+    <Section
+      title={t('reservations.payments')}
+      action={
+        canCorrect && (
+          <TextButton
+            label={t('refunds.correct.action')}
+            requiresConnection
+            onPress={() => setIsCorrecting(true)}
+          />
+        )
+      }
+    >
+      {payments.map((payment) => (
+        <PaymentRow key={payment.id} payment={payment} />
+      ))}
+      {balanceCents !== 0 && (
+        <TotalRow
+          variant="due"
+          label={t(`reservations.balance.${balanceCents > 0 ? 'dueLabel' : 'toRefundLabel'}`)}
+          value={formatMoney(Math.abs(balanceCents))}
+        />
+      )}
+      {isCorrecting && (
+        <CorrectTenderSheet payments={sale.payments} onClose={() => setIsCorrecting(false)} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,28 @@
+export const giftCards = {
+  code: 'Gift card code',
+  emptyMessage: 'Scan the card or type its 15-character code to see its balance and history.',
+  emptyTitle: 'Check a gift card',
+  entries: {
+    credit: 'Refunded to the card',
+    debit: 'Spent',
+    issue: 'Issued',
+    withdrawal: 'Purchase refunded',
+  },
+  expiredOn: 'Expired on {{date}}',
+  history: 'History',
+  initialValue: 'left of {{amount}}',
+  scan: 'Scan a gift card',
+  scanHint: 'Point at the gift card’s QR code',
+  settings: {
+    hint: 'How long they stay valid',
+    months: 'months',
+    notice: 'Cards already sold keep their date. A refund to an expired card renews it.',
+    validFor: 'A new card is valid for',
+    validForHint: 'Counted from the day it is sold, at all your locations.',
+    validity: 'Validity',
+  },
+  status: { expired: 'Expired', spent: 'Empty', valid: 'Valid' },
+  unknownMessage: 'Check the code. It has 15 characters, and never contains 0, 1, I or O.',
+  unknownTitle: 'No gift card has this code',
+  validUntil: 'Valid until {{date}}',
+};
