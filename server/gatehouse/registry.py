@@ -27,7 +27,9 @@ from gatehouse.core.rate_limits import delete_expired_rate_limit_counters
 from gatehouse.customer_history.router import router as customer_history_router
 from gatehouse.customers.router import router as customers_router
 from gatehouse.daily_plan.router import router as daily_plan_router
-from gatehouse.documents import models as document_models  # noqa: F401
+from gatehouse.documents import mail as document_mail
+from gatehouse.documents.integrity import check_credited_amounts, check_document_numbers
+from gatehouse.documents.router import router as documents_router
 from gatehouse.files.router import router as files_router
 from gatehouse.files.service import delete_unattached_files
 from gatehouse.gift_cards.integrity import check_gift_card_balances
@@ -79,6 +81,7 @@ ROUTERS = [
     cash_reports_router,
     gift_cards_router,
     sales_router,
+    documents_router,
     checkout_router,
     admission_router,
     receipts_router,
@@ -93,6 +96,7 @@ JOB_HANDLERS: dict[str, JobHandler] = {
     sign_in.SEND_CODE_JOB: sign_in.send_code,
     EXPIRE_SALE_JOB: expire_sale,
     receipt_mail.SEND_MAIL_JOB: receipt_mail.send_receipts_mail,
+    document_mail.SEND_DOCUMENT_JOB: document_mail.send_document_mail,
     invitations.SEND_INVITATION_JOB: invitations.send_invitation,
     reservation_mail.SEND_MAIL_JOB: reservation_mail.send_reservation_mail,
     holds.RELEASE_HOLDS_JOB: holds.run_release_job,
@@ -123,4 +127,6 @@ INTEGRITY_CHECKS: list[IntegrityCheck] = [
     check_bill_amounts,
     check_payment_amounts,
     check_gift_card_balances,
+    check_document_numbers,
+    check_credited_amounts,
 ]

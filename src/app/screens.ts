@@ -19,6 +19,10 @@ import { SlotRangePage } from './(staff)/closures/slotRange';
 import { CustomerPage } from './(staff)/customers/detail/page';
 import { CustomerEditPage } from './(staff)/customers/edit/page';
 import { CustomersPage } from './(staff)/customers/page';
+import { DocumentPage } from './(staff)/document/page';
+import { DocumentEditPage } from './(staff)/document-edit/page';
+import { DocumentSettingsPage } from './(staff)/document-settings/page';
+import { DocumentsPage } from './(staff)/documents/page';
 import { LowStockBadge } from './(staff)/inventory/components/LowStockBadge';
 import { InventoryPage } from './(staff)/inventory/page';
 import { LocationEditorPage } from './(staff)/locations/editor';
@@ -89,6 +93,13 @@ export const SECTIONS: { [Name in keyof SectionParams]: SectionDefinition<Name> 
     permissions: ['ticket.scan'],
     icon: 'maximize',
     group: 'frontDesk',
+  },
+  Documents: {
+    page: DocumentsPage,
+    path: 'documents',
+    permissions: ['document.manage'],
+    icon: 'file-text',
+    group: 'manage',
   },
   Till: {
     page: TillPage,
@@ -219,6 +230,13 @@ export const DETAILS: { [Name in keyof DetailParams]: ScreenDefinition<Name> } =
   NewClosure: { page: NewClosurePage, path: 'new-closure', permissions: ['slot.close'] },
   SlotRange: { page: SlotRangePage, path: 'close-sessions', permissions: ['slot.close'] },
   NewSlot: { page: NewSlotPage, path: 'new-session', permissions: ['slot.manage'] },
+  Document: { page: DocumentPage, path: 'documents/:documentId', permissions: ['document.manage'] },
+  DocumentEdit: { page: DocumentEditPage, path: 'draft', permissions: ['document.manage'] },
+  DocumentSettings: {
+    page: DocumentSettingsPage,
+    path: 'settings/invoicing',
+    permissions: ['document.manage'],
+  },
   Slot: { page: SlotPage, path: 'sessions/:slotId', permissions: ['slot.view'] },
   Reservation: {
     page: ReservationPage,

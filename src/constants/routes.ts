@@ -10,11 +10,15 @@ export type SectionParams = {
   Inventory: undefined;
   Schedule: undefined;
   Customers: undefined;
+  Documents: undefined;
   Settings: undefined;
 };
 
 /** The screens that are pushed above a section. */
 export type DetailParams = {
+  Document: { documentId: string };
+  DocumentEdit: { documentId?: string; type?: 'quote' | 'purchase_order' | 'invoice' } | undefined;
+  DocumentSettings: undefined;
   Organization: undefined;
   Team: undefined;
   Member: { memberId: string };

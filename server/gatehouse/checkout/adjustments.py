@@ -9,11 +9,13 @@ from gatehouse.checkout.schemas import ReservationDiscount
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
 from gatehouse.core.errors import InvalidFieldError
+from gatehouse.documents.credit_notes import credit_reduced_lines
 from gatehouse.reservations.editing import lock_for_edit
 
 
 async def complete_adjustment(ledger: Ledger) -> None:
     """Runs once after every edit, discount, refund or cancellation that can change line totals."""
+    await credit_reduced_lines(ledger)
     for bill_id in ledger.bills:
         ledger.context.publish_change(Entity.BILL, bill_id, ledger.location.id)
 

@@ -7,24 +7,23 @@ from gatehouse.billing.pricing import compute_vat_totals
 from gatehouse.billing.refunds import compute_refundable_amount
 from gatehouse.billing.service import describe_ledger_payments, get_full_labels
 from gatehouse.billing.tenders import compute_payable_amount
+from gatehouse.checkout.invoice_target import InvoiceTarget
 from gatehouse.checkout.schemas import PaymentTargetResponse, TargetLine
 from gatehouse.checkout.targets import PaymentTarget, ReservationTarget, SaleTarget
 from gatehouse.core.context import Context
-from gatehouse.core.errors import NotFoundError
 from gatehouse.core.permissions import Permission
 from gatehouse.customers.models import Customer
 
 TARGET_TYPES: dict[PaymentTargetType, type[PaymentTarget]] = {
     PaymentTargetType.SALE: SaleTarget,
     PaymentTargetType.RESERVATION: ReservationTarget,
+    PaymentTargetType.INVOICE: InvoiceTarget,
 }
 
 
 async def load_target(
     context: Context, target_type: PaymentTargetType, target_id: UUID, *, lock: bool
 ) -> PaymentTarget:
-    if target_type not in TARGET_TYPES:
-        raise NotFoundError(entity=target_type, id=target_id)
     return await TARGET_TYPES[target_type].load(context, target_id, lock=lock)
 
 

@@ -27,6 +27,7 @@ class Entity(StrEnum):
     ACTIVITY = "activity"
     BILL = "bill"
     CUSTOMER = "customer"
+    DOCUMENT = "document"
     GIFT_CARD = "gift_card"
     PAYMENT = "payment"
     SALE = "sale"

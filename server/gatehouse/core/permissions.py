@@ -39,6 +39,8 @@ class Permission(StrEnum):
     CUSTOMER_VIEW = "customer.view"
     CUSTOMER_EDIT = "customer.edit"
 
+    DOCUMENT_MANAGE = "document.manage"
+
     INVENTORY_VIEW = "inventory.view"
     INVENTORY_MANAGE = "inventory.manage"
 
@@ -85,6 +87,7 @@ MANAGER_PERMISSIONS = CASHIER_PERMISSIONS | {
     Permission.RESERVATION_OVERRIDE_CAPACITY,
     Permission.TICKET_UNDO_CHECK_IN,
     Permission.INVENTORY_MANAGE,
+    Permission.DOCUMENT_MANAGE,
     Permission.PAYMENT_REFUND,
     Permission.SALE_DISCOUNT,
     Permission.JOURNAL_VIEW,

@@ -13,6 +13,7 @@ from sqlalchemy import (
     cast,
     func,
     select,
+    type_coerce,
 )
 
 from gatehouse.billing.models import Bill
@@ -58,10 +59,13 @@ OVERPAID_CENTS = func.greatest(
 CREDITED_CENTS = case((IS_SENT_INVOICE, Document.total_cents - UNCREDITED_CENTS), else_=0)
 # Negative when money is to be refunded.
 BALANCE_CENTS = case((IS_SENT_INVOICE, UNPAID_CENTS - OVERPAID_CENTS), else_=0)
-EFFECTIVE_STATUS = case(
-    (~IS_SENT_INVOICE, Document.status),
-    (IS_CREDITED_IN_FULL, DocumentStatus.CANCELLED.value),
-    (UNPAID_CENTS == 0, DocumentStatus.PAID.value),
-    (RECEIVED_CENTS > 0, DocumentStatus.PARTIALLY_PAID.value),
-    else_=Document.status,
+EFFECTIVE_STATUS = type_coerce(
+    case(
+        (~IS_SENT_INVOICE, Document.status),
+        (IS_CREDITED_IN_FULL, DocumentStatus.CANCELLED.value),
+        (UNPAID_CENTS == 0, DocumentStatus.PAID.value),
+        (RECEIVED_CENTS > 0, DocumentStatus.PARTIALLY_PAID.value),
+        else_=Document.status,
+    ),
+    Document.status.type,
 )

@@ -16,6 +16,7 @@ router = create_router("files")
 
 UPLOAD_PERMISSIONS = (
     Permission.CATALOG_MANAGE,
+    Permission.DOCUMENT_MANAGE,
     Permission.ORGANIZATION_MANAGE,
 )
 

@@ -100,7 +100,12 @@ async def reserve_capacity(
 async def build_staff_reservation(
     context: Context, request: ReservationCreate
 ) -> ReservationAggregate:
-    """Write a confirmed reservation with its tickets. The caller must then `reserve_capacity`."""
+    """Write a reservation, with its tickets unless it awaits a quote.
+
+    The caller must then `reserve_capacity`.
+    """
+    if request.awaits_quote:
+        context.actor.check_permission(Permission.DOCUMENT_MANAGE)
     slot = await context.get_record(Slot, request.slot_id)
     customer = await context.get_record(Customer, request.customer_id)
     aggregate = await build_reservation(
@@ -109,10 +114,10 @@ async def build_staff_reservation(
         sum_quantities(request.lines),
         customer_id=customer.id,
         source=ReservationSource.STAFF,
-        status=ReservationStatus.CONFIRMED,
+        status=ReservationStatus.PENDING if request.awaits_quote else ReservationStatus.CONFIRMED,
         note=request.note,
     )
-    if customer.email:
+    if customer.email and not request.awaits_quote:
         schedule_tickets_mail(context, aggregate.reservation.id)
     return aggregate
 

@@ -57,6 +57,9 @@ class ReservationCreate(RequestModel):
     customer_id: UUID
     lines: Participants
     note: MultilineText = ""
+    awaits_quote: Annotated[
+        StrictBool, Field(description="Keeps it pending until a quote that covers it is accepted.")
+    ] = False
     override_capacity: StrictBool = False
 
 

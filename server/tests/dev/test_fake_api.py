@@ -2,6 +2,7 @@ import pytest
 from httpx import ASGITransport, AsyncClient
 
 from gatehouse_dev.fake_api.app import create_fake_app
+from tests.support.documents import build_invoice_payment, build_line
 from tests.support.factories import build_payment, create_customer, get_json, post_json
 
 
@@ -28,6 +29,17 @@ async def test_payment_lowers_the_balance(client, reservation):
     await post_json(client, "/payments", **build_payment(reservation, 2000))
 
     assert (await get_json(client, f"/reservations/{reservation['id']}"))["balanceCents"] == 3000
+
+
+async def test_sent_invoice_is_partially_paid(client, reservation):
+    ids = {name: reservation[name] for name in ("locationId", "customerId")}
+    draft = await post_json(client, "/documents", type="invoice", lines=[build_line(30000)], **ids)
+    await post_json(client, f"/documents/{draft['id']}/send", version=1)
+
+    await post_json(client, "/payments", **build_invoice_payment(draft, 10000))
+
+    [invoice] = (await get_json(client, "/documents", locationId=ids["locationId"]))["items"]
+    assert (invoice["status"], invoice["balanceCents"]) == ("partially_paid", 20000)
 
 
 async def test_issued_ticket_scans_as_valid(client, reservation):

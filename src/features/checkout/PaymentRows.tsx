@@ -14,13 +14,18 @@ type PaymentRowsProps = {
 
 function PaymentRow(props: { payment: PaymentResponse; hidesDate?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney, formatDateTime } = useFormatter();
+  const { formatMoney, formatDate, formatDateTime } = useFormatter();
   const { method, kind, status, amountCents, excessCents, externalRef, createdAt } = props.payment;
   const methodName = t(`checkout.methods.${method}`);
+  // A transfer is recorded after the day on which the bank received it.
+  const dateText =
+    method === 'transfer'
+      ? formatDate(props.payment.businessDate, 'short')
+      : formatDateTime(createdAt);
   const label = joinDetails(
     kind !== 'payment' && t(`checkout.kinds.${kind}`),
     method === 'giftcard' && externalRef ? `${methodName} ··${externalRef}` : methodName,
-    status === 'pending' ? t('checkout.pending') : !props.hidesDate && formatDateTime(createdAt),
+    status === 'pending' ? t('checkout.pending') : !props.hidesDate && dateText,
   );
   const amount = formatMoney(Math.abs(amountCents - excessCents));
   if (status === 'pending') return <AmountRow label={label} value={amount} color="warning" />;

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { ReservationDetail as Reservation } from '@/api';
 import { Button, Footer, ScrollPage } from '@/components';
+import { HistorySection } from '@/features/audit/HistorySection';
+import { DocumentsSection } from '@/features/documents';
 import { CheckoutSheet } from '@/features/checkout';
 import { QueryPage, useRefresh } from '@/features/data';
 import { CorrectTenderSheet, RefundSheet } from '@/features/refunds';
@@ -16,7 +18,6 @@ import { useFormatter, useHasPermission, useRecordLocation, useToday } from '@/f
 import { useCurrentTime } from '@/lib/useCurrentTime';
 
 import { CustomerCard } from './sections/CustomerCard';
-import { HistorySection } from './sections/HistorySection';
 import { ParticipantsSection } from './sections/ParticipantsSection';
 import { PaymentsSection } from './sections/PaymentsSection';
 import { SlotSection } from './sections/SlotSection';
@@ -62,6 +63,14 @@ const SHEETS: Record<SheetName, ComponentType<SheetProps>> = {
   undoCheckIn: UndoCheckInSheet,
 };
 
+/** A pending sale or online booking is settled by its payment, and not by a document. */
+function listDocumentTypes(reservation: Reservation): ('quote' | 'invoice')[] {
+  const { status, source, isGroup, totalCents, balanceCents } = reservation;
+  if (status === 'pending') return source === 'staff' ? ['quote'] : [];
+  if (!totalCents) return [];
+  return isGroup && status === 'confirmed' && balanceCents ? ['quote', 'invoice'] : ['invoice'];
+}
+
 function LoadedReservation({ reservation }: { reservation: Reservation }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
@@ -84,8 +93,13 @@ function LoadedReservation({ reservation }: { reservation: Reservation }): React
         <SlotSection {...sectionProps} />
         <ParticipantsSection {...sectionProps} />
         <PaymentsSection {...sectionProps} />
+        <DocumentsSection
+          subject={{ reservationId: reservation.id }}
+          customerId={reservation.customerId}
+          offeredTypes={listDocumentTypes(reservation)}
+        />
         <TicketsSection {...sectionProps} />
-        <HistorySection {...sectionProps} />
+        <HistorySection entries={reservation.history} />
       </ScrollPage>
       {(canCheckIn || canTakePayment) && (
         <Footer>

@@ -25,6 +25,7 @@ export const shell = {
     Reservations: 'Reservations',
     Schedule: 'Schedule',
     Customers: 'Customers',
+    Documents: 'Quotes & invoices',
     CheckIn: 'Check-in',
     CashDrawers: 'Cash drawers',
     Sales: 'Sales',

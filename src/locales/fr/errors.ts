@@ -17,6 +17,16 @@ export const errors = {
   image_invalid: 'Ce fichier n’est pas une image. Choisissez un JPEG, PNG ou WebP.',
   image_too_large:
     'Cette image est trop grande. Choisissez-en une de moins de {{maxMegapixels}} mégapixels.',
+  already_invoiced: 'Ceci figure déjà sur la facture {{number}}. Annulez-la d’abord par un avoir.',
+  attachment_limit_reached: 'Un document accepte {{maxCount}} fichiers au plus.',
+  awaiting_payment:
+    'Cette vente ou cette réservation en ligne doit être réglée avant de figurer sur un document.',
+  credit_exceeds_invoice: 'Il ne reste que {{uncreditedCents}} à créditer sur cette ligne.',
+  document_already_converted: 'Un autre document fait déjà suite à celui-ci.',
+  document_date_passed:
+    'Sa date d’échéance ou de validité est passée. Modifiez d’abord le brouillon.',
+  document_empty: 'Ajoutez au moins une ligne avant l’envoi.',
+  document_status_conflict: 'Le statut de ce document ne le permet plus.',
   idempotency_key_reused:
     'Cette demande a déjà été envoyée avec d’autres valeurs. Vérifiez avant de réessayer.',
   invalid_request:

@@ -8,6 +8,8 @@ export * from './common';
 export * from './customers';
 export * from './discounts';
 export * from './drawers';
+export * from './documentEditor';
+export * from './documents';
 export * from './errors';
 export * from './files';
 export * from './inventory';

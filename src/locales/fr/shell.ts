@@ -25,6 +25,7 @@ export const shell = {
     Reservations: 'Réservations',
     Schedule: 'Planning',
     Customers: 'Clients',
+    Documents: 'Devis et factures',
     CheckIn: 'Contrôle d’accès',
     CashDrawers: 'Suivi des caisses',
     Sales: 'Ventes',

@@ -12,6 +12,7 @@ from gatehouse.jobs.models import Job
 from gatehouse.organizations.models import Organization
 from gatehouse_dev.demo.bookings import seed_bookings
 from gatehouse_dev.demo.customers import seed_customers
+from gatehouse_dev.demo.documents import seed_documents
 from gatehouse_dev.demo.inventory import seed_inventory
 from gatehouse_dev.demo.online_booking import seed_online_booking
 from gatehouse_dev.demo.opening_hours import seed_opening_hours
@@ -35,6 +36,7 @@ STEPS = [
     seed_bookings,
     seed_online_booking,
     seed_sales,
+    seed_documents,
 ]
 
 

@@ -1,4 +1,4 @@
-"""Payments of sales and reservations, served from memory. Every tender succeeds at once."""
+"""Payments of sales, reservations and invoices, from memory. Every tender succeeds at once."""
 
 from uuid import UUID
 
@@ -9,7 +9,10 @@ from gatehouse.billing.schemas import PaymentResponse
 from gatehouse.checkout.schemas import PaymentCreate, PaymentTargetResponse
 from gatehouse.core.clock import get_current_time, to_business_date
 from gatehouse.core.database import generate_id
+from gatehouse.documents.models import DocumentStatus
+from gatehouse.documents.schemas import DocumentDetail
 from gatehouse.inventory.models import MovementKind
+from gatehouse.reservations.schemas import ReservationDetail
 from gatehouse.sales.models import SaleStatus
 from gatehouse.sales.schemas import SaleDetail
 from gatehouse_dev.fake_api.front_desk import FakeStore
@@ -17,6 +20,14 @@ from gatehouse_dev.fake_api.inventory import add_movement
 from gatehouse_dev.fake_api.store import TIMEZONE, Store
 
 router = APIRouter()
+
+
+def find_target(store: Store, target_id: UUID) -> SaleDetail | DocumentDetail | ReservationDetail:
+    return (
+        store.sales.get(target_id)
+        or store.documents.get(target_id)
+        or store.reservations[target_id]
+    )
 
 
 def settle_sale(store: Store, sale: SaleDetail) -> None:
@@ -31,7 +42,7 @@ def settle_sale(store: Store, sale: SaleDetail) -> None:
 async def get_payment_target(
     target_type: PaymentTargetType, target_id: UUID, store: FakeStore
 ) -> PaymentTargetResponse:
-    target = store.sales.get(target_id) or store.reservations[target_id]
+    target = find_target(store, target_id)
     return PaymentTargetResponse.from_record(
         target,
         target_type=target_type,
@@ -69,10 +80,14 @@ async def create_payment(body: PaymentCreate, store: FakeStore) -> PaymentRespon
         member_id=store.member.id,
         created_at=now,
     )
-    target = store.sales.get(body.target_id) or store.reservations[body.target_id]
+    target = find_target(store, body.target_id)
     target.payments.append(payment)
     target.paid_cents = sum(item.amount_cents for item in target.payments)
     target.balance_cents = (target.total_cents or 0) - target.paid_cents
     if isinstance(target, SaleDetail):
         settle_sale(store, target)
+    elif isinstance(target, DocumentDetail):
+        target.status = (
+            DocumentStatus.PARTIALLY_PAID if target.balance_cents > 0 else DocumentStatus.PAID
+        )
     return payment

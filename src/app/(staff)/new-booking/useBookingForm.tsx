@@ -26,6 +26,7 @@ export type BookingValues = {
   phone: string;
   email: string;
   note: string;
+  awaitsQuote: boolean;
 };
 
 const NEW_CUSTOMER_SCHEMA = object({
@@ -60,11 +61,17 @@ export function useBookingForm(initialSlotId = ''): BookingForm {
   });
 
   function submitReservation(
-    { slotId, quantities, note }: BookingValues,
+    { slotId, quantities, note, awaitsQuote }: BookingValues,
     customer: CustomerResponse,
   ): void {
     reservationWrite.submit({
-      body: { slotId, customerId: customer.id, lines: toLineQuantities(quantities), note },
+      body: {
+        slotId,
+        customerId: customer.id,
+        lines: toLineQuantities(quantities),
+        note,
+        awaitsQuote,
+      },
     });
   }
 
@@ -77,6 +84,7 @@ export function useBookingForm(initialSlotId = ''): BookingForm {
       phone: '',
       email: '',
       note: '',
+      awaitsQuote: false,
     },
     validationSchema: () =>
       lazy(({ customer }: BookingValues) =>

@@ -36,4 +36,5 @@ export const SETTINGS_ENTRIES: SettingsEntry[] = [
   { group: 'sales', icon: 'rotate-ccw', title: 'linkRefunds.title', hint: 'linkRefunds.settingsHint', permissions: ['payment.refund'], route: 'LinkRefunds' },
   { group: 'sales', icon: 'gift', title: 'shell.sections.GiftCards', hint: 'giftCards.settings.hint', permissions: ['catalog.manage'], route: 'GiftCardSettings' },
   { group: 'account', icon: 'key', title: 'pin.own.title', hint: 'pin.own.hint', route: 'OwnPin' },
+  { group: 'sales', icon: 'file-text', title: 'documents.settings.title', hint: 'documents.settings.hint', permissions: ['document.manage'], route: 'DocumentSettings' },
 ];

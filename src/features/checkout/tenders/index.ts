@@ -6,6 +6,7 @@ import { CashTender } from './CashTender';
 import { ChequeTender } from './ChequeTender';
 import { GiftCardTender } from './GiftCardTender';
 import { ReaderTender } from './ReaderTender';
+import { TransferTender } from './TransferTender';
 import { VoucherTender } from './VoucherTender';
 
 /** The tenders that Checkout offers for `target`, in the order of their tiles. */
@@ -19,6 +20,12 @@ export function useTenders(target: PaymentTargetResponse): TenderDefinition[] {
     { method: 'cheque', icon: 'edit-3', Form: ChequeTender, opensDrawer: true },
     { method: 'terminal', icon: 'tablet', Form: ReaderTender },
     { method: 'link', icon: 'link', Form: PaymentLinkPanel, isOffered: hasPaymentProvider },
+    {
+      method: 'transfer',
+      icon: 'repeat',
+      Form: TransferTender,
+      isOffered: target.targetType !== 'sale',
+    },
   ];
   return tenders.filter(({ isOffered = true }) => isOffered);
 }

@@ -8,13 +8,14 @@ import {
   Card,
   Column,
   FormTextField,
+  FormToggle,
   ListRow,
   Section,
   Tag,
   TextButton,
 } from '@/components';
 import { computeRatesTotal, countParticipants, MIN_GROUP_SIZE } from '@/features/reservations';
-import { useFormatter } from '@/features/workspace';
+import { useFormatter, useHasPermission } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
 
 import type { BookingValues } from '../useBookingForm';
@@ -23,7 +24,9 @@ import { SlotSummary, type StepProps } from './SlotSummary';
 export function SummaryStep(props: StepProps & { onChangeCustomer(): void }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  const { customer, quantities } = useFormikContext<BookingValues>().values;
+  const { customer, quantities, awaitsQuote } = useFormikContext<BookingValues>().values;
+  const isGroup = countParticipants(quantities) >= MIN_GROUP_SIZE;
+  const offersQuote = useHasPermission('document.manage') && (isGroup || awaitsQuote);
   return (
     <>
       <Section
@@ -58,9 +61,7 @@ export function SummaryStep(props: StepProps & { onChangeCustomer(): void }): Re
       <SlotSummary slot={props.slot} onChangeSlot={props.onChangeSlot} />
       <Section
         title={t('booking.steps.participants')}
-        action={
-          countParticipants(quantities) >= MIN_GROUP_SIZE && <Tag label={t('reservations.group')} />
-        }
+        action={isGroup && <Tag label={t('reservations.group')} />}
       >
         {props.rates
           .filter((rate) => quantities[rate.ticketTypeId])
@@ -73,6 +74,13 @@ export function SummaryStep(props: StepProps & { onChangeCustomer(): void }): Re
           ))}
       </Section>
       <Card>
+        {offersQuote && (
+          <FormToggle
+            name="awaitsQuote"
+            label={t('documents.holdForQuote')}
+            hint={t('documents.holdForQuoteHint')}
+          />
+        )}
         <FormTextField
           name="note"
           label={t('booking.note')}

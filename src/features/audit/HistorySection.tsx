@@ -2,21 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { HistoryEntry } from '@/api';
 import { Column, Section, Text } from '@/components';
 import { colors } from '@/constants/theme';
-import { useAuditDescription } from '@/features/audit';
 import { useFormatter } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
 
-import type { SectionProps } from '../types';
+import { useAuditDescription } from '.';
 
-export function HistorySection({ reservation }: SectionProps): ReactElement {
+export function HistorySection({ entries }: { entries: HistoryEntry[] }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
   const describeEntry = useAuditDescription();
   return (
     <Section title={t('reservations.history')}>
-      {reservation.history.map((entry) => (
+      {entries.map((entry) => (
         <Column
           key={entry.id}
           gap="none"

@@ -1,0 +1,116 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listDocumentsInfiniteOptions } from '@/api';
+import {
+  EmptyState,
+  FloatingButton,
+  PageHeader,
+  ScrollPage,
+  SearchField,
+  SplitView,
+} from '@/components';
+import { PagedList, usePagedQuery } from '@/features/data';
+import { DocumentDetail } from '@/features/document-detail';
+import { DocumentCard } from '@/features/documents';
+import { SectionScreen } from '@/features/shell';
+import { useWorkspace } from '@/features/workspace';
+import type { PageProps } from '@/lib/navigation';
+import { useBreakpoint } from '@/lib/useBreakpoint';
+import { useDebouncedValue } from '@/lib/useDebouncedValue';
+
+import { FilterChips, type Filters } from './components/FilterChips';
+import { NewDocumentSheet } from './components/NewDocumentSheet';
+import { Receivables } from './components/Receivables';
+
+export function DocumentsPage({ navigation }: PageProps<'Documents'>): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet } = useBreakpoint();
+  const locationId = useWorkspace().location.id;
+  const [searchText, setSearchText] = useState('');
+  const [filters, setFilters] = useState<Filters>({});
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [isCreating, setIsCreating] = useState(false);
+  const search = useDebouncedValue(searchText.trim());
+  const { type, status } = filters;
+  const statusQuery = status === 'overdue' ? { overdue: true } : { status };
+  const query = usePagedQuery(
+    listDocumentsInfiniteOptions({ query: { locationId, search, type, ...statusQuery } }),
+  );
+  const isFiltered = Boolean(search || type || status);
+
+  function clearFilters(): void {
+    setSearchText('');
+    setFilters({});
+  }
+
+  const emptyState = isFiltered ? (
+    <EmptyState
+      icon="search"
+      title={t('common.nothingMatches')}
+      message={t('documents.noMatchMessage')}
+      action={{ label: t('common.clearFilters'), variant: 'secondary', onPress: clearFilters }}
+    />
+  ) : (
+    <EmptyState
+      icon="file-text"
+      title={t('documents.emptyTitle')}
+      message={t('documents.emptyMessage')}
+      action={{
+        label: t('documents.create.quote'),
+        icon: 'plus',
+        onPress: () => navigation.navigate('DocumentEdit', { type: 'quote' }),
+      }}
+    />
+  );
+  const detailPane = selectedId ? (
+    <DocumentDetail documentId={selectedId} onDeleted={() => setSelectedId(null)} />
+  ) : (
+    <ScrollPage>
+      <EmptyState
+        icon="file-text"
+        title={t('documents.selectTitle')}
+        message={t('documents.selectMessage')}
+      />
+    </ScrollPage>
+  );
+
+  return (
+    <SectionScreen title={t('shell.sections.Documents')}>
+      <SplitView detail={isTablet && detailPane}>
+        <PageHeader>
+          <SearchField
+            placeholder={t('documents.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+          <FilterChips filters={filters} onChange={setFilters} />
+        </PageHeader>
+        <PagedList
+          query={query}
+          header={!isFiltered && <Receivables />}
+          emptyState={emptyState}
+          hasFloatingButton
+          renderItem={(document) => (
+            <DocumentCard
+              document={document}
+              isSelected={isTablet && document.id === selectedId}
+              onPress={() =>
+                isTablet
+                  ? setSelectedId(document.id)
+                  : navigation.navigate('Document', { documentId: document.id })
+              }
+            />
+          )}
+        />
+        <FloatingButton
+          label={t('documents.newDocument')}
+          icon="plus"
+          requiresConnection
+          onPress={() => setIsCreating(true)}
+        />
+      </SplitView>
+      {isCreating && <NewDocumentSheet onClose={() => setIsCreating(false)} />}
+    </SectionScreen>
+  );
+}

@@ -1,0 +1,116 @@
+import { useTranslation } from 'react-i18next';
+
+import { type DocumentDetail, type DocumentSummary, sdk } from '@/api';
+import type { IconName } from '@/components';
+import { useFileDownload } from '@/features/data';
+import { getDocumentTitle, isClosed } from '@/features/documents';
+import { useFormatter, useHasPermission } from '@/features/workspace';
+
+import type { SheetName } from './types';
+
+export type Action = {
+  sheetName: SheetName;
+  label: string;
+  icon: IconName;
+  isOffered: boolean;
+  /** The first such action that is offered goes in the footer. */
+  isNextStep?: boolean;
+  isDestructive?: boolean;
+};
+
+/** The document that this one was converted to, unless that was refused or withdrawn. */
+export function findSuccessor(document: DocumentDetail): DocumentSummary | undefined {
+  return document.chain.find(
+    (item) =>
+      item.parentId === document.id &&
+      (item.type === 'invoice' || (item.type === 'purchase_order' && !isClosed(item))),
+  );
+}
+
+export function useDocumentActions(document: DocumentDetail): Action[] {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const { type, status, balanceCents } = document;
+  const isDraft = status === 'draft';
+  const isLatest = !findSuccessor(document);
+  const isOffer = type === 'quote' || type === 'purchase_order';
+  const isOpenOffer = isOffer && isLatest && (status === 'sent' || status === 'accepted');
+  const actions: Action[] = [
+    {
+      sheetName: 'send',
+      label: t('documents.send.action'),
+      icon: 'send',
+      isOffered: isDraft,
+      isNextStep: true,
+    },
+    {
+      sheetName: 'checkout',
+      label: t('checkout.takePayment', { amount: formatMoney(balanceCents) }),
+      icon: 'credit-card',
+      isOffered: useHasPermission('payment.take') && balanceCents > 0,
+      isNextStep: true,
+    },
+    {
+      sheetName: 'accept',
+      label: t('documents.accept.action'),
+      icon: 'check-circle',
+      isOffered: isOpenOffer && status === 'sent',
+      isNextStep: true,
+    },
+    {
+      sheetName: 'convert',
+      label: t(isOffer ? 'documents.convert.action' : 'documents.convert.correct'),
+      icon: 'repeat',
+      isOffered: isOpenOffer || (type === 'invoice' && status === 'cancelled' && isLatest),
+      isNextStep: true,
+    },
+    { sheetName: 'email', label: t('documents.email.action'), icon: 'mail', isOffered: !isDraft },
+    {
+      sheetName: 'credit',
+      label: t('documents.credit.action'),
+      icon: 'file-minus',
+      isOffered: type === 'invoice' && !isDraft && document.creditedCents < document.totalCents,
+      isDestructive: true,
+    },
+    {
+      sheetName: 'refuse',
+      label: t('documents.refuse.action'),
+      icon: 'thumbs-down',
+      isOffered: isOpenOffer,
+      isDestructive: true,
+    },
+    {
+      sheetName: 'withdraw',
+      label: t('documents.withdraw.action'),
+      icon: 'x-circle',
+      isOffered: isOpenOffer,
+      isDestructive: true,
+    },
+    {
+      sheetName: 'delete',
+      label: t('documents.delete.action'),
+      icon: 'trash-2',
+      isOffered: isDraft,
+      isDestructive: true,
+    },
+  ];
+  return actions.filter((action) => action.isOffered);
+}
+
+export function usePdfSharing(document: DocumentDetail): { sharePdf(): void; isPending: boolean } {
+  const { downloadFile, isPending } = useFileDownload();
+  return {
+    isPending,
+    sharePdf: () =>
+      downloadFile({
+        name: `${getDocumentTitle(document)}.pdf`,
+        mediaType: 'application/pdf',
+        request: (options) =>
+          sdk.getDocumentPdf({
+            ...options,
+            path: { document_id: document.id },
+            throwOnError: true,
+          }),
+      }),
+  };
+}
