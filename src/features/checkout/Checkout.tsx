@@ -75,7 +75,7 @@ export function Checkout({ ref, target, onClose }: CheckoutProps): ReactElement 
   if (isPaid || (isLeaving && !isSale)) {
     return <ReceiptStep target={target} payments={takenPayments} onDone={requestClose} />;
   }
-  if (!target.isPayable && !hasPendingCharge) {
+  if (!target.isPayable && !hasPendingCharge && !cancellation.isPending) {
     return (
       <Message
         icon="slash"
@@ -99,7 +99,12 @@ export function Checkout({ ref, target, onClose }: CheckoutProps): ReactElement 
   const canLeave = isSale ? hasPayments : takenPayments.length > 0 && !hasPendingCharge;
   return (
     <>
-      <PaymentStep target={target} lastPayment={newPayments.at(-1)} controls={controls} />
+      <PaymentStep
+        target={target}
+        lastPayment={newPayments.at(-1)}
+        isBusy={controls.isBusy || cancellation.isPending}
+        onSubmit={controls.submitTender}
+      />
       {canLeave && (
         <TextButton
           label={t(isSale ? 'checkout.leave.action' : 'checkout.payLater')}

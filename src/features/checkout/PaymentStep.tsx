@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { PaymentResponse, PaymentTargetResponse } from '@/api';
+import type { PaymentResponse, PaymentTargetResponse, Tender } from '@/api';
 import { Column, Notice, Row, Text, TotalRow } from '@/components';
 import { colors, radii } from '@/constants/theme';
 import { useFormatter } from '@/features/workspace';
@@ -11,17 +11,22 @@ import { isReaderPending } from './isReaderPending';
 import { PaymentRows } from './PaymentRows';
 import { PendingCharge } from './PendingCharge';
 import { TenderForm } from './TenderForm';
-import type { PaymentControls } from './usePayment';
 
 type PaymentStepProps = {
   target: PaymentTargetResponse;
   /** The latest payment since the sheet opened. */
   lastPayment: PaymentResponse | undefined;
-  controls: PaymentControls;
+  isBusy: boolean;
+  onSubmit(tender: Tender): void;
 };
 
 /** The balance, above the next tender or the card payment that is in progress. */
-export function PaymentStep({ target, lastPayment, controls }: PaymentStepProps): ReactElement {
+export function PaymentStep({
+  target,
+  lastPayment,
+  isBusy,
+  onSubmit,
+}: PaymentStepProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const pendingPayment = target.payments.find(isReaderPending);
@@ -50,14 +55,9 @@ export function PaymentStep({ target, lastPayment, controls }: PaymentStepProps)
         <Notice variant="error" message={t('checkout.reader.failed')} />
       )}
       {pendingPayment ? (
-        <PendingCharge key={pendingPayment.id} payment={pendingPayment} isBusy={controls.isBusy} />
+        <PendingCharge key={pendingPayment.id} payment={pendingPayment} isBusy={isBusy} />
       ) : (
-        <TenderForm
-          key={target.balanceCents}
-          target={target}
-          isBusy={controls.isBusy}
-          onSubmit={controls.submitTender}
-        />
+        <TenderForm key={target.balanceCents} target={target} isBusy={isBusy} onSubmit={onSubmit} />
       )}
     </>
   );
