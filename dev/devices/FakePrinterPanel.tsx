@@ -8,7 +8,13 @@ import { DevicePanel } from './DevicePanel';
 import { useFakePrinterStore } from './fakePrinter';
 
 function PaperLine({ line }: { line: DecodedLine }): ReactElement {
-  if (line.isQrCode) return <QrCode value={line.text} size={120} />;
+  if (line.isQrCode) {
+    return (
+      <View style={styles.qrCode}>
+        <QrCode value={line.text} size={120} />
+      </View>
+    );
+  }
   return (
     <NativeText style={[styles.line, line.isBold && styles.bold, line.isTall && styles.tall]}>
       {line.text || ' '}
@@ -65,14 +71,15 @@ const styles = StyleSheet.create({
   tab: {
     position: 'absolute',
     top: 110,
-    right: 0,
-    borderTopLeftRadius: radii.control,
-    borderBottomLeftRadius: radii.control,
+    left: 0,
+    borderTopRightRadius: radii.control,
+    borderBottomRightRadius: radii.control,
     backgroundColor: colors.darkSurface,
   },
   roll: { alignItems: 'center', gap: spacing.md },
   page: { padding: spacing.sm, backgroundColor: colors.surface, boxShadow: shadows.card },
   line: { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace', fontSize: 11 },
+  qrCode: { marginVertical: spacing.sm },
   bold: { fontWeight: 'bold' },
   tall: { marginVertical: 6, transform: [{ scaleY: 2 }] },
 });

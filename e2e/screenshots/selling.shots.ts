@@ -2,6 +2,7 @@ import { createOpenTill } from '../../test/support/tills';
 import { createLocation, createOrganization } from '../../test/support/venue';
 import { getControl, scanWithKeyboard } from '../support/device';
 import { test } from '../support/screenshots';
+import { storeTill } from '../support/till';
 
 const GLOVES_BARCODE = '3760000000116';
 
@@ -12,10 +13,7 @@ function pressTile(page, name) {
 /** Each run has its own till, so that no other run's open sales appear on it. */
 async function openTill(app, context, { owner = app.owner, location = app.castle, role }) {
   const till = await createOpenTill({ owner, location });
-  await context.addInitScript(
-    (value) => localStorage.setItem('gatehouse.till', value),
-    JSON.stringify({ state: { tillId: till.id }, version: 0 }),
-  );
+  await storeTill(context, till.id);
   await app.openAs(role ?? owner, '/till', location.id);
   return till;
 }

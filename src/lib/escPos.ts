@@ -53,7 +53,12 @@ function encodeBlock(encoder: ReceiptPrinterEncoder, block: PrintBlock): void {
       encoder.line('-'.repeat(encoder.columns));
       break;
     case 'qr':
-      encoder.align('center').qrcode(sanitizeText(block.value), { size: 8 }).align('left');
+      // The blank line is the code's quiet zone.
+      encoder
+        .newline()
+        .align('center')
+        .qrcode(sanitizeText(block.value), { size: 8 })
+        .align('left');
   }
 }
 

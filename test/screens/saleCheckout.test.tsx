@@ -21,6 +21,7 @@ let saleId;
 
 /** Opens Checkout on a basket of 42.50. */
 async function startCheckout(tillValues = {}, services = {}) {
+  useBasketStore.setState(useBasketStore.getInitialState(), true);
   venue = await createVenue();
   till = await createOpenTill(venue, { printerAddress: '192.0.2.10', ...tillValues });
   const cashier = await createMember(venue, 'cashier');
@@ -129,6 +130,7 @@ describe('tenders', () => {
     await screen.findByText('Confirm €12.50 in cash');
     await chargeCard();
     await expectText(/^The card was not charged/);
+    expect(screen.getByRole('radio', { name: 'Card' })).toBeChecked();
 
     await pressControl('Close');
     await pressControl(/€30.00 goes back on the gift card/);

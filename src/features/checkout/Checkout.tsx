@@ -66,7 +66,7 @@ export function Checkout({ ref, target, onClose }: CheckoutProps): ReactElement 
   function requestClose(): void {
     if (isPaid) onClose('paid');
     else if (!isSale || !target.isPayable) onClose('unpaid');
-    else if (hasPayments || isLinkPending || controls.isBusy) setIsLeaving(true);
+    else if (hasPayments || isLinkPending || controls.isBusy) setIsLeaving(!isLeaving);
     else if (isOnline) cancelSale();
     else onClose('unpaid');
   }
@@ -103,14 +103,16 @@ export function Checkout({ ref, target, onClose }: CheckoutProps): ReactElement 
         target={target}
         lastPayment={newPayments.at(-1)}
         isBusy={controls.isBusy || cancellation.isPending}
+        leaveButton={
+          canLeave && (
+            <TextButton
+              label={t(isSale ? 'checkout.leave.action' : 'checkout.payLater')}
+              onPress={() => setIsLeaving(true)}
+            />
+          )
+        }
         onSubmit={controls.submitTender}
       />
-      {canLeave && (
-        <TextButton
-          label={t(isSale ? 'checkout.leave.action' : 'checkout.payLater')}
-          onPress={() => setIsLeaving(true)}
-        />
-      )}
       {controls.tillSheet}
     </>
   );

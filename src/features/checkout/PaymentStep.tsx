@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -17,20 +17,18 @@ type PaymentStepProps = {
   /** The latest payment since the sheet opened. */
   lastPayment: PaymentResponse | undefined;
   isBusy: boolean;
+  leaveButton: ReactNode;
   onSubmit(tender: Tender): void;
 };
 
 /** The balance, above the next tender or the card payment that is in progress. */
-export function PaymentStep({
-  target,
-  lastPayment,
-  isBusy,
-  onSubmit,
-}: PaymentStepProps): ReactElement {
+export function PaymentStep({ lastPayment, ...props }: PaymentStepProps): ReactElement {
+  const { target, isBusy, leaveButton } = props;
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const pendingPayment = target.payments.find(isReaderPending);
   const changeCents = lastPayment?.changeCents ?? 0;
+  const declinedPayment = lastPayment?.status === 'failed' ? lastPayment : undefined;
   return (
     <>
       <Column gap="xs" style={styles.summary}>
@@ -51,13 +49,19 @@ export function PaymentStep({
       {changeCents > 0 && (
         <TotalRow variant="settled" label={t('checkout.change')} value={formatMoney(changeCents)} />
       )}
-      {lastPayment?.status === 'failed' && (
-        <Notice variant="error" message={t('checkout.reader.failed')} />
-      )}
+      {declinedPayment && <Notice variant="error" message={t('checkout.reader.failed')} />}
       {pendingPayment ? (
-        <PendingCharge key={pendingPayment.id} payment={pendingPayment} isBusy={isBusy} />
+        <>
+          <PendingCharge key={pendingPayment.id} payment={pendingPayment} isBusy={isBusy} />
+          {leaveButton}
+        </>
       ) : (
-        <TenderForm key={target.balanceCents} target={target} isBusy={isBusy} onSubmit={onSubmit} />
+        // After a decline, the main button must try the card again rather than record cash.
+        <TenderForm
+          key={target.balanceCents}
+          {...props}
+          initialMethod={declinedPayment?.method ?? 'cash'}
+        />
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,18 +13,21 @@ import { useTenders } from './tenders';
 
 type TenderFormProps = {
   target: PaymentTargetResponse;
+  initialMethod: PaymentMethod;
   isBusy: boolean;
+  leaveButton: ReactNode;
   onSubmit(tender: Tender): void;
 };
 
 /** Takes one payment: the whole balance, or a share of it. */
-export function TenderForm({ target, isBusy, onSubmit }: TenderFormProps): ReactElement {
+export function TenderForm(props: TenderFormProps): ReactElement {
+  const { target, isBusy, leaveButton, onSubmit } = props;
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const tenders = useTenders(target);
   const isLinkPending = useUnpaidLink(target.targetId)?.status === 'pending';
   const [chosenMethod, setMethod] = useState<PaymentMethod | null>(null);
-  const method = chosenMethod ?? (isLinkPending ? 'link' : 'cash');
+  const method = chosenMethod ?? (isLinkPending ? 'link' : props.initialMethod);
   const [shareText, setShareText] = useState<string | null>(null);
   const tender = tenders.find((candidate) => candidate.method === method);
   const { payableCents } = target;
@@ -72,11 +75,16 @@ export function TenderForm({ target, isBusy, onSubmit }: TenderFormProps): React
           onSubmit={(details) => onSubmit({ method, amountCents, ...details })}
         />
       )}
-      {takesShare && (
-        <TextButton
-          label={t(shareText === null ? 'checkout.payPart' : 'checkout.payAll')}
-          onPress={() => setShareText(shareText === null ? '' : null)}
-        />
+      {(takesShare || leaveButton) && (
+        <View style={styles.links}>
+          {takesShare && (
+            <TextButton
+              label={t(shareText === null ? 'checkout.payPart' : 'checkout.payAll')}
+              onPress={() => setShareText(shareText === null ? '' : null)}
+            />
+          )}
+          {leaveButton}
+        </View>
       )}
     </>
   );
@@ -84,5 +92,11 @@ export function TenderForm({ target, isBusy, onSubmit }: TenderFormProps): React
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xl,
+  },
   cell: { width: '25%', flexDirection: 'row', padding: spacing.xs },
 });
