@@ -94,13 +94,6 @@ export const SECTIONS: { [Name in keyof SectionParams]: SectionDefinition<Name> 
     icon: 'maximize',
     group: 'frontDesk',
   },
-  Documents: {
-    page: DocumentsPage,
-    path: 'documents',
-    permissions: ['document.manage'],
-    icon: 'file-text',
-    group: 'manage',
-  },
   Till: {
     page: TillPage,
     path: 'till',
@@ -135,6 +128,13 @@ export const SECTIONS: { [Name in keyof SectionParams]: SectionDefinition<Name> 
     path: 'customers',
     permissions: ['customer.view'],
     icon: 'users',
+    group: 'manage',
+  },
+  Documents: {
+    page: DocumentsPage,
+    path: 'documents',
+    permissions: ['document.manage'],
+    icon: 'file-text',
     group: 'manage',
   },
   Settings: { page: SettingsPage, path: 'settings', icon: 'settings', group: 'manage' },

@@ -199,6 +199,40 @@ test('refusing a quote offers to cancel its reservation', async () => {
   await expectText('Cancelled');
 });
 
+test('a paid sale is invoiced to a customer chosen on request', async () => {
+  const locationId = venue.location.id;
+  const till = await venue.owner.post('/tills', { locationId, name: 'Desk', memberIds: [] });
+  await venue.owner.post(`/tills/${till.id}/cash-sessions`, { openingFloatCents: 0 });
+  const sale = await venue.owner.post('/sales', {
+    tillId: till.id,
+    lines: [{ ticketTypeId: venue.adult.id, slotId: venue.slot.id, qty: 1 }],
+    payments: [{ method: 'cash', amountCents: 2500 }],
+  });
+  await renderApp(manager, { path: `sales/${sale.id}` });
+
+  await pressControl('Create an invoice');
+  await typeText('Name, phone or e-mail', 'moulin');
+  await pressControl(/École Jean Moulin/);
+  await sendWithoutEmail();
+
+  await expectText('Share the PDF');
+  expect(await listDocuments('invoice')).toMatchObject([{ status: 'paid', totalCents: 2500 }]);
+});
+
+test('what was paid on a credited invoice is refunded', async () => {
+  const invoice = await issueDocument('invoice');
+  const target = { targetType: 'invoice', targetId: invoice.id };
+  await venue.owner.post('/payments', { ...target, method: 'transfer', amountCents: 10000 });
+  await venue.owner.post(`/documents/${invoice.id}/credit-notes`, { version: invoice.version });
+  await openDocument(invoice);
+
+  await pressControl('Refund · €100.00');
+  await pressControl('Refund €100.00');
+
+  await expectText('Invoice again');
+  expect(await listDocuments('invoice')).toMatchObject([{ status: 'cancelled', balanceCents: 0 }]);
+});
+
 test('a signed order is attached', async () => {
   const filePicker = createFilePicker('signed.png', PNG_BYTES);
   await openDocument(await issueDocument('purchase_order'), { filePicker });

@@ -105,6 +105,8 @@ async def set_dates(aggregate: DocumentAggregate, settings: DocumentSettings) ->
         deadline = document.due_date = document.due_date or today + timedelta(term_days)
     else:
         default_date = today + timedelta(settings.quote_validity_days)
+        if document.service_date and document.service_date >= today:
+            default_date = min(default_date, document.service_date)
         document.due_date = None
         deadline = document.valid_until = document.valid_until or default_date
     if deadline < today:

@@ -132,6 +132,12 @@ async def test_due_date_defaults_to_the_payment_term(venue):
     assert (invoice["dueDate"], quote["validUntil"]) == ("2027-08-24", "2027-07-25")
 
 
+async def test_default_validity_ends_by_the_service_date(venue):
+    quote = await issue_document(venue, "quote", serviceDate="2027-07-20")
+
+    assert quote["validUntil"] == "2027-07-20"
+
+
 async def test_invoiced_product_leaves_stock_until_the_invoice_is_cancelled(venue):
     product = await create_product(venue, stockQty=10)
     invoice = await issue_document(venue, lines=[build_line(qty=4) | {"productId": product["id"]}])

@@ -18,7 +18,9 @@ from tests.support.factories import (
     get_reservation,
     get_slot,
     patch_reservation,
+    post_json,
 )
+from tests.support.online_booking import create_online_venue, pay_online
 
 
 def get_payment_state(invoice):
@@ -81,6 +83,18 @@ async def test_transfer_is_dated_as_on_the_bank_statement(venue):
 
     invoice = await get_document(venue, invoice)
     assert (invoice["status"], invoice["payments"][0]["businessDate"]) == ("paid", "2027-07-08")
+
+
+async def test_invoice_is_paid_by_link(venue):
+    online = await create_online_venue(venue)
+    invoice = await issue_document(online)
+    link = await post_json(
+        online.owner, "/payments/link", targetType="invoice", targetId=invoice["id"]
+    )
+
+    await pay_online(online, link)
+
+    assert get_payment_state(await get_document(online, invoice)) == ("paid", 0)
 
 
 async def test_invoice_shares_the_payments_of_its_reservations(venue):

@@ -9,6 +9,7 @@ import {
 } from '@/api';
 import { Button, EmptyState, Footer, ListHeading } from '@/components';
 import { PagedList, QueryPage, usePagedQuery } from '@/features/data';
+import { DocumentsSection } from '@/features/documents';
 import { useHasPermission } from '@/features/workspace';
 import { useStackNavigation } from '@/lib/navigation';
 
@@ -32,6 +33,7 @@ function LoadedCustomer({ customer }: { customer: CustomerResponse }): ReactElem
             <ContactCard customer={customer} />
             <CustomerTotals customerId={customer.id} />
             <BillingSection customer={customer} />
+            <DocumentsSection subject={{ customerId: customer.id }} customerId={customer.id} />
             <ListHeading title={t('reservations.history')} />
           </>
         }

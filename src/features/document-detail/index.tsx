@@ -7,6 +7,7 @@ import { HistorySection } from '@/features/audit/HistorySection';
 import { CheckoutSheet } from '@/features/checkout';
 import { QueryPage, useRefresh } from '@/features/data';
 import { useDocumentQuery } from '@/features/documents';
+import { RefundSheet } from '@/features/refunds';
 import { useRecordLocation } from '@/features/workspace';
 import { useStackNavigation } from '@/lib/navigation';
 
@@ -34,6 +35,9 @@ const SHEETS: Record<SheetName, ComponentType<SheetProps>> = {
   credit: CreditSheet,
   delete: DeleteSheet,
   email: EmailSheet,
+  refund: ({ document, onClose }) => (
+    <RefundSheet target={{ targetType: 'invoice', targetId: document.id }} onClose={onClose} />
+  ),
   refuse: RefuseSheet,
   send: SendSheet,
   withdraw: WithdrawSheet,

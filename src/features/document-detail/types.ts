@@ -8,6 +8,7 @@ export type SheetName =
   | 'credit'
   | 'delete'
   | 'email'
+  | 'refund'
   | 'refuse'
   | 'send'
   | 'withdraw';

@@ -4,6 +4,7 @@ import { type DocumentDetail, type DocumentSummary, sdk } from '@/api';
 import type { IconName } from '@/components';
 import { useFileDownload } from '@/features/data';
 import { getDocumentTitle, isClosed } from '@/features/documents';
+import { useCanRefund } from '@/features/refunds';
 import { useFormatter, useHasPermission } from '@/features/workspace';
 
 import type { SheetName } from './types';
@@ -49,6 +50,16 @@ export function useDocumentActions(document: DocumentDetail): Action[] {
       icon: 'credit-card',
       isOffered: useHasPermission('payment.take') && balanceCents > 0,
       isNextStep: true,
+    },
+    {
+      sheetName: 'refund',
+      label:
+        balanceCents < 0
+          ? t('documents.refund', { amount: formatMoney(-balanceCents) })
+          : t('refunds.action'),
+      icon: 'corner-up-left',
+      isOffered: useCanRefund() && document.paidCents > 0,
+      isNextStep: balanceCents < 0,
     },
     {
       sheetName: 'accept',

@@ -6,6 +6,7 @@ import { getSaleOptions, type SaleDetail as Sale } from '@/api';
 import { Button, Footer, ScrollPage } from '@/components';
 import { CheckoutSheet } from '@/features/checkout';
 import { QueryPage, useRefresh } from '@/features/data';
+import { DocumentsSection } from '@/features/documents';
 import { RefundSheet, useCanRefund } from '@/features/refunds';
 import { useFormatter, useHasPermission, useRecordLocation } from '@/features/workspace';
 
@@ -41,6 +42,11 @@ function LoadedSale({ sale }: { sale: Sale }): ReactElement {
         <PaymentsSection sale={sale} />
         <DeliverySection sale={sale} />
         <ReceiptsSection sale={sale} />
+        <DocumentsSection
+          subject={{ saleId: sale.id }}
+          customerId={sale.customerId}
+          offeredTypes={hasUnitsLeft ? ['invoice'] : []}
+        />
       </ScrollPage>
       {(canResume || canRefund) && (
         <Footer>

@@ -18,6 +18,7 @@ export const auditLog = {
     activity: 'Activities',
     cash_session: 'Cash drawers',
     customer: 'Customers',
+    document: 'Quotes and invoices',
     location: 'Locations',
     member: 'Team members',
     organization: 'Organization',

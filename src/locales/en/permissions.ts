@@ -16,6 +16,7 @@ export const permissions = {
     cash_session: { operate: 'Open and close a till, and move cash' },
     catalog: { manage: 'Change activities, tickets and their prices' },
     customer: { edit: 'Add and edit customers', view: 'See customers and their contact details' },
+    document: { manage: 'Write quotes, invoices and credit notes' },
     inventory: {
       manage: 'Change products, their prices and stock',
       view: 'See products and stock',

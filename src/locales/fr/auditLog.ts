@@ -18,6 +18,7 @@ export const auditLog = {
     activity: 'Activités',
     cash_session: 'Tiroirs-caisses',
     customer: 'Clients',
+    document: 'Devis et factures',
     location: 'Sites',
     member: 'Membres de l’équipe',
     organization: 'Organisation',

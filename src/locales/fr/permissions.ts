@@ -19,6 +19,7 @@ export const permissions = {
       edit: 'Créer et modifier des clients',
       view: 'Voir les clients et leurs coordonnées',
     },
+    document: { manage: 'Établir des devis, factures et avoirs' },
     inventory: {
       manage: 'Modifier les produits, leurs prix et le stock',
       view: 'Voir les produits et le stock',

@@ -125,8 +125,8 @@ async def add_company(desk: DemoDesk) -> Customer:
         company="Ateliers Montignac",
         email="agathe.delmas@example.org",
         billing_address="18 avenue de la Gare\n24290 Montignac",
-        siren="123456782",
-        vat_number="FR11123456782",
+        siren="987654324",
+        vat_number="FR14987654324",
     )
     return await create_customer(desk.context, request)
 

@@ -29,12 +29,19 @@ export function SourcesSection({ document }: SectionProps): ReactElement | null 
   const { formatDateTime } = useFormatter();
   const navigation = useStackNavigation();
   const canViewReservations = useHasPermission('reservation.view');
+  const canViewSales = useHasPermission('sale.view');
   const { saleId, reservations } = document;
   if (!saleId && reservations.length === 0) return null;
   return (
     <Section title={t('documents.covers')}>
       <Column gap="none">
-        {saleId ? <ListRow icon="shopping-cart" title={t('documents.sale')} /> : null}
+        {saleId ? (
+          <ListRow
+            icon="shopping-cart"
+            title={t('documents.sale')}
+            onPress={canViewSales ? () => navigation.navigate('Sale', { saleId }) : undefined}
+          />
+        ) : null}
         {reservations.map(({ id, ref, activityName, startsAt, status }) => (
           <ListRow
             key={id}
