@@ -27,7 +27,10 @@ from gatehouse.core.rate_limits import delete_expired_rate_limit_counters
 from gatehouse.customer_history.router import router as customer_history_router
 from gatehouse.customers.router import router as customers_router
 from gatehouse.daily_plan.router import router as daily_plan_router
+from gatehouse.data_requests import deletions, exports
+from gatehouse.data_requests.router import router as data_requests_router
 from gatehouse.documents import mail as document_mail
+from gatehouse.documents import models as document_models  # noqa: F401
 from gatehouse.documents.integrity import check_credited_amounts, check_document_numbers
 from gatehouse.documents.router import router as documents_router
 from gatehouse.files.router import router as files_router
@@ -49,6 +52,7 @@ from gatehouse.opening_hours.generation import extend_generated_slots
 from gatehouse.opening_hours.router import router as opening_hours_router
 from gatehouse.receipts import mail as receipt_mail
 from gatehouse.receipts.router import router as receipts_router
+from gatehouse.reports.router import router as reports_router
 from gatehouse.reservations import holds
 from gatehouse.reservations import mail as reservation_mail
 from gatehouse.reservations.integrity import check_booked_counts
@@ -85,6 +89,8 @@ ROUTERS = [
     checkout_router,
     admission_router,
     receipts_router,
+    reports_router,
+    data_requests_router,
     checkout_sale_router,
     checkout_reservation_router,
     online_booking_router,
@@ -95,6 +101,9 @@ ROUTERS = [
 JOB_HANDLERS: dict[str, JobHandler] = {
     sign_in.SEND_CODE_JOB: sign_in.send_code,
     EXPIRE_SALE_JOB: expire_sale,
+    exports.BUILD_EXPORT_JOB: exports.build_export,
+    exports.ANNOUNCE_EXPORT_JOB: exports.announce_export,
+    deletions.ANONYMIZE_JOB: deletions.run_deletion,
     receipt_mail.SEND_MAIL_JOB: receipt_mail.send_receipts_mail,
     document_mail.SEND_DOCUMENT_JOB: document_mail.send_document_mail,
     invitations.SEND_INVITATION_JOB: invitations.send_invitation,
@@ -109,6 +118,7 @@ PERIODIC_TASKS: dict[Callable[[Transaction], Awaitable[None]], timedelta] = {
     schedule_sale_expiries: timedelta(minutes=1),
     delete_consumed_broker_messages: timedelta(minutes=10),
     extend_generated_slots: timedelta(minutes=1),
+    exports.delete_expired_exports: timedelta(minutes=10),
     delete_unattached_files: timedelta(minutes=10),
     delete_expired_idempotency_records: timedelta(minutes=10),
     delete_expired_rate_limit_counters: timedelta(minutes=10),

@@ -12,6 +12,7 @@ const TAGS_BY_ENTITY: Record<Entity, readonly string[]> = {
   sale: ['sales', 'payments'],
   customer: ['documents', 'customers', 'reservations'],
   document: ['documents', 'payments'],
+  data_request: ['data_requests'],
   location: ['locations'],
   organization: ['auth', 'locations'],
   online_booking: ['online_booking'],

@@ -32,6 +32,9 @@ import { GiftCardSettingsPage } from './(staff)/gift-card-settings/page';
 import { GiftCardsPage } from './(staff)/gift-cards/page';
 import { SalePage } from './(staff)/sale/page';
 import { SalesPage } from './(staff)/sales/page';
+import { DashboardPage } from './(staff)/dashboard/page';
+import { DeletionsPage } from './(staff)/deletions/page';
+import { ExportsPage } from './(staff)/exports/page';
 import { NewBookingPage } from './(staff)/new-booking/page';
 import { NewSlotPage } from './(staff)/new-slot/page';
 import { OpeningRulePage } from './(staff)/opening-rule/page';
@@ -137,6 +140,13 @@ export const SECTIONS: { [Name in keyof SectionParams]: SectionDefinition<Name> 
     icon: 'file-text',
     group: 'manage',
   },
+  Dashboard: {
+    page: DashboardPage,
+    path: 'dashboard',
+    permissions: ['dashboard.view'],
+    icon: 'bar-chart-2',
+    group: 'manage',
+  },
   Settings: { page: SettingsPage, path: 'settings', icon: 'settings', group: 'manage' },
   Inventory: {
     page: InventoryPage,
@@ -192,6 +202,8 @@ export const DETAILS: { [Name in keyof DetailParams]: ScreenDefinition<Name> } =
     permissions: ['payment_provider.manage'],
   },
   LinkRefunds: { page: LinkRefundsPage, path: 'online-refunds', permissions: ['payment.refund'] },
+  Exports: { page: ExportsPage, path: 'settings/exports', permissions: ['data.export'] },
+  Deletions: { page: DeletionsPage, path: 'settings/deletions' },
   OwnPin: { page: OwnPinPage, path: 'settings/pin' },
   Tills: { page: TillsPage, path: 'settings/tills', permissions: ['till.manage'] },
   TillEditor: { page: TillEditorPage, path: 'settings/till', permissions: ['till.manage'] },

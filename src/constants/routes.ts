@@ -11,6 +11,7 @@ export type SectionParams = {
   Schedule: undefined;
   Customers: undefined;
   Documents: undefined;
+  Dashboard: undefined;
   Settings: undefined;
 };
 
@@ -35,6 +36,8 @@ export type DetailParams = {
   PaymentProvider: undefined;
   LinkRefunds: undefined;
   OwnPin: undefined;
+  Exports: undefined;
+  Deletions: undefined;
   Tills: undefined;
   TillEditor: { tillId?: string } | undefined;
   Locations: undefined;

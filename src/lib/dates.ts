@@ -20,6 +20,7 @@ const DATE_PATTERNS = {
   short: 'd MMM',
   shortWithYear: 'd MMM yyyy',
   month: 'LLLL yyyy',
+  shortMonth: 'LLL',
   weekday: 'EEE',
   day: 'd',
 } as const;

@@ -109,6 +109,11 @@ class AuditAction(StrEnum):
     SALE_DISCOUNTED = "sale.discounted"
     SALE_REFUNDED = "sale.refunded"
 
+    DATA_REQUEST_DELETION_CONFIRMED = "data_request.deletion_confirmed"
+    DATA_REQUEST_DELETION_DECLINED = "data_request.deletion_declined"
+    DATA_REQUEST_DELETION_REQUESTED = "data_request.deletion_requested"
+    DATA_REQUEST_EXPORT_REQUESTED = "data_request.export_requested"
+
     SLOT_CREATED = "slot.created"
     SLOT_CAPACITY_CHANGED = "slot.capacity_changed"
     SLOT_CLOSED = "slot.closed"

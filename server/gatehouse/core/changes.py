@@ -31,6 +31,7 @@ class Entity(StrEnum):
     GIFT_CARD = "gift_card"
     PAYMENT = "payment"
     SALE = "sale"
+    DATA_REQUEST = "data_request"
     LOCATION = "location"
     ONLINE_BOOKING = "online_booking"
     PAYMENT_LINK = "payment_link"

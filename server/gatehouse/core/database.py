@@ -14,10 +14,12 @@ from uuid_utils.compat import uuid7
 from gatehouse.core.settings import Settings
 
 
-def create_foreign_key(table_name: str, *, index: bool = False) -> MappedColumn[Any]:
+def create_foreign_key(
+    table_name: str, *, index: bool = False, primary_key: bool = False
+) -> MappedColumn[Any]:
     """Declare a reference to `table_name.id`, checked at commit so flush order is irrelevant."""
     foreign_key = ForeignKey(f"{table_name}.id", deferrable=True, initially="DEFERRED")
-    return mapped_column(foreign_key, index=index)
+    return mapped_column(foreign_key, index=index, primary_key=primary_key)
 
 
 def get_enum_values(enum_class: type[StrEnum]) -> list[str]:

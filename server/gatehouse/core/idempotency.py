@@ -1,14 +1,17 @@
 """Replays the stored response when a POST is repeated with the same Idempotency-Key."""
 
+from collections.abc import Iterable
 from datetime import datetime, timedelta
 from hashlib import sha256
+from uuid import UUID
 
 from fastapi import Request, Response
-from sqlalchemy import delete, select, update
+from pydantic_core import to_json
+from sqlalchemy import delete, func, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
-from gatehouse.core.context import Transaction
+from gatehouse.core.context import Context, Transaction
 from gatehouse.core.database import Base
 from gatehouse.core.errors import ApiError
 
@@ -20,6 +23,7 @@ class IdempotencyRecord(Base):
     __tablename__ = "idempotency_records"
 
     key_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    organization_id: Mapped[UUID | None]
     request_hash: Mapped[bytes]
     response_status: Mapped[int | None]
     response_body: Mapped[bytes | None]
@@ -39,7 +43,7 @@ class RepeatedRequestError(Exception):
         self.response = response
 
 
-async def claim_idempotency_key(transaction: Transaction, request: Request, scope: str) -> None:
+async def claim_idempotency_key(context: Context, request: Request, scope: str) -> None:
     """Reserve the request's key within `scope`, or raise with the first request's response."""
     key = request.headers.get(HEADER_NAME)
     if request.method != "POST" or not key:
@@ -47,16 +51,21 @@ async def claim_idempotency_key(transaction: Transaction, request: Request, scop
     key_hash = sha256(f"{scope}\n{request.url.path}\n{key}".encode()).digest()
     request_hash = sha256(await request.body()).digest()
     # A simultaneous repeat blocks on this INSERT until the first request commits or rolls back.
-    is_claimed = await transaction.db_session.scalar(
+    is_claimed = await context.db_session.scalar(
         insert(IdempotencyRecord)
-        .values(key_hash=key_hash, request_hash=request_hash, created_at=transaction.now)
+        .values(
+            key_hash=key_hash,
+            request_hash=request_hash,
+            organization_id=context.actor.organization_id,
+            created_at=context.now,
+        )
         .on_conflict_do_nothing()
         .returning(IdempotencyRecord.key_hash)
     )
     if is_claimed:
         request.state.idempotency_key_hash = key_hash
         return
-    records = await transaction.db_session.scalars(
+    records = await context.db_session.scalars(
         select(IdempotencyRecord).where(IdempotencyRecord.key_hash == key_hash)
     )
     record = records.one()
@@ -84,6 +93,19 @@ async def release_idempotency_key(transaction: Transaction, request: Request) ->
         await transaction.db_session.execute(
             delete(IdempotencyRecord).where(IdempotencyRecord.key_hash == key_hash)
         )
+
+
+async def erase_stored_responses(context: Context, texts: Iterable[str | None]) -> None:
+    """Empty the responses that contain any of `texts`. Their keys still prevent a second write."""
+    body = func.convert_from(IdempotencyRecord.response_body, "UTF8")
+    # `to_json` escapes the text as a response does; the slice drops its quotes.
+    matches = [func.strpos(body, to_json(text).decode()[1:-1]) > 0 for text in texts if text]
+    await context.db_session.execute(
+        update(IdempotencyRecord)
+        .where(IdempotencyRecord.organization_id == context.actor.organization_id, or_(*matches))
+        .values(response_body=b"{}")
+        .execution_options(synchronize_session=False)
+    )
 
 
 async def delete_expired_idempotency_records(transaction: Transaction) -> None:

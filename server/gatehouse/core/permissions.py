@@ -53,6 +53,11 @@ class Permission(StrEnum):
     PERMISSION_MANAGE = "permission.manage"
     AUDIT_VIEW = "audit.view"
 
+    DASHBOARD_VIEW = "dashboard.view"
+    DASHBOARD_VIEW_NETWORK = "dashboard.view_network"
+    DATA_EXPORT = "data.export"
+    DATA_DELETE = "data.delete"
+
     # Everyone's shifts; a member always sees their own.
     SCHEDULE_VIEW = "schedule.view"
     SCHEDULE_MANAGE = "schedule.manage"
@@ -84,6 +89,8 @@ MANAGER_PERMISSIONS = CASHIER_PERMISSIONS | {
     Permission.SCHEDULE_VIEW,
     Permission.SCHEDULE_MANAGE,
     Permission.AUDIT_VIEW,
+    Permission.DASHBOARD_VIEW,
+    Permission.DASHBOARD_VIEW_NETWORK,
     Permission.RESERVATION_OVERRIDE_CAPACITY,
     Permission.TICKET_UNDO_CHECK_IN,
     Permission.INVENTORY_MANAGE,

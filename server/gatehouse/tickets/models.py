@@ -2,6 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
+from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from gatehouse.core.database import LocationRecord, create_foreign_key
@@ -17,6 +18,11 @@ class Ticket(LocationRecord):
     """Admits one person. A reservation's tickets change only while the reservation is locked."""
 
     __tablename__ = "tickets"
+    __table_args__ = (
+        Index(
+            None, "location_id", "valid_date", "used_at", postgresql_where=text("status = 'used'")
+        ),
+    )
 
     code: Mapped[str] = mapped_column(unique=True)
     line_id: Mapped[UUID] = create_foreign_key("lines", index=True)

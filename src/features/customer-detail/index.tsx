@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -7,7 +7,8 @@ import {
   getCustomerOptions,
   listCustomerHistoryInfiniteOptions,
 } from '@/api';
-import { Button, EmptyState, Footer, ListHeading } from '@/components';
+import { Button, EmptyState, Footer, IconButton, ListHeading } from '@/components';
+import { RequestDeletionSheet } from '@/features/data-requests';
 import { PagedList, QueryPage, usePagedQuery } from '@/features/data';
 import { DocumentsSection } from '@/features/documents';
 import { useHasPermission } from '@/features/workspace';
@@ -21,6 +22,7 @@ function LoadedCustomer({ customer }: { customer: CustomerResponse }): ReactElem
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const canEdit = useHasPermission('customer.edit');
+  const [isRequestingDeletion, setIsRequestingDeletion] = useState(false);
   const historyQuery = usePagedQuery(
     listCustomerHistoryInfiniteOptions({ path: { customer_id: customer.id } }),
   );
@@ -48,6 +50,13 @@ function LoadedCustomer({ customer }: { customer: CustomerResponse }): ReactElem
       />
       {canEdit && (
         <Footer>
+          <IconButton
+            icon="trash-2"
+            label={t('dataRequests.deletions.request')}
+            color="errorText"
+            requiresConnection
+            onPress={() => setIsRequestingDeletion(true)}
+          />
           <Button
             label={t('common.edit')}
             icon="edit-2"
@@ -55,6 +64,9 @@ function LoadedCustomer({ customer }: { customer: CustomerResponse }): ReactElem
             onPress={() => navigation.navigate('CustomerEdit', { customerId: customer.id })}
           />
         </Footer>
+      )}
+      {isRequestingDeletion && (
+        <RequestDeletionSheet customer={customer} onClose={() => setIsRequestingDeletion(false)} />
       )}
     </>
   );

@@ -2,7 +2,7 @@ import { DrawerActions } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, OptionSheet, Screen } from '@/components';
+import { IconButton, type Option, OptionSheet, Screen } from '@/components';
 import { selectLocation, useWorkspace } from '@/features/workspace';
 import { useStackNavigation } from '@/lib/navigation';
 import { useBreakpoint } from '@/lib/useBreakpoint';
@@ -11,18 +11,35 @@ import { AccountButton } from './AccountButton';
 
 type StaffScreenProps = { title: string; actions?: ReactNode; children: ReactNode };
 
+type SectionScreenProps = StaffScreenProps & {
+  /** Adds "All locations" to the switcher, for a screen that can cover several. */
+  scope?: { isNetwork: boolean; onChange(isNetwork: boolean): void };
+};
+
 /** A screen of the drawer: a menu button and the location switcher. */
-export function SectionScreen({ title, actions, children }: StaffScreenProps): ReactElement {
+export function SectionScreen({
+  title,
+  actions,
+  children,
+  scope,
+}: SectionScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { isDesktop } = useBreakpoint();
   const { location, locations } = useWorkspace();
   const [isSwitching, setIsSwitching] = useState(false);
+  const networkOption = { value: null, label: t('dashboard.allLocations'), icon: 'globe' } as const;
+  const locationOptions = locations.map(({ id, name, address }): Option<string | null> => ({
+    value: id,
+    label: name,
+    hint: address.replaceAll('\n', ', '),
+    icon: 'map-pin',
+  }));
   const switchAction = { label: t('shell.switchLocation'), onPress: () => setIsSwitching(true) };
   return (
     <Screen
       title={title}
-      subtitle={location.name}
+      subtitle={scope?.isNetwork ? t('dashboard.allLocations') : location.name}
       subtitleAction={locations.length > 1 ? switchAction : undefined}
       leading={
         !isDesktop && (
@@ -45,14 +62,12 @@ export function SectionScreen({ title, actions, children }: StaffScreenProps): R
       {isSwitching && (
         <OptionSheet
           title={t('shell.switchLocation')}
-          options={locations.map(({ id, name, address }) => ({
-            value: id,
-            label: name,
-            hint: address.replaceAll('\n', ', '),
-            icon: 'map-pin',
-          }))}
-          value={location.id}
-          onSelect={selectLocation}
+          options={scope ? [networkOption, ...locationOptions] : locationOptions}
+          value={scope?.isNetwork ? null : location.id}
+          onSelect={(locationId) => {
+            scope?.onChange(locationId === null);
+            if (locationId) selectLocation(locationId);
+          }}
           onClose={() => setIsSwitching(false)}
         />
       )}

@@ -41,6 +41,12 @@ export const audit = {
     settings_changed: 'Invoicing settings changed',
     withdrawn: 'Document cancelled',
   },
+  data_request: {
+    deletion_confirmed: 'Data deletion confirmed',
+    deletion_declined: 'Data deletion declined',
+    deletion_requested: 'Data deletion requested',
+    export_requested: 'Accounting export requested',
+  },
   location: {
     widget_changed: 'Online booking settings changed',
     closure_added: 'Closure days added',

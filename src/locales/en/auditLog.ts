@@ -19,6 +19,7 @@ export const auditLog = {
     cash_session: 'Cash drawers',
     customer: 'Customers',
     document: 'Quotes and invoices',
+    data_request: 'Exports and deletions',
     location: 'Locations',
     member: 'Team members',
     organization: 'Organization',

@@ -8,6 +8,7 @@ export const errors = {
   capacity_exceeded_one: 'Only {{count}} place left in this session.',
   capacity_exceeded_other: 'Only {{count}} places left in this session.',
   customer_email_missing: 'This customer has no e-mail address.',
+  data_request_status_conflict: 'This request has already been handled, or is not ready.',
   database_unavailable: 'The server is busy. Try again in a moment.',
   attachment_invalid: 'This file is not a PDF or an image. Choose a PDF, JPEG, PNG or WebP file.',
   file_too_large: 'This file is too large. Choose one under {{maxMegabytes}} MB.',

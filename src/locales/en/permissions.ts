@@ -43,6 +43,11 @@ export const permissions = {
       manage: 'Add sessions and change their capacity',
       view: 'See the daily plan',
     },
+    dashboard: {
+      view: 'See the dashboard',
+      view_network: 'See the figures of all their locations together',
+    },
+    data: { delete: 'Confirm data deletions', export: 'Export the accounts' },
     ticket: { scan: 'Scan tickets and check people in', undo_check_in: 'Undo a check-in' },
     till: { manage: 'Set up tills and printers' },
   },

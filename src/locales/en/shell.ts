@@ -26,6 +26,7 @@ export const shell = {
     Schedule: 'Schedule',
     Customers: 'Customers',
     Documents: 'Quotes & invoices',
+    Dashboard: 'Dashboard',
     CheckIn: 'Check-in',
     CashDrawers: 'Cash drawers',
     Sales: 'Sales',

@@ -41,6 +41,12 @@ export const audit = {
     settings_changed: 'Réglages de facturation modifiés',
     withdrawn: 'Document annulé',
   },
+  data_request: {
+    deletion_confirmed: 'Suppression de données confirmée',
+    deletion_declined: 'Suppression de données refusée',
+    deletion_requested: 'Suppression de données demandée',
+    export_requested: 'Export comptable demandé',
+  },
   location: {
     widget_changed: 'Réglages de la vente en ligne modifiés',
     closure_added: 'Jours de fermeture ajoutés',

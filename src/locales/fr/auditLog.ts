@@ -19,6 +19,7 @@ export const auditLog = {
     cash_session: 'Tiroirs-caisses',
     customer: 'Clients',
     document: 'Devis et factures',
+    data_request: 'Exports et suppressions',
     location: 'Sites',
     member: 'Membres de l’équipe',
     organization: 'Organisation',

@@ -10,6 +10,7 @@ export const errors = {
   capacity_exceeded_one: 'Il ne reste que {{count}} place pour cette séance.',
   capacity_exceeded_other: 'Il ne reste que {{count}} places pour cette séance.',
   customer_email_missing: 'Ce client n’a pas d’adresse e-mail.',
+  data_request_status_conflict: 'Cette demande a déjà été traitée, ou n’est pas prête.',
   database_unavailable: 'Le serveur est occupé. Réessayez dans un instant.',
   attachment_invalid:
     'Ce fichier n’est ni un PDF ni une image. Choisissez un PDF, JPEG, PNG ou WebP.',

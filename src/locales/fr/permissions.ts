@@ -53,6 +53,11 @@ export const permissions = {
       manage: 'Ajouter des séances et changer leur capacité',
       view: 'Voir le programme du jour',
     },
+    dashboard: {
+      view: 'Voir le tableau de bord',
+      view_network: 'Voir les chiffres cumulés de ses sites',
+    },
+    data: { delete: 'Confirmer les suppressions de données', export: 'Exporter la comptabilité' },
     ticket: {
       scan: 'Scanner les billets et enregistrer les entrées',
       undo_check_in: 'Annuler une entrée',

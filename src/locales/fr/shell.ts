@@ -26,6 +26,7 @@ export const shell = {
     Schedule: 'Planning',
     Customers: 'Clients',
     Documents: 'Devis et factures',
+    Dashboard: 'Tableau de bord',
     CheckIn: 'Contrôle d’accès',
     CashDrawers: 'Suivi des caisses',
     Sales: 'Ventes',

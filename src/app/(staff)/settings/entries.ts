@@ -35,6 +35,8 @@ export const SETTINGS_ENTRIES: SettingsEntry[] = [
   { group: 'sales', icon: 'credit-card', title: 'paymentProvider.title', hint: 'paymentProvider.settingsHint', permissions: ['payment_provider.manage'], route: 'PaymentProvider' },
   { group: 'sales', icon: 'rotate-ccw', title: 'linkRefunds.title', hint: 'linkRefunds.settingsHint', permissions: ['payment.refund'], route: 'LinkRefunds' },
   { group: 'sales', icon: 'gift', title: 'shell.sections.GiftCards', hint: 'giftCards.settings.hint', permissions: ['catalog.manage'], route: 'GiftCardSettings' },
+  { group: 'data', icon: 'download', title: 'dataRequests.exports.title', hint: 'dataRequests.exports.hint', permissions: ['data.export'], route: 'Exports' },
+  { group: 'data', icon: 'trash-2', title: 'dataRequests.deletions.title', hint: 'dataRequests.deletions.hint', route: 'Deletions' },
   { group: 'account', icon: 'key', title: 'pin.own.title', hint: 'pin.own.hint', route: 'OwnPin' },
   { group: 'sales', icon: 'file-text', title: 'documents.settings.title', hint: 'documents.settings.hint', permissions: ['document.manage'], route: 'DocumentSettings' },
 ];

@@ -1,0 +1,2 @@
+export * from './DataRequestCard';
+export * from './RequestDeletionSheet';

@@ -1,0 +1,56 @@
+export const dashboard = {
+  allLocations: 'All locations',
+  byActivity: 'By activity',
+  byLocation: 'By location',
+  byProduct: 'By product',
+  bySource: 'By source',
+  byTender: 'By payment method',
+  definitions: {
+    revenueCents:
+      'Money received for tickets, goods and services, VAT included, less refunds, on the day that it was received. A gift card counts when it is spent, not when it is sold.',
+    visitorCount: 'Tickets checked in, including entry to sites with open admission.',
+    averageBasketCents:
+      'Revenue divided by the number of sales, reservations and invoices that were paid for.',
+    occupancyPercent:
+      'Places booked out of the places offered in timed sessions. A closed session offers only the places that it has booked.',
+  },
+  emptyMessage: 'Charts appear once there are payments or visitors.',
+  emptyTitle: 'Nothing in this period',
+  figures: {
+    revenueCents: 'Revenue',
+    visitorCount: 'Visitors',
+    averageBasketCents: 'Average basket',
+    occupancyPercent: 'Occupancy',
+  },
+  from: 'From',
+  hour: '{{hour}}h',
+  noComparison: 'No earlier figure',
+  otherLines: 'Other invoice lines',
+  percentChange: '{{sign}}{{count}}% on last period',
+  periods: {
+    today: 'Today',
+    week: '7 days',
+    month: '30 days',
+    custom: 'Custom',
+  },
+  pointChange_one: '{{sign}}{{count}} point',
+  pointChange_other: '{{sign}}{{count}} points',
+  previousPeriod_one: 'The day before',
+  previousPeriod_other: 'The {{count}} days before',
+  revenueBy: {
+    day: 'Revenue by day (€)',
+    month: 'Revenue by month (€)',
+  },
+  showAll: 'Show all {{count}}',
+  showMonth: 'See the last 30 days',
+  sources: {
+    invoice: 'Invoices',
+    pos: 'Till',
+    staff: 'Booked by the team',
+    widget: 'Online',
+  },
+  thisPeriod: 'This period',
+  to: 'To',
+  visitorsByHour: 'Visitors by hour of arrival',
+  visitorsByWeekday: 'Visitors by weekday',
+};

@@ -1,0 +1,56 @@
+export const dashboard = {
+  allLocations: 'Tous les sites',
+  byActivity: 'Par activité',
+  byLocation: 'Par site',
+  byProduct: 'Par produit',
+  bySource: 'Par canal de vente',
+  byTender: 'Par moyen de paiement',
+  definitions: {
+    revenueCents:
+      'Sommes encaissées pour les billets, produits et prestations, TTC, remboursements déduits, au jour de l’encaissement. Une carte cadeau compte quand elle est utilisée, pas quand elle est vendue.',
+    visitorCount: 'Billets contrôlés à l’entrée, visites libres comprises.',
+    averageBasketCents:
+      'Chiffre d’affaires divisé par le nombre de ventes, réservations et factures ayant reçu un paiement.',
+    occupancyPercent:
+      'Places réservées sur les places proposées dans les séances à horaire. Une séance fermée ne propose que ses places déjà réservées.',
+  },
+  emptyMessage: 'Les graphiques s’affichent dès qu’il y a des paiements ou des visiteurs.',
+  emptyTitle: 'Rien sur cette période',
+  figures: {
+    revenueCents: 'Recettes',
+    visitorCount: 'Visiteurs',
+    averageBasketCents: 'Panier moyen',
+    occupancyPercent: 'Remplissage',
+  },
+  from: 'Du',
+  hour: '{{hour}}h',
+  noComparison: 'Sans comparaison',
+  otherLines: 'Autres lignes de facture',
+  percentChange: '{{sign}}{{count}} %',
+  periods: {
+    today: 'Jour',
+    week: '7 jours',
+    month: '30 jours',
+    custom: 'Autre',
+  },
+  pointChange_one: '{{sign}}{{count}} point',
+  pointChange_other: '{{sign}}{{count}} points',
+  previousPeriod_one: 'La veille',
+  previousPeriod_other: 'Les {{count}} jours précédents',
+  revenueBy: {
+    day: 'Recettes par jour (€)',
+    month: 'Recettes par mois (€)',
+  },
+  showAll: 'Tout afficher ({{count}})',
+  showMonth: 'Voir les 30 derniers jours',
+  sources: {
+    invoice: 'Factures',
+    pos: 'Caisse',
+    staff: 'Réservé par l’équipe',
+    widget: 'En ligne',
+  },
+  thisPeriod: 'Cette période',
+  to: 'Au',
+  visitorsByHour: 'Visiteurs par heure d’arrivée',
+  visitorsByWeekday: 'Visiteurs par jour de la semaine',
+};

@@ -1,0 +1,82 @@
+export const dataRequests = {
+  deletions: {
+    customer: 'Client',
+    customerMessage:
+      'Un propriétaire examine la demande avant tout effacement des données de {{name}}.',
+    emptyMessage:
+      'Un client ou un membre de l’équipe peut demander l’effacement de ses données personnelles.',
+    emptyTitle: 'Aucune demande',
+    forCustomer: 'Demander pour un client',
+    forMyself: 'Demander pour moi',
+    hint: 'Pour vous ou pour un client',
+    member: 'Membre de l’équipe',
+    ownMessage:
+      'Un propriétaire examine votre demande. Une fois celle-ci confirmée, vous ne pourrez plus vous connecter.',
+    request: 'Demander la suppression',
+    requested: 'Demande enregistrée',
+    requestTitle: 'Demander la suppression des données ?',
+    review: 'Examiner',
+    title: 'Suppression de données',
+  },
+  exports: {
+    emptyMessage:
+      'Choisissez une période pour obtenir ses transactions, ses factures et son journal en CSV.',
+    emptyTitle: 'Aucun export',
+    expired: 'Les fichiers ont été supprimés. Redemandez cette période.',
+    fileNames: {
+      transactions: 'transactions',
+      invoices: 'factures',
+      journal: 'journal',
+    },
+    files: {
+      transactions: 'Transactions',
+      invoices: 'Factures et avoirs',
+      journal: 'Archive du journal',
+    },
+    format: 'Langue d’Excel chez votre comptable',
+    formatHints: {
+      en: 'Virgules entre les colonnes, et 12.50.',
+      fr: 'Points-virgules entre les colonnes, et 12,50.',
+    },
+    hint: 'Fichiers CSV pour votre comptable',
+    new: 'Nouvel export',
+    request: 'Demander l’export',
+    requested: 'Vous recevrez un e-mail dès qu’il sera prêt',
+    title: 'Export comptable',
+  },
+  requestedBy: 'Demandé par {{name}} le {{time}}',
+  review: {
+    amounts: 'Les paiements, totaux et le journal, sans le nom',
+    confirm: 'Effacer définitivement',
+    customerDetails: 'Nom, e-mail, téléphone et coordonnées de facturation',
+    decline: 'Refuser la demande',
+    documents_one: 'Les coordonnées sur {{count}} devis, commande ou brouillon',
+    documents_other: 'Les coordonnées sur {{count}} devis, commandes et brouillons',
+    erased: 'Effacé',
+    invoices_one: '{{count}} facture ou avoir, avec son destinataire',
+    invoices_other: '{{count}} factures et avoirs, avec leur destinataire',
+    kept: 'Conservé, comme la loi l’exige',
+    memberDetails: 'Nom, e-mail, code PIN et accès à Gatehouse',
+    reservations_one: 'Le nom et les notes de {{count}} réservation',
+    reservations_other: 'Le nom et les notes de {{count}} réservations',
+    title: 'Effacer les données de {{name}} ?',
+    upcoming_one: '{{count}} réservation à venir reste valable, sans moyen de contact.',
+    upcoming_other: '{{count}} réservations à venir restent valables, sans moyen de contact.',
+  },
+  status: {
+    accounting_export: {
+      confirmed: 'En cours',
+      declined: 'Refusée',
+      done: 'Prêt',
+      expired: 'Expiré',
+      requested: 'En préparation',
+    },
+    deletion: {
+      confirmed: 'En cours',
+      declined: 'Refusée',
+      done: 'Effacé',
+      expired: 'Expiré',
+      requested: 'À confirmer',
+    },
+  },
+};
