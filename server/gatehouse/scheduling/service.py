@@ -63,6 +63,9 @@ async def create_slot(context: Context, request: SlotCreate) -> Slot:
 def cancel_slot(slot: Slot) -> None:
     """Stands in for deletion when cancelled reservations may still refer to the slot."""
     slot.status = SlotStatus.CANCELLED
+    # Like a deleted slot, it must not keep an opening rule from using its start time.
+    slot.is_generated = True
+    slot.has_manual_capacity = False
     slot.is_auto_closed = False
     slot.version += 1
 

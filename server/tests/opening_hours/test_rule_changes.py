@@ -162,6 +162,15 @@ async def test_one_off_slot_can_be_removed(venue):
     assert await list_slots(venue, "2027-07-10") == []
 
 
+async def test_rule_takes_over_the_time_of_a_removed_one_off_slot(venue):
+    await cancel_reservation(venue, await create_reservation(venue))
+    await venue.owner.delete(f"/slots/{venue.slot['id']}")
+
+    await create_rule(venue, startDate="2027-07-10", startTimes=["14:00"])
+
+    assert [slot["status"] for slot in await list_slots(venue, "2027-07-10")] == ["open"]
+
+
 async def test_booked_one_off_slot_cannot_be_removed(venue):
     await create_reservation(venue)
 

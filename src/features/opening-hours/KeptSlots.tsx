@@ -2,15 +2,18 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SlotChanges } from '@/api';
-import { Button, Column, ListRow, Notice, Sheet, showToast, Text } from '@/components';
+import { Button, Column, ListRow, Notice, Sheet, showToast, Text, TextButton } from '@/components';
 import { useFormatter } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
 
+const COLLAPSED_COUNT = 3;
 const ICONS = { booked: 'users', manual_close: 'lock', manual_capacity: 'sliders' } as const;
 
 /** The slots that a change leaves as they are, each with its reason. */
 export function KeptSlotList({ changes }: { changes: SlotChanges }): ReactElement {
-  const { keptCount, keptSlots } = changes;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { keptCount } = changes;
+  const keptSlots = isExpanded ? changes.keptSlots : changes.keptSlots.slice(0, COLLAPSED_COUNT);
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
   return (
@@ -29,7 +32,10 @@ export function KeptSlotList({ changes }: { changes: SlotChanges }): ReactElemen
           )}
         />
       ))}
-      {keptCount > keptSlots.length && (
+      {keptSlots.length < changes.keptSlots.length && (
+        <TextButton label={t('openingHours.kept.showMore')} onPress={() => setIsExpanded(true)} />
+      )}
+      {isExpanded && keptCount > keptSlots.length && (
         <Text variant="metadata">
           {t('openingHours.kept.more', { count: keptCount - keptSlots.length })}
         </Text>

@@ -40,6 +40,7 @@ export const openingHours = {
     more_other: 'And {{count}} more.',
     notice_one: '{{count}} session is kept. Nobody’s booking is moved or cancelled.',
     notice_other: '{{count}} sessions are kept. Nobody’s booking is moved or cancelled.',
+    showMore: 'Show the others',
   },
   manage: 'Manage sessions',
   modes: {
@@ -98,8 +99,8 @@ export const openingHours = {
   seasonHint: 'Replaces the usual hours between two dates.',
   seasonName: 'Name of the season',
   set: 'Set opening hours',
-  slotCount_one: '{{count}} session',
-  slotCount_other: '{{count}} sessions',
+  slotCount_one: '{{count}}\u00a0session',
+  slotCount_other: '{{count}}\u00a0sessions',
   startDate: 'First day',
   startTime: 'Start time',
   timeHint: 'Type 930 for 09:30.',

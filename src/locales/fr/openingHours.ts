@@ -43,6 +43,7 @@ export const openingHours = {
     notice_one: '{{count}} séance est conservée. Aucune réservation n’est déplacée ni annulée.',
     notice_other:
       '{{count}} séances sont conservées. Aucune réservation n’est déplacée ni annulée.',
+    showMore: 'Afficher les autres',
   },
   manage: 'Gérer les séances',
   modes: {
@@ -101,8 +102,8 @@ export const openingHours = {
   seasonHint: 'Remplace les horaires habituels entre deux dates.',
   seasonName: 'Nom de la saison',
   set: 'Définir les horaires',
-  slotCount_one: '{{count}} séance',
-  slotCount_other: '{{count}} séances',
+  slotCount_one: '{{count}}\u00a0séance',
+  slotCount_other: '{{count}}\u00a0séances',
   startDate: 'Premier jour',
   startTime: 'Heure de début',
   timeHint: 'Saisissez 930 pour 09:30.',

@@ -20,7 +20,7 @@ function DayRow({ day }: { day: PreviewDay }): ReactElement {
   const text =
     times.length > MAX_LISTED_TIME_COUNT
       ? joinDetails(
-          `${times.slice(0, 3).join(', ')} … ${times.at(-1)}`,
+          `${times.slice(0, 2).join(', ')} … ${times.at(-1)}`,
           t('openingHours.slotCount', { count: times.length }),
         )
       : times.join(', ');
