@@ -9,7 +9,7 @@ async function findMember(app, email) {
 test('schedule', async ({ app, page, context }) => {
   await app.openAs('manager', '/schedule');
   await app.capture('schedule');
-  await getControl(page, /^Hugo Bernard (has|a des)/).click();
+  await getControl(page, /^Hugo Bernard.*(overlapping|simultanés)/).click();
   await app.capture('schedule-conflicts');
   await getControl(page, /^14:00/).click();
   await app.capture('schedule-shift');

@@ -16,3 +16,20 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
 export function formatCode(code: string): string {
   return code.replace(/(.{5})(?=.)/g, '$1 ');
 }
+
+function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replaceAll('œ', 'oe')
+    .replaceAll('’', "'");
+}
+
+/** Ignores case, accents and word order. */
+export function matchesSearch(text: string, search: string): boolean {
+  const normalizedText = normalizeSearchText(text);
+  return normalizeSearchText(search)
+    .split(/\s+/)
+    .every((word) => normalizedText.includes(word));
+}

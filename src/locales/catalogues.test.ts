@@ -34,3 +34,18 @@ test('every error code of the API has a text', () => {
 test('every audit action of the API has a text', () => {
   expect(findMissingKeys(schemas.AuditAction.enum, en.audit)).toEqual([]);
 });
+
+describe.each([
+  ['English', en],
+  ['French', fr],
+])('in %s', (_, catalogue) => {
+  test('every permission of the API has plain words', () => {
+    expect(findMissingKeys(schemas.Permission.enum, catalogue.permissions.labels)).toEqual([]);
+  });
+
+  test('every audit subject of the API has a filter label', () => {
+    const subjectTypes = schemas.AuditAction.enum.map((action) => action.split('.')[0]);
+
+    expect(findMissingKeys(subjectTypes, catalogue.auditLog.subjects)).toEqual([]);
+  });
+});

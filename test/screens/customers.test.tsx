@@ -63,3 +63,15 @@ test('a save after someone else’s edit offers to reload it', async () => {
 
   expect(await screen.findByDisplayValue('Camille Martin')).toBeOnTheScreen();
 });
+
+test('the picker creates a customer from the search text, and selects them', async () => {
+  await renderApp(venue.owner, { path: 'draft?type=invoice' });
+  await pressControl('Choose a customer');
+  await typeText('Name, phone or e-mail', 'Club Rando');
+  await pressControl(/Add “Club Rando” as a new customer/);
+
+  await pressControl('Add customer');
+
+  await expectNoText('Back to search');
+  await expectText('Club Rando');
+});

@@ -61,6 +61,16 @@ test('deactivating a member revokes their token', async () => {
   await expect(cashier.get('/me')).rejects.toMatchObject({ status: 401 });
 });
 
+test('an owner sets a member’s PIN', async () => {
+  const { member } = await createMember(venue, 'cashier');
+  await renderApp(venue.owner, { path: `team/${member.id}` });
+  await pressControl(/Set a PIN/);
+
+  for (const name of [...'4821', 'Continue', ...'4821', 'Save']) await pressControl(name);
+
+  await expectText('Reset PIN');
+});
+
 test('a permission switched on for a role reaches its members', async () => {
   const cashier = await createMember(venue, 'cashier');
   await renderApp(venue.owner, { path: 'roles/cashier' });

@@ -5,17 +5,20 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, Text, select
 
 from gatehouse.audit.models import AuditEntry
 from gatehouse.audit_log.schemas import AuditSubject, get_subject_type
+from gatehouse.billing.models import Receipt
 from gatehouse.catalog.models import Activity, TicketType
 from gatehouse.core.context import Context
 from gatehouse.core.permissions import Permission
 from gatehouse.customers.models import Customer
+from gatehouse.documents.models import Document
 from gatehouse.inventory.models import Product
 from gatehouse.organizations.models import Location, Member
 from gatehouse.reservations.models import Reservation
+from gatehouse.sales.models import Sale
 from gatehouse.scheduling.models import Slot
 from gatehouse.tills.models import CashSession, Till
 
@@ -26,10 +29,16 @@ STATEMENTS_BY_SUBJECT_TYPE: dict[str, Select[Any]] = {
     "activity": select(Activity.id, Activity.name),
     "cash_session": select(CashSession.id, Till.name).join(Till, Till.id == CashSession.till_id),
     "customer": select(Customer.id, Customer.name),
+    "document": select(Document.id, Document.number.label("name")).where(
+        Document.number.is_not(None)
+    ),
     "location": select(Location.id, Location.name),
     "member": SELECT_MEMBER,
     "product": select(Product.id, Product.name),
     "reservation": select(Reservation.id, Reservation.ref.label("name")),
+    "sale": select(Sale.id, Receipt.number.cast(Text).label("name")).join(
+        Receipt, Receipt.id == Sale.receipt_id
+    ),
     "shift": SELECT_MEMBER,
     "slot": select(Slot.id, Activity.name, Slot.starts_at).join(
         Activity, Activity.id == Slot.activity_id

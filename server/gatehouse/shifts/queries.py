@@ -69,14 +69,14 @@ async def fetch_shifts(
         .where(*filters)
         .order_by(Shift.starts_at, Shift.id)
     )
-    return [
-        ScheduledShift.from_record(
-            row,
-            business_date=to_business_date(row.starts_at, location.timezone),
-            **({} if row.location_id == location.id else OTHER_LOCATION_VALUES),
-        )
-        for row in result
-    ]
+    shifts = []
+    for row in result:
+        values = row._asdict()
+        values["business_date"] = to_business_date(values["starts_at"], location.timezone)
+        if values["location_id"] != location.id:
+            values |= OTHER_LOCATION_VALUES
+        shifts.append(ScheduledShift.model_validate(values))
+    return shifts
 
 
 async def list_resources(context: Context, location_id: UUID) -> list[ResourceResponse]:

@@ -12,6 +12,7 @@ from tests.support.factories import (
     get_json,
     patch_slot,
 )
+from tests.support.sales import build_product_line, build_tender, create_sale, create_shop
 from tests.support.team import create_delegate_client, get_role, put_role_permissions
 
 
@@ -101,3 +102,14 @@ async def test_unknown_subject_type_is_refused(venue):
     response = await venue.owner.get("/audit-entries", params={"subjectType": "boat"})
 
     assert response.status_code == 422
+
+
+async def test_sale_is_named_by_its_receipt_number(venue):
+    shop = await create_shop(venue)
+    discount = {"percent": "50", "reason": "Chipped"}
+    lines = [build_product_line(shop.mug)]
+    await create_sale(shop, lines, build_tender("cash", 600), discount=discount)
+
+    [entry] = await list_entries(venue.owner, subjectType="sale")
+
+    assert (entry["action"], entry["subject"]["name"]) == ("sale.discounted", "1")

@@ -15,12 +15,13 @@ export function HistoryCard({ item }: { item: CustomerHistoryItem }): ReactEleme
   const navigation = useStackNavigation();
   const { location: currentLocation, locations } = useWorkspace();
   const { reservation } = item;
-  const canOpen = useHasPermission('reservation.view') && reservation !== null;
+  const canOpen = useHasPermission(reservation ? 'reservation.view' : 'sale.view');
   const location = locations.find(({ id }) => id === item.locationId) ?? currentLocation;
   const status = reservation && getReservationStatus(reservation.status);
 
   function openItem(): void {
     if (reservation) navigation.navigate('Reservation', { reservationId: item.id });
+    else navigation.navigate('Sale', { saleId: item.id });
   }
 
   return (

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { type CustomerResponse, listCustomerDuplicatesOptions } from '@/api';
 import { Avatar, Column, ListRow, Notice, Text } from '@/components';
-import { joinDetails } from '@/lib/text';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 type DuplicateWarningProps = {
@@ -37,7 +36,7 @@ export function DuplicateWarning(props: DuplicateWarningProps): ReactElement | n
           key={customer.id}
           leading={<Avatar name={customer.name} size={36} />}
           title={customer.name}
-          subtitle={joinDetails(customer.phone, customer.email)}
+          subtitle={customer.email === email ? email : (customer.phone ?? undefined)}
           trailing={
             <Text variant="label" color="primaryText">
               {props.actionLabel}

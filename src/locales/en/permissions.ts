@@ -24,9 +24,9 @@ export const permissions = {
     journal: { view: 'See past closings and the till journal' },
     location: { manage: 'Add and edit locations' },
     member: { manage: 'Invite, edit and deactivate team members' },
+    online_booking: { manage: 'Set up online booking' },
     organization: { manage: 'Change legal and bank details' },
     payment: { refund: 'Give refunds', take: 'Take payments' },
-    online_booking: { manage: 'Set up online booking' },
     payment_provider: { manage: 'Change the online payment provider' },
     permission: { manage: 'Change permissions' },
     reservation: {

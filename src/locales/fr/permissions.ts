@@ -27,10 +27,10 @@ export const permissions = {
     journal: { view: 'Voir les clôtures passées et le journal de caisse' },
     location: { manage: 'Créer et modifier des sites' },
     member: { manage: 'Inviter, modifier et désactiver des membres' },
+    online_booking: { manage: 'Configurer la vente en ligne' },
     organization: { manage: 'Modifier les informations légales et bancaires' },
     payment: { refund: 'Rembourser', take: 'Encaisser' },
-    online_booking: { manage: 'Configurer la vente en ligne' },
-    payment_provider: { manage: 'Modifier le prestataire de paiement en ligne' },
+    payment_provider: { manage: 'Changer de prestataire de paiement en ligne' },
     permission: { manage: 'Modifier les droits' },
     reservation: {
       cancel: 'Annuler des réservations',

@@ -1,7 +1,7 @@
 export const schedule = {
   addShiftFor: 'Ajouter un service : {{name}}, {{date}}',
   conflict: {
-    member: '{{name}} a des services qui se chevauchent le {{date}}',
+    member: '{{name}} : services simultanés le {{date}}',
     resource: '{{name}} : double réservation le {{date}}',
     several: '{{conflictCount}} conflits cette semaine',
     title: 'Conflits',

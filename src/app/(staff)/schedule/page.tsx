@@ -74,9 +74,13 @@ export function SchedulePage(): ReactElement {
         <WeekSwitcher startDate={startDate} onChange={setStartDate} />
       </PageHeader>
       {tab === 'activities' ? (
-        <ActivitiesTab startDate={startDate} />
+        <ActivitiesTab key={startDate} startDate={startDate} />
       ) : (
-        <QueryPage query={query} skeleton={<Skeleton cardCount={1} lineCount={12} />}>
+        <QueryPage
+          key={startDate}
+          query={query}
+          skeleton={<Skeleton cardCount={1} lineCount={12} />}
+        >
           {renderShifts}
         </QueryPage>
       )}

@@ -21,20 +21,13 @@ import { QueryPage, useRefresh } from '@/features/data';
 import { DetailScreen } from '@/features/shell';
 import { useHasPermission } from '@/features/workspace';
 import type { PageProps } from '@/lib/navigation';
+import { matchesSearch } from '@/lib/text';
 
 import { MemberLabels, useLocationNames } from './components/MemberLabels';
 
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
 function filterMembers(members: MemberResponse[], search: string): MemberResponse[] {
-  const words = normalizeText(search).split(/\s+/);
   return members.filter(({ displayName, email }) =>
-    words.every((word) => normalizeText(`${displayName} ${email}`).includes(word)),
+    matchesSearch(`${displayName} ${email}`, search),
   );
 }
 

@@ -45,8 +45,8 @@ export function AuditEntryCard({ entry }: { entry: AuditEntryResponse }): ReactE
           <Text variant="bodyStrong">{describeEntry(entry)}</Text>
           {subject && (
             <Text>
-              {subjectType === 'reservation'
-                ? t('auditLog.reservation', { ref: subject.name })
+              {subjectType === 'reservation' || subjectType === 'sale'
+                ? t(`auditLog.${subjectType}`, { name: subject.name })
                 : joinDetails(subject.name, subject.startsAt && formatDateTime(subject.startsAt))}
             </Text>
           )}

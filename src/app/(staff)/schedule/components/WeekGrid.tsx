@@ -28,8 +28,9 @@ export type GridRow = {
 };
 
 const NAME_WIDTH = { phone: 100, tablet: 170 };
-const MIN_DAY_WIDTH = 88;
-const ROW_PADDING = spacing.sm;
+// Fits "11:30–17:30", and leaves part of a day in view on a phone, which shows that days scroll.
+const MIN_DAY_WIDTH = 96;
+const ROW_PADDING = 10;
 const TILE_GAP = spacing.xs;
 
 function NameCell({ row, height }: { row: GridRow; height: number }): ReactElement {
