@@ -9,8 +9,12 @@ async function switchLocation(name) {
   await pressControl(name, 'radio');
 }
 
-function findRevenue(amountText) {
-  return screen.findByRole('button', { name: new RegExp(`Revenue.*${amountText}`) });
+function expectRevenue(amountText) {
+  return waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Revenue' })).toHaveTextContent(amountText, {
+      exact: false,
+    }),
+  );
 }
 
 test('the revenue of all locations is the sum of each location (acceptance check 12)', async () => {
@@ -22,12 +26,12 @@ test('the revenue of all locations is the sum of each location (acceptance check
   await screen.findByText('By location');
 
   await switchLocation(/Parc des Cimes/);
-  await findRevenue('€12.00');
+  await expectRevenue('€12.00');
   await switchLocation(/Château de Verlac/);
-  await findRevenue('€30.50');
+  await expectRevenue('€30.50');
   await switchLocation(/All locations/);
 
-  expect(await findRevenue('€42.50')).toBeOnTheScreen();
+  await expectRevenue('€42.50');
 });
 
 test('a cashier reaches the dashboard neither on screen nor by API (acceptance check 10)', async () => {
