@@ -1,7 +1,7 @@
-import { createOpenTill, createPinMember, createTill, PIN } from '../../test/support/tills';
+import { createOpenTill, createPinMember, createTill } from '../../test/support/tills';
 import { createMember, createVenue } from '../../test/support/venue';
 import { getControl } from '../support/device';
-import { test } from '../support/screenshots';
+import { DEMO_DATE, test } from '../support/screenshots';
 
 async function enterPin(app, page, pin, submitKey) {
   for (const digit of pin) await getControl(page, digit).click();
@@ -47,17 +47,17 @@ test('PIN pad', async ({ app, page, context }) => {
 });
 
 test('approval by PIN', async ({ app, page }) => {
-  const { venue, cashier } = await createStaffedVenue();
-  await venue.owner.post('/customers', { name: 'Camille Roux' });
-  await app.openAs(cashier, `/new-booking?slotId=${venue.slot.id}`);
-  await page.getByLabel('Adult', { exact: true }).fill('11');
+  const { items } = await app.owner.get('/slots', { locationId: app.park.id, date: DEMO_DATE });
+  await app.openAs('cashier', `/new-booking?slotId=${items.at(-1).id}`);
+  await page.getByLabel('Adult', { exact: true }).fill('30');
   await app.press('common.continue');
-  await app.fill('booking.searchCustomer', 'Camille');
-  await getControl(page, /^Camille Roux/).click();
+  await app.fill('booking.searchCustomer', 'Hélène');
+  await getControl(page, /^Hélène/).click();
   await app.press('booking.confirm');
   await app.capture('approval-refusal');
   await app.press('pin.approval.ask');
-  await enterPin(app, page, PIN);
+  await getControl(page, 'Léa Morvan', 'radio').click();
+  await enterPin(app, page, '2222');
   await app.capture('approval-pin');
 });
 
