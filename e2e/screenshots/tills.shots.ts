@@ -8,6 +8,11 @@ async function enterPin(app, page, pin, submitKey) {
   if (submitKey) await app.press(submitKey);
 }
 
+async function getSessionPath(app, status) {
+  const { items } = await app.owner.get('/cash-sessions', { locationId: app.park.id, status });
+  return `/cash-drawers/${items[0].id}`;
+}
+
 /** Lockouts and closings change their venue, so each run gets its own. */
 async function createStaffedVenue() {
   const venue = await createVenue();
@@ -54,6 +59,7 @@ test('approval by PIN', async ({ app, page }) => {
   await app.fill('booking.searchCustomer', 'Hélène');
   await getControl(page, /^Hélène/).click();
   await app.press('booking.confirm');
+  await getControl(page, app.t('pin.approval.ask')).waitFor();
   await app.capture('approval-refusal');
   await app.press('pin.approval.ask');
   await getControl(page, 'Léa Morvan', 'radio').click();
@@ -77,20 +83,23 @@ test('till settings', async ({ app, page }) => {
 test('cash drawers', async ({ app, page }) => {
   await app.openAs('manager', '/cash-drawers');
   await app.capture('cash-drawers');
-  const listSessions = (status) =>
-    app.owner.get('/cash-sessions', { locationId: app.park.id, status });
-  await page.goto(`/cash-drawers/${(await listSessions('open')).items[0].id}`);
+  await page.goto(await getSessionPath(app, 'open'));
   await app.capture('cash-drawer');
   await app.press('drawers.movement.action');
+  await app.capture('cash-drawer-movement');
   await app.press('drawers.movement.out.confirm');
   await app.capture('cash-drawer-movement-errors');
   await app.press('common.close');
   await app.press('drawers.close.action');
-  await app.fill('drawers.counted', '150');
   await app.capture('cash-drawer-close');
+  await app.fill('drawers.counted', '150');
+  await app.capture('cash-drawer-variance');
   await app.press('drawers.close.countCoins', 'switch');
   await app.capture('cash-drawer-count');
-  await page.goto(`/cash-drawers/${(await listSessions('closed')).items[0].id}`);
+});
+
+test('Z report and journal', async ({ app, page }) => {
+  await app.openAs('manager', await getSessionPath(app, 'closed'));
   await app.capture('z-report');
   await page.getByText(app.t('drawers.report.byDay')).scrollIntoViewIfNeeded();
   await app.capture('z-report-vat');

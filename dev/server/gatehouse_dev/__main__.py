@@ -15,6 +15,7 @@ from alembic import command
 from gatehouse.core.settings import Settings
 from gatehouse_dev import databases
 from gatehouse_dev.demo.seed import seed_empty_database
+from gatehouse_dev.demo.tills import PINS
 from gatehouse_dev.demo.venues import MEMBERS
 from gatehouse_dev.environment import create_clock, create_environment, create_mailer
 
@@ -44,7 +45,7 @@ def run_server(arguments: Namespace) -> None:
             asyncio.run(seed_empty_database(settings, create_clock()()))
             print(f"Test logins (the code is printed here, and shown at {public_url}/dev/mailbox):")
             for _, email, role in MEMBERS:
-                print(f"  {role:8} {email}", flush=True)
+                print(f"  {role:8} {email:20} PIN {PINS.get(role, 'not set')}", flush=True)
 
         worker = subprocess.Popen(
             [sys.executable, "-W", "ignore", "-m", "gatehouse_dev.worker"], start_new_session=True

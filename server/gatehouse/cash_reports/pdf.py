@@ -125,7 +125,7 @@ class CashReportPdf:
             [self._translate(name) for name in ("by_tender", "payments", "refunded", "total")],
             *(
                 (
-                    self._translate(f"method_{row.method}"),
+                    self.localizer.translate_text(f"receipts.method_{row.method}"),
                     str(row.payment_count),
                     row.refunded_cents,
                     row.total_cents,

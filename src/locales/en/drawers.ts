@@ -42,7 +42,7 @@ export const drawers = {
     out: { confirm: 'Take cash out', hint: 'Such as a bank deposit.', label: 'Cash out' },
     reason: 'Reason',
   },
-  open: 'Open',
+  open: 'Open the till',
   openedAt: 'Opened {{time}}',
   openTill: 'Open {{name}}',
   ownZReports: 'Your Z reports',

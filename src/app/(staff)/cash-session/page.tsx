@@ -3,7 +3,17 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type CashReport, getCashReportOptions } from '@/api';
-import { Badge, Button, Card, DetailLine, Footer, Row, ScrollPage, Text } from '@/components';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  DetailLine,
+  Footer,
+  Row,
+  ScrollPage,
+  Text,
+} from '@/components';
 import { buildReportSections, describeVariance, ReportCards } from '@/features/cash-report';
 import { QueryPage, useRefresh } from '@/features/data';
 import { DetailScreen } from '@/features/shell';
@@ -22,7 +32,7 @@ function SummaryCard({ report }: { report: CashReport }): ReactElement {
   const [opening, closing] = describePeriod(report, formatter);
   const status =
     report.varianceCents === null
-      ? ({ label: t('tills.status.open'), tone: 'primary' } as const)
+      ? ({ label: t('tills.status.open'), tone: 'success' } as const)
       : describeVariance(report.varianceCents, formatter);
   return (
     <Card tone={status.tone}>
@@ -32,9 +42,12 @@ function SummaryCard({ report }: { report: CashReport }): ReactElement {
         </Text>
         <Badge {...status} />
       </Row>
-      <Text variant="display" tabular>
-        {formatter.formatMoney(report.totalCents)}
-      </Text>
+      <Column gap="none">
+        <Text variant="metadata">{t('drawers.report.takings')}</Text>
+        <Text variant="display" tabular>
+          {formatter.formatMoney(report.totalCents)}
+        </Text>
+      </Column>
       <DetailLine icon="unlock" text={opening} />
       {closing && <DetailLine icon="lock" text={closing} />}
     </Card>

@@ -16,7 +16,7 @@ export function SessionCard({ session }: { session: CashSessionSummary }): React
   const { number, openedAt, closedAt, varianceCents } = session;
   const status =
     varianceCents === null
-      ? ({ label: t('tills.status.open'), tone: 'primary' } as const)
+      ? ({ label: t('tills.status.open'), tone: 'success' } as const)
       : describeVariance(varianceCents, formatter);
   return (
     <Card
