@@ -7,7 +7,7 @@ import { sizes, spacing } from '@/constants/theme';
 
 import { FLOATING_BUTTON_CLEARANCE } from '../Button';
 import { Column } from '../Layout';
-import { useRefreshControl } from '../Screen';
+import { SCROLL_TAB_INDEX, useRefreshControl } from '../Screen';
 
 export type CardListProps<Item> = {
   items: readonly Item[];
@@ -38,6 +38,7 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
         ListFooterComponent={
           props.footer ? <Column style={styles.row}>{props.footer}</Column> : null
         }
+        tabIndex={SCROLL_TAB_INDEX}
         refreshControl={useRefreshControl(props.onRefresh)}
         onEndReached={props.onEndReached}
         onEndReachedThreshold={1}

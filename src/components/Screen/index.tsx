@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   RefreshControl,
   type RefreshControlProps,
   ScrollView,
@@ -56,6 +57,9 @@ export function useRefreshControl(
   );
 }
 
+/** In a browser, the keyboard can only scroll content that takes the focus or holds a control. */
+export const SCROLL_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
+
 type ScrollPageProps = { children: ReactNode; onRefresh?(): Promise<unknown> };
 
 /** A screen's scrolling column of cards. Use `CardList` when their number is unbounded. */
@@ -64,6 +68,7 @@ export function ScrollPage({ children, onRefresh }: ScrollPageProps): ReactEleme
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      tabIndex={SCROLL_TAB_INDEX}
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={[styles.page, { paddingBottom: bottom + spacing.md }]}
     >
