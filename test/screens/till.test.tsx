@@ -88,7 +88,8 @@ test('selling 1 of 5 leaves 4, a sale movement and the low-stock flag (acceptanc
   await expectText('Low stock · 4');
   await openSection('Inventory');
 
-  const productCard = within(await screen.findByRole('button', { name: /Mug.*Low stock$/ }));
+  const productCard = within(await screen.findByRole('button', { name: 'Mug' }));
+  expect(productCard.getByText('Low stock')).toBeOnTheScreen();
   expect(productCard.getByText('4')).toBeOnTheScreen();
   await pressControl('Movements', 'tab');
   await expectText(/^Sale · .*Léa Morvan$/);
