@@ -37,7 +37,7 @@ test('till', async ({ app, page, context, viewport }) => {
   await app.press('discounts.title');
   await app.press('discounts.apply');
   await app.capture('till-discount-errors');
-  await getControl(page, /^10/, 'radio').click();
+  await getControl(page, /^10\D/, 'radio').click();
   await app.fill('discounts.reason', 'Resident');
   await app.capture('till-discount');
   await app.press('discounts.apply');

@@ -1,5 +1,5 @@
 // A scanner types a character every few milliseconds; a person needs longer to pick it up.
-const PAUSE_MS = 300;
+export const PAUSE_MS = 300;
 const MIN_BARCODE_LENGTH = 5;
 
 export type ScanDetector = {

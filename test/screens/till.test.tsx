@@ -121,7 +121,7 @@ test('a typed quantity is priced by the server, with its VAT', async () => {
   await openTill();
   await pressControl(ADULT_TILE);
 
-  await submitText('Quantity: Treetop course · Adult', '8');
+  await typeText('Quantity: Treetop course · Adult', '8');
 
   await expectText('€18.18');
 });

@@ -26,17 +26,17 @@ export function MovementCard({ movement, onOpenProduct }: MovementCardProps): Re
   const { formatDateTime } = useFormatter();
   const { qty, resultingStockQty } = movement;
   const kindLabel = t(`inventory.kinds.${movement.kind}`);
+  const details = joinDetails(
+    onOpenProduct && kindLabel,
+    formatDateTime(movement.at),
+    movement.memberName,
+  );
   return (
     <Card onPress={onOpenProduct && (() => onOpenProduct(movement.productId))}>
       <ListRow
         icon={MOVEMENT_ICONS[movement.kind]}
         title={onOpenProduct ? movement.productName : kindLabel}
-        subtitle={joinDetails(
-          onOpenProduct && kindLabel,
-          formatDateTime(movement.at),
-          movement.memberName,
-          movement.note,
-        )}
+        subtitle={movement.note ? `${details}\n${movement.note}` : details}
         trailing={
           <Column gap="none" style={{ alignItems: 'flex-end' }}>
             <Text variant="cardTitle" color={qty > 0 ? 'success' : 'textHeading'} tabular>

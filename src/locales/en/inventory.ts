@@ -78,7 +78,6 @@ export const inventory = {
   },
   suppliers: {
     add: 'Add supplier',
-    call: 'Call {{name}}',
     delete: 'Delete supplier',
     deleteMessage: 'Its products are kept, without a supplier.',
     deleteTitle: 'Delete {{name}}?',
@@ -88,7 +87,6 @@ export const inventory = {
     emptyTitle: 'No suppliers yet',
     linkFailed: 'No app on this device can do that.',
     phone: 'Phone',
-    write: 'E-mail {{name}}',
   },
   supply: 'Barcode and stock',
   tabs: {

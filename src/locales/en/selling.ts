@@ -2,9 +2,9 @@ export const selling = {
   basket: {
     addCustomer: 'Add customer',
     changeSlot: 'Change session',
-    clear: 'Empty basket',
+    clear: 'Clear basket',
     clearMessage: 'Its items, customer and discounts will be removed.',
-    clearTitle: 'Empty the basket?',
+    clearTitle: 'Clear the basket?',
     emptyMessage: 'Tap an item or scan a barcode.',
     emptyTitle: 'Nothing here yet',
     itemCount_one: '{{count}} item',

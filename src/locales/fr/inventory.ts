@@ -78,7 +78,6 @@ export const inventory = {
   },
   suppliers: {
     add: 'Ajouter un fournisseur',
-    call: 'Appeler {{name}}',
     delete: 'Supprimer le fournisseur',
     deleteMessage: 'Ses produits sont conservés, sans fournisseur.',
     deleteTitle: 'Supprimer {{name}} ?',
@@ -88,7 +87,6 @@ export const inventory = {
     emptyTitle: 'Aucun fournisseur',
     linkFailed: 'Aucune application de cet appareil ne le permet.',
     phone: 'Téléphone',
-    write: 'Écrire à {{name}}',
   },
   supply: 'Code-barres et stock',
   tabs: {

@@ -7,12 +7,14 @@ import {
   type ButtonProps,
   Card,
   CardList,
+  Column,
   EmptyState,
   FloatingButton,
   IconButton,
   ListRow,
   Row,
   showToast,
+  Text,
 } from '@/components';
 import { QueryPage, useRefresh } from '@/features/data';
 import { useSuppliersQuery } from '@/features/products';
@@ -30,39 +32,16 @@ function SupplierCard(props: { supplier: SupplierResponse; onEdit?(): void }): R
 
   return (
     <Card>
-      <ListRow
-        title={name}
-        subtitle={[phone, email].filter(Boolean).join('\n')}
-        trailing={
-          <Row gap="none">
-            {phone && (
-              <IconButton
-                icon="phone"
-                label={t('inventory.suppliers.call', { name })}
-                color="primary"
-                onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)}
-              />
-            )}
-            {email && (
-              <IconButton
-                icon="mail"
-                label={t('inventory.suppliers.write', { name })}
-                color="primary"
-                onPress={() => openLink(`mailto:${encodeURIComponent(email).replace('%40', '@')}`)}
-              />
-            )}
-            {props.onEdit && (
-              <IconButton
-                icon="edit-2"
-                label={t('inventory.suppliers.editNamed', { name })}
-                color="textSecondary"
-                requiresConnection
-                onPress={props.onEdit}
-              />
-            )}
-          </Row>
-        }
-      />
+      <Column gap="none">
+        <Row>
+          <Text variant="cardTitle" grow>{name}</Text>
+          {props.onEdit && (
+            <IconButton icon="edit-2" label={t('inventory.suppliers.editNamed', { name })} color="primary" requiresConnection onPress={props.onEdit} />
+          )}
+        </Row>
+        {phone && <ListRow icon="phone" title={phone} trailing={null} onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)} />}
+        {email && <ListRow icon="mail" title={email} trailing={null} onPress={() => openLink(`mailto:${encodeURIComponent(email).replace('%40', '@')}`)} />}
+      </Column>
     </Card>
   );
 }

@@ -12,8 +12,8 @@ import { PayButton } from './BasketSummary';
 import { useBasketTotals } from '../pricing';
 import type { PaymentAction } from '../types';
 
-/** The room that the grid leaves after its last row for the bar. */
-export const BASKET_BAR_CLEARANCE = sizes.control + 2 * spacing.xl;
+/** The grid ends halfway behind the bar, and leaves as much room again after its last row. */
+export const BASKET_BAR_OVERLAP = sizes.control;
 
 export function BasketCount(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column, Icon, Row, Text, Touchable } from '@/components';
 import { colors, spacing } from '@/constants/theme';
@@ -14,6 +14,9 @@ import { type BasketLine, countUnits, setLineQuantity, useBasketStore } from '@/
 import { QuantityStepper } from './QuantityStepper';
 import type { BasketActions } from '../types';
 import type { Catalog } from '../useCatalog';
+
+// In narrower windows, a line's total moves under its label.
+const TOTAL_COLUMN_MIN_WIDTH = 360;
 
 type LineRowProps = BasketActions & { line: BasketLine; warning?: string };
 
@@ -41,13 +44,16 @@ const LineRow = memo(function LineRow(props: LineRowProps): ReactElement {
   const describeDiscount = useDiscountDescription();
   const { timezone } = useWorkspace().location;
   const today = useToday();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTotalColumn = width / fontScale >= TOTAL_COLUMN_MIN_WIDTH;
+  const total = formatMoney(computeTotal([line]));
   const isToday = slot && toBusinessDate(slot.startsAt, timezone) === today;
   return (
     <Row style={styles.row}>
       <Column gap="none" style={styles.details}>
         <Text variant="bodyStrong">{line.label}</Text>
         <Row style={styles.metadata}>
-          <Text variant="metadata">{formatMoney(line.unitCents)}</Text>
+          <Text variant="metadata">{hasTotalColumn ? formatMoney(line.unitCents) : total}</Text>
           {slot && (
             <LineLink
               label={t('selling.basket.changeSlot')}
@@ -76,9 +82,7 @@ const LineRow = memo(function LineRow(props: LineRowProps): ReactElement {
           onChange={(qty) => setLineQuantity(line.key, qty)}
           onScan={props.addBarcode}
         />
-        <Text variant="bodyStrong" tabular style={styles.total}>
-          {formatMoney(computeTotal([line]))}
-        </Text>
+        {hasTotalColumn && <Text variant="bodyStrong" tabular style={styles.total}>{total}</Text>}
       </Row>
     </Row>
   );

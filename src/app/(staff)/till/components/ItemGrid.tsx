@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card, Column, Row, useRefreshControl } from '@/components';
 import { colors, radii, spacing } from '@/constants/theme';
@@ -20,7 +21,7 @@ type ItemGridProps = {
   items: CatalogItem[];
   renderItem(item: CatalogItem): ReactNode;
   footer: ReactNode;
-  /** The room left after the footer, for what floats above the grid. */
+  /** The room left both below the grid and after its footer, for what floats above it. */
   bottomInset: number;
 };
 
@@ -28,10 +29,11 @@ type ItemGridProps = {
 export function ItemGrid(props: ItemGridProps): ReactElement {
   const { listKey, items, renderItem, footer, bottomInset } = props;
   const { fontScale } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
   const [width, setWidth] = useState(0);
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / (MIN_TILE_WIDTH * fontScale)));
   return (
-    <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View style={[styles.grid, { marginBottom: bottom + bottomInset }]} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <FlashList
         key={listKey}
         data={items}

@@ -1,11 +1,11 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { IconButton, Row } from '@/components';
 import { TextInput } from '@/components/TextField/TextInput';
 import { colors, radii, sizes, typography } from '@/constants/theme';
-import { createScanDetector, type ScanDetector } from '@/lib/scanDetector';
+import { createScanDetector, PAUSE_MS, type ScanDetector } from '@/lib/scanDetector';
 import { MAX_LINE_QUANTITY } from '@/stores/basketStore';
 
 type QuantityStepperProps = {
@@ -15,8 +15,12 @@ type QuantityStepperProps = {
   onScan(barcode: string): void;
 };
 
+function parseQuantity(text: string): number | null {
+  return /^\d+$/.test(text) && Number(text) <= MAX_LINE_QUANTITY ? Number(text) : null;
+}
+
 /**
- * Unlike `Counter`, it applies typed text only when editing ends, so that a barcode scanned while
+ * Unlike `Counter`, it applies typed text only when typing pauses, so that a barcode scanned while
  * it has the focus goes to `onScan` and never becomes the quantity.
  */
 export function QuantityStepper(props: QuantityStepperProps): ReactElement {
@@ -24,6 +28,17 @@ export function QuantityStepper(props: QuantityStepperProps): ReactElement {
   const { t } = useTranslation();
   const [draft, setDraft] = useState<string | null>(null);
   const scanDetectorRef = useRef<ScanDetector | null>(null);
+
+  // Pressing Pay does not blur the input on a phone, so the quantity cannot wait for a blur.
+  const applyPausedDraft = useEffectEvent(() => {
+    const typedQty = parseQuantity(draft ?? '');
+    if (typedQty) onChange(typedQty);
+  });
+  useEffect(() => {
+    if (!draft) return undefined;
+    const timer = setTimeout(() => applyPausedDraft(), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [draft]);
 
   function changeText(text: string): void {
     scanDetectorRef.current ??= createScanDetector();
@@ -39,9 +54,8 @@ export function QuantityStepper(props: QuantityStepperProps): ReactElement {
   function applyDraft(): void {
     const { typedText = '', barcode } = scanDetectorRef.current?.splitText() ?? {};
     stopEditing();
-    if (/^\d+$/.test(typedText) && Number(typedText) <= MAX_LINE_QUANTITY) {
-      onChange(Number(typedText));
-    }
+    const typedQty = parseQuantity(typedText);
+    if (typedQty !== null) onChange(typedQty);
     if (barcode) onScan(barcode);
   }
 

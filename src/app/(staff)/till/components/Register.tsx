@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type CheckoutOutcome, CheckoutSheet } from '@/features/checkout';
 import { KeyboardScanner } from '@/features/scanner';
@@ -9,7 +8,7 @@ import { useBreakpoint } from '@/lib/useBreakpoint';
 import { useStableCallback } from '@/lib/useStableCallback';
 import { addBasketItem, clearBasket, findBasketSlot, useBasketStore } from '@/stores/basketStore';
 
-import { BASKET_BAR_CLEARANCE, BasketBar } from './BasketBar';
+import { BASKET_BAR_OVERLAP, BasketBar } from './BasketBar';
 import { BasketPanel, BasketSheet } from './BasketPanel';
 import { CatalogPane } from './CatalogPane';
 import { type CatalogItem, findNextSlot, toBasketItem } from '../catalog';
@@ -30,7 +29,6 @@ function closeCheckout(outcome: CheckoutOutcome): void {
 /** The grid, the basket and their sheets. It does not subscribe to the basket's lines. */
 export function Register({ tillId, catalog }: { tillId: string; catalog: Catalog }): ReactElement {
   const { isTablet } = useBreakpoint();
-  const { bottom } = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const checkout = useBasketStore((basket) => basket.checkout);
   const payment = useBasketPayment(tillId);
@@ -64,7 +62,7 @@ export function Register({ tillId, catalog }: { tillId: string; catalog: Catalog
       <CatalogPane
         catalog={catalog}
         banner={<SetAsideBanner tillId={tillId} onPress={() => setSheet({ name: 'setAside' })} />}
-        bottomInset={bottom + (isTablet ? 0 : BASKET_BAR_CLEARANCE)}
+        bottomInset={isTablet ? 0 : BASKET_BAR_OVERLAP}
         onSelect={selectItem}
         onSubmitBarcode={barcodeEntry.tryBarcode}
         onOpenCamera={() => setSheet({ name: 'camera' })}
