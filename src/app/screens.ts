@@ -140,14 +140,6 @@ export const SECTIONS: { [Name in keyof SectionParams]: SectionDefinition<Name> 
     icon: 'file-text',
     group: 'manage',
   },
-  Dashboard: {
-    page: DashboardPage,
-    path: 'dashboard',
-    permissions: ['dashboard.view'],
-    icon: 'bar-chart-2',
-    group: 'manage',
-  },
-  Settings: { page: SettingsPage, path: 'settings', icon: 'settings', group: 'manage' },
   Inventory: {
     page: InventoryPage,
     path: 'inventory',
@@ -156,6 +148,14 @@ export const SECTIONS: { [Name in keyof SectionParams]: SectionDefinition<Name> 
     group: 'manage',
     badge: LowStockBadge,
   },
+  Dashboard: {
+    page: DashboardPage,
+    path: 'dashboard',
+    permissions: ['dashboard.view'],
+    icon: 'bar-chart-2',
+    group: 'manage',
+  },
+  Settings: { page: SettingsPage, path: 'settings', icon: 'settings', group: 'manage' },
 };
 
 export const DETAILS: { [Name in keyof DetailParams]: ScreenDefinition<Name> } = {

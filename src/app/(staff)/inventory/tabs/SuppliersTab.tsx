@@ -34,13 +34,35 @@ function SupplierCard(props: { supplier: SupplierResponse; onEdit?(): void }): R
     <Card>
       <Column gap="none">
         <Row>
-          <Text variant="cardTitle" grow>{name}</Text>
+          <Text variant="cardTitle" grow>
+            {name}
+          </Text>
           {props.onEdit && (
-            <IconButton icon="edit-2" label={t('inventory.suppliers.editNamed', { name })} color="primary" requiresConnection onPress={props.onEdit} />
+            <IconButton
+              icon="edit-2"
+              label={t('inventory.suppliers.editNamed', { name })}
+              color="primary"
+              requiresConnection
+              onPress={props.onEdit}
+            />
           )}
         </Row>
-        {phone && <ListRow icon="phone" title={phone} trailing={null} onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)} />}
-        {email && <ListRow icon="mail" title={email} trailing={null} onPress={() => openLink(`mailto:${encodeURIComponent(email).replace('%40', '@')}`)} />}
+        {phone && (
+          <ListRow
+            icon="phone"
+            title={phone}
+            trailing={null}
+            onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)}
+          />
+        )}
+        {email && (
+          <ListRow
+            icon="mail"
+            title={email}
+            trailing={null}
+            onPress={() => openLink(`mailto:${encodeURIComponent(email).replace('%40', '@')}`)}
+          />
+        )}
       </Column>
     </Card>
   );

@@ -82,7 +82,11 @@ const LineRow = memo(function LineRow(props: LineRowProps): ReactElement {
           onChange={(qty) => setLineQuantity(line.key, qty)}
           onScan={props.addBarcode}
         />
-        {hasTotalColumn && <Text variant="bodyStrong" tabular style={styles.total}>{total}</Text>}
+        {hasTotalColumn && (
+          <Text variant="bodyStrong" tabular style={styles.total}>
+            {total}
+          </Text>
+        )}
       </Row>
     </Row>
   );

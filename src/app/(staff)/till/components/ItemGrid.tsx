@@ -33,7 +33,10 @@ export function ItemGrid(props: ItemGridProps): ReactElement {
   const [width, setWidth] = useState(0);
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / (MIN_TILE_WIDTH * fontScale)));
   return (
-    <View style={[styles.grid, { marginBottom: bottom + bottomInset }]} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      style={[styles.grid, { marginBottom: bottom + bottomInset }]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       <FlashList
         key={listKey}
         data={items}
