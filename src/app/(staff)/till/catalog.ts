@@ -5,6 +5,7 @@ import type { IconName } from '@/components';
 import type { Tone } from '@/constants/theme';
 import { formatStockQuantity, getStockAlert, PRODUCT_ICONS } from '@/features/products';
 import { hasEnded, hasStarted } from '@/features/slots';
+import { matchesSearch } from '@/lib/text';
 import type { BasketItem } from '@/stores/basketStore';
 
 /** A tile of the grid. Its fields are primitives, so that tiles can be compared shallowly. */
@@ -105,20 +106,8 @@ export function listFavorites(items: CatalogItem[], favoriteIds: string[]): Cata
   ];
 }
 
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replaceAll('œ', 'oe')
-    .replaceAll('’', "'");
-}
-
-/** Ignores case, accents and word order. */
 export function searchItems(items: CatalogItem[], search: string): CatalogItem[] {
-  const words = normalizeSearchText(search).split(/\s+/);
-  return items.filter(({ name, category, barcode }) => {
-    const text = normalizeSearchText(`${name} ${category} ${barcode ?? ''}`);
-    return words.every((word) => text.includes(word));
-  });
+  return items.filter(({ name, category, barcode }) =>
+    matchesSearch(`${name} ${category} ${barcode ?? ''}`, search),
+  );
 }
