@@ -1,7 +1,7 @@
 import type { VNode } from 'preact';
 
 import { AmountRow, BookingSummary } from './BookingSummary';
-import { Confirmation } from './Confirmation';
+import { Confirmation, PayBalanceButton } from './Confirmation';
 import { GiftCardForm } from './GiftCardForm';
 import type { PublicBooking } from '../api/types';
 import { useResource } from '../api/useResource';
@@ -61,7 +61,11 @@ export function BookingStatus({ token, flow }: BookingStatusProps): VNode {
               <Notice icon="clock" text={messages.holdRemaining(booking.holdRemainingMin)} />
               <ErrorAlert error={release.error ?? resource.error} />
               <GiftCardForm token={token} onApplied={resource.setData} />
-              {booking.payment && <PayAction payment={booking.payment} />}
+              {booking.payment ? (
+                <PayAction payment={booking.payment} />
+              ) : (
+                <PayBalanceButton token={token} />
+              )}
             </div>
           </div>
         </Step>

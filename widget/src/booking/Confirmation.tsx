@@ -16,7 +16,7 @@ type ConfirmationProps = {
   onRestart?(): void;
 };
 
-function PayBalanceButton({ token }: { token: string }): VNode {
+export function PayBalanceButton({ token }: { token: string }): VNode {
   const messages = useMessages();
   const createLink = useWrite<object, PublicPayment>(`bookings/${token}/payment-link`, {
     onSuccess: ({ checkoutUrl }) => window.location.assign(checkoutUrl),

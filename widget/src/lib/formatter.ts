@@ -23,7 +23,7 @@ export function createFormatter(locale: string, timeZone: string): Formatter {
       new Date(date).toLocaleDateString(locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
     formatTime,
     formatTimeRange: ({ startsAt, endsAt }) =>
-      `${formatTime(startsAt)}\u00a0–\u00a0${formatTime(endsAt)}`,
+      `${formatTime(startsAt)}\u00a0–\u2060\u00a0${formatTime(endsAt)}`,
   };
 }
 

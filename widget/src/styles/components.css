@@ -183,8 +183,8 @@ input {
   gap: 10px;
   padding: 12px;
   border-radius: 12px;
-  background: var(--accentContainer);
-  color: var(--accentText);
+  background: var(--warningContainer);
+  color: var(--warning);
   font-weight: 600;
 }
 

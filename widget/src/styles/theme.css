@@ -23,6 +23,7 @@
   --success: #027a3a;
   --successContainer: #e8f8ef;
   --warning: #ad5b14;
+  --warningContainer: #fff4e6;
   --errorText: #b91c1c;
   --errorContainer: #fee2e2;
   --divider: #e3e3e5;
@@ -46,7 +47,11 @@
   color-scheme: light;
   font:
     15px/1.4 Inter,
-    system-ui,
+    -apple-system,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
+    Arial,
     sans-serif;
   overflow-wrap: anywhere;
 }

@@ -9,7 +9,7 @@
 <title>{% block title %}{% endblock %}{% if location %} · {{ location.name }}{% endif %}</title>
 <link rel="icon" href="data:,">
 <style>
-body { box-sizing: border-box; min-height: 100vh; margin: 0; padding: 8px 8px 40px; background: linear-gradient({{ theme.SURFACE }}, {{ colors.accent_container }} 38%, {{ colors.accent }} 180%); color: {{ theme.TEXT_PRIMARY }}; font: 15px/1.5 Inter, system-ui, sans-serif; overflow-wrap: anywhere; }
+body { box-sizing: border-box; min-height: 100vh; margin: 0; padding: 8px 8px 40px; background: linear-gradient({{ theme.SURFACE }}, {{ colors.accent_container }} 38%, {{ colors.accent }} 180%); color: {{ theme.TEXT_PRIMARY }}; font: 15px/1.5 Inter, -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }
 header { display: flex; align-items: center; justify-content: center; gap: 12px; padding: 12px 8px 16px; }
 header img { max-width: 120px; height: 44px; object-fit: contain; }
 h1, h2 { margin: 0; color: {{ theme.TEXT_HEADING }}; font-size: 22px; font-weight: 800; line-height: 1.25; }
