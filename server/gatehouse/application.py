@@ -71,6 +71,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.settings = settings
     app.state.services = services
     app.state.engine = create_engine(settings)
+    app.state.queued_route_semaphore = asyncio.Semaphore(max(settings.database_pool_size // 2, 1))
     app.state.change_publisher = ChangePublisher(app.state.engine)
     app.state.live_hub = LiveHub(settings.database_url)
     return app

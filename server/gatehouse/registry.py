@@ -46,6 +46,7 @@ from gatehouse.live.router import router as live_router
 from gatehouse.online_booking import gift_card_orders, links
 from gatehouse.online_booking.limits import delete_expired_booking_clients
 from gatehouse.online_booking.pages import router as pages_router
+from gatehouse.online_booking.public_router import purchase_router
 from gatehouse.online_booking.public_router import router as public_router
 from gatehouse.online_booking.router import router as online_booking_router
 from gatehouse.opening_hours.generation import extend_generated_slots
@@ -95,6 +96,7 @@ ROUTERS = [
     checkout_reservation_router,
     online_booking_router,
     public_router,
+    purchase_router,
     pages_router,
 ]
 

@@ -45,9 +45,27 @@ class TransactionalRoute(APIRoute):
         return handle_in_transaction
 
 
-def create_router(tag: str) -> APIRouter:
+class QueuedRoute(TransactionalRoute):
+    """For bursts of anonymous writes, which wait their turn here rather than in the pool.
+
+    They then neither time out waiting for a connection nor leave the staff without one.
+    """
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        handle_request = super().get_route_handler()
+
+        async def handle_in_turn(request: Request) -> Response:
+            # Read first, so that a slow upload does not hold the semaphore.
+            await request.body()
+            async with request.app.state.queued_route_semaphore:
+                return await handle_request(request)
+
+        return handle_in_turn
+
+
+def create_router(tag: str, route_class: type[APIRoute] = TransactionalRoute) -> APIRouter:
     """The app refetches a router's queries by `tag` when a live update arrives."""
-    return APIRouter(route_class=TransactionalRoute, tags=[tag], responses=PROBLEM_RESPONSES)
+    return APIRouter(route_class=route_class, tags=[tag], responses=PROBLEM_RESPONSES)
 
 
 async def get_transaction(request: Request) -> Transaction:

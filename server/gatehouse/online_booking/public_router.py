@@ -10,7 +10,7 @@ from fastapi.concurrency import run_in_threadpool
 from gatehouse.core.context import Actor
 from gatehouse.core.errors import InvalidFieldError, NotFoundError
 from gatehouse.core.pagination import Page
-from gatehouse.core.routing import RequestTransaction, create_router
+from gatehouse.core.routing import QueuedRoute, RequestTransaction, create_router
 from gatehouse.core.schemas import LocalDate
 from gatehouse.gift_cards.models import GiftCard
 from gatehouse.mail.service import Attachment
@@ -42,6 +42,7 @@ from gatehouse.tickets.models import Ticket
 MAX_WEBHOOK_BYTES = 64 * 1024
 
 router = create_router("public")
+purchase_router = create_router("public", QueuedRoute)
 
 
 def create_download_response(file: Attachment) -> Response:
@@ -82,7 +83,7 @@ async def list_public_slots(
     return Page(items=slots)
 
 
-@router.post("/public/locations/{location_id}/bookings", status_code=201)
+@purchase_router.post("/public/locations/{location_id}/bookings", status_code=201)
 async def create_public_booking(
     request: Request, access: LocationAccess, body: BookingCreate
 ) -> PublicBooking:
@@ -142,7 +143,7 @@ async def get_public_qr_code(access: BookingAccess, ticket_id: UUID) -> Response
     )
 
 
-@router.post("/public/locations/{location_id}/gift-card-orders", status_code=201)
+@purchase_router.post("/public/locations/{location_id}/gift-card-orders", status_code=201)
 async def create_gift_card_order(
     request: Request, access: LocationAccess, body: GiftCardOrderCreate
 ) -> PublicGiftCardOrder:

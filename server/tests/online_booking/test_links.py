@@ -2,6 +2,7 @@ import re
 
 import pytest
 
+from tests.support.documents import get_document, issue_document
 from tests.support.factories import (
     create_customer,
     create_location,
@@ -126,6 +127,18 @@ async def test_late_payment_of_an_expired_sale_is_listed_for_refund(online, shop
 
     assert (await get_sale(shop, sale))["status"] == "expired"
     assert [refund["amountCents"] for refund in await list_link_refunds(online)] == [4250]
+
+
+async def test_link_pays_an_invoice(online):
+    invoice = await issue_document(online)
+    link = await post_json(
+        online.owner, "/payments/link", targetType="invoice", targetId=invoice["id"]
+    )
+
+    await pay_online(online, link)
+
+    assert (await get_document(online, invoice))["status"] == "paid"
+    assert await find_violations(online) == []
 
 
 async def test_link_is_e_mailed(online, link, server, mailer):

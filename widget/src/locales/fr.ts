@@ -29,7 +29,7 @@ export const fr: typeof en = {
   noActivitiesText: 'Revenez bientôt ou contactez-nous directement.',
   priceFrom: 'Dès',
   openAdmission: 'Horaire libre',
-  nextDate: (date) => `Prochaine date\u00a0: ${date}`,
+  nextDate: (date) => `Dès le ${date}`,
   noDates: 'Aucune date disponible',
 
   dateTitle: 'Choisissez une date',

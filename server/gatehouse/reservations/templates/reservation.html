@@ -5,7 +5,7 @@
 <p style="margin:0 0 16px">{{ t("reservations.greeting", name=reservation.customer_name) }}<br>{{ t("reservations.%s_instructions" % kind) }}</p>
 <div style="margin:0 0 16px;padding:16px;border-radius:12px;background:{{ theme.BRAND_CONTAINER }}">
 <div style="font-size:17px;font-weight:700;color:{{ theme.TEXT_HEADING }}">{{ reservation.slot.activity_name }}</div>
-<div{% if not has_tickets %} style="text-decoration:line-through"{% endif %}>{{ localizer.format_date(reservation.slot.business_date) }}, {{ time_range }}</div>
+<div{% if not has_tickets %} style="text-decoration:line-through"{% endif %}>{{ localizer.format_date(reservation.slot.business_date) }}, <span style="white-space:nowrap">{{ time_range }}</span></div>
 <div>{{ t("reservations.reference", ref=reservation.ref) }}</div>
 </div>
 <table role="presentation" width="100%" cellpadding="4" cellspacing="0" style="margin:0 0 16px">

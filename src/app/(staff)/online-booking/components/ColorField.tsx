@@ -40,7 +40,7 @@ export function ColorField({ name, label }: { name: string; label: string }): Re
 }
 
 const styles = StyleSheet.create({
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginBottom: spacing.sm },
+  swatches: { flexDirection: 'row', flexWrap: 'wrap', marginBottom: spacing.sm },
   swatch: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
