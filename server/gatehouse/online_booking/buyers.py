@@ -6,10 +6,10 @@ from gatehouse.customers.models import Customer
 from gatehouse.customers.schemas import CustomerCreate
 from gatehouse.customers.service import create_customer
 from gatehouse.online_booking.models import WidgetSettings
-from gatehouse.online_booking.public_schemas import Buyer
+from gatehouse.online_booking.public_schemas import PublicBuyer
 
 
-async def resolve_buyer(context: Context, settings: WidgetSettings, buyer: Buyer) -> Customer:
+async def resolve_buyer(context: Context, settings: WidgetSettings, buyer: PublicBuyer) -> Customer:
     """Reuse a customer only when everything typed matches, so none is altered or revealed."""
     if settings.terms_url and not buyer.accepts_terms:
         raise InvalidFieldError(field="buyer.acceptsTerms", message="must be true")

@@ -109,7 +109,7 @@ class PublicSlot(ResponseModel):
     available_count: int
 
 
-class Buyer(RequestModel):
+class PublicBuyer(RequestModel):
     name: Name
     email: Email
     phone: Phone | None = None
@@ -128,7 +128,7 @@ def validate_party_size(lines: list[LineQuantity]) -> list[LineQuantity]:
 class BookingCreate(RequestModel):
     slot_id: UUID
     lines: Annotated[Participants, AfterValidator(validate_party_size)]
-    buyer: Buyer
+    buyer: PublicBuyer
 
 
 class GiftCardRedemption(RequestModel):
@@ -175,7 +175,7 @@ class GiftCardOrderCreate(RequestModel):
     amount_cents: Annotated[int, Field(strict=True, ge=MIN_GIFT_CARD_CENTS, le=MAX_GIFT_CARD_CENTS)]
     recipient_name: SingleLineText = ""
     message: SingleLineText = ""
-    buyer: Buyer
+    buyer: PublicBuyer
 
 
 class PublicGiftCard(ResponseModel):

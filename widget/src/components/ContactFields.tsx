@@ -1,7 +1,7 @@
 import type { VNode } from 'preact';
 
 import { Field } from './Field';
-import type { Buyer, Language, PublicLocation } from '../api/types';
+import type { PublicBuyer, Language, PublicLocation } from '../api/types';
 import { useLocation, useMessages } from '../context';
 
 export type Contact = { name: string; email: string; phone: string; acceptsTerms: boolean };
@@ -26,7 +26,7 @@ export function isContactValid(contact: Contact, location: PublicLocation): bool
   return !Object.values(findInvalidFields(contact, location)).includes(true);
 }
 
-export function toBuyer(contact: Contact, language: Language): Buyer {
+export function toBuyer(contact: Contact, language: Language): PublicBuyer {
   return { ...contact, email: contact.email.trim(), phone: contact.phone.trim() || null, language };
 }
 

@@ -8,7 +8,7 @@ from gatehouse.core.context import Actor, Context
 from gatehouse.core.permissions import Role
 from gatehouse.core.signed_ids import build_public_url, parse_signed_id
 from gatehouse.online_booking import booking, links, provider, settings, webhook
-from gatehouse.online_booking.public_schemas import BookingCreate, Buyer
+from gatehouse.online_booking.public_schemas import BookingCreate, PublicBuyer
 from gatehouse.online_booking.schemas import (
     PaymentProviderUpdate,
     WebhookData,
@@ -54,7 +54,7 @@ async def book_and_pay(
     request = BookingCreate(
         slot_id=slot.id,
         lines=[LineQuantity(ticket_type_id=ticket_type_id, qty=PARTY_SIZE)],
-        buyer=Buyer(name=name, email=email, language="en", accepts_terms=True),
+        buyer=PublicBuyer(name=name, email=email, language="en", accepts_terms=True),
     )
     held = await booking.create_booking(context, slot.location_id, request, client=name)
     reservation_id = parse_signed_id(context.settings, BOOKING_TOKEN_PURPOSE, held.token)
