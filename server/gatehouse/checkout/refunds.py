@@ -20,6 +20,7 @@ from gatehouse.billing.refunds import (
     plan_line_refund,
 )
 from gatehouse.billing.service import describe_payments
+from gatehouse.billing.tenders import check_no_pending_payment
 from gatehouse.checkout.adjustments import complete_adjustment
 from gatehouse.checkout.schemas import (
     RefundCreate,
@@ -95,6 +96,7 @@ def plan_refund(
 ) -> Refund:
     if refusal := target.get_refund_refusal():
         raise refusal
+    check_no_pending_payment(target.ledger)
     sold_gift_cards = {gift_card.line_id: gift_card for gift_card in gift_cards}
     plan = (
         plan_amount_refund(target.ledger, request.amount_cents)

@@ -240,6 +240,13 @@ async def test_refund_follows_a_corrected_tender(shop, mug_sale):
     assert list_tenders(await refund_all_lines(shop, mug_sale)) == [("card", -3600)]
 
 
+async def test_pending_card_payment_blocks_a_refund(shop):
+    reservation = await create_reservation(shop, 2)
+    await add_tender(shop, reservation, build_tender("card", 5000))
+
+    assert (await refund_line(shop, reservation, 2)).json()["code"] == "payment_pending"
+
+
 async def test_open_sale_cannot_be_refunded(shop):
     sale = await create_sale(shop, [build_product_line(shop.mug)], build_tender("cash", 500))
 
