@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SaleDetail } from '@/api';
-import { Chip, ChipRow, Section } from '@/components';
+import { Chip, ChipRow, Column, Section } from '@/components';
 import { ReceiptActions } from '@/features/printing';
 import { useFormatter, useHasPermission } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
@@ -25,23 +25,25 @@ export function ReceiptsSection({ sale }: { sale: SaleDetail }): ReactElement | 
 
   return (
     <Section title={t('sales.receipt')}>
-      {labels.size > 1 && (
-        <ChipRow>
-          {[...labels].map(([id, label]) => (
-            <Chip
-              key={id}
-              label={label}
-              isSelected={id === receiptId}
-              onPress={() => setSelectedId(id)}
-            />
-          ))}
-        </ChipRow>
-      )}
-      <ReceiptActions
-        key={receiptId}
-        receiptIds={[receiptId]}
-        customerEmail={sale.customer?.email}
-      />
+      <Column>
+        {labels.size > 1 && (
+          <ChipRow>
+            {[...labels].map(([id, label]) => (
+              <Chip
+                key={id}
+                label={label}
+                isSelected={id === receiptId}
+                onPress={() => setSelectedId(id)}
+              />
+            ))}
+          </ChipRow>
+        )}
+        <ReceiptActions
+          key={receiptId}
+          receiptIds={[receiptId]}
+          customerEmail={sale.customer?.email}
+        />
+      </Column>
     </Section>
   );
 }

@@ -9,7 +9,7 @@ import {
   type GiftCardSettingsResponse,
   updateGiftCardSettingsMutation,
 } from '@/api';
-import { FormTextField, Notice, Section } from '@/components';
+import { Column, FormTextField, Notice, Section } from '@/components';
 import { QueryPage, useWrite } from '@/features/data';
 import { DetailScreen, FormPage } from '@/features/shell';
 import { createIntegerSchema } from '@/lib/validation';
@@ -34,14 +34,16 @@ function SettingsForm({ settings, onReload }: SettingsFormProps): ReactElement {
   return (
     <FormPage form={form} isPending={write.isPending} isSaved={write.isSuccess}>
       <Section title={t('giftCards.settings.validity')}>
-        <FormTextField
-          name="validityMonths"
-          label={t('giftCards.settings.validFor')}
-          hint={t('giftCards.settings.validForHint')}
-          kind="integer"
-          unit={t('giftCards.settings.months')}
-        />
-        <Notice message={t('giftCards.settings.notice')} />
+        <Column>
+          <FormTextField
+            name="validityMonths"
+            label={t('giftCards.settings.validFor')}
+            hint={t('giftCards.settings.validForHint')}
+            kind="integer"
+            unit={t('giftCards.settings.months')}
+          />
+          <Notice message={t('giftCards.settings.notice')} />
+        </Column>
       </Section>
     </FormPage>
   );

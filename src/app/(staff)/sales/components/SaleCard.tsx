@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { SaleSummary } from '@/api';
-import { Badge, Card, DetailLine, Row, Text } from '@/components';
+import { Badge, Card, DetailLine, Row, Tag, Text } from '@/components';
 import { getSaleStatus, getSaleTitle } from '@/features/sale-detail';
 import { useFormatter } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
@@ -16,7 +17,6 @@ export function SaleCard({ sale, ...cardProps }: SaleCardProps): ReactElement {
   const items = sale.lines
     .filter((line) => line.qty + line.refundedQty > 0)
     .map((line) => `${line.qty + line.refundedQty}\u00a0×\u00a0${line.label}`);
-  const methods = sale.methods.map((method) => t(`checkout.methods.${method}`));
   return (
     <Card tone={status.tone} {...cardProps}>
       <Row>
@@ -25,14 +25,17 @@ export function SaleCard({ sale, ...cardProps }: SaleCardProps): ReactElement {
         </Text>
         <Badge {...status} />
       </Row>
+      {sale.methods.length > 0 && (
+        <Row style={styles.methods}>
+          {sale.methods.map((method) => (
+            <Tag key={method} label={t(`checkout.methods.${method}`)} />
+          ))}
+        </Row>
+      )}
       <Text numberOfLines={2}>{items.join(', ')}</Text>
       <DetailLine
         icon="clock"
-        text={joinDetails(
-          formatTime(sale.createdAt),
-          sale.tillName ?? t('sales.online'),
-          methods.join(', '),
-        )}
+        text={joinDetails(formatTime(sale.createdAt), sale.tillName ?? t('sales.online'))}
         trailing={
           <Text variant="bodyStrong" color="textHeading" tabular>
             {formatMoney(sale.totalCents)}
@@ -42,3 +45,7 @@ export function SaleCard({ sale, ...cardProps }: SaleCardProps): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  methods: { flexWrap: 'wrap' },
+});
