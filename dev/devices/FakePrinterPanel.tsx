@@ -1,13 +1,22 @@
 import { Button, IconButton, QrCode, Text, ToggleRow } from '@/components';
 import { colors, radii, shadows, spacing } from '@/constants/theme';
 import { type ReactElement, useState } from 'react';
-import { Platform, ScrollView, StyleSheet, Text as NativeText, View } from 'react-native';
+import {
+  Platform,
+  ScrollView,
+  StyleSheet,
+  Text as NativeText,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import type { DecodedLine } from './decodeEscPos';
 import { DevicePanel } from './DevicePanel';
 import { useFakePrinterStore } from './fakePrinter';
 
 function PaperLine({ line }: { line: DecodedLine }): ReactElement {
+  // 48 columns must fit the panel on a small phone.
+  const fontSize = useWindowDimensions().width < 380 ? 8 : 11;
   if (line.isQrCode) {
     return (
       <View style={styles.qrCode}>
@@ -16,7 +25,10 @@ function PaperLine({ line }: { line: DecodedLine }): ReactElement {
     );
   }
   return (
-    <NativeText style={[styles.line, line.isBold && styles.bold, line.isTall && styles.tall]}>
+    <NativeText
+      allowFontScaling={false}
+      style={[styles.line, { fontSize }, line.isBold && styles.bold, line.isTall && styles.tall]}
+    >
       {line.text || ' '}
     </NativeText>
   );
@@ -78,7 +90,7 @@ const styles = StyleSheet.create({
   },
   roll: { alignItems: 'center', gap: spacing.md },
   page: { padding: spacing.sm, backgroundColor: colors.surface, boxShadow: shadows.card },
-  line: { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace', fontSize: 11 },
+  line: { fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace' },
   qrCode: { marginVertical: spacing.sm },
   bold: { fontWeight: 'bold' },
   tall: { marginVertical: 6, transform: [{ scaleY: 2 }] },

@@ -53,6 +53,8 @@ test('checkout tenders', async ({ app, page, context }) => {
   await app.press('checkout.giftCard.check');
   await app.capture('checkout-gift-card');
   await confirmTender(app, page, 'giftcard');
+  await page.getByText(app.t('checkout.leave.action')).waitFor();
+  await app.capture('checkout-split-exact');
   await getControl(page, /^(€50|50\s€)$/, 'radio').click();
   await app.capture('checkout-split');
 
@@ -72,10 +74,14 @@ test('checkout tenders', async ({ app, page, context }) => {
 
 test('checkout receipt', async ({ app, page }) => {
   await startCheckout(app, page);
+  await page.getByText(app.t('checkout.leftToPay')).waitFor();
+  await app.capture('checkout-sale');
   await getControl(page, /^(€50|50\s€)$/, 'radio').click();
+  await app.capture('checkout-sale-cash');
   await confirmTender(app, page, 'cash');
-  await app.press('printing.print');
+  await page.getByText(app.t('checkout.paidInFull')).waitFor();
   await app.capture('checkout-sale-paid');
+  await app.press('printing.print');
   // On a desktop, the dialog covers the fake printer's tab.
   await getControl(page, 'Fake printer').dispatchEvent('click');
   await app.capture('checkout-receipt-paper');

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { PaymentMethod, PaymentTargetResponse, Tender } from '@/api';
 import { ChoiceTile, OfflineBanner, TextButton, TextField } from '@/components';
@@ -19,11 +19,16 @@ type TenderFormProps = {
   onSubmit(tender: Tender): void;
 };
 
+/** Below this width, in units of the font scale, a label no longer fits a quarter of the row. */
+const FOUR_COLUMN_MIN_WIDTH = 350;
+
 /** Takes one payment: the whole balance, or a share of it. */
 export function TenderForm(props: TenderFormProps): ReactElement {
   const { target, isBusy, leaveButton, onSubmit } = props;
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = width / fontScale < FOUR_COLUMN_MIN_WIDTH ? '33.33%' : '25%';
   const tenders = useTenders(target);
   const isLinkPending = useUnpaidLink(target.targetId)?.status === 'pending';
   const [chosenMethod, setMethod] = useState<PaymentMethod | null>(null);
@@ -39,7 +44,7 @@ export function TenderForm(props: TenderFormProps): ReactElement {
     <>
       <View role="radiogroup" aria-label={t('checkout.method')} style={styles.grid}>
         {tenders.map((candidate) => (
-          <View key={candidate.method} style={styles.cell}>
+          <View key={candidate.method} style={[styles.cell, { width: cellWidth }]}>
             <ChoiceTile
               label={t(`checkout.methods.${candidate.method}`)}
               icon={candidate.icon}
@@ -98,5 +103,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: spacing.xl,
   },
-  cell: { width: '25%', flexDirection: 'row', padding: spacing.xs },
+  cell: { flexDirection: 'row', padding: spacing.xs },
 });
