@@ -47,7 +47,7 @@ async def test_receipt_shows_seller_number_lines_tenders_and_vat(venue, sale):
         "Served by | Claire",
         "2 × <b>Mug</b> | €24.00",
         "€12.00 each, VAT 20%",
-        "1 × Adult | €25.00",
+        "1 × Treetop – Adult | €25.00",
         "VAT 10%",
         "Total | €49.00",
         "Cash | €50.00",
@@ -103,7 +103,7 @@ async def test_discount_shows_below_its_line(venue, till):
 
     receipt, _ = await print_pages(venue, sale)
 
-    assert {"1 × Adult | €25.00", "Discount | -€2.50", "Total | €22.50"} <= set(receipt)
+    assert {"1 × Treetop – Adult | €25.00", "Discount | -€2.50", "Total | €22.50"} <= set(receipt)
 
 
 async def test_refund_to_a_new_gift_card_prints_the_card(venue, sale):
