@@ -94,18 +94,21 @@ test('draft', async ({ app, page }) => {
   await app.capture('draft-catalog');
   await getControl(page, /Canoe descent – Adult/).click();
   await app.capture('draft-line');
-  await app.press('documentEditor.line.add');
+});
+
+test('new quote', async ({ app, page }) => {
+  await app.openAs('manager', '/draft');
+  await app.press('documentEditor.save');
+  await app.capture('draft-errors');
+  await app.press('customers.choose');
+  await app.fill('booking.searchCustomer', 'moulin');
+  await getControl(page, /École Jean Moulin.*@|École Jean Moulin.*06/).click();
   await app.press('documentEditor.addReservation');
   await app.capture('draft-reservations');
-  await getControl(page, /(Treetop|Canoe).* · /)
-    .last()
-    .click();
+  await getControl(page, /^Treetop course · /).click();
   await app.capture('draft-editor-reservation');
   await scrollToText(page, app.t('documentEditor.details'));
   await app.capture('draft-editor-details');
-  await page.goto('/draft');
-  await app.press('documentEditor.save');
-  await app.capture('draft-errors');
   await page.goto('/settings/invoicing');
   await app.capture('invoicing-settings');
 });

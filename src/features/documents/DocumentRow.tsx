@@ -19,7 +19,6 @@ export function DocumentRow({ document, isCurrent }: DocumentRowProps): ReactEle
   const openDocument = (): void => navigation.navigate('Document', { documentId: document.id });
   return (
     <ListRow
-      icon={isCurrent ? 'arrow-right' : 'file-text'}
       title={getDocumentTitle(document)}
       subtitle={joinDetails(
         isCurrent

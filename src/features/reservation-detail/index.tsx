@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { ReservationDetail as Reservation } from '@/api';
 import { Button, Footer, ScrollPage } from '@/components';
 import { HistorySection } from '@/features/audit/HistorySection';
-import { DocumentsSection } from '@/features/documents';
 import { CheckoutSheet } from '@/features/checkout';
 import { QueryPage, useRefresh } from '@/features/data';
+import { DocumentsSection } from '@/features/documents';
 import { CorrectTenderSheet, RefundSheet } from '@/features/refunds';
 import {
   CheckInSheet,
@@ -66,7 +66,7 @@ const SHEETS: Record<SheetName, ComponentType<SheetProps>> = {
 /** A pending sale or online booking is settled by its payment, and not by a document. */
 function listDocumentTypes(reservation: Reservation): ('quote' | 'invoice')[] {
   const { status, source, isGroup, totalCents, balanceCents } = reservation;
-  if (status === 'pending') return source === 'staff' ? ['quote'] : [];
+  if (status === 'pending') return source === 'staff' ? ['quote', 'invoice'] : [];
   if (!totalCents) return [];
   return isGroup && status === 'confirmed' && balanceCents ? ['quote', 'invoice'] : ['invoice'];
 }

@@ -64,6 +64,7 @@ export const documents = {
   overdueBy_other: 'Payment is {{count}} days late.',
   reference: 'Their reference: {{customerReference}}',
   actions: 'More actions',
+  editBuyer: 'Edit the billing details',
   grossLines: 'Lines, incl. VAT',
   netLines: 'Lines, excl. VAT',
   discount: '{{amount}} off',
@@ -134,7 +135,7 @@ export const documents = {
   convert: {
     action: 'Convert',
     message:
-      'This counts as accepted, and its lines go into a draft that you can check before sending.',
+      'Its lines go into a new draft that you can check before sending. Converting also marks it as accepted.',
     correct: 'Invoice again',
     correctMessage:
       'The lines go into a new draft that you can correct. What was already paid carries over.',

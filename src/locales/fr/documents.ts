@@ -64,6 +64,7 @@ export const documents = {
   overdueBy_other: 'Le paiement a {{count}} jours de retard.',
   reference: 'Référence client\u00a0: {{customerReference}}',
   actions: 'Autres actions',
+  editBuyer: 'Modifier les coordonnées',
   grossLines: 'Lignes TTC',
   netLines: 'Lignes HT',
   discount: 'remise de {{amount}}',

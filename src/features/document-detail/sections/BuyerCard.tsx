@@ -2,11 +2,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Card, DetailLine, IconButton, Notice, Row, Tag, Text } from '@/components';
+import {
+  Badge,
+  Card,
+  DetailLine,
+  IconButton,
+  Notice,
+  Row,
+  Tag,
+  Text,
+  TextButton,
+} from '@/components';
 import { spacing } from '@/constants/theme';
 import { getBuyerName, getDocumentStatus } from '@/features/documents';
-import { useFormatter, useToday } from '@/features/workspace';
+import { useFormatter, useHasPermission, useToday } from '@/features/workspace';
 import { countDaysBetween } from '@/lib/dates';
+import { useStackNavigation } from '@/lib/navigation';
 
 import type { SectionProps } from '../types';
 
@@ -21,7 +32,9 @@ export function BuyerCard({ document, openSheet }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const today = useToday();
-  const { buyer, customerReference, dueDate } = document;
+  const navigation = useStackNavigation();
+  const canEditBuyer = useHasPermission('customer.edit') && document.status === 'draft';
+  const { buyer, customerId, customerReference, dueDate } = document;
   return (
     <Card>
       <Row>
@@ -63,6 +76,12 @@ export function BuyerCard({ document, openSheet }: SectionProps): ReactElement {
         />
       ) : null}
       {document.note ? <Notice message={document.note} /> : null}
+      {canEditBuyer && (
+        <TextButton
+          label={t('documents.editBuyer')}
+          onPress={() => navigation.navigate('CustomerEdit', { customerId })}
+        />
+      )}
     </Card>
   );
 }

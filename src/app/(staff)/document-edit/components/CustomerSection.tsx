@@ -31,7 +31,10 @@ export function CustomerSection(): ReactElement {
         <ListRow
           leading={<Avatar name={customer.name} size={36} />}
           title={customer.name}
-          subtitle={joinDetails(customer.company, customer.email)}
+          subtitle={joinDetails(
+            customer.company !== customer.name && customer.company,
+            customer.email,
+          )}
         />
       ) : (
         <Button
