@@ -63,7 +63,7 @@ export function StaffPicker(props: StaffPickerProps): ReactElement {
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0 },
   row: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
-  member: { width: 74, alignItems: 'center', gap: 2 },
+  member: { width: 70, alignItems: 'center', gap: 2 },
   ring: { padding: 3, borderWidth: 2, borderColor: colors.transparent, borderRadius: radii.pill },
   selectedRing: { borderColor: colors.brand },
   face: {
