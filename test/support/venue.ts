@@ -4,6 +4,15 @@ import { randomUUID } from 'node:crypto';
 
 const HOUR_MS = 3_600_000;
 
+/** An axios error is circular, so a Jest worker would crash while reporting it. */
+function throwPlainError({ message, status, response }) {
+  const data = response?.data;
+  throw Object.assign(new Error(`${message}: ${JSON.stringify(data)}`), {
+    status,
+    response: { status, data },
+  });
+}
+
 export function createApiClient(token?: string) {
   const http = axios.create({
     baseURL: process.env.TEST_API_URL,
@@ -11,7 +20,7 @@ export function createApiClient(token?: string) {
     proxy: false,
   });
   const sendRequest = (method, url, config) =>
-    http.request({ method, url, ...config }).then(({ data }) => data);
+    http.request({ method, url, ...config }).then(({ data }) => data, throwPlainError);
   return {
     token,
     get: (url, params?) => sendRequest('GET', url, { params }),

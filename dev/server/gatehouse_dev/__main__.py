@@ -57,6 +57,8 @@ def run_server(arguments: Namespace) -> None:
             host=arguments.host,
             port=arguments.port,
             log_level="warning",
+            # Longer than Node's 5 s, or a test can reuse a connection just as the server closes it.
+            timeout_keep_alive=120,
             reload=not arguments.temporary,
             reload_dirs=None if arguments.temporary else ["server/gatehouse", "dev/server"],
         )

@@ -13,7 +13,12 @@ from gatehouse.core.money import split_amount
 from gatehouse.documents.events import record_document_event
 from gatehouse.documents.models import Document, DocumentLine, DocumentStatus, DocumentType
 from gatehouse.documents.numbering import allocate_number
-from gatehouse.documents.totals import VatTotal, compute_vat_totals, store_totals, sum_by_rate
+from gatehouse.documents.totals import (
+    DocumentVatTotal,
+    compute_vat_totals,
+    store_totals,
+    sum_by_rate,
+)
 
 
 async def list_document_lines(context: Context, document_id: UUID) -> list[DocumentLine]:
@@ -41,7 +46,7 @@ def build_credit_line(invoice_line: DocumentLine, total_cents: int) -> DocumentL
     )
 
 
-def deduct_vat(lines: list[DocumentLine], vat_totals: list[VatTotal]) -> None:
+def deduct_vat(lines: list[DocumentLine], vat_totals: list[DocumentVatTotal]) -> None:
     for total in vat_totals:
         rate_lines = [line for line in lines if line.vat_rate == total.vat_rate]
         shares = split_amount(total.vat_cents, [line.total_cents for line in rate_lines])

@@ -76,7 +76,7 @@ class Document(LocationRecord):
     # Both are positive on a credit note too.
     total_cents: Mapped[int]
     vat_cents: Mapped[int]
-    # A list of `totals.VatTotal`.
+    # A list of `totals.DocumentVatTotal`.
     vat_totals: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     # The next three are None on a draft, and frozen when it is sent.
     language: Mapped[Language | None]

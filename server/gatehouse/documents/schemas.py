@@ -24,7 +24,7 @@ from gatehouse.core.schemas import (
 )
 from gatehouse.customers.schemas import CustomerResponse
 from gatehouse.documents.models import DocumentStatus, DocumentType
-from gatehouse.documents.totals import VatTotal
+from gatehouse.documents.totals import DocumentVatTotal
 from gatehouse.files.schemas import FileResponse
 from gatehouse.reservations.models import ReservationStatus
 from gatehouse.reservations.schemas import HistoryEntry
@@ -201,7 +201,7 @@ class DocumentDetail(DocumentSummary):
     customer_reference: str
     note: str
     lines: list[DocumentLineResponse]
-    vat_totals: list[VatTotal]
+    vat_totals: list[DocumentVatTotal]
     reservations: list[CoveredReservation]
     sale_id: UUID | None
     payments: list[PaymentResponse]

@@ -9,7 +9,7 @@ from gatehouse.core.schemas import ResponseModel, VatRate
 from gatehouse.documents.models import Document, DocumentLine
 
 
-class VatTotal(ResponseModel):
+class DocumentVatTotal(ResponseModel):
     vat_rate: VatRate
     net_cents: int
     vat_cents: int
@@ -43,7 +43,7 @@ def sum_by_rate(amounts: Iterable[tuple[Decimal, int]]) -> Counter[Decimal]:
 
 def compute_vat_totals(
     lines: Sequence[DocumentLine], remaining_by_rate: Mapping[Decimal, int] | None = None
-) -> list[VatTotal]:
+) -> list[DocumentVatTotal]:
     """For a credit note, `remaining_by_rate` is the gross amount that its invoice keeps.
 
     Its VAT is then the fall in the invoice's VAT, so credit notes add up to their invoice's VAT.
@@ -55,7 +55,7 @@ def compute_vat_totals(
         vat_cents = compute_included_vat(remaining_cents + gross_cents, vat_rate)
         vat_cents -= compute_included_vat(remaining_cents, vat_rate)
         totals.append(
-            VatTotal(
+            DocumentVatTotal(
                 vat_rate=vat_rate,
                 net_cents=gross_cents - vat_cents,
                 vat_cents=vat_cents,
@@ -65,7 +65,7 @@ def compute_vat_totals(
     return totals
 
 
-def store_totals(document: Document, vat_totals: Sequence[VatTotal]) -> None:
+def store_totals(document: Document, vat_totals: Sequence[DocumentVatTotal]) -> None:
     document.total_cents = sum(total.gross_cents for total in vat_totals)
     document.vat_cents = sum(total.vat_cents for total in vat_totals)
     document.vat_totals = [total.model_dump(mode="json") for total in vat_totals]

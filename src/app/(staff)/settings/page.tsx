@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -32,7 +33,7 @@ export function SettingsPage({ navigation }: PageProps<'Settings'>): ReactElemen
                         icon={icon}
                         title={t(title)}
                         subtitle={hint && t(hint)}
-                        onPress={() => navigation.navigate(route)}
+                        onPress={() => navigation.dispatch(CommonActions.navigate(route))}
                       />
                     </Fragment>
                   ))}
