@@ -8,8 +8,8 @@ import {
   listCustomerHistoryInfiniteOptions,
 } from '@/api';
 import { Button, EmptyState, Footer, IconButton, ListHeading } from '@/components';
-import { RequestDeletionSheet } from '@/features/data-requests';
 import { PagedList, QueryPage, usePagedQuery } from '@/features/data';
+import { RequestDeletionSheet } from '@/features/data-requests';
 import { DocumentsSection } from '@/features/documents';
 import { useHasPermission } from '@/features/workspace';
 import { useStackNavigation } from '@/lib/navigation';
