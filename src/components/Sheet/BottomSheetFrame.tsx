@@ -12,6 +12,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useBackHandler } from '@/lib/useBackHandler';
 
+import { useClippedScrollReset } from './useClippedScrollReset';
+
 export type FrameProps = {
   title: string;
   children: ReactNode;
@@ -66,6 +68,7 @@ export function BottomSheetFrame(props: FrameProps): ReactElement {
     modalRef.current?.present();
   }, []);
   useBackHandler(requestClose);
+  useClippedScrollReset();
 
   return (
     <BottomSheetModal
