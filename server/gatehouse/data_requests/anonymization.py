@@ -15,6 +15,7 @@ from gatehouse.data_requests.exports import expire_exports
 from gatehouse.data_requests.models import DataRequest
 from gatehouse.documents.anonymization import anonymize_customer_documents
 from gatehouse.documents.models import Document, DocumentBill
+from gatehouse.jobs.models import Job
 from gatehouse.online_booking.models import GiftCardOrder, PaymentLink
 from gatehouse.organizations.models import Member
 from gatehouse.organizations.service import get_organization
@@ -52,8 +53,20 @@ async def erase_billing_text(context: Context, customer_id: UUID) -> None:
     )
 
 
+async def delete_queued_mail(context: Context, customer: Customer) -> None:
+    """A receipt's job holds its recipient until the mail is sent."""
+    await context.db_session.execute(
+        delete(Job).where(
+            Job.organization_id == context.actor.organization_id,
+            Job.payload.contains({"customer_id": str(customer.id)})
+            | (Job.payload["email"].as_string() == (customer.email or "")),
+        )
+    )
+
+
 async def anonymize_customer(context: Context, customer_id: UUID) -> None:
     customer = await context.get_record(Customer, customer_id, lock=True)
+    await delete_queued_mail(context, customer)
     await erase_stored_responses(
         context, [str(customer.id), customer.name, customer.email, customer.phone]
     )

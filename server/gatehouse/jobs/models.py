@@ -12,7 +12,7 @@ class Job(OrganizationRecord):
     __tablename__ = "jobs"
 
     kind: Mapped[str]
-    # Ids only: a handler loads current data, so no personal data is stored here.
+    # Ids, from which the handler loads current data. A one-off recipient is stored as "email".
     payload: Mapped[dict[str, Any]]
     # None after the last attempt failed.
     run_at: Mapped[datetime | None] = mapped_column(index=True)

@@ -12,6 +12,7 @@ from tests.support.factories import (
     create_member,
     create_member_client,
     create_payment,
+    create_reservation,
     get_json,
     post_json,
     read_json,
@@ -71,6 +72,18 @@ async def test_deleted_customer_remains_only_on_the_issued_invoice(venue, custom
     assert await list_tables_containing(venue, "Quatrefages", EMAIL, PHONE) == ["documents"]
     page = await get_json(venue.owner, "/documents", locationId=venue.location["id"], search=NAME)
     assert [document["type"] for document in page["items"]] == ["invoice"]
+
+
+async def test_deletion_drops_a_receipt_that_waits_for_the_mail_server(venue, mailer, customer):
+    reservation = await create_reservation(venue, customerId=customer["id"])
+    payment = await create_payment(venue, reservation, 100)
+    mailer.error = ConnectionError()
+    body = {"receiptIds": [payment["receiptId"]], "email": EMAIL}
+    assert (await venue.owner.post("/receipts/email", json=body)).is_success
+
+    await delete_customer(venue, customer)
+
+    assert "jobs" not in await list_tables_containing(venue, EMAIL)
 
 
 async def test_deletion_changes_no_total(venue, customer):
