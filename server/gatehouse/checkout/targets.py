@@ -20,7 +20,7 @@ from gatehouse.core.context import Context
 from gatehouse.core.errors import ApiError
 from gatehouse.reservations.aggregate import ReservationAggregate, load_reservations
 from gatehouse.reservations.errors import ReservationInOpenSaleError
-from gatehouse.reservations.holds import confirm_hold
+from gatehouse.reservations.holds import confirm_hold, start_hold
 from gatehouse.reservations.models import Reservation, ReservationStatus
 from gatehouse.sales.aggregate import SaleAggregate, load_sale
 from gatehouse.sales.errors import SaleStatusError
@@ -142,6 +142,9 @@ class ReservationTarget(PaymentTarget):
         has_succeeded = payment.status is PaymentStatus.SUCCEEDED
         if aggregate.reservation.is_online_hold and has_succeeded and is_decisive:
             confirm_hold(aggregate)
+        elif aggregate.reservation.is_online_hold and payment.status is PaymentStatus.PENDING:
+            # The hold must not expire while the card reader takes the money.
+            start_hold(aggregate)
 
 
 @dataclass

@@ -80,7 +80,7 @@ async def restore_expired_hold(aggregate: ReservationAggregate) -> None:
     except (CapacityExceededError, SlotClosedError):
         return
     for line in aggregate.lines:
-        aggregate.ledger.set_line_price(line, line.unit_cents)
+        aggregate.ledger.set_line_total(line, line.qty * line.unit_cents - line.discount_cents)
     aggregate.ledger.rebalance_allocations()
     confirm_hold(aggregate)
 

@@ -9,10 +9,12 @@ from tests.support.factories import (
 )
 from tests.support.online_booking import (
     create_booking,
+    create_link,
     find_reservation,
     get_booking,
     get_public_slot,
     list_link_refunds,
+    open_checkout,
     send_webhook,
 )
 from tests.support.tills import find_violations
@@ -152,3 +154,32 @@ async def test_day_summary_leaves_out_an_overdue_hold(online, booking, clock):
     [day] = (await get_json(online.owner, "/days", **parameters))["items"]
 
     assert day["availableCount"] == 10
+
+
+async def test_card_payment_at_the_desk_keeps_a_hold_past_its_first_deadline(
+    online, booking, clock, server
+):
+    reservation = await find_reservation(online, booking)
+    clock.advance_time(minutes=29)
+    payment = await create_payment(online, reservation, 5000, method="card")
+    clock.advance_time(minutes=2)
+    await server.run_due_jobs()
+
+    await post_json(online.owner, f"/payments/{payment['id']}/resolve", status="succeeded")
+
+    assert (await get_booking(online, booking))["status"] == "confirmed"
+
+
+async def test_restored_hold_keeps_its_discount(online, booking, clock, server):
+    reservation = await find_reservation(online, booking)
+    discount = {"amountCents": 1000, "reason": "Regular"}
+    path = f"/reservations/{reservation['id']}/discount"
+    await post_json(online.owner, path, version=reservation["version"], discount=discount)
+    checkout = await open_checkout(online, await create_link(online, reservation))
+    clock.advance_time(minutes=31)
+    await server.run_due_jobs()
+
+    await send_webhook(online, checkout)
+
+    restored = await get_booking(online, booking)
+    assert (restored["status"], restored["balanceCents"]) == ("confirmed", 0)
