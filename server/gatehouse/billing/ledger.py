@@ -60,6 +60,8 @@ class Ledger:
     lines: list[Line] = field(default_factory=list)
     payments: dict[UUID, Payment] = field(default_factory=dict)
     allocations: list[Allocation] = field(default_factory=list)
+    # What the target's invoice claims, by bill id. A payment covers this before anything else.
+    invoiced_cents: Counter[UUID] = field(default_factory=Counter)
 
     @property
     def business_date(self) -> date:
@@ -160,6 +162,7 @@ class Ledger:
     def allocate_payment(self, payment: Payment) -> None:
         """Spread a succeeded payment over the unpaid lines; what is left is an overpayment."""
         amount_cents = payment.amount_cents - payment.excess_cents
+        amount_cents = self._pay_lines(payment, amount_cents, self.lines, only_invoiced=True)
         remainders = {
             AllocationCategory.OVERPAYMENT: self._pay_lines(payment, amount_cents, self.lines),
             AllocationCategory.VOUCHER_EXCESS: payment.excess_cents,
@@ -220,11 +223,17 @@ class Ledger:
         lines: Iterable[Line],
         *,
         is_reallocation: bool = False,
+        only_invoiced: bool = False,
     ) -> int:
         """Allocate up to `amount_cents` to the `lines` that the method may pay; return the rest."""
         payable_lines = [line for line in lines if can_pay_line(payment.method, line)]
         for line in sorted(payable_lines, key=lambda line: PAYMENT_ORDER.index(line.kind)):
             share_cents = min(amount_cents, line.total_cents - line.paid_cents)
+            if only_invoiced:
+                paid_cents = self.bills[line.bill_id].paid_cents
+                share_cents = max(
+                    min(share_cents, self.invoiced_cents[line.bill_id] - paid_cents), 0
+                )
             share = Share(payment, line.bill_id, line, AllocationCategory(line.kind), share_cents)
             self.append_allocation(share, is_reallocation=is_reallocation)
             amount_cents -= share_cents

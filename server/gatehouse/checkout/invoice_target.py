@@ -30,6 +30,9 @@ class InvoiceTarget(PaymentTarget):
             raise NotFoundError(entity=cls.target_type, id=target_id)
         aggregate = await load_aggregate(context, invoice, lock=lock)
         lines = await list_document_lines(context, invoice.id)
+        uncredited_amounts = {line.line_id: line.uncredited_cents for line in lines}
+        for line in aggregate.ledger.lines:
+            aggregate.ledger.invoiced_cents[line.bill_id] += uncredited_amounts.get(line.id, 0)
         return cls(
             invoice.id,
             aggregate.ledger,
@@ -47,7 +50,11 @@ class InvoiceTarget(PaymentTarget):
     @property
     def balance_cents(self) -> int:
         """The same amount as `documents.balances.BALANCE_CENTS`, on the ledger in memory."""
-        unpaid_cents = max(self.total_cents - self.ledger.paid_cents, 0)
+        uninvoiced_cents = sum(
+            max(min(bill.paid_cents, bill.total_cents) - self.ledger.invoiced_cents[bill.id], 0)
+            for bill in self.ledger.bills.values()
+        )
+        unpaid_cents = max(self.total_cents - self.ledger.paid_cents + uninvoiced_cents, 0)
         return unpaid_cents + min(self.ledger.balance_cents, 0)
 
     def get_payment_refusal(self) -> ApiError | None:

@@ -16,7 +16,7 @@ from sqlalchemy import (
     type_coerce,
 )
 
-from gatehouse.billing.models import Bill
+from gatehouse.billing.models import Bill, Line
 from gatehouse.documents.models import (
     Document,
     DocumentBill,
@@ -49,7 +49,18 @@ UNCREDITED_CENTS = (
     .scalar_subquery()
 )
 IS_CREDITED_IN_FULL = and_(IS_SENT_INVOICE, Document.total_cents > 0, UNCREDITED_CENTS == 0)
-RECEIVED_CENTS = sum_covered_bills(Bill.paid_cents)
+BILL_UNCREDITED_CENTS = (
+    select(sum_cents(DocumentLine.uncredited_cents))
+    .join(Line, Line.id == DocumentLine.line_id)
+    .where(DocumentLine.document_id == DocumentBill.document_id, Line.bill_id == Bill.id)
+    .correlate(DocumentBill, Bill)
+    .scalar_subquery()
+)
+# What a bill received for participants added after invoicing pays nothing of the invoice.
+BILL_UNINVOICED_CENTS = func.greatest(
+    func.least(Bill.paid_cents, Bill.total_cents) - BILL_UNCREDITED_CENTS, 0, type_=BigInteger
+)
+RECEIVED_CENTS = sum_covered_bills(Bill.paid_cents - BILL_UNINVOICED_CENTS)
 UNPAID_CENTS = func.greatest(UNCREDITED_CENTS - RECEIVED_CENTS, 0, type_=BigInteger)
 # A reservation that grew after it was invoiced owes more than the invoice, and is not overpaid.
 OVERPAID_CENTS = func.greatest(

@@ -1,8 +1,10 @@
 """What happens to a sent document: the buyer's answer, conversion, and credit notes."""
 
+from collections import Counter
 from uuid import UUID
 
 from gatehouse.audit.models import AuditAction
+from gatehouse.billing.models import LineKind
 from gatehouse.core.context import Context
 from gatehouse.core.errors import InvalidFieldError
 from gatehouse.core.permissions import Permission
@@ -41,7 +43,6 @@ from gatehouse.documents.schemas import (
     DocumentRefuse,
     FreeLine,
 )
-from gatehouse.documents.sending import count_products
 from gatehouse.inventory.models import MovementKind
 from gatehouse.inventory.stock import move_stock
 from gatehouse.reservations.editing import cancel_reservation
@@ -176,11 +177,26 @@ def lower_billing_lines(aggregate: DocumentAggregate, amounts: dict[UUID | None,
     ledger = aggregate.ledger
     for line in ledger.lines:
         if line.id in amounts:
+            if line.kind is LineKind.GIFT_CARD:
+                # Only a refund takes the card's balance back.
+                raise InvalidFieldError(field="lines", message="must not name a gift card line")
             ledger.set_line_total(line, line.total_cents - amounts[line.id])
     ledger.rebalance_allocations()
     for covered in aggregate.reservations:
         if amount_cents := sum(amounts.get(line.id, 0) for line in covered.lines):
             covered.record_event(AuditAction.RESERVATION_CREDITED, amount_cents=amount_cents)
+
+
+def count_remaining_products(
+    aggregate: DocumentAggregate, invoice_lines: list[DocumentLine]
+) -> Counter[UUID]:
+    """Leaves out refunded units, whose refund decided whether they returned to stock."""
+    line_ids = {invoice_line.line_id for invoice_line in invoice_lines}
+    quantities: Counter[UUID] = Counter()
+    for line in aggregate.ledger.lines:
+        if line.id in line_ids and line.product_id and line.qty:
+            quantities[line.product_id] += line.qty
+    return quantities
 
 
 async def credit_invoice(
@@ -201,6 +217,6 @@ async def credit_invoice(
         amounts = {line.id: line.uncredited_cents for line in open_lines}
         lowered_lines = [line for line in open_lines if not line.is_shared]
     lower_billing_lines(aggregate, {line.line_id: amounts[line.id] for line in lowered_lines})
-    if not request.lines and (quantities := count_products(lowered_lines)):
+    if not request.lines and (quantities := count_remaining_products(aggregate, lowered_lines)):
         await move_stock(context, MovementKind.RETURN, quantities)
     return await issue_credit_note(aggregate.ledger, invoice, amounts, request.note)

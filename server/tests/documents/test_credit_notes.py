@@ -14,10 +14,12 @@ from tests.support.factories import (
     build_lines,
     cancel_reservation,
     create_reservation,
+    get_json,
     get_reservation,
     patch_reservation,
     post_json,
 )
+from tests.support.inventory import create_product, get_product
 
 
 async def credit_line(venue, invoice, amount_cents, index=0):
@@ -179,3 +181,16 @@ async def test_corrected_invoice_keeps_what_was_paid_on_the_cancelled_one(venue)
 
     assert await get_payment_state(venue, corrected) == ("partially_paid", 20000)
     assert await get_payment_state(venue, invoice) == ("cancelled", 0)
+
+
+async def test_cancelling_an_invoice_does_not_restock_refunded_units_again(venue):
+    mug = await create_product(venue, stockQty=5)
+    invoice = await issue_document(venue, lines=[build_line(1200, 3) | {"productId": mug["id"]}])
+    await pay_invoice(venue, invoice, 3600)
+    [line] = (await get_json(venue.owner, f"/payment-targets/invoice/{invoice['id']}"))["lines"]
+    refund = {"targetType": "invoice", "targetId": invoice["id"], "restock": True}
+    await post_json(venue.owner, "/refunds", lines=[{"lineId": line["id"], "qty": 1}], **refund)
+
+    await run_action(venue, await get_document(venue, invoice), "credit-notes")
+
+    assert (await get_product(venue, mug))["stockQty"] == 5

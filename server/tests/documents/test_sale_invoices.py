@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.documents import build_document, get_document, issue_document
+from tests.support.documents import build_document, get_document, issue_document, post_action
 from tests.support.sales import (
     build_product_line,
     build_tender,
@@ -8,6 +8,7 @@ from tests.support.sales import (
     create_sale,
     create_shop,
     refund_all_lines,
+    sell_gift_card,
     sum_by_category,
 )
 
@@ -54,3 +55,13 @@ async def test_open_sale_cannot_be_invoiced(shop):
     response = await shop.owner.post("/documents", json=build_document(shop, saleId=sale["id"]))
 
     assert response.json()["code"] == "awaiting_payment"
+
+
+async def test_gift_card_line_cannot_be_credited_while_the_card_keeps_its_balance(shop):
+    invoice = await issue_document(shop, saleId=(await sell_gift_card(shop, 5000))["id"])
+
+    lines = [{"id": invoice["lines"][0]["id"], "amountCents": 5000}]
+    response = await post_action(shop, invoice, "credit-notes", lines=lines)
+
+    assert response.status_code == 422
+    assert await sum_by_category(shop) == {"gift_card": 5000}

@@ -15,6 +15,7 @@ from tests.support.factories import (
     create_customer,
     create_payment,
     create_reservation,
+    get_json,
     get_reservation,
     get_slot,
     patch_reservation,
@@ -207,3 +208,30 @@ async def test_refusing_a_quote_can_cancel_its_reservations(venue):
 
     assert refused["reservations"][0]["status"] == "cancelled"
     assert (await get_slot(venue))["bookedCount"] == 0
+
+
+async def invoice_and_enlarge_reservation(venue):
+    """An invoice of 50.00 for the reservation and 300.00 of room hire, then 25.00 not invoiced."""
+    reservation = await create_reservation(venue, 2)
+    invoice = await issue_document(venue, reservationIds=[reservation["id"]], lines=[build_line()])
+    await patch_reservation(venue, reservation, lines=build_lines(venue, 3))
+    return reservation, invoice
+
+
+async def test_invoice_payment_covers_its_free_lines_before_added_participants(venue):
+    reservation, invoice = await invoice_and_enlarge_reservation(venue)
+
+    await pay_invoice(venue, invoice, 35000)
+
+    assert get_payment_state(await get_document(venue, invoice)) == ("paid", 0)
+    assert (await get_reservation(venue, reservation))["balanceCents"] == 2500
+
+
+async def test_payment_for_added_participants_leaves_the_free_lines_owed(venue):
+    reservation, invoice = await invoice_and_enlarge_reservation(venue)
+
+    await create_payment(venue, reservation, 7500)
+
+    target = await get_json(venue.owner, f"/payment-targets/invoice/{invoice['id']}")
+    assert get_payment_state(await get_document(venue, invoice)) == ("partially_paid", 30000)
+    assert target["payableCents"] == 30000
