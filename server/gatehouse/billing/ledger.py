@@ -185,6 +185,11 @@ class Ledger:
                 remainder_cents = self._pay_lines(
                     share.payment, share.amount_cents, lines, is_reallocation=True
                 )
+                # A payment can only be allocated to the bills that it was made for.
+                lines = [line for line in self.lines if line.bill_id in share.payment.bill_ids]
+                remainder_cents = self._pay_lines(
+                    share.payment, remainder_cents, lines, is_reallocation=True, only_invoiced=True
+                )
                 self.append_allocation(
                     replace(share, amount_cents=remainder_cents - share.amount_cents),
                     is_reallocation=True,

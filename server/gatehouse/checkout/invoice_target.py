@@ -75,6 +75,8 @@ class InvoiceTarget(PaymentTarget):
     async def settle(self, payment: Payment) -> None:
         await super().settle(payment)
         if payment.status is PaymentStatus.SUCCEEDED:
+            # The balance is net of one bill's overpayment, which must then pay the other bills.
+            self.ledger.rebalance_allocations()
             record_document_event(
                 self.ledger.context,
                 self.invoice,

@@ -235,3 +235,15 @@ async def test_payment_for_added_participants_leaves_the_free_lines_owed(venue):
     target = await get_json(venue.owner, f"/payment-targets/invoice/{invoice['id']}")
     assert get_payment_state(await get_document(venue, invoice)) == ("partially_paid", 30000)
     assert target["payableCents"] == 30000
+
+
+async def test_invoice_payment_moves_an_excess_deposit_to_its_other_reservation(venue):
+    first, second = [await create_reservation(venue, 2) for _ in range(2)]
+    invoice = await issue_document(venue, reservationIds=[first["id"], second["id"]])
+    await pay_invoice(venue, invoice, 5000)
+    await patch_reservation(venue, first, lines=build_lines(venue, 1))
+
+    await pay_invoice(venue, invoice, 2500)
+
+    balances = [(await get_reservation(venue, row))["balanceCents"] for row in (first, second)]
+    assert balances == [0, 0]
