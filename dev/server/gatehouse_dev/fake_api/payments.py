@@ -48,7 +48,7 @@ async def get_payment_target(
         target_type=target_type,
         target_id=target_id,
         is_payable=True,
-        is_paid=target.balance_cents <= 0,
+        is_paid=(target.balance_cents or 0) <= 0,
         pending_cents=0,
         payable_cents=target.balance_cents,
         voucher_payable_cents=target.balance_cents,
