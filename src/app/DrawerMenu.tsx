@@ -89,7 +89,7 @@ export function DrawerMenu({ navigation, state }: DrawerContentComponentProps): 
           </Text>
         </Column>
       </Row>
-      <ScrollView role="navigation">
+      <ScrollView role="navigation" keyboardShouldPersistTaps="handled">
         {DRAWER_GROUPS.map((group) => {
           const groupNames = names.filter((name) => SECTIONS[name].group === group);
           return (

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput } from 'react-native';
 
@@ -13,6 +13,13 @@ const REFOCUS_INTERVAL_MS = 300;
 export function KeyboardScanner({ onScan }: { onScan(code: string): void }): ReactElement {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
+  const [submitCount, setSubmitCount] = useState(0);
+
+  // A scanner's last keystrokes and its Enter reach JavaScript in one batch. Until that batch is
+  // rendered, `clear` sends a stale event count, which iOS and Android ignore.
+  useEffect(() => {
+    if (submitCount > 0) inputRef.current?.clear();
+  }, [submitCount]);
 
   useEffect(() => {
     const timer = setInterval(() => {
@@ -35,7 +42,7 @@ export function KeyboardScanner({ onScan }: { onScan(code: string): void }): Rea
       caretHidden
       submitBehavior="submit"
       onSubmitEditing={({ nativeEvent }) => {
-        inputRef.current?.clear();
+        setSubmitCount((count) => count + 1);
         if (nativeEvent.text.trim()) onScan(nativeEvent.text.trim());
       }}
       style={styles.input}

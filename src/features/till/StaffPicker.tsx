@@ -22,7 +22,12 @@ export function StaffPicker(props: StaffPickerProps): ReactElement {
   const { members, selectedId, isDark } = props;
   const hasHomonyms = new Set(members.map(getFirstName)).size < members.length;
   return (
-    <ScrollView horizontal style={styles.scroll} contentContainerStyle={styles.row}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={styles.row}
+    >
       {members.map((member) => {
         const isSelected = member.id === selectedId;
         return (

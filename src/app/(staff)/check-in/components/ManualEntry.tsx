@@ -11,9 +11,9 @@ export function ManualEntry(props: {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
 
-  function submitCode(): void {
+  function submitCode(text: string): void {
     Keyboard.dismiss();
-    props.onSubmit(code);
+    props.onSubmit(text);
   }
 
   return (
@@ -28,13 +28,14 @@ export function ManualEntry(props: {
           selectTextOnFocus
           value={code}
           onChangeText={setCode}
-          onSubmitEditing={submitCode}
+          // `code` can lag behind a keyboard-mode scanner's last keystrokes.
+          onSubmitEditing={({ nativeEvent }) => submitCode(nativeEvent.text)}
         />
         <Button
           label={t('checkIn.verify')}
           disabled={!code.trim()}
           isBusy={props.isPending}
-          onPress={submitCode}
+          onPress={() => submitCode(code)}
         />
       </Column>
     </Card>
