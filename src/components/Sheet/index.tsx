@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useBreakpoint } from '@/lib/useBreakpoint';
@@ -36,7 +36,8 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   // Fixed when opened: changing the frame on rotation would remount the content.
-  const [isBottomSheet] = useState(!useBreakpoint().isDesktop);
+  // iOS cannot present a modal beside another, or while one is closing, so it has no dialogs.
+  const [isBottomSheet] = useState(!useBreakpoint().isDesktop || Platform.OS === 'ios');
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const controls = useMemo(() => ({ isBottomSheet, setHasUnsavedChanges }), [isBottomSheet]);
