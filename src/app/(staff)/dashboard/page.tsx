@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { create } from 'zustand';
 import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
 
 import { getDashboardOptions } from '@/api';
 import { Card, ScrollPage, SegmentedControl } from '@/components';
