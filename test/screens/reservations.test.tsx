@@ -114,7 +114,7 @@ test('a partial check-in can reduce the booking', async () => {
   await expectText('Take payment · €25.00');
 });
 
-test('tickets are resent with a PDF', async () => {
+test('tickets are resent with a PDF and a calendar file', async () => {
   const email = generateEmail();
   await openReservation();
 
@@ -125,5 +125,6 @@ test('tickets are resent with a PDF', async () => {
   await screen.findByText('Tickets sent by e-mail');
   expect((await waitForMail(email, /Your tickets/)).attachmentNames).toEqual([
     `tickets-${reservation.ref}.pdf`,
+    `${reservation.ref}.ics`,
   ]);
 });
