@@ -7,8 +7,7 @@ from uuid import UUID
 
 from fastapi import Request, Response
 from pydantic_core import to_json
-from sqlalchemy import delete, func, or_, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import delete, func, or_, select, text, update
 from sqlalchemy.orm import Mapped, mapped_column
 
 from gatehouse.core.context import Context, Transaction
@@ -28,6 +27,18 @@ class IdempotencyRecord(Base):
     response_status: Mapped[int | None]
     response_body: Mapped[bytes | None]
     created_at: Mapped[datetime] = mapped_column(index=True)
+
+
+# Every write runs these two. They are text because SQLAlchemy compiles ON CONFLICT on each call.
+CLAIM_KEY = text(
+    "INSERT INTO idempotency_records (key_hash, organization_id, request_hash, created_at)"
+    " VALUES (:key_hash, :organization_id, :request_hash, :created_at)"
+    " ON CONFLICT DO NOTHING RETURNING true"
+)
+STORE_RESPONSE = text(
+    "UPDATE idempotency_records SET response_status = :status, response_body = :body"
+    " WHERE key_hash = :key_hash"
+)
 
 
 class IdempotencyKeyReusedError(ApiError):
@@ -52,15 +63,13 @@ async def claim_idempotency_key(context: Context, request: Request, scope: str) 
     request_hash = sha256(await request.body()).digest()
     # A simultaneous repeat blocks on this INSERT until the first request commits or rolls back.
     is_claimed = await context.db_session.scalar(
-        insert(IdempotencyRecord)
-        .values(
-            key_hash=key_hash,
-            request_hash=request_hash,
-            organization_id=context.actor.organization_id,
-            created_at=context.now,
-        )
-        .on_conflict_do_nothing()
-        .returning(IdempotencyRecord.key_hash)
+        CLAIM_KEY,
+        {
+            "key_hash": key_hash,
+            "organization_id": context.actor.organization_id,
+            "request_hash": request_hash,
+            "created_at": context.now,
+        },
     )
     if is_claimed:
         request.state.idempotency_key_hash = key_hash
@@ -80,10 +89,8 @@ async def claim_idempotency_key(context: Context, request: Request, scope: str) 
 async def store_response(transaction: Transaction, request: Request, response: Response) -> None:
     if key_hash := getattr(request.state, "idempotency_key_hash", None):
         await transaction.db_session.execute(
-            update(IdempotencyRecord)
-            .where(IdempotencyRecord.key_hash == key_hash)
-            .values(response_status=response.status_code, response_body=response.body)
-            .execution_options(synchronize_session=False)
+            STORE_RESPONSE,
+            {"key_hash": key_hash, "status": response.status_code, "body": response.body},
         )
 
 
@@ -95,11 +102,11 @@ async def release_idempotency_key(transaction: Transaction, request: Request) ->
         )
 
 
-async def erase_stored_responses(context: Context, texts: Iterable[str | None]) -> None:
-    """Empty the responses that contain any of `texts`. Their keys still prevent a second write."""
+async def erase_stored_responses(context: Context, terms: Iterable[str | None]) -> None:
+    """Empty the responses that contain any of `terms`. Their keys still prevent a second write."""
     body = func.convert_from(IdempotencyRecord.response_body, "UTF8")
     # `to_json` escapes the text as a response does; the slice drops its quotes.
-    matches = [func.strpos(body, to_json(text).decode()[1:-1]) > 0 for text in texts if text]
+    matches = [func.strpos(body, to_json(term).decode()[1:-1]) > 0 for term in terms if term]
     await context.db_session.execute(
         update(IdempotencyRecord)
         .where(IdempotencyRecord.organization_id == context.actor.organization_id, or_(*matches))
