@@ -70,7 +70,7 @@ async def count_paying_targets(context: Context, scope: ReportScope) -> int:
 
 async def list_revenue_by_activity(context: Context, scope: ReportScope) -> list[NamedRevenue]:
     rows = await context.db_session.execute(
-        select_breakdown(scope, Activity.id, Activity.name)
+        select_breakdown(scope, Activity.name)
         .join(Line, Line.id == Allocation.line_id)
         .outerjoin(TicketType, TicketType.id == Line.ticket_type_id)
         .outerjoin(Activity, Activity.id == TicketType.activity_id)
@@ -81,7 +81,7 @@ async def list_revenue_by_activity(context: Context, scope: ReportScope) -> list
 
 async def list_revenue_by_product(context: Context, scope: ReportScope) -> list[NamedRevenue]:
     rows = await context.db_session.execute(
-        select_breakdown(scope, Product.id, Product.name)
+        select_breakdown(scope, Product.name)
         .join(Line, Line.id == Allocation.line_id)
         .join(Product, Product.id == Line.product_id)
     )

@@ -50,7 +50,8 @@ class DayFigures(ResponseModel):
 
 
 class NamedRevenue(ResponseModel):
-    id: UUID | None
+    """Activities or products of the same name at several locations share a row."""
+
     name: Annotated[str | None, Field(description="Null for the free lines of invoices.")]
     revenue_cents: int
 

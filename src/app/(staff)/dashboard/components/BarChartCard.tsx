@@ -19,6 +19,8 @@ const CHART_HEIGHT = 170;
 /** With more bars than this, their values no longer fit above them and move to an axis. */
 const MAX_LABELLED_BAR_COUNT = 10;
 
+const LABEL_HEADROOM = 1.15;
+
 const CHART_THEME = {
   background: colors.surface,
   plotBackground: colors.surface,
@@ -54,7 +56,7 @@ export function BarChartCard({
         role="img"
         aria-label={description}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={styles.chart}
+        style={[styles.chart, labelsBars && styles.withoutAxis]}
       >
         {width > 0 && (
           <BarChart
@@ -64,6 +66,11 @@ export function BarChartCard({
             width={width}
             height={CHART_HEIGHT}
             theme={CHART_THEME}
+            yDomain={
+              labelsBars
+                ? { max: Math.max(maxValue, 1) * LABEL_HEADROOM, includeZero: true }
+                : undefined
+            }
             legend={false}
             barWidthRatio={0.7}
             showValuesOnTopOfBars={labelsBars}
@@ -92,4 +99,6 @@ export function BarChartCard({
 const styles = StyleSheet.create({
   header: { justifyContent: 'space-between', flexWrap: 'wrap', rowGap: 0 },
   chart: { height: CHART_HEIGHT, marginHorizontal: -8 },
+  // The library keeps the room of the value axis even when it is hidden.
+  withoutAxis: { marginLeft: -36 },
 });

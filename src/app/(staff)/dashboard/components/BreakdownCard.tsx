@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AmountRow, Card, Column, ProgressBar, Text, TextButton, TotalRow } from '@/components';
 import { useFormatter } from '@/features/workspace';
 
-const COLLAPSED_ROW_COUNT = 6;
+const COLLAPSED_ROW_COUNT = 8;
 
 type BreakdownCardProps = { title: string; rows: { name: string; revenueCents: number }[] };
 
