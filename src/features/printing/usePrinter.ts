@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { describeError } from '@/api/errors';
 import { showToast } from '@/components';
-import { useCurrentTill } from '@/features/till/queries';
+import { useCurrentTill, useTillsQuery } from '@/features/till/queries';
 import { DRAWER_KICK_COMMAND, encodePrintout } from '@/lib/escPos';
 import type { Printout } from '@/lib/printout';
 import { renderPrintoutHtml } from '@/lib/printoutHtml';
@@ -26,6 +26,7 @@ export type Printer = {
   /** Repeats the last job, without loading its printout again. */
   retry(): void;
   openDrawer(): void;
+  /** Also true while the tills load, when a job would go to the dialog instead of the printer. */
   isPending: boolean;
   isSuccess: boolean;
   isOffline: boolean;
@@ -38,6 +39,7 @@ export function usePrinter(till?: PrinterSettings | null, options: PrinterOption
   const { t } = useTranslation();
   const { createNetworkPrinter, printDialog } = useServices();
   const deviceTill = useCurrentTill();
+  const areTillsLoading = useTillsQuery().isLoading;
   const settings = till ?? deviceTill;
   const networkPrinter = settings?.printerAddress
     ? createNetworkPrinter(settings.printerAddress)
@@ -81,7 +83,7 @@ export function usePrinter(till?: PrinterSettings | null, options: PrinterOption
     retry: () => mutation.variables && startJob(mutation.variables),
     // The drawer has a key, so an unreachable printer must not interrupt the sale.
     openDrawer: () => void networkPrinter?.printBytes(DRAWER_KICK_COMMAND).catch(() => undefined),
-    isPending: mutation.isPending,
+    isPending: mutation.isPending || (!settings && areTillsLoading),
     isSuccess: mutation.isSuccess,
     isOffline: mutation.isError && !isAxiosError(mutation.error),
   };
