@@ -1,12 +1,17 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { expectText, pressControl, renderApp, typeText } from '../support/app';
+import { fakePrinter } from '../../dev/devices/fakePrinter';
+import { expectNoText, expectText, pressControl, renderApp, typeText } from '../support/app';
+import { waitForPages } from '../support/printer';
 import { createOpenTill, createTill } from '../support/tills';
 import { createMember, createVenue } from '../support/venue';
 
 /** A till with a float of 100.00 that sold tickets for 42.50. */
-async function createTillWithSale(venue, tender = { method: 'cash', tenderedCents: 5000 }) {
-  const till = await createOpenTill(venue);
+async function createTillWithSale(
+  venue,
+  { tender = { method: 'cash', tenderedCents: 5000 }, tillValues = {} } = {},
+) {
+  const till = await createOpenTill(venue, tillValues);
   await venue.owner.post('/sales', {
     tillId: till.id,
     lines: [venue.adult, venue.child].map(({ id }) => ({ ticketTypeId: id, qty: 1 })),
@@ -15,9 +20,9 @@ async function createTillWithSale(venue, tender = { method: 'cash', tenderedCent
   return till;
 }
 
-async function renderDrawer(tender?) {
+async function renderDrawer(saleOptions?) {
   const venue = await createVenue();
-  const till = await createTillWithSale(venue, tender);
+  const till = await createTillWithSale(venue, saleOptions);
   const path = `cash-drawers/${till.cashSession.id}`;
   const services = await renderApp(await createMember(venue, 'cashier'), { path });
   return { venue, till, services };
@@ -86,9 +91,34 @@ test('counting notes and coins fills in the counted cash', async () => {
 });
 
 test('a pending card payment explains why the till cannot close', async () => {
-  await renderDrawer({ method: 'card' });
+  await renderDrawer({ tender: { method: 'card' } });
 
   await expectText('1 card payment needs the reader’s answer before closing.');
+});
+
+test('a pending card payment is resolved from the drawer, which can then close', async () => {
+  const { venue, till } = await renderDrawer({ tender: { method: 'card' } });
+
+  await pressControl(/Card · €42\.50/);
+  await pressControl('Approved');
+  await expectText('Paid in full');
+  await pressControl('Done');
+  await expectNoText(/needs the reader’s answer/);
+  await closeTill('100');
+
+  await expectText('Balanced');
+  expect((await venue.owner.get(`/tills/${till.id}`)).cashSession).toBeNull();
+});
+
+test('the Z report prints on the till’s ESC/POS printer', async () => {
+  const { services } = await renderDrawer({ tillValues: { printerAddress: '192.0.2.10' } });
+  await closeTill('141');
+
+  await pressControl('Print');
+
+  const [page] = await waitForPages(1);
+  expect(page).toMatch(/Z report no\. 1.*Total VAT +€3\.86/s);
+  expect(services.printDialog.printHtml).not.toHaveBeenCalled();
 });
 
 test('the Z report prints with its VAT', async () => {
@@ -136,4 +166,37 @@ test('a manager adds a till with its staff and printer', async () => {
 
   await expectText('2 people');
   await expectText('192.0.2.10 · 58 mm');
+});
+
+test('the till editor prints a test page before the printer is saved', async () => {
+  const venue = await createVenue();
+  const till = await createTill(venue);
+  const createNetworkPrinter = jest.fn(() => fakePrinter);
+  await renderApp(venue.owner, { path: `settings/till?tillId=${till.id}`, createNetworkPrinter });
+
+  await typeText('Printer address (optional)', '192.0.2.10');
+  await pressControl('58 mm', 'tab');
+  await pressControl('Print a test page');
+
+  await expectText('Test page sent.');
+  expect(createNetworkPrinter).toHaveBeenLastCalledWith('192.0.2.10');
+  const [page] = await waitForPages(1);
+  expect(page).toMatch(/Paper +58 mm\nàâçéèêëîïôùûœ +€1,204\.50/);
+});
+
+test('a till’s print and check-in defaults are saved', async () => {
+  const venue = await createVenue();
+  const till = await createTill(venue, { printsByDefault: false, checksInByDefault: false });
+  await renderApp(venue.owner, { path: 'settings/tills' });
+
+  await pressControl(/Front till/);
+  await pressControl('Print the receipt and tickets', 'switch');
+  await pressControl('Check guests in', 'switch');
+  await pressControl('Save');
+
+  await expectText('Saved');
+  expect(await venue.owner.get(`/tills/${till.id}`)).toMatchObject({
+    printsByDefault: true,
+    checksInByDefault: true,
+  });
 });

@@ -261,3 +261,19 @@ test('a cashier is offered no documents', async () => {
   await expectText('Camille Roux');
   expect(screen.queryByText('Quotes & invoices', { includeHiddenElements: true })).toBeNull();
 });
+
+test('the invoicing settings are saved, and untouched wording stays the default', async () => {
+  await renderApp(manager, { path: 'settings' });
+
+  await pressControl(/Invoicing/);
+  await typeText('Time to pay', '45');
+  await typeText('Terms', 'A deposit of 30% confirms the booking.');
+  await pressControl('Save');
+
+  await expectText('Saved');
+  expect(await venue.owner.get('/document-settings')).toMatchObject({
+    paymentTermDays: 45,
+    quoteTerms: 'A deposit of 30% confirms the booking.',
+    invoiceTerms: null,
+  });
+});

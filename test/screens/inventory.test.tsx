@@ -143,3 +143,32 @@ test('a cashier sees the stock and cannot change it', async () => {
   await expectText('In stock');
   expect(screen.queryByRole('button', { name: /Edit|Add movement/ })).toBeNull();
 });
+
+test('an edited product shows its new price and keeps its stock', async () => {
+  const product = await createProduct(venue);
+  await openInventory(`products/${product.id}`);
+
+  await pressControl('Edit');
+  await typeText('Name', 'Enamel mug');
+  await typeText('Price with VAT', '13,50');
+  await pressControl('Save');
+
+  await expectText(/€13\.50/);
+  expect(await listProducts()).toMatchObject([
+    { name: 'Enamel mug', priceCents: 1350, barcode: product.barcode, stockQty: 20 },
+  ]);
+});
+
+test('an edited supplier is listed with its new name', async () => {
+  await venue.owner.post('/suppliers', { name: 'Atelier Brive', email: 'brive@example.org' });
+  await openInventory();
+
+  await pressControl('Suppliers', 'tab');
+  await pressControl(/^Edit.*Atelier Brive/);
+  await typeText('Name', 'Atelier Tulle');
+  await pressControl('Save');
+
+  await expectText('Atelier Tulle');
+  await expectNoText('Atelier Brive');
+  await expectText('brive@example.org');
+});

@@ -71,6 +71,21 @@ test('ten participants are flagged as a group', async () => {
   await expectText(/this is a group booking/);
 });
 
+test('a group booking that waits for a quote is pending and holds its places', async () => {
+  const venue = await createVenue();
+  await renderApp(await createMember(venue, 'manager'));
+  await chooseParticipants(10);
+  await pressControl('Continue');
+  await typeText('Name, phone or e-mail', 'Noah Fabre');
+  await pressControl(/Add “Noah Fabre”/);
+
+  await pressControl('Wait for a quote', 'switch');
+  await pressControl('Confirm booking');
+
+  await expectText('Pending');
+  expect(await getBookedCount(venue)).toBe(10);
+});
+
 test('retrying after a lost response books once', async () => {
   const venue = await createVenue();
   await renderApp(venue.owner);

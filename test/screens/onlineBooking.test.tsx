@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
-import { expectNoText, expectText, pressControl, renderApp, typeText } from '../support/app';
+import {
+  expectNoText,
+  expectText,
+  pressControl,
+  renderApp,
+  transformResponses,
+  typeText,
+} from '../support/app';
 import {
   createOnlineBooking,
   enableOnlineBooking,
@@ -137,6 +144,24 @@ describe('the link tender', () => {
     await pressControl('Send the link');
 
     expect((await waitForMail(email, /^Pay/)).subject).toBe('Pay €50.00 to Parc des Cimes');
+  });
+
+  test('is replaced by a new link once it has expired', async () => {
+    const expiredLink = await createLink();
+    transformResponses('/payment-links', (page) => ({
+      ...page,
+      items: page.items.map((link) =>
+        link.id === expiredLink.id ? { ...link, status: 'expired' } : link,
+      ),
+    }));
+    await expectText('The link expired before it was paid.');
+
+    await pressControl('Send a new link for €50.00');
+
+    await expectText('Waiting for €50.00…');
+    const { items } = await venue.owner.get('/payment-links', { targetId: reservation.id });
+    expect(items).toMatchObject([{ status: 'pending', amountCents: 5000 }]);
+    expect(items[0].url).not.toBe(expiredLink.url);
   });
 
   test('can be cancelled', async () => {

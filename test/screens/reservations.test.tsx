@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { expectNoText, expectText, pressControl, renderApp, typeText } from '../support/app';
+import {
+  expectNoText,
+  expectText,
+  pressControl,
+  renderApp,
+  transformResponses,
+  typeText,
+} from '../support/app';
 import {
   createLaterSlot,
   createMember,
@@ -127,4 +134,20 @@ test('tickets are resent with a PDF and a calendar file', async () => {
     `tickets-${reservation.ref}.pdf`,
     `${reservation.ref}.ics`,
   ]);
+});
+
+test('a failed e-mail is reported until the tickets are sent again', async () => {
+  await renderApp(venue.owner, { path: 'reservations' });
+  transformResponses(`/reservations/${reservation.id}`, (detail) => {
+    const failure = { ...detail.history.at(-1), id: 'failure', action: 'reservation.mail_failed' };
+    return { ...detail, history: [...detail.history, failure] };
+  });
+  await pressControl(/Camille Roux/);
+  await expectText(/^The last e-mail could not be delivered/);
+
+  await pressControl('Resend');
+  await typeText('E-mail', generateEmail());
+  await pressControl('Send tickets');
+
+  await expectNoText(/^The last e-mail could not be delivered/);
 });

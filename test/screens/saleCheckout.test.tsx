@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { useBasketStore } from '@/stores/basketStore';
 
@@ -12,6 +12,7 @@ import {
   typeText,
 } from '../support/app';
 import { sellGiftCard } from '../support/giftCards';
+import { waitForPages } from '../support/printer';
 import { createOpenTill } from '../support/tills';
 import { createMember, createVenue, generateEmail, waitForMail } from '../support/venue';
 
@@ -55,12 +56,6 @@ async function enterGiftCard({ code }) {
 async function chargeCard() {
   await pressControl('Card', 'radio');
   await pressControl(/^Charge .* by card/);
-}
-
-async function waitForPages(expectedCount) {
-  await waitFor(() => expect(useFakePrinterStore.getState().pages).toHaveLength(expectedCount));
-  const { pages } = useFakePrinterStore.getState();
-  return pages.map((lines) => lines.map((line) => line.text).join('\n'));
 }
 
 describe('tenders', () => {

@@ -10,7 +10,14 @@ import {
   setNetworkState,
   typeText,
 } from '../support/app';
-import { createMember, createReservation, createVenue } from '../support/venue';
+import { waitForPages } from '../support/printer';
+import {
+  createMember,
+  createReservation,
+  createVenue,
+  generateEmail,
+  waitForMail,
+} from '../support/venue';
 
 let venue;
 let till;
@@ -72,6 +79,29 @@ test('an empty history says where sales come from', async () => {
   await renderApp(venue.owner, { path: 'sales' });
 
   await expectText('No sales yet');
+});
+
+test('a receipt is reprinted from the sale’s detail as a duplicate', async () => {
+  await venue.owner.patch(`/tills/${till.id}`, { version: 1, printerAddress: '192.0.2.10' });
+  await renderApp(venue.owner, { path: `sales/${(await sellMugs(1)).id}`, tillId: till.id });
+
+  await pressControl('Print');
+  await pressControl('Reprint');
+
+  const [original, duplicate] = await waitForPages(2);
+  expect(original).toMatch(/Total +€12\.00/);
+  expect(duplicate).toContain('DUPLICATE 1');
+});
+
+test('a receipt is e-mailed from the sale’s detail', async () => {
+  const email = generateEmail();
+  await renderApp(venue.owner, { path: `sales/${(await sellMugs(1)).id}` });
+
+  await pressControl('E-mail');
+  await typeText('Customer’s e-mail address', email);
+  await pressControl('Send the receipt');
+
+  expect((await waitForMail(email, /^Receipt/)).subject).toBe('Receipt no. 1 · Parc des Cimes');
 });
 
 test('refunding two of three mugs restocks them and says what to hand back', async () => {

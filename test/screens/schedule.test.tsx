@@ -94,6 +94,19 @@ test('a new resource gets its row', async () => {
   await expectText('Game room');
 });
 
+test('an edited resource shows its new name', async () => {
+  await venue.owner.post('/resources', { locationId: venue.location.id, name: 'Boat' });
+  await renderApp(venue.owner, { path: 'schedule' });
+
+  await pressControl('Resources', 'tab');
+  await pressControl('Boat');
+  await typeText('Name', 'Canoe');
+  await pressControl('Save');
+
+  await expectText('Canoe');
+  await expectNoText('Boat');
+});
+
 test('staff see their own shifts and the activity plan, and cannot plan', async () => {
   await createShift(hugo.member, 9, 13);
   await createShift((await createMember(venue, 'cashier')).member, 14, 18);

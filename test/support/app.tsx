@@ -93,3 +93,15 @@ export function dropNextResponse(path) {
     throw Object.assign(new Error('timeout'), { isAxiosError: true, config: response.config });
   });
 }
+
+/**
+ * Applies `transformBody` to the GET responses from `path` until the next `renderApp`, to simulate
+ * states that depend on the server's clock or mailer.
+ */
+export function transformResponses(path, transformBody) {
+  client.instance.interceptors.response.use((response) => {
+    const { method, url } = response.config;
+    if (method !== 'get' || !url.split('?')[0].endsWith(path)) return response;
+    return { ...response, data: transformBody(response.data) };
+  });
+}
