@@ -1,6 +1,7 @@
 import { createLocation, createOrganization } from '../../test/support/venue';
 import { getControl, scanWithKeyboard } from '../support/device';
 import { DEMO_DATE, test } from '../support/screenshots';
+import { storeTill } from '../support/till';
 
 async function findGroup(app) {
   const { items } = await app.owner.get('/reservations', {
@@ -120,7 +121,9 @@ test('reservations', async ({ app, page }) => {
   await app.capture('reservations-no-match');
 });
 
-test('reservation', async ({ app, page }) => {
+test('reservation', async ({ app, page, context }) => {
+  const tills = (await app.owner.get('/tills', { locationId: app.castle.id })).items;
+  await storeTill(context, tills.find((till) => till.cashSession).id);
   const reservation = await bookGardens(app);
   await app.openAs('manager', `/reservations/${reservation.id}`, app.castle.id);
   await app.capture('reservation');

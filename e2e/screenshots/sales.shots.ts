@@ -1,5 +1,6 @@
 import { createLocation, createOrganization } from '../../test/support/venue';
 import { DEMO_DATE, test } from '../support/screenshots';
+import { storeTill } from '../support/till';
 
 async function listSales(app, parameters = {}) {
   return (await app.owner.get('/sales', { locationId: app.park.id, ...parameters })).items;
@@ -51,8 +52,10 @@ test('empty sales history', async ({ app }) => {
   await app.capture('sales-empty');
 });
 
-test('refund', async ({ app, page }) => {
-  await app.openAs('manager', `/sales/${(await sellAtCastle(app)).id}`, app.castle.id);
+test('refund', async ({ app, page, context }) => {
+  const sale = await sellAtCastle(app);
+  await storeTill(context, sale.tillId);
+  await app.openAs('manager', `/sales/${sale.id}`, app.castle.id);
   await app.press('refunds.correct.action');
   await app.press('refunds.correct.confirm');
   await app.capture('correct-tender');

@@ -32,6 +32,8 @@ def run_api_processes(environment, count):
         urls = []
         for _ in range(count):
             listener = stack.enter_context(socket.create_server(("127.0.0.1", 0), backlog=1024))
+            # uvicorn takes an inherited socket for a Unix one, and would leave Nagle's delay on.
+            listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
             arguments = ["-m", "uvicorn", "gatehouse.main:app", "--log-level=warning"]
             descriptor = listener.fileno()
             stack.enter_context(
