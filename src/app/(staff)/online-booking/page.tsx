@@ -17,10 +17,10 @@ import {
   Card,
   CopyField,
   FormSelect,
+  FormSection,
   FormTextField,
   FormToggle,
   Notice,
-  Section,
   Text,
 } from '@/components';
 import { QueryPage, showFieldErrors, useWrite } from '@/features/data';
@@ -89,7 +89,7 @@ function SettingsForm({ settings, onReload }: SettingsFormProps): ReactElement {
           hint={t('onlineBooking.enabledHint')}
         />
       </Card>
-      <Section title={t('onlineBooking.website')}>
+      <FormSection title={t('onlineBooking.website')}>
         <CopyField
           label={t('onlineBooking.snippet')}
           hint={t('onlineBooking.snippetHint')}
@@ -107,9 +107,9 @@ function SettingsForm({ settings, onReload }: SettingsFormProps): ReactElement {
           onPress={() => void Linking.openURL(pageUrl)}
         />
         {form.dirty && <Text variant="metadata">{t('onlineBooking.previewHint')}</Text>}
-      </Section>
+      </FormSection>
       <AllowedActivities />
-      <Section title={t('onlineBooking.rules')}>
+      <FormSection title={t('onlineBooking.rules')}>
         <FormSelect
           name="leadTimeMin"
           label={t('onlineBooking.leadTime')}
@@ -138,13 +138,13 @@ function SettingsForm({ settings, onReload }: SettingsFormProps): ReactElement {
           label={t('onlineBooking.termsUrl')}
           hint={t('onlineBooking.termsUrlHint')}
         />
-      </Section>
-      <Section title={t('onlineBooking.colors')}>
+      </FormSection>
+      <FormSection title={t('onlineBooking.colors')}>
         <ColorField name="primaryColor" label={t('onlineBooking.primaryColor')} />
         <ColorField name="accentColor" label={t('onlineBooking.accentColor')} />
         <ColorPreview {...form.values} />
         <Text variant="metadata">{t('onlineBooking.colorsHint')}</Text>
-      </Section>
+      </FormSection>
     </FormPage>
   );
 }

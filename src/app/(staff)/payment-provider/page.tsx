@@ -13,14 +13,15 @@ import {
 import {
   Button,
   Card,
+  Column,
   CopyField,
   Footer,
+  FormSection,
   FormTextField,
   FormToggle,
   Message,
   Notice,
   ScrollPage,
-  Section,
   Text,
 } from '@/components';
 import { QueryPage, showFieldErrors, useWrite } from '@/features/data';
@@ -82,14 +83,16 @@ function ProviderForm({ provider, onReload }: ProviderFormProps): ReactElement {
   return (
     <FormPage form={form} isPending={write.isPending} isSaved={response !== undefined}>
       <Card>
-        <Text>{t('paymentProvider.introduction')}</Text>
-        <FormToggle
-          name="enabled"
-          label={t('paymentProvider.enabled')}
-          hint={t('paymentProvider.enabledHint')}
-        />
+        <Column>
+          <Text>{t('paymentProvider.introduction')}</Text>
+          <FormToggle
+            name="enabled"
+            label={t('paymentProvider.enabled')}
+            hint={t('paymentProvider.enabledHint')}
+          />
+        </Column>
       </Card>
-      <Section title={t('paymentProvider.connection')}>
+      <FormSection title={t('paymentProvider.connection')}>
         <FormTextField
           name="checkoutUrl"
           kind="url"
@@ -111,7 +114,7 @@ function ProviderForm({ provider, onReload }: ProviderFormProps): ReactElement {
         {form.values.rotateSecret && (
           <Notice variant="warning" message={t('paymentProvider.rotateSecretWarning')} />
         )}
-      </Section>
+      </FormSection>
     </FormPage>
   );
 }

@@ -8,6 +8,7 @@ import { createTillMutation, type TillResponse, updateTillMutation } from '@/api
 import {
   Column,
   Field,
+  FormSection,
   FormTextField,
   FormToggle,
   Section,
@@ -109,7 +110,7 @@ export function TillForm(props: { till?: TillResponse; onReload?(): void }): Rea
           )}
         </Column>
       </Section>
-      <Section title={t('tills.editor.afterPayment')}>
+      <FormSection title={t('tills.editor.afterPayment')}>
         <FormToggle
           name="printsByDefault"
           label={t('tills.editor.prints')}
@@ -120,7 +121,7 @@ export function TillForm(props: { till?: TillResponse; onReload?(): void }): Rea
           label={t('tills.editor.checksIn')}
           hint={t('tills.editor.checksInHint')}
         />
-      </Section>
+      </FormSection>
       {till && (
         <Section title={t('tills.editor.availability')}>
           <ToggleRow
