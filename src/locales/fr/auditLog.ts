@@ -13,7 +13,7 @@ export const auditLog = {
   noMatchMessage: 'Aucune modification ne correspond à ces filtres.',
   noMember: 'Automatique ou en ligne',
   reservation: 'Réservation {{name}}',
-  sale: 'Ticket {{name}}',
+  sale: 'Reçu {{name}}',
   revoked: 'Retiré : {{permissions}}',
   subjects: {
     activity: 'Activités',

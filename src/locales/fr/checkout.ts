@@ -17,7 +17,7 @@ export const checkout = {
     link: 'Demander {{amount}} par lien',
     terminal: 'Encaisser {{amount}} sur le TPE',
     transfer: 'Encaisser {{amount}} par virement',
-    voucher: 'Encaisser {{amount}} en chèques-vacances',
+    voucher: 'Encaisser {{amount}} en ANCV',
   },
   exact: 'Appoint',
   giftCard: {
@@ -40,7 +40,7 @@ export const checkout = {
     cancel: 'Annuler la vente',
     cancelBlocked: 'Indiquez d’abord ce qu’affiche le TPE.',
     cancelled: 'Vente annulée.',
-    message: 'Un paiement a été commencé sur cette vente.',
+    message: 'L’encaissement de cette vente a déjà commencé.',
     reversals: {
       card: 'Remboursez {{amount}} sur le TPE.',
       cash: 'Rendez {{amount}} en espèces.',
@@ -74,7 +74,7 @@ export const checkout = {
     title: 'Encaissement impossible',
   },
   other: 'Autre',
-  paidInFull: 'Paiement complet',
+  paidInFull: 'Tout est réglé',
   paidInPart: 'Paiement partiel',
   payAll: 'Tout payer',
   payLater: 'Laisser le reste pour plus tard',

@@ -8,7 +8,7 @@ export const discounts = {
   quickPercentages: 'Pourcentages courants',
   reason: 'Motif',
   remove: 'Retirer la remise',
-  size: 'Remise de',
+  size: 'Valeur de la remise',
   target: 'Appliquer à',
   title: 'Remise',
   wholeBasket: 'Tout le panier',

@@ -5,7 +5,7 @@ export const giftCards = {
   emptyTitle: 'Vérifier une carte cadeau',
   entries: {
     credit: 'Remboursement',
-    debit: 'Dépense',
+    debit: 'Utilisation',
     issue: 'Émission',
     withdrawal: 'Achat remboursé',
   },
@@ -19,7 +19,7 @@ export const giftCards = {
     months: 'mois',
     notice:
       'Les cartes déjà vendues gardent leur date. Un remboursement sur une carte expirée la prolonge.',
-    validFor: 'Une nouvelle carte est valable',
+    validFor: 'Durée de validité des nouvelles cartes',
     validForHint: 'À compter du jour de la vente, sur tous vos sites.',
     validity: 'Validité',
   },

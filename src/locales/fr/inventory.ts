@@ -62,7 +62,7 @@ export const inventory = {
   product: 'Produit',
   scan: 'Scanner',
   scanHint: 'Visez le code-barres du produit',
-  scanTitle: 'Scanner un code-barres',
+  scanTitle: 'Scanner un produit',
   search: 'Chercher ou scanner',
   selectMessage: 'Son stock et ses mouvements s’affichent ici.',
   selectTitle: 'Choisissez un produit',

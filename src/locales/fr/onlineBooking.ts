@@ -90,7 +90,7 @@ export const paymentLink = {
 };
 
 export const linkRefunds = {
-  complete: 'Marquer comme remboursé',
+  complete: 'Marquer remboursé',
   completed: 'Marqué comme remboursé',
   confirmMessage:
     'Cette action n’envoie pas d’argent. Remboursez d’abord sur le site de votre prestataire.',

@@ -1,7 +1,7 @@
 export const pin = {
   approval: {
     approve: 'Autoriser',
-    ask: 'Autoriser avec le code d’un responsable',
+    ask: 'Accord d’un responsable',
     discount: 'Le code d’un responsable autorise cette seule remise.',
     nobodyMessage:
       'Un responsable doit d’abord définir son code dans les réglages de son appareil.',

@@ -2,8 +2,8 @@ export const refunds = {
   action: 'Rembourser',
   amount: 'Montant à rembourser',
   amountHint: 'Jusqu’à {{amount}}. Les billets restent valides et le total baisse d’autant.',
-  byAmount: 'Un montant',
-  byItems: 'Des articles',
+  byAmount: 'Par montant',
+  byItems: 'Par article',
   chooseTill: 'Sur quelle caisse l’enregistrer ?',
   confirm: 'Rembourser {{amount}}',
   correct: {

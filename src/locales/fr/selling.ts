@@ -29,7 +29,7 @@ export const selling = {
   emptyTitle: 'Aucun billet ni produit',
   favorites: {
     edit: 'Modifier les favoris',
-    hint: 'Touchez vos meilleures ventes.',
+    hint: 'Choisissez vos favoris.',
     title: 'Favoris',
   },
   giftCard: {

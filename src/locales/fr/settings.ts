@@ -39,7 +39,7 @@ export const settings = {
       vatNumber: 'Ce numéro de TVA n’est pas valide. Commencez par le pays, par exemple FR.',
     },
     language: 'Langue des documents',
-    languageHint: 'Pour les billets, tickets de caisse, factures et e-mails.',
+    languageHint: 'Pour les billets, reçus, factures et e-mails.',
     legalDetails: 'Mentions légales',
     legalName: 'Raison sociale',
     logo: 'Logo',

@@ -117,7 +117,7 @@ export const fr: typeof en = {
   giftCardReadyTitle: 'Votre carte cadeau est prête',
   giftCardReadyText: 'Nous vous l’envoyons aussi par e-mail.',
   validUntil: (date) => `Valable jusqu’au ${date}`,
-  downloadGiftCard: 'Télécharger la carte cadeau',
+  downloadGiftCard: 'Télécharger la carte',
   orderExpiredText:
     'Le paiement n’a pas été effectué à temps. Si vous avez été débité, nous vous rembourserons.',
   done: 'Terminé',
