@@ -30,7 +30,7 @@ export const activities = {
   noPrice: 'Aucun tarif',
   notFound: 'Cette activité n’est pas sur ce site',
   onSiteOnly: 'Non vendue en ligne',
-  online: 'Vendue en ligne',
+  online: 'En ligne',
   photo: 'Photo',
   ready: 'Cette activité est prête à être réservée.',
   restore: {

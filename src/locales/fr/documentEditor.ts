@@ -10,7 +10,7 @@ export const documentEditor = {
   frozenMessage: 'Un document numéroté n’est plus modifiable.',
   customerRequired: 'Choisissez le destinataire.',
   linesRequired: 'Ajoutez au moins une ligne.',
-  addCatalogLine: 'Ajouter depuis le catalogue',
+  addCatalogLine: 'Choisir au catalogue',
   addFreeLine: 'Ajouter une ligne libre',
   addReservation: 'Ajouter une réservation',
   removeReservation: 'Retirer la réservation {{ref}}',

@@ -60,8 +60,8 @@ export const documents = {
     validUntil: 'Valable jusqu’au {{date}}',
     dueDate: 'Échéance le {{date}}',
   },
-  overdueBy_one: 'Le paiement a {{count}} jour de retard.',
-  overdueBy_other: 'Le paiement a {{count}} jours de retard.',
+  overdueBy_one: 'Retard de paiement\u00a0: {{count}}\u00a0jour',
+  overdueBy_other: 'Retard de paiement\u00a0: {{count}}\u00a0jours',
   reference: 'Référence client\u00a0: {{customerReference}}',
   actions: 'Autres actions',
   editBuyer: 'Modifier les coordonnées',
@@ -93,7 +93,8 @@ export const documents = {
     message: 'Le document reçoit son numéro et n’est plus modifiable.',
     invoiceMessage:
       'Elle reçoit son numéro et n’est plus modifiable. Seul un avoir peut l’annuler.',
-    sellerIncomplete: 'Votre SIREN manque. Un propriétaire peut l’ajouter dans les réglages.',
+    sellerIncomplete:
+      'Votre SIREN n’est pas renseigné. Un propriétaire peut l’ajouter dans les réglages.',
     buyerIncomplete: 'Ce client n’a pas d’adresse de facturation.',
     byEmail: 'Envoyer le PDF par e-mail',
     confirm: 'Émettre et envoyer',
@@ -150,7 +151,7 @@ export const documents = {
       'La facture est annulée définitivement. Aucun argent n’est rendu\u00a0: remboursez ensuite les paiements reçus.',
     wholeShared:
       'La facture est annulée définitivement, sans mouvement d’argent. Ses réservations et sa vente restent inchangées et peuvent être refacturées.',
-    partMessage: 'Indiquez ce que le client doit en moins sur chaque ligne.',
+    partMessage: 'Indiquez le montant à déduire de chaque ligne.',
     upTo: 'Jusqu’à {{amount}} TTC',
     reason: 'Motif (facultatif)',
     confirm: 'Émettre l’avoir · {{amount}}',
@@ -174,7 +175,7 @@ export const documents = {
   settings: {
     title: 'Facturation',
     hint: 'Délais de paiement et mentions légales',
-    scope: 'Les changements s’appliquent aux documents envoyés à partir de maintenant.',
+    scope: 'Les changements s’appliquent aux prochains documents envoyés.',
     offers: 'Devis et bons de commande',
     days: 'jours',
     paymentTermDays: 'Délai de paiement',

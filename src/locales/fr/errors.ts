@@ -7,8 +7,8 @@ export const errors = {
   capacity_below_booked:
     'La capacité ne peut pas être inférieure aux places déjà réservées ({{bookedCount}}).',
   capacity_exceeded_zero: 'Cette séance est complète.',
-  capacity_exceeded_one: 'Il ne reste que {{count}} place pour cette séance.',
-  capacity_exceeded_other: 'Il ne reste que {{count}} places pour cette séance.',
+  capacity_exceeded_one: 'Il reste seulement {{count}} place pour cette séance.',
+  capacity_exceeded_other: 'Il reste seulement {{count}} places pour cette séance.',
   customer_email_missing: 'Ce client n’a pas d’adresse e-mail.',
   data_request_status_conflict: 'Cette demande a déjà été traitée, ou n’est pas prête.',
   database_unavailable: 'Le serveur est occupé. Réessayez dans un instant.',

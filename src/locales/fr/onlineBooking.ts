@@ -108,6 +108,6 @@ export const linkRefunds = {
   settingsHint: 'Paiements en ligne à restituer',
   targets: { invoice: 'Facture', reservation: 'Réservation', sale: 'Vente' },
   title: 'À rembourser',
-  waiting_one: '{{count}} paiement en ligne est à rembourser',
-  waiting_other: '{{count}} paiements en ligne sont à rembourser',
+  waiting_one: '{{count}} paiement en ligne à rembourser',
+  waiting_other: '{{count}} paiements en ligne à rembourser',
 };

@@ -1,6 +1,6 @@
 export const reservations = {
   actions: 'Autres actions',
-  anyDate: 'Toute date',
+  anyDate: 'Toutes dates',
   balance: {
     due: 'Reste {{amount}}',
     dueLabel: 'Reste à payer',

@@ -53,7 +53,7 @@ export const schedule = {
     edit: 'Modifier le service',
     end: 'Fin',
     endEqualsStart: 'La fin doit différer du début.',
-    member: 'Qui',
+    member: 'Personne',
     memberBusy: '{{name}} a déjà un service : {{time}}, {{location}}.',
     new: 'Nouveau service',
     nextDay: 'le lendemain',

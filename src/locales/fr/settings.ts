@@ -28,7 +28,7 @@ export const settings = {
     address: 'Adresse du siège',
     bankDetails: 'Coordonnées bancaires',
     bic: 'BIC',
-    hint: 'Logo, mentions légales et banque',
+    hint: 'Logo, mentions légales, RIB',
     iban: 'IBAN',
     ibanHint: 'Figure sur les factures, pour les virements.',
     identity: 'Ce que voient vos clients',

@@ -7,7 +7,7 @@ export const signIn = {
   codeResent: 'Un nouveau code a été envoyé.',
   codeSent: 'Nous avons envoyé un code à six chiffres à <email/>. Il est valable 10 minutes.',
   email: 'E-mail professionnel',
-  instructions: 'Vous recevrez un code par e-mail. Aucun mot de passe.',
+  instructions: 'Pas de mot de passe\u00a0: vous recevrez un code par e-mail.',
   noLocationMessage:
     'Demandez à un propriétaire de {{organization}} de vous donner accès à un site.',
   noLocationTitle: 'Aucun site pour l’instant',

@@ -32,7 +32,7 @@ export const team = {
   locations: 'Sites',
   member: 'Membre de l’équipe',
   noLocation: 'Aucun site',
-  overrideCount_zero: 'Ceux de son rôle',
+  overrideCount_zero: 'Selon son rôle',
   overrideCount_one: '{{count}} exception',
   overrideCount_other: '{{count}} exceptions',
   ownerLocations: 'Les propriétaires ont accès à tous les sites.',

@@ -10,7 +10,7 @@ import {
   getDocumentSettingsQueryKey,
   updateDocumentSettingsMutation,
 } from '@/api';
-import { FormTextField, Notice, Section } from '@/components';
+import { Column, FormTextField, Notice, Section } from '@/components';
 import { QueryPage, showFieldErrors, useWrite } from '@/features/data';
 import { DetailScreen, FormPage } from '@/features/shell';
 import { createIntegerSchema } from '@/lib/validation';
@@ -59,39 +59,43 @@ function SettingsForm(props: {
     <FormPage form={form} isPending={write.isPending} isSaved={write.isSuccess}>
       <Notice message={t('documents.settings.scope')} />
       <Section title={t('documents.lists.invoice')}>
-        <FormTextField
-          name="paymentTermDays"
-          kind="integer"
-          unit={t('documents.settings.days')}
-          label={t('documents.settings.paymentTermDays')}
-        />
-        <FormTextField
-          name="invoiceTerms"
-          kind="multiline"
-          numberOfLines={8}
-          label={t('documents.settings.invoiceTerms')}
-          hint={t('documents.settings.termsHint')}
-        />
-        <FormTextField
-          name="vatExemptionText"
-          label={t('documents.settings.vatExemptionText')}
-          hint={t('documents.settings.vatExemptionHint')}
-        />
+        <Column>
+          <FormTextField
+            name="paymentTermDays"
+            kind="integer"
+            unit={t('documents.settings.days')}
+            label={t('documents.settings.paymentTermDays')}
+          />
+          <FormTextField
+            name="invoiceTerms"
+            kind="multiline"
+            numberOfLines={8}
+            label={t('documents.settings.invoiceTerms')}
+            hint={t('documents.settings.termsHint')}
+          />
+          <FormTextField
+            name="vatExemptionText"
+            label={t('documents.settings.vatExemptionText')}
+            hint={t('documents.settings.vatExemptionHint')}
+          />
+        </Column>
       </Section>
       <Section title={t('documents.settings.offers')}>
-        <FormTextField
-          name="quoteValidityDays"
-          kind="integer"
-          unit={t('documents.settings.days')}
-          label={t('documents.settings.quoteValidityDays')}
-        />
-        <FormTextField
-          name="quoteTerms"
-          kind="multiline"
-          numberOfLines={5}
-          label={t('documents.settings.quoteTerms')}
-          hint={t('documents.settings.termsHint')}
-        />
+        <Column>
+          <FormTextField
+            name="quoteValidityDays"
+            kind="integer"
+            unit={t('documents.settings.days')}
+            label={t('documents.settings.quoteValidityDays')}
+          />
+          <FormTextField
+            name="quoteTerms"
+            kind="multiline"
+            numberOfLines={5}
+            label={t('documents.settings.quoteTerms')}
+            hint={t('documents.settings.termsHint')}
+          />
+        </Column>
       </Section>
     </FormPage>
   );

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import {
   Button,
-  FieldRow,
+  Column,
   FormTextField,
   FormTimeField,
   Icon,
@@ -94,14 +94,18 @@ export function TimeFields(): ReactElement {
       {values.mode === 'list' ? (
         <StartTimeList />
       ) : (
-        <FieldRow>
-          <FormTimeField name="openingTime" label={t('openingHours.openingTime')} />
-          <FormTimeField
-            name="closingTime"
-            label={t('openingHours.closingTime')}
-            hint={closesNextDay ? t('openingHours.nextDay') : undefined}
-          />
-        </FieldRow>
+        <Row gap="md" style={styles.fields}>
+          <Column grow>
+            <FormTimeField name="openingTime" label={t('openingHours.openingTime')} />
+          </Column>
+          <Column grow>
+            <FormTimeField
+              name="closingTime"
+              label={t('openingHours.closingTime')}
+              hint={closesNextDay ? t('openingHours.nextDay') : undefined}
+            />
+          </Column>
+        </Row>
       )}
       {values.mode === 'interval' && (
         <FormTextField
@@ -117,13 +121,15 @@ export function TimeFields(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  fields: { alignItems: 'flex-start' },
   times: { flexWrap: 'wrap' },
   time: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: spacing.md,
+    gap: spacing.xs,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
     borderRadius: radii.pill,
     backgroundColor: colors.primarySurface,
   },
