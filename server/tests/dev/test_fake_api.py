@@ -4,6 +4,7 @@ from httpx import ASGITransport, AsyncClient
 from gatehouse_dev.fake_api.app import create_fake_app
 from tests.support.documents import build_invoice_payment, build_line
 from tests.support.factories import build_payment, create_customer, get_json, post_json
+from tests.support.reports import get_dashboard, request_export
 
 
 @pytest.fixture
@@ -85,3 +86,15 @@ async def test_switch_sets_the_status_of_writes(client, switch, expected_status)
     response = await client.post("/customers", json={"name": "Camille"})
 
     assert response.status_code == expected_status
+
+
+async def test_dashboard_sums_the_payments(client, reservation):
+    payment = await post_json(client, "/payments", **build_payment(reservation, 2000))
+
+    assert (await get_dashboard(client, payment["businessDate"]))["revenueCents"] == 2000
+
+
+async def test_requested_export_is_listed(client):
+    export = await request_export(client)
+
+    assert (await get_json(client, "/data-requests", kind="accounting_export"))["items"] == [export]

@@ -11,6 +11,7 @@ from gatehouse.core.database import generate_id
 from gatehouse.core.permissions import Permission, Role
 from gatehouse.customers.schemas import CustomerResponse
 from gatehouse.daily_plan.schemas import SlotResponse
+from gatehouse.data_requests.schemas import DataRequestResponse
 from gatehouse.documents.schemas import DocumentDetail
 from gatehouse.inventory.schemas import ProductCreate, ProductResponse, StockMovementResponse
 from gatehouse.reservations.schemas import ReservationDetail
@@ -31,6 +32,7 @@ class Store:
     products: dict[UUID, ProductResponse]
     movements: list[StockMovementResponse] = field(default_factory=list)
     sales: dict[UUID, SaleDetail] = field(default_factory=dict)
+    data_requests: list[DataRequestResponse] = field(default_factory=list)
     documents: dict[UUID, DocumentDetail] = field(default_factory=dict)
     customers: dict[UUID, CustomerResponse] = field(default_factory=dict)
     reservations: dict[UUID, ReservationDetail] = field(default_factory=dict)
