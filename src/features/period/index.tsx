@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, DatePicker, PickerField, Row } from '@/components';
+import { DatePicker, FieldRow, PickerField } from '@/components';
 import { useFormatter } from '@/features/workspace';
 import type { LocalDate } from '@/lib/dates';
 
@@ -23,16 +23,17 @@ export function PeriodFields(props: {
   }
 
   return (
-    <Row>
-      {(['from', 'to'] as const).map((field) => (
-        <Column key={field} grow>
+    <>
+      <FieldRow>
+        {(['from', 'to'] as const).map((field) => (
           <PickerField
+            key={field}
             label={t(`dashboard.${field}`)}
             text={formatDate(period[field], 'shortWithYear')}
             onPress={() => setOpenField(field)}
           />
-        </Column>
-      ))}
+        ))}
+      </FieldRow>
       {openField && (
         <DatePicker
           value={period[openField]}
@@ -40,6 +41,6 @@ export function PeriodFields(props: {
           onClose={() => setOpenField(null)}
         />
       )}
-    </Row>
+    </>
   );
 }

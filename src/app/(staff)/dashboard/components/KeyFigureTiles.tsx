@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Dashboard, KeyFigures } from '@/api';
 import { AmountRow, Card, Icon, Row, Sheet, Text } from '@/components';
+import { typography } from '@/constants/theme';
 import { useFormatter } from '@/features/workspace';
 import { formatPercentage } from '@/lib/numbers';
 import { useBreakpoint } from '@/lib/useBreakpoint';
@@ -20,6 +21,8 @@ const FIGURES: Figure[] = [
   'occupancyPercent',
 ];
 
+const NARROW_WIDTH = 380;
+
 /** Occupancy is already a percentage, so its change is in points. */
 function computeChange(figure: Figure, dashboard: Dashboard): number | null {
   const [value, previous] = [dashboard[figure], dashboard.previous[figure]];
@@ -32,6 +35,8 @@ export function KeyFigureTiles({ dashboard }: { dashboard: Dashboard }): ReactEl
   const language = useLanguage();
   const { formatMoney } = useFormatter();
   const { isTablet } = useBreakpoint();
+  // A longer amount takes a smaller size rather than being cut.
+  const maxTitleLength = useWindowDimensions().width < NARROW_WIDTH ? 8 : 10;
   const [explainedFigure, setExplainedFigure] = useState<Figure | null>(null);
 
   function formatValue(figure: Figure, value: number | null): string {
@@ -43,6 +48,7 @@ export function KeyFigureTiles({ dashboard }: { dashboard: Dashboard }): ReactEl
   }
 
   function renderTile(figure: Figure): ReactElement {
+    const text = formatValue(figure, dashboard[figure]);
     const change = computeChange(figure, dashboard);
     const changeKey =
       figure === 'occupancyPercent' ? 'dashboard.pointChange' : 'dashboard.percentChange';
@@ -58,8 +64,12 @@ export function KeyFigureTiles({ dashboard }: { dashboard: Dashboard }): ReactEl
           </Text>
           <Icon name="info" size={14} color="textSecondary" />
         </Row>
-        <Text variant="title" tabular numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
-          {formatValue(figure, dashboard[figure])}
+        <Text
+          variant={text.length > maxTitleLength ? 'cardTitle' : 'title'}
+          tabular
+          style={styles.value}
+        >
+          {text}
         </Text>
         {change === null ? (
           <Text variant="caption">{t('dashboard.noComparison')}</Text>
@@ -99,5 +109,5 @@ const styles = StyleSheet.create({
   tiles: { flexWrap: 'wrap', alignItems: 'stretch' },
   halfTile: { flexGrow: 1, flexBasis: '40%' },
   quarterTile: { flexGrow: 1, flexBasis: '20%' },
-  value: { marginVertical: -4 },
+  value: { marginVertical: -4, lineHeight: typography.title.lineHeight },
 });
