@@ -76,15 +76,10 @@ test('till with a sale set aside', async ({ app, page, context }) => {
   await app.capture('till-set-aside-list');
 });
 
-test('till and inventory without data', async ({ app, page, context }) => {
+test('till without data', async ({ app, page, context }) => {
   const owner = await createOrganization();
   await openTill(app, context, { owner, location: await createLocation(owner) });
   await app.capture('till-empty');
-  await page.goto('/inventory');
-  await app.capture('inventory-empty');
-  await context.setOffline(true);
-  await app.capture('inventory-offline');
-  await context.setOffline(false);
   await page.route('**/till-catalog?*', () => {});
   await page.goto('/till');
   await page.getByRole('heading', { name: 'Front till' }).waitFor();
@@ -92,34 +87,4 @@ test('till and inventory without data', async ({ app, page, context }) => {
   await page.route('**/till-catalog?*', (route) => route.fulfill({ status: 500 }));
   await page.reload();
   await app.capture('till-error');
-});
-
-test('inventory', async ({ app, page, viewport }) => {
-  await app.openAs('manager', '/inventory');
-  await app.capture('inventory');
-  await app.press('inventory.tabs.suppliers', 'tab');
-  await app.capture('inventory-suppliers');
-  await app.press('inventory.suppliers.editNamed', 'button', { name: 'Comptoir du Périgord' });
-  await app.capture('inventory-supplier');
-  await app.press('common.close');
-  await app.press('inventory.tabs.movements', 'tab');
-  await app.capture('inventory-movements');
-  await app.press('inventory.tabs.products', 'tab');
-  if (viewport.width < 1200) {
-    await app.press('shell.openMenu');
-    await app.capture('inventory-drawer');
-    await page.reload();
-  }
-  await getControl(page, /Apple juice/).click();
-  await app.capture('inventory-product');
-  await app.press('inventory.movement.add');
-  await app.fill('inventory.movement.qty.receipt', '24');
-  await app.capture('inventory-add-movement');
-  await app.fill('inventory.movement.qty.receipt', '');
-  await app.press('common.close');
-  await app.press('common.edit');
-  await app.capture('inventory-product-editor');
-  await page.goto('/product-editor');
-  await app.press('common.save');
-  await app.capture('inventory-product-errors');
 });

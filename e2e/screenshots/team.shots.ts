@@ -6,40 +6,6 @@ async function findMember(app, email) {
   return (await app.owner.get('/members')).items.find((member) => member.email === email);
 }
 
-test('schedule', async ({ app, page, context }) => {
-  await app.openAs('manager', '/schedule');
-  await app.capture('schedule');
-  await getControl(page, /^Hugo Bernard.*(overlapping|simultanés)/).click();
-  await app.capture('schedule-conflicts');
-  await getControl(page, /^14:00/).click();
-  await app.capture('schedule-shift');
-  await app.press('common.close');
-  await app.press('schedule.tabs.resources', 'tab');
-  await app.capture('schedule-resources');
-  await getControl(page, 'Safety boat').click();
-  await app.capture('schedule-resource');
-  await app.press('common.close');
-  await app.press('schedule.tabs.activities', 'tab');
-  await app.capture('schedule-activities');
-  await getControl(page, /^Treetop course · (Saturday|samedi)/).click();
-  await app.capture('schedule-activity-day');
-  await app.press('common.close');
-  await app.press('schedule.tabs.staff', 'tab');
-  await app.press('schedule.nextWeek');
-  await app.capture('schedule-empty');
-  await app.press('schedule.copy.action');
-  await app.capture('schedule-copy');
-  await app.press('common.close');
-  await app.press('schedule.previousWeek');
-  await context.setOffline(true);
-  await app.capture('schedule-offline');
-});
-
-test('own shifts', async ({ app }) => {
-  await app.openAs('staff', '/schedule');
-  await app.capture('schedule-own');
-});
-
 test('team', async ({ app, page }) => {
   await app.openAs('owner', '/team');
   await app.capture('team');
@@ -84,16 +50,10 @@ test('customers', async ({ app, page }) => {
   await app.capture('customer-duplicate');
 });
 
-test('team, customers and resources of a new organization', async ({ app, page }) => {
+test('team and customers of a new organization', async ({ app, page }) => {
   const owner = await createOrganization();
   await app.openAs(owner, '/team', (await createLocation(owner)).id);
   await app.capture('team-empty');
   await page.goto('/customers');
   await app.capture('customers-empty');
-  await page.goto('/schedule');
-  await app.press('schedule.tabs.resources', 'tab');
-  await app.capture('schedule-resources-empty');
-  await page.route('**/schedule?*', (route) => route.fulfill({ status: 500, json: {} }));
-  await app.press('schedule.nextWeek');
-  await app.capture('schedule-error');
 });
