@@ -1,5 +1,13 @@
-import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Extrapolation,
@@ -12,6 +20,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useBackHandler } from '@/lib/useBackHandler';
 
+import { SheetBody } from './SheetBody';
 import { useClippedScrollReset } from './useClippedScrollReset';
 
 export type FrameProps = {
@@ -22,6 +31,7 @@ export type FrameProps = {
 };
 
 const MAX_WIDTH = 560;
+const HANDLE_HEIGHT = 20;
 
 function Backdrop(props: { animatedIndex: SharedValue<number>; onPress(): void }): ReactElement {
   const { animatedIndex, onPress } = props;
@@ -47,6 +57,12 @@ export function BottomSheetFrame(props: FrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
+  // Dynamic sizing measures only the scrolling content, so it serves until `bodyHeight` is known.
+  const [bodyHeight, setBodyHeight] = useState<number | null>(null);
+  const snapPoints = useMemo(
+    () => (bodyHeight === null ? undefined : [Math.ceil(bodyHeight) + HANDLE_HEIGHT]),
+    [bodyHeight],
+  );
   // The library also reports the dismissal that follows unmounting, which must close nothing else.
   const closeHandlerRef = useRef<(() => void) | null>(null);
   useEffect(() => {
@@ -65,7 +81,10 @@ export function BottomSheetFrame(props: FrameProps): ReactElement {
 
   useEffect(() => {
     Keyboard.dismiss();
-    modalRef.current?.present();
+    const modal = modalRef.current;
+    modal?.present();
+    // Without this, a modal unmounted before its opening animation starts stays in the portal.
+    return () => modal?.dismiss();
   }, []);
   useBackHandler(requestClose);
   useClippedScrollReset();
@@ -74,6 +93,8 @@ export function BottomSheetFrame(props: FrameProps): ReactElement {
     <BottomSheetModal
       ref={modalRef}
       stackBehavior="push"
+      enableDynamicSizing={!snapPoints}
+      snapPoints={snapPoints}
       topInset={insets.top + spacing.md}
       enablePanDownToClose={props.canSwipeToClose}
       keyboardBlurBehavior="restore"
@@ -87,16 +108,16 @@ export function BottomSheetFrame(props: FrameProps): ReactElement {
       style={{ marginHorizontal: Math.max((width - MAX_WIDTH) / 2, 0) }}
       onDismiss={requestClose}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={props.title}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      <View role="dialog" aria-modal aria-label={props.title} style={styles.dialog}>
+        <SheetBody
+          title={props.title}
+          isBottomSheet
+          bottomInset={insets.bottom}
+          onHeightChange={setBodyHeight}
         >
           {props.children}
-        </View>
-      </BottomSheetScrollView>
+        </SheetBody>
+      </View>
     </BottomSheetModal>
   );
 }
@@ -115,9 +136,9 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: 40,
     height: 4,
-    marginVertical: spacing.sm,
+    marginVertical: (HANDLE_HEIGHT - 4) / 2,
     borderRadius: radii.pill,
     backgroundColor: colors.divider,
   },
-  content: { paddingHorizontal: spacing.lg },
+  dialog: { flex: 1 },
 });

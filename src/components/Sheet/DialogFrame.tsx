@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/constants/theme';
 
 import { ToastHost } from '../Toast';
 import type { FrameProps } from './BottomSheetFrame';
+import { SheetBody } from './SheetBody';
 
 export function DialogFrame({ title, children, onRequestClose }: FrameProps): ReactElement {
   return (
@@ -16,13 +17,11 @@ export function DialogFrame({ title, children, onRequestClose }: FrameProps): Re
           tabIndex={-1}
           aria-hidden
         />
-        <ScrollView
-          style={styles.dialog}
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled"
-        >
-          {children}
-        </ScrollView>
+        <View style={styles.dialog}>
+          <SheetBody title={title} isBottomSheet={false}>
+            {children}
+          </SheetBody>
+        </View>
       </KeyboardAvoidingView>
       {/* A modal covers the app's own toast host. */}
       <ToastHost />
@@ -38,11 +37,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrim,
   },
   dialog: {
-    flexGrow: 0,
     width: 520,
+    paddingTop: spacing.lg,
+    overflow: 'hidden',
     maxHeight: '88%',
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  content: { padding: spacing.xl, paddingTop: spacing.lg },
 });

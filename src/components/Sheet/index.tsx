@@ -12,7 +12,8 @@ import { BottomSheetFrame } from './BottomSheetFrame';
 import { SheetContext } from './context';
 import { DialogFrame } from './DialogFrame';
 
-export { useSheetDiscardGuard } from './context';
+export { useSheetDiscardGuard, useSheetStep } from './context';
+export { SheetFooter } from './SheetFooter';
 
 type SheetProps = {
   title: string;

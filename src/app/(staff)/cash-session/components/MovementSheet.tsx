@@ -11,6 +11,7 @@ import {
   FormTextField,
   SegmentedControl,
   Sheet,
+  SheetFooter,
   showToast,
   useSheetDiscardGuard,
 } from '@/components';
@@ -73,12 +74,14 @@ function MovementForm({ report, onClose }: MovementSheetProps): ReactElement {
         label={t('drawers.movement.reason')}
         hint={t(`drawers.movement.${direction}.hint`)}
       />
-      <Button
-        label={t(`drawers.movement.${direction}.confirm`)}
-        isBusy={write.isPending}
-        requiresConnection
-        onPress={form.submitForm}
-      />
+      <SheetFooter>
+        <Button
+          label={t(`drawers.movement.${direction}.confirm`)}
+          isBusy={write.isPending}
+          requiresConnection
+          onPress={form.submitForm}
+        />
+      </SheetFooter>
     </FormikProvider>
   );
 }
