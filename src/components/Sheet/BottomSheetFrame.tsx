@@ -55,13 +55,19 @@ function Background(): ReactElement {
 
 export function BottomSheetFrame(props: FrameProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const topInset = insets.top + spacing.md;
+  // The library ignores a move to position 0 after a rotation, so the sheet stops 1 dp short of it.
+  const maxHeight = height - topInset - 1;
   const modalRef = useRef<BottomSheetModal>(null);
   // Dynamic sizing measures only the scrolling content, so it serves until `bodyHeight` is known.
   const [bodyHeight, setBodyHeight] = useState<number | null>(null);
   const snapPoints = useMemo(
-    () => (bodyHeight === null ? undefined : [Math.ceil(bodyHeight) + HANDLE_HEIGHT]),
-    [bodyHeight],
+    () =>
+      bodyHeight === null
+        ? undefined
+        : [Math.min(Math.ceil(bodyHeight) + HANDLE_HEIGHT, maxHeight)],
+    [bodyHeight, maxHeight],
   );
   // The library also reports the dismissal that follows unmounting, which must close nothing else.
   const closeHandlerRef = useRef<(() => void) | null>(null);
@@ -95,7 +101,7 @@ export function BottomSheetFrame(props: FrameProps): ReactElement {
       stackBehavior="push"
       enableDynamicSizing={!snapPoints}
       snapPoints={snapPoints}
-      topInset={insets.top + spacing.md}
+      topInset={topInset}
       enablePanDownToClose={props.canSwipeToClose}
       keyboardBlurBehavior="restore"
       // An accessible container would hide its controls from VoiceOver.
