@@ -28,6 +28,9 @@ async function bookGardens(app, date = DEMO_DATE) {
 test('sign-in', async ({ app, page, context }, testInfo) => {
   await page.goto('/');
   await app.capture('sign-in');
+  await app.fill('signIn.email', 'lea@');
+  await app.press('signIn.sendCode');
+  await app.capture('sign-in-email-error');
   await app.fill('signIn.email', `lea.${testInfo.project.name}@example.org`);
   await app.press('signIn.sendCode');
   await app.fill('signIn.code', '481');
@@ -52,12 +55,24 @@ test('today', async ({ app, page, context, viewport }) => {
   await app.press('common.close');
   await app.press('shell.account');
   await app.capture('account');
+  await app.press('shell.signOut');
+  await app.capture('sign-out');
   await app.press('common.close');
   await context.setOffline(true);
   await app.capture('today-offline');
   await context.setOffline(false);
   if (viewport.width < 1200) await app.press('shell.openMenu');
   await app.capture('drawer');
+});
+
+test('front desk of a guide', async ({ app, page }) => {
+  const group = await findGroup(app);
+  await app.openAs('staff');
+  await app.capture('today-guide');
+  await page.goto(`/sessions/${group.slotId}`);
+  await app.capture('slot-guide');
+  await page.goto(`/reservations/${group.id}`);
+  await app.capture('reservation-guide');
 });
 
 test('today states', async ({ app, page }) => {
@@ -77,11 +92,16 @@ test('today states', async ({ app, page }) => {
   await app.capture('today-no-activities');
   await page.goto('/reservations');
   await app.capture('reservations-empty');
+  await page.goto('/customers');
+  await app.capture('customers-empty');
 });
 
 test('slot', async ({ app }) => {
   await app.openAs('manager', `/sessions/${(await findGroup(app)).slotId}`);
   await app.capture('slot');
+  await app.press('common.increase', 'button', { label: app.t('slots.capacity') });
+  await app.capture('slot-capacity');
+  await app.press('common.cancel');
   await app.press('reservations.checkIn.wholeGroup');
   await app.press('common.decrease', 'button', { label: 'School rate' });
   await app.capture('slot-group-check-in');
@@ -112,6 +132,11 @@ test('new booking', async ({ app, page }) => {
     .click();
   await app.press('booking.confirm');
   await app.capture('booking-override');
+  await app.press('common.goBack');
+  for (let stepIndex = 0; stepIndex < 4; stepIndex += 1) await app.press('common.back');
+  await app.capture('booking-discard');
+  await page.goto('/new-booking?date=2027-07-01');
+  await app.capture('booking-no-sessions');
 });
 
 test('reservations', async ({ app, page }) => {
@@ -137,6 +162,15 @@ test('reservation', async ({ app, page, context }) => {
     await app.capture(`reservation-${name}`);
     await app.press('common.close');
   }
+  await app.press('reservations.actions');
+  await app.press('reservations.noShow.action');
+  await app.capture('reservation-no-show');
+  await app.press('common.close');
+  await app.press('reservations.actions');
+  await app.press('reservations.note.add');
+  await app.fill('booking.note', 'One wheelchair user: open the side gate.');
+  await app.capture('reservation-note');
+  await app.press('common.save');
   await getControl(page, /^Adult/).click();
   await app.capture('reservation-ticket');
   await app.press('common.close');
@@ -145,7 +179,7 @@ test('reservation', async ({ app, page, context }) => {
     .scrollIntoViewIfNeeded();
   await app.capture('reservation-history');
 
-  await getControl(page, new RegExp(app.t('checkout.takePayment', { amount: '' }))).click();
+  await getControl(page, new RegExp(`^${app.t('checkIn.takePayment')}`)).click();
   await getControl(page, /50/, 'radio').click();
   await app.capture('checkout');
   await getControl(page, new RegExp(app.t('checkout.confirm.cash', { amount: '.*' }))).click();
@@ -154,17 +188,26 @@ test('reservation', async ({ app, page, context }) => {
   await app.press('reservations.actions');
   await app.press('reservations.cancel.action');
   await app.capture('reservation-cancel');
+  await app.press('reservations.cancel.action');
+  await page.getByText(app.t('reservations.cancel.done')).first().waitFor();
+  await page.reload();
+  await app.capture('reservation-cancelled');
 });
 
 test('check-in', async ({ app, page, context }) => {
   const { tickets } = await bookGardens(app);
   const [tomorrowTicket] = (await bookGardens(app, '2027-07-11')).tickets;
+  const cancelled = await bookGardens(app);
+  await app.owner.post(`/reservations/${cancelled.id}/cancel`, { version: cancelled.version });
+  const [parkTicket] = (await app.owner.get(`/reservations/${(await findGroup(app)).id}`)).tickets;
   await app.openAs('cashier', '/check-in', app.castle.id);
   await app.capture('check-in-permission');
   await context.grantPermissions(['camera']);
   await page.reload();
   await app.capture('check-in-camera');
   for (const [code, name] of [
+    [cancelled.tickets[0].code, 'cancelled'],
+    [parkTicket.code, 'wrong-location'],
     [tickets[0].code, 'valid'],
     [tickets[0].code.toLowerCase(), 'already-used'],
     [tomorrowTicket.code, 'wrong-day'],
@@ -180,4 +223,23 @@ test('check-in', async ({ app, page, context }) => {
   await app.press('checkIn.next');
   await app.press('checkIn.modes.manual', 'tab');
   await app.capture('check-in-manual');
+});
+
+test('customers', async ({ app, page }) => {
+  await app.openAs('cashier', '/customers');
+  await app.capture('customers');
+  await app.fill('booking.searchCustomer', 'zzz');
+  await page.getByText(app.t('common.nothingMatches')).waitFor();
+  await app.capture('customers-no-match');
+  await app.fill('booking.searchCustomer', 'moulin');
+  await getControl(page, /École Jean Moulin/).click();
+  await app.capture('customer');
+  await app.press('common.edit');
+  await app.capture('customer-edit');
+  await page.goto('/edit-customer');
+  await app.fill('booking.phone', '+33 6 39 98 12 34');
+  await app.capture('customer-duplicate');
+  await app.fill('booking.phone', '06');
+  await app.press('common.save');
+  await app.capture('customer-errors');
 });

@@ -37,23 +37,8 @@ test('permissions and audit log', async ({ app, page }) => {
   await app.capture('audit-log-subjects');
 });
 
-test('customers', async ({ app, page }) => {
-  await app.openAs('cashier', '/customers');
-  await app.capture('customers');
-  await app.fill('booking.searchCustomer', 'moulin');
-  await getControl(page, /École Jean Moulin/).click();
-  await app.capture('customer');
-  await app.press('common.edit');
-  await app.capture('customer-edit');
-  await page.goto('/edit-customer');
-  await app.fill('booking.phone', '+33 6 39 98 12 34');
-  await app.capture('customer-duplicate');
-});
-
-test('team and customers of a new organization', async ({ app, page }) => {
+test('team of a new organization', async ({ app }) => {
   const owner = await createOrganization();
   await app.openAs(owner, '/team', (await createLocation(owner)).id);
   await app.capture('team-empty');
-  await page.goto('/customers');
-  await app.capture('customers-empty');
 });

@@ -57,7 +57,7 @@ export type DetailParams = {
   GiftCardSettings: undefined;
   Product: { productId: string };
   ProductEdit: { productId?: string; barcode?: string } | undefined;
-  NewBooking: { date?: string; slotId?: string } | undefined;
+  NewBooking: { date?: string; slotId?: string; customerId?: string } | undefined;
 };
 
 export type StackParams = SectionParams & DetailParams;

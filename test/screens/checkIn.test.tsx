@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { colors } from '@/constants/theme';
 import { formatTime } from '@/lib/dates';
@@ -12,6 +12,15 @@ import {
   typeText,
 } from '../support/app';
 import { createLaterSlot, createMember, createReservation, createVenue } from '../support/venue';
+
+let mockWakeLockCount = 0;
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake: () =>
+    jest.requireActual('react').useEffect(() => {
+      mockWakeLockCount += 1;
+      return () => void (mockWakeLockCount -= 1);
+    }, []),
+}));
 
 let venue;
 let reservation;
@@ -94,6 +103,35 @@ test('consecutive scans from a keyboard-mode scanner need no tap', async () => {
   await scanWithKeyboard(reservation.tickets[1].code);
 
   await expectText('2 of 2 checked in');
+});
+
+test('one ticket leads to the check-in of its whole party', async () => {
+  await scanWithCamera(reservation.tickets[0].code);
+
+  await pressControl('Check in the last person');
+  await pressControl('Check in 2 of 2');
+
+  await waitFor(async () => expect(await listTicketStatuses()).toEqual(['used', 'used']));
+});
+
+test('a closed verdict stays in the last scans', async () => {
+  await scanWithCamera(reservation.tickets[0].code);
+
+  await pressControl('Scan next ticket');
+
+  await expectText(/^\d\d:\d\d · Valid ticket$/);
+  await expectText('Camille Roux · Adult');
+});
+
+test('opening a reservation stops the camera and releases the wake lock', async () => {
+  await scanWithCamera(reservation.tickets[0].code);
+  expect(mockWakeLockCount).toBe(1);
+
+  await pressControl('Open reservation');
+
+  await screen.findByText('2 × Adult');
+  expect(screen.UNSAFE_queryAllByType('CameraView')).toHaveLength(0);
+  expect(mockWakeLockCount).toBe(0);
 });
 
 test('a typed code is checked', async () => {

@@ -17,16 +17,60 @@ async function bookNewCustomer(adultCount) {
   await pressControl('Confirm booking');
 }
 
+async function listBookedCustomerIds(venue) {
+  const { items } = await venue.owner.get('/reservations', { locationId: venue.location.id });
+  return items.map(({ customerId }) => customerId);
+}
+
 async function getBookedCount(venue) {
   return (await venue.owner.get(`/slots/${venue.slot.id}`)).bookedCount;
 }
 
-test('a booking for a new customer opens its reservation', async () => {
+test('a telephone booking for two takes seven taps from Today, plus the name', async () => {
   await renderApp(await createMember(await createVenue(), 'cashier'));
 
-  await bookNewCustomer(2);
+  await pressControl('New booking');
+  await pressControl(/14:00/, 'radio');
+  await pressControl('More: Adult');
+  await pressControl('More: Adult');
+  await pressControl('Continue');
+  await typeText('Name, phone or e-mail', 'Noah Fabre');
+  await pressControl(/Add “Noah Fabre”/);
+  await pressControl('Confirm booking');
 
   await expectText('Take payment · €50.00');
+});
+
+test('a booking started from a customer skips the customer step', async () => {
+  const venue = await createVenue();
+  const customer = await venue.owner.post('/customers', { name: 'Hélène Lebœuf' });
+  await renderApp(venue.owner, { path: `customers/${customer.id}` });
+
+  await pressControl('Book');
+  await pressControl(/14:00/, 'radio');
+  await pressControl('More: Adult');
+  await pressControl('Continue');
+  await pressControl('Confirm booking');
+
+  await screen.findByText('Take payment · €25.00');
+  expect(await listBookedCustomerIds(venue)).toEqual([customer.id]);
+});
+
+test('a known phone number offers its customer in place of a duplicate', async () => {
+  const venue = await createVenue();
+  const phone = '06 39 98 12 34';
+  const customer = await venue.owner.post('/customers', { name: 'Hélène Lebœuf', phone });
+  await renderApp(venue.owner);
+  await chooseParticipants(1);
+  await pressControl('Continue');
+  await pressControl('New customer');
+  await typeText('Phone (optional)', phone);
+
+  await pressControl(/Hélène Lebœuf/);
+  await pressControl('Confirm booking');
+
+  await screen.findByText('Take payment · €25.00');
+  expect(await listBookedCustomerIds(venue)).toEqual([customer.id]);
 });
 
 test('an existing customer is found without accents', async () => {

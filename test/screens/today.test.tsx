@@ -111,6 +111,20 @@ test('a whole group is checked in with three taps', async () => {
   );
 });
 
+test('a guide opens the scanner from Today', async () => {
+  await renderApp(await createMember(await createVenue(), 'staff'));
+
+  await pressControl('Scan tickets');
+
+  await expectText('Point at the ticket’s QR code');
+});
+
+test('on a tablet, the pane beside the timeline names its activity', async () => {
+  await renderApp((await createVenue()).owner, { width: 1000 });
+
+  expect(await screen.findByRole('heading', { name: 'Treetop course' })).toBeOnTheScreen();
+});
+
 test('going offline shows the banner and disables booking', async () => {
   await renderApp((await createVenue()).owner);
   await screen.findByText('Treetop course');

@@ -1,28 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import type { CustomerResponse } from '@/api';
-import {
-  AmountRow,
-  Avatar,
-  Card,
-  Column,
-  ListRow,
-  Row,
-  Section,
-  showToast,
-  Text,
-} from '@/components';
+import { AmountRow, Avatar, Card, Column, ListRow, Row, Section, Text } from '@/components';
+import { openDialer, openMailComposer } from '@/features/customer-contact';
 
 export function ContactCard({ customer }: { customer: CustomerResponse }): ReactElement {
   const { t } = useTranslation();
   const { name, company, phone, email } = customer;
-
-  function openUrl(url: string): void {
-    Linking.openURL(url).catch(() => showToast('error', t('customers.noAppForLink')));
-  }
-
   return (
     <Card>
       <Row gap="md">
@@ -36,19 +21,9 @@ export function ContactCard({ customer }: { customer: CustomerResponse }): React
         </Column>
       </Row>
       <Column gap="none">
-        {phone ? (
-          <ListRow
-            icon="phone"
-            title={phone}
-            onPress={() => openUrl(`tel:${phone.replace(/\(0\)|[^\d+]/g, '')}`)}
-          />
-        ) : null}
+        {phone ? <ListRow icon="phone" title={phone} onPress={() => openDialer(phone)} /> : null}
         {email ? (
-          <ListRow
-            icon="mail"
-            title={email}
-            onPress={() => openUrl(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`)}
-          />
+          <ListRow icon="mail" title={email} onPress={() => openMailComposer(email)} />
         ) : null}
       </Column>
     </Card>

@@ -22,6 +22,7 @@ function LoadedCustomer({ customer }: { customer: CustomerResponse }): ReactElem
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const canEdit = useHasPermission('customer.edit');
+  const canBook = useHasPermission('reservation.create');
   const [isRequestingDeletion, setIsRequestingDeletion] = useState(false);
   const historyQuery = usePagedQuery(
     listCustomerHistoryInfiniteOptions({ path: { customer_id: customer.id } }),
@@ -48,21 +49,34 @@ function LoadedCustomer({ customer }: { customer: CustomerResponse }): ReactElem
           />
         }
       />
-      {canEdit && (
+      {(canEdit || canBook) && (
         <Footer>
-          <IconButton
-            icon="trash-2"
-            label={t('dataRequests.deletions.request')}
-            color="errorText"
-            requiresConnection
-            onPress={() => setIsRequestingDeletion(true)}
-          />
-          <Button
-            label={t('common.edit')}
-            icon="edit-2"
-            grow
-            onPress={() => navigation.navigate('CustomerEdit', { customerId: customer.id })}
-          />
+          {canEdit && (
+            <>
+              <IconButton
+                icon="trash-2"
+                label={t('dataRequests.deletions.request')}
+                color="errorText"
+                requiresConnection
+                onPress={() => setIsRequestingDeletion(true)}
+              />
+              <Button
+                label={t('common.edit')}
+                variant={canBook ? 'secondary' : 'primary'}
+                grow={!canBook}
+                onPress={() => navigation.navigate('CustomerEdit', { customerId: customer.id })}
+              />
+            </>
+          )}
+          {canBook && (
+            <Button
+              label={t('customers.book')}
+              icon="plus"
+              requiresConnection
+              grow
+              onPress={() => navigation.navigate('NewBooking', { customerId: customer.id })}
+            />
+          )}
         </Footer>
       )}
       {isRequestingDeletion && (

@@ -1,5 +1,6 @@
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { ReservationDetail as Reservation } from '@/api';
 import { Button, Footer, ScrollPage } from '@/components';
@@ -32,6 +33,9 @@ import { ResendSheet } from './sheets/ResendSheet';
 import { ReservationDiscountSheet } from './sheets/ReservationDiscountSheet';
 import { UndoCheckInSheet } from './sheets/UndoCheckInSheet';
 import type { SheetName, SheetProps } from './types';
+
+/** Below this width at font scale 1, the amount does not fit on a button beside "Check in". */
+const MIN_WIDTH_FOR_AMOUNT = 360;
 
 const SHEETS: Record<SheetName, ComponentType<SheetProps>> = {
   actions: ActionsSheet,
@@ -83,6 +87,11 @@ function LoadedReservation({ reservation }: { reservation: Reservation }): React
     useHasPermission('ticket.scan') &&
     isAdmissible(reservation, today, now) &&
     countUsedTickets(reservation) < reservation.participantCount;
+  const { width, fontScale } = useWindowDimensions();
+  const paymentLabel =
+    canCheckIn && width / fontScale < MIN_WIDTH_FOR_AMOUNT
+      ? t('checkIn.takePayment')
+      : t('checkout.takePayment', { amount: formatMoney(balanceCents) });
   const sectionProps = { reservation, openSheet: setSheetName };
   const OpenSheet = sheetName && SHEETS[sheetName];
 
@@ -114,7 +123,7 @@ function LoadedReservation({ reservation }: { reservation: Reservation }): React
           )}
           {canTakePayment && (
             <Button
-              label={t('checkout.takePayment', { amount: formatMoney(balanceCents) })}
+              label={paymentLabel}
               grow
               requiresConnection
               onPress={() => setSheetName('checkout')}

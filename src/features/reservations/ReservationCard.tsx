@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ReservationSummary } from '@/api';
-import { Badge, Card, DetailLine, Row, Tag, Text } from '@/components';
+import { Badge, Card, DetailLine, Icon, Row, Tag, Text } from '@/components';
 import { useFormatter } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
 
@@ -65,6 +65,14 @@ export function ReservationCard({
         />
       )}
       <DetailLine icon="users" text={party} trailing={<BalanceLabel reservation={reservation} />} />
+      {reservation.note ? (
+        <Row>
+          <Icon name="message-square" size={16} color="primaryText" />
+          <Text variant="metadata" color="primaryText" numberOfLines={2} grow>
+            {reservation.note}
+          </Text>
+        </Row>
+      ) : null}
     </Card>
   );
 }

@@ -75,14 +75,21 @@ export function SectionScreen({
   );
 }
 
+type DetailScreenProps = StaffScreenProps & {
+  /** Names the organization under the title, for a screen that covers every location. */
+  isOrganizationWide?: boolean;
+  onBack?(): void;
+};
+
 /** A screen pushed above a section: a back button. */
-export function DetailScreen(props: StaffScreenProps & { onBack?(): void }): ReactElement {
+export function DetailScreen(props: DetailScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const { member, location } = useWorkspace();
   return (
     <Screen
       title={props.title}
-      subtitle={useWorkspace().location.name}
+      subtitle={props.isOrganizationWide ? member.organization.name : location.name}
       leading={
         <IconButton
           icon="arrow-left"

@@ -1,4 +1,3 @@
-import { useRoute } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,17 +6,21 @@ import { ConfirmSheet, showToast, TextButton } from '@/components';
 import { useWrite } from '@/features/data';
 import { useStackNavigation } from '@/lib/navigation';
 
-export function RemoveSlotButton({ slotId }: { slotId: string }): ReactElement {
+export function RemoveSlotButton({
+  slotId,
+  isPane,
+}: {
+  slotId: string;
+  isPane: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  // On a tablet the slot is a pane of Today, which stays.
-  const isOwnScreen = useRoute().name === 'Slot';
   const [isConfirming, setIsConfirming] = useState(false);
   const remove = useWrite(removeSlotMutation(), {
     onSuccess: () => {
       setIsConfirming(false);
       showToast('success', t('audit.slot.removed'));
-      if (isOwnScreen) navigation.goBack();
+      if (!isPane) navigation.goBack();
     },
   });
   return (

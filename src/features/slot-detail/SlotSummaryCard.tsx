@@ -26,6 +26,12 @@ import { SlotGuides } from './SlotGuides';
 
 const MAX_CAPACITY = 100_000;
 
+export type SlotProps = {
+  slot: SlotResponse;
+  /** True beside Today's timeline, whose top bar does not name the activity. */
+  isPane: boolean;
+};
+
 function OpenToggle({ slot }: { slot: SlotResponse }): ReactElement {
   const { t } = useTranslation();
   const path = { slot_id: slot.id };
@@ -92,7 +98,7 @@ function CapacityEditor({ slot }: { slot: SlotResponse }): ReactElement {
   );
 }
 
-export function SlotSummaryCard({ slot }: { slot: SlotResponse }): ReactElement {
+export function SlotSummaryCard({ slot, isPane }: SlotProps): ReactElement {
   const { t } = useTranslation();
   const { formatTimeRange, formatDateHeading } = useFormatter();
   const isEditable = slot.status !== 'cancelled';
@@ -102,7 +108,12 @@ export function SlotSummaryCard({ slot }: { slot: SlotResponse }): ReactElement 
     <Card>
       <Row>
         <Column gap="none" grow>
-          <Text variant="title" tabular>
+          {isPane && (
+            <Text variant="title" role="heading">
+              {slot.activityName}
+            </Text>
+          )}
+          <Text variant={isPane ? 'cardTitle' : 'title'} tabular>
             {formatTimeRange(slot)}
           </Text>
           <Text variant="metadata">{formatDateHeading(slot.businessDate, 'long')}</Text>
@@ -121,7 +132,7 @@ export function SlotSummaryCard({ slot }: { slot: SlotResponse }): ReactElement 
       {canManage && <Divider />}
       {canManage && <CapacityEditor slot={slot} />}
       {canManage && !slot.isGenerated && slot.bookedCount === 0 && (
-        <RemoveSlotButton slotId={slot.id} />
+        <RemoveSlotButton slotId={slot.id} isPane={isPane} />
       )}
     </Card>
   );

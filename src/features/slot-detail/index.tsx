@@ -9,21 +9,20 @@ import {
   type SlotResponse,
 } from '@/api';
 import { Button, EmptyState, Footer, ListHeading, ScrollPage } from '@/components';
-import { PagedList, QueryPage, usePagedQuery } from '@/features/data';
+import { PagedList, QueryPage, usePagedQuery, useRefresh } from '@/features/data';
 import { CheckInSheet, isAdmissible, ReservationCard } from '@/features/reservations';
 import { hasEnded } from '@/features/slots';
 import { useHasPermission, useRecordLocation, useToday } from '@/features/workspace';
 import { useStackNavigation } from '@/lib/navigation';
-import { useBreakpoint } from '@/lib/useBreakpoint';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 
-import { SlotSummaryCard } from './SlotSummaryCard';
+import { type SlotProps, SlotSummaryCard } from './SlotSummaryCard';
 
 export function useSlotQuery(slotId: string): UseQueryResult<SlotResponse, unknown> {
   return useQuery(getSlotOptions({ path: { slot_id: slotId } }));
 }
 
-function SlotReservations({ slot }: { slot: SlotResponse }): ReactElement {
+function SlotReservations({ slot, isPane }: SlotProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const today = useToday();
@@ -36,6 +35,11 @@ function SlotReservations({ slot }: { slot: SlotResponse }): ReactElement {
     }),
   );
 
+  const loadedCount = query.data?.pages.flatMap((page) => page.items).length;
+  const heading = query.hasNextPage
+    ? t('shell.sections.Reservations')
+    : t('slots.reservationCount', { count: loadedCount });
+
   function renderReservation(
     reservation: ReservationSummary,
     previous?: ReservationSummary,
@@ -46,7 +50,7 @@ function SlotReservations({ slot }: { slot: SlotResponse }): ReactElement {
       isAdmissible(reservation, today, now);
     return (
       <>
-        {!previous && <ListHeading title={t('shell.sections.Reservations')} />}
+        {!previous && <ListHeading title={heading} />}
         <ReservationCard
           reservation={reservation}
           onPress={() => navigation.navigate('Reservation', { reservationId: reservation.id })}
@@ -71,7 +75,7 @@ function SlotReservations({ slot }: { slot: SlotResponse }): ReactElement {
     <>
       <PagedList
         query={query}
-        header={<SlotSummaryCard slot={slot} />}
+        header={<SlotSummaryCard slot={slot} isPane={isPane} />}
         renderItem={renderReservation}
         emptyState={
           <EmptyState
@@ -87,14 +91,16 @@ function SlotReservations({ slot }: { slot: SlotResponse }): ReactElement {
 }
 
 /** A slot with its reservations: a screen's content on a phone, and a pane on a tablet. */
-export function SlotDetail({ slotId }: { slotId: string }): ReactElement {
+export function SlotDetail(props: { slotId: string; isPane?: boolean }): ReactElement {
+  const { slotId, isPane = false } = props;
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const now = useCurrentTime();
   const canBook = useHasPermission('reservation.create');
   const canViewReservations = useHasPermission('reservation.view');
-  // On a tablet, Today's own "New booking" button is on screen too.
-  const bookingKey = useBreakpoint().isTablet ? 'slots.bookThisSlot' : 'booking.title';
+  const refreshQueries = useRefresh();
+  // Beside a pane, Today's own "New booking" button is on screen too.
+  const bookingKey = isPane ? 'slots.bookThisSlot' : 'booking.title';
   const query = useSlotQuery(slotId);
   useRecordLocation(query.data?.locationId);
   return (
@@ -102,10 +108,10 @@ export function SlotDetail({ slotId }: { slotId: string }): ReactElement {
       {(slot) => (
         <>
           {canViewReservations ? (
-            <SlotReservations slot={slot} />
+            <SlotReservations slot={slot} isPane={isPane} />
           ) : (
-            <ScrollPage>
-              <SlotSummaryCard slot={slot} />
+            <ScrollPage onRefresh={refreshQueries}>
+              <SlotSummaryCard slot={slot} isPane={isPane} />
             </ScrollPage>
           )}
           {canBook && !hasEnded(slot, now) && (

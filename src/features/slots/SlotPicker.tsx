@@ -7,7 +7,7 @@ import { Column, Message, Row, Skeleton, Text, Touchable } from '@/components';
 import { colors, radii, spacing } from '@/constants/theme';
 import { QueryView } from '@/features/data';
 import { useFormatter } from '@/features/workspace';
-import type { LocalDate } from '@/lib/dates';
+import { type LocalDate, shiftDate } from '@/lib/dates';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 
 import { useSlotsQuery } from './queries';
@@ -19,6 +19,8 @@ type SlotPickerProps = {
   activityId?: string;
   selectedSlotId?: string;
   onSelect(slot: SlotResponse): void;
+  /** Offers the next day when `date` has no slot left. */
+  onChangeDate?(date: LocalDate): void;
 };
 
 function SlotTile(props: {
@@ -54,6 +56,7 @@ export function SlotPicker({
   activityId,
   selectedSlotId,
   onSelect,
+  onChangeDate,
 }: SlotPickerProps): ReactElement {
   const { t } = useTranslation();
   const now = useCurrentTime();
@@ -68,6 +71,13 @@ export function SlotPicker({
           icon="calendar"
           title={t('slots.noneBookable')}
           message={t('slots.tryAnotherDay')}
+          action={
+            onChangeDate && {
+              label: t('today.nextDay'),
+              variant: 'secondary',
+              onPress: () => onChangeDate(shiftDate(date, 1)),
+            }
+          }
         />
       );
     }

@@ -4,3 +4,4 @@ export * from './OccupancyBar';
 export * from './queries';
 export * from './SlotPicker';
 export * from './slotStatus';
+export * from './slotTotals';

@@ -3,6 +3,7 @@ export const booking = {
   askManager: 'Choose another session, or ask a manager.',
   capacityTitle: 'Not enough places',
   changeCustomer: 'Change customer',
+  changeParticipants: 'Change participants',
   changeSlot: 'Change session',
   confirm: 'Confirm booking',
   confirmed: 'Booking confirmed',

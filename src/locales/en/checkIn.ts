@@ -1,6 +1,9 @@
 export const checkIn = {
+  arrivals: 'Arrived today',
   cameraHint: 'Point at the ticket’s QR code',
   checking: 'Checking…',
+  checkInOthers_one: 'Check in the last person',
+  checkInOthers_other: 'Check in the other {{count}}',
   code: 'Ticket code',
   codeHint: 'The 15 characters under the QR code.',
   messages: {
@@ -22,6 +25,7 @@ export const checkIn = {
   openReservation: 'Open reservation',
   party: 'Party',
   partyCount: '{{count}} of {{total}} checked in',
+  recentScans: 'Last scans',
   scannerHint: 'A paired scanner works here, with no tap.',
   scannerTitle: 'Handheld scanner',
   sendToDesk: 'There is a balance to pay at the desk.',

@@ -43,6 +43,7 @@ export const reservations = {
   noMatchMessage: 'Check the spelling, or try fewer filters.',
   noShow: {
     action: 'Mark as no-show',
+    done: 'No-show recorded',
     message: '{{name}} can still be checked in after a late arrival.',
     title: 'Nobody came?',
   },
@@ -68,8 +69,6 @@ export const reservations = {
     title: 'Send tickets by e-mail',
   },
   search: 'Name, reference or phone',
-  selectMessage: 'Its tickets, payments and history appear here.',
-  selectTitle: 'Choose a reservation',
   source: {
     pos: 'Till',
     staff: 'Staff',
@@ -92,6 +91,7 @@ export const reservations = {
   title: 'Reservation',
   undoCheckIn: {
     action: 'Undo check-in',
+    done: 'Check-in undone',
     message_one: '{{count}} ticket becomes valid again.',
     message_other: '{{count}} tickets become valid again.',
     title: 'Undo the check-in?',

@@ -5,7 +5,7 @@ export const signIn = {
   chooseOrganization: 'Choose an organization',
   code: 'Six-digit code',
   codeResent: 'A new code is on its way.',
-  codeSent: 'We sent a six-digit code to <email/>. It works for 10 minutes.',
+  codeSent: 'We sent a six-digit code to <email/>. It works for 10\u00a0minutes.',
   email: 'Work e-mail',
   instructions: 'We will e-mail you a code. There is no password.',
   noLocationMessage: 'Ask an owner of {{organization}} to give you access to a location.',

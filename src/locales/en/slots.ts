@@ -21,6 +21,8 @@ export const slots = {
   openForBooking: 'Open for booking',
   placeCount_one: '{{count}} place',
   placeCount_other: '{{count}} places',
+  reservationCount_one: '{{count}} reservation',
+  reservationCount_other: '{{count}} reservations',
   status: {
     available_one: '{{count}} left',
     available_other: '{{count}} left',

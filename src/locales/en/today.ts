@@ -10,6 +10,7 @@ export const today = {
   now: 'Now, {{time}}',
   occupancy_one: 'booked · {{count}} in',
   occupancy_other: 'booked · {{count}} in',
+  scanTickets: 'Scan tickets',
   showEnded_one: 'Show {{count}} earlier session',
   showEnded_other: 'Show {{count}} earlier sessions',
   toCollect: 'To collect',

@@ -3,6 +3,7 @@ export const booking = {
   askManager: 'Choisissez une autre séance ou demandez à un responsable.',
   capacityTitle: 'Pas assez de places',
   changeCustomer: 'Changer de client',
+  changeParticipants: 'Modifier les participants',
   changeSlot: 'Changer de séance',
   confirm: 'Confirmer',
   confirmed: 'Réservation confirmée',
@@ -15,7 +16,7 @@ export const booking = {
   note: 'Note',
   noteHint: 'Visible par l’équipe uniquement.',
   override: 'Dépasser la capacité',
-  overrideMessage: 'Vous pouvez dépasser sa capacité ; ce sera enregistré à votre nom.',
+  overrideMessage: 'Vous pouvez dépasser la capacité. Le dépassement sera enregistré à votre nom.',
   phone: 'Téléphone (facultatif)',
   searchCustomer: 'Nom, téléphone ou e-mail',
   steps: {

@@ -12,19 +12,19 @@ export const reservations = {
   cancel: {
     action: 'Annuler la réservation',
     done: 'Réservation annulée',
-    keep: 'Garder la réservation',
+    keep: 'Conserver la réservation',
     kept: 'Montant conservé',
     keptHint: 'Frais d’annulation, sur les {{amount}} payés.',
     message_one:
-      'Le billet de {{name}} ne sera plus valable et sa place sera remise en vente. C’est définitif.',
+      '{{name}} : le billet ne sera plus valable et sa place sera remise en vente. C’est définitif.',
     message_other:
-      'Les billets de {{name}} ne seront plus valables et {{count}} places seront remises en vente. C’est définitif.',
+      '{{name}} : les billets ne seront plus valables et {{count}} places seront remises en vente. C’est définitif.',
     title: 'Annuler {{ref}} ?',
   },
   checkIn: {
     action: 'Faire entrer',
     confirm: 'Faire entrer {{count}} sur {{total}}',
-    prompt: '{{name}} : combien sont venus ?',
+    prompt: '{{name}} : combien de présents ?',
     reduce: 'Réduire la réservation à {{count}}',
     reduceHint: 'Libère les autres places et baisse le total.',
     wholeGroup: 'Faire entrer tout le groupe',
@@ -43,6 +43,7 @@ export const reservations = {
   noMatchMessage: 'Vérifiez l’orthographe ou retirez des filtres.',
   noShow: {
     action: 'Noter l’absence',
+    done: 'Absence notée',
     message: 'En cas de retard, vous pourrez encore faire entrer {{name}}.',
     title: 'Personne n’est venu ?',
   },
@@ -63,13 +64,11 @@ export const reservations = {
   resend: {
     action: 'Renvoyer',
     confirm: 'Envoyer les billets',
-    done: 'Les billets sont en route',
-    hint: 'Une nouvelle adresse est enregistrée sur la fiche client.',
+    done: 'Billets envoyés',
+    hint: 'Toute nouvelle adresse est enregistrée sur la fiche client.',
     title: 'Envoyer les billets par e-mail',
   },
   search: 'Nom, référence ou téléphone',
-  selectMessage: 'Ses billets, paiements et son historique s’affichent ici.',
-  selectTitle: 'Choisissez une réservation',
   source: {
     pos: 'Caisse',
     staff: 'Équipe',
@@ -78,9 +77,9 @@ export const reservations = {
   status: {
     pending: 'En attente',
     confirmed: 'Confirmée',
-    checked_in: 'Entrée',
+    checked_in: 'Présent',
     cancelled: 'Annulée',
-    no_show: 'Absence',
+    no_show: 'Absent',
   },
   tickets: {
     showMore: 'Afficher la suite ({{count}})',
@@ -92,6 +91,7 @@ export const reservations = {
   title: 'Réservation',
   undoCheckIn: {
     action: 'Annuler l’entrée',
+    done: 'Entrée annulée',
     message_one: '{{count}} billet redevient valide.',
     message_other: '{{count}} billets redeviennent valides.',
     title: 'Annuler l’entrée ?',

@@ -5,7 +5,7 @@ export const signIn = {
   chooseOrganization: 'Choisissez une organisation',
   code: 'Code à six chiffres',
   codeResent: 'Un nouveau code a été envoyé.',
-  codeSent: 'Nous avons envoyé un code à six chiffres à <email/>. Il est valable 10 minutes.',
+  codeSent: 'Nous avons envoyé un code à six chiffres à <email/>. Il est valable 10\u00a0minutes.',
   email: 'E-mail professionnel',
   instructions: 'Pas de mot de passe\u00a0: vous recevrez un code par e-mail.',
   noLocationMessage:

@@ -10,6 +10,7 @@ export const today = {
   now: 'Maintenant, {{time}}',
   occupancy_one: 'réservées · {{count}} entrée',
   occupancy_other: 'réservées · {{count}} entrées',
+  scanTickets: 'Scanner les billets',
   showEnded_one: 'Afficher {{count}} séance passée',
   showEnded_other: 'Afficher {{count}} séances passées',
   toCollect: 'À encaisser',

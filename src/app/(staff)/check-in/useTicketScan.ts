@@ -9,12 +9,17 @@ import { playHapticFeedback } from '@/services/haptics';
 import { useIsOnline } from '@/stores/connectionStore';
 
 const VALID_DISPLAY_MS = 4000;
+const RECENT_SCAN_COUNT = 5;
 
 /** `scan` is null when the server could not be asked. */
 export type ScanOutcome = { code: string; scan: ScanResponse | null };
 
+export type RecentScan = ScanResponse & { sequenceNumber: number; scannedAt: Date };
+
 type TicketScan = {
   outcome: ScanOutcome | null;
+  /** The server's latest answers to this screen, newest first. */
+  recentScans: RecentScan[];
   isPending: boolean;
   /** For scanners, which repeat a code; it ignores the repeats. */
   handleScannedCode(code: string): void;
@@ -27,6 +32,15 @@ export function useTicketScan(): TicketScan {
   const isOnline = useIsOnline();
   const [isNewScan] = useState(createScanFilter);
   const [outcome, setOutcome] = useState<ScanOutcome | null>(null);
+  const [recentScans, setRecentScans] = useState<RecentScan[]>([]);
+
+  function addRecentScan(scan: ScanResponse): void {
+    const scannedAt = new Date();
+    setRecentScans((scans) => {
+      const sequenceNumber = (scans[0]?.sequenceNumber ?? 0) + 1;
+      return [{ ...scan, sequenceNumber, scannedAt }, ...scans].slice(0, RECENT_SCAN_COUNT);
+    });
+  }
 
   function showOutcome(code: string, scan: ScanResponse | null): void {
     const result = scan?.result;
@@ -38,7 +52,10 @@ export function useTicketScan(): TicketScan {
 
   const write = useWrite(scanTicketMutation(), {
     allowsConcurrency: true,
-    onSuccess: (scan, { body }) => showOutcome(body.code, scan),
+    onSuccess: (scan, { body }) => {
+      showOutcome(body.code, scan);
+      addRecentScan(scan);
+    },
     onError: (error, { body }) => {
       if (isOutcomeUnknown(error)) showOutcome(body.code, null);
       return isOutcomeUnknown(error);
@@ -67,6 +84,7 @@ export function useTicketScan(): TicketScan {
 
   return {
     outcome,
+    recentScans,
     isPending: write.isPending,
     submitCode,
     handleScannedCode: (code) => isNewScan(code, Date.now()) && submitCode(code),

@@ -11,7 +11,6 @@ import {
   Icon,
   PageHeader,
   Row,
-  ScrollPage,
   SearchField,
   SplitView,
   Text,
@@ -58,6 +57,9 @@ export function CustomersPage({ navigation }: PageProps<'Customers'>): ReactElem
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const search = useDebouncedValue(searchText.trim());
   const query = usePagedQuery(listCustomersInfiniteOptions({ query: { search } }));
+  // Stored rather than derived, so that a live update of the list does not replace the open pane.
+  const firstId = query.data?.pages[0]?.items[0]?.id;
+  if (isTablet && !selectedId && firstId) setSelectedId(firstId);
 
   const emptyState = search ? (
     <EmptyState
@@ -77,17 +79,7 @@ export function CustomersPage({ navigation }: PageProps<'Customers'>): ReactElem
       message={t('customers.emptyMessage')}
     />
   );
-  const detailPane = selectedId ? (
-    <CustomerDetail key={selectedId} customerId={selectedId} />
-  ) : (
-    <ScrollPage>
-      <EmptyState
-        icon="users"
-        title={t('customers.selectTitle')}
-        message={t('customers.selectMessage')}
-      />
-    </ScrollPage>
-  );
+  const detailPane = selectedId && <CustomerDetail key={selectedId} customerId={selectedId} />;
 
   return (
     <SectionScreen title={t('shell.sections.Customers')}>

@@ -1,9 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
 import { FormikProvider } from 'formik';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { SlotResponse } from '@/api';
+import { type CustomerResponse, getCustomerOptions, type SlotResponse } from '@/api';
 import {
   Button,
   Card,
@@ -24,6 +25,7 @@ import { DayStrip, SlotPicker, useActivitiesQuery, useSlotsQuery } from '@/featu
 import { useFormatter, useToday } from '@/features/workspace';
 import type { PageProps } from '@/lib/navigation';
 import { useBackHandler } from '@/lib/useBackHandler';
+import { playHapticFeedback } from '@/services/haptics';
 
 import { ParticipantsStep } from './components/ParticipantsStep';
 import { SummaryStep } from './components/SummaryStep';
@@ -31,16 +33,19 @@ import { useBookingForm } from './useBookingForm';
 
 const STEPS = ['slot', 'participants', 'customer', 'summary'] as const;
 
-export function NewBookingPage({ navigation, route }: PageProps<'NewBooking'>): ReactElement {
+type BookingStepsProps = PageProps<'NewBooking'> & { initialCustomer: CustomerResponse | null };
+
+function BookingSteps({ navigation, route, initialCustomer }: BookingStepsProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const today = useToday();
   const [date, setDate] = useState(route.params?.date ?? today);
   const firstStep = route.params?.slotId ? 'participants' : 'slot';
   const [step, setStep] = useState<(typeof STEPS)[number]>(firstStep);
-  const { form, isPending, refusalSheet, createdReservationId } = useBookingForm(
-    route.params?.slotId,
-  );
+  const { form, isPending, refusalSheet, createdReservationId } = useBookingForm({
+    slotId: route.params?.slotId ?? '',
+    customer: initialCustomer,
+  });
   const { slotId, quantities } = form.values;
 
   const slotsQuery = useSlotsQuery(date);
@@ -55,6 +60,7 @@ export function NewBookingPage({ navigation, route }: PageProps<'NewBooking'>): 
   // After the render that lifts the discard guard.
   useEffect(() => {
     if (!createdReservationId) return;
+    playHapticFeedback('success');
     showToast('success', t('booking.confirmed'));
     navigation.replace('Reservation', { reservationId: createdReservationId });
   }, [createdReservationId, navigation, t]);
@@ -83,7 +89,12 @@ export function NewBookingPage({ navigation, route }: PageProps<'NewBooking'>): 
             <DayStrip date={date} onChange={setDate} />
           </Card>
           <Card>
-            <SlotPicker date={date} selectedSlotId={slotId} onSelect={selectSlot} />
+            <SlotPicker
+              date={date}
+              selectedSlotId={slotId}
+              onSelect={selectSlot}
+              onChangeDate={setDate}
+            />
           </Card>
         </>
       );
@@ -91,8 +102,15 @@ export function NewBookingPage({ navigation, route }: PageProps<'NewBooking'>): 
     if (!slot || !activity) return <QueryPlaceholder query={slot ? activitiesQuery : slotsQuery} />;
     const stepProps = { slot, rates, onChangeSlot: () => setStep('slot') };
     if (step === 'participants') return <ParticipantsStep {...stepProps} />;
-    if (step === 'summary')
-      return <SummaryStep {...stepProps} onChangeCustomer={() => setStep('customer')} />;
+    if (step === 'summary') {
+      return (
+        <SummaryStep
+          {...stepProps}
+          onChangeParticipants={() => setStep('participants')}
+          onChangeCustomer={() => setStep('customer')}
+        />
+      );
+    }
     return (
       <Card>
         <CustomerPicker
@@ -153,6 +171,25 @@ export function NewBookingPage({ navigation, route }: PageProps<'NewBooking'>): 
       <DiscardGuard hasUnsavedChanges={participantCount > 0 && !createdReservationId} />
     </DetailScreen>
   );
+}
+
+export function NewBookingPage(props: PageProps<'NewBooking'>): ReactElement {
+  const { t } = useTranslation();
+  const customerId = props.route.params?.customerId ?? '';
+  const customerQuery = useQuery({
+    ...getCustomerOptions({ path: { customer_id: customerId } }),
+    enabled: customerId !== '',
+  });
+  if (customerId && !customerQuery.data) {
+    return (
+      <DetailScreen title={t('booking.title')}>
+        <ScrollPage>
+          <QueryPlaceholder query={customerQuery} />
+        </ScrollPage>
+      </DetailScreen>
+    );
+  }
+  return <BookingSteps {...props} initialCustomer={customerQuery.data ?? null} />;
 }
 
 const styles = StyleSheet.create({

@@ -44,7 +44,9 @@ type BookingForm = {
 };
 
 /** Submitting creates the customer if they are new, then the reservation. */
-export function useBookingForm(initialSlotId = ''): BookingForm {
+export function useBookingForm(
+  initialValues: Pick<BookingValues, 'slotId' | 'customer'>,
+): BookingForm {
   const [createdReservationId, setCreatedReservationId] = useState<string | null>(null);
   const capacity = useCapacityRefusal<{ body: ReservationCreate }>();
   const reservationWrite = useWrite(createReservationMutation(), {
@@ -77,9 +79,8 @@ export function useBookingForm(initialSlotId = ''): BookingForm {
 
   const form: FormikProps<BookingValues> = useFormik<BookingValues>({
     initialValues: {
-      slotId: initialSlotId,
+      ...initialValues,
       quantities: {},
-      customer: null,
       name: '',
       phone: '',
       email: '',

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listReservationsInfiniteOptions } from '@/api';
-import { EmptyState, PageHeader, ScrollPage, SearchField, SplitView } from '@/components';
+import { EmptyState, IconButton, PageHeader, SearchField, SplitView } from '@/components';
 import { DayHeading, PagedList, usePagedQuery } from '@/features/data';
 import { ReservationDetail } from '@/features/reservation-detail';
 import { ReservationCard } from '@/features/reservations';
@@ -27,6 +27,10 @@ export function ReservationsPage({ navigation }: PageProps<'Reservations'>): Rea
   const query = usePagedQuery(
     listReservationsInfiniteOptions({ query: { locationId, search, ...filters } }),
   );
+
+  // Stored rather than derived, so that a live update of the list does not replace the open pane.
+  const firstId = query.data?.pages[0]?.items[0]?.id;
+  if (isTablet && !selectedId && firstId) setSelectedId(firstId);
 
   function clearFilters(): void {
     setSearchText('');
@@ -56,21 +60,21 @@ export function ReservationsPage({ navigation }: PageProps<'Reservations'>): Rea
         }
       />
     );
-  const detailPane = selectedId ? (
-    <ReservationDetail reservationId={selectedId} />
-  ) : (
-    <ScrollPage>
-      <EmptyState
-        icon="bookmark"
-        title={t('reservations.selectTitle')}
-        message={t('reservations.selectMessage')}
-      />
-    </ScrollPage>
+  const bookingButton = canBook && (
+    <IconButton
+      icon="plus"
+      label={t('booking.title')}
+      color="headerForeground"
+      requiresConnection
+      onPress={() => navigation.navigate('NewBooking')}
+    />
   );
 
   return (
-    <SectionScreen title={t('shell.sections.Reservations')}>
-      <SplitView detail={isTablet && detailPane}>
+    <SectionScreen title={t('shell.sections.Reservations')} actions={bookingButton}>
+      <SplitView
+        detail={isTablet && selectedId && <ReservationDetail reservationId={selectedId} />}
+      >
         <PageHeader>
           <SearchField
             placeholder={t('reservations.search')}

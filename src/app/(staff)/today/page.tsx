@@ -43,6 +43,8 @@ export function TodayPage({ navigation }: PageProps<'Today'>): ReactElement {
   const slotsQuery = useSlotsQuery(date);
   const hasActivities = useActivitiesQuery().data?.length !== 0;
   const canBook = useHasPermission('reservation.create') && hasActivities;
+  // Someone who cannot book works at the entrance, so scanning is their main action.
+  const offersScan = useHasPermission('ticket.scan') && hasActivities && !canBook;
 
   const slots = filterByActivity(slotsQuery.data ?? [], activityId);
   const currentSlots = slots.filter((slot) => !hasEnded(slot, now));
@@ -66,7 +68,7 @@ export function TodayPage({ navigation }: PageProps<'Today'>): ReactElement {
       title={t('shell.sections.Today')}
       actions={hasActivities && <PlanningButton date={date < today ? today : date} />}
     >
-      <SplitView detail={paneSlot && <SlotDetail key={paneSlot.id} slotId={paneSlot.id} />}>
+      <SplitView detail={paneSlot && <SlotDetail key={paneSlot.id} slotId={paneSlot.id} isPane />}>
         <CardList
           items={collapsesEnded ? currentSlots : slots}
           header={
@@ -109,7 +111,7 @@ export function TodayPage({ navigation }: PageProps<'Today'>): ReactElement {
             </>
           )}
           footer={renderFooter()}
-          hasFloatingButton={canBook}
+          hasFloatingButton={canBook || offersScan}
           onRefresh={useRefresh()}
         />
         {canBook && (
@@ -118,6 +120,13 @@ export function TodayPage({ navigation }: PageProps<'Today'>): ReactElement {
             icon="plus"
             requiresConnection
             onPress={() => navigation.navigate('NewBooking', { date: date < today ? today : date })}
+          />
+        )}
+        {offersScan && (
+          <FloatingButton
+            label={t('today.scanTickets')}
+            icon="maximize"
+            onPress={() => navigation.navigate('CheckIn')}
           />
         )}
       </SplitView>

@@ -2,13 +2,61 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Card, DetailLine, IconButton, Notice, Row, Tag, Text } from '@/components';
+import type { CustomerResponse } from '@/api';
+import {
+  Badge,
+  Card,
+  DetailLine,
+  Divider,
+  IconButton,
+  Notice,
+  Row,
+  Tag,
+  Text,
+  TextButton,
+} from '@/components';
 import { spacing } from '@/constants/theme';
+import { openDialer, openMailComposer } from '@/features/customer-contact';
 import { getCustomerName, getReservationStatus } from '@/features/reservations';
+import { useHasPermission } from '@/features/workspace';
+import { useStackNavigation } from '@/lib/navigation';
 
 import { OnlineNotices } from './OnlineNotices';
 import { useReservationActions } from '../sheets/ActionsSheet';
 import type { SectionProps } from '../types';
+
+function CustomerContact({ customer }: { customer: CustomerResponse }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const canOpen = useHasPermission('customer.view');
+  const { id, name, company, email, phone } = customer;
+  return (
+    <>
+      {company && company !== name ? <DetailLine icon="briefcase" text={company} /> : null}
+      {email ? <DetailLine icon="mail" text={email} /> : null}
+      {phone ? <DetailLine icon="phone" text={phone} /> : null}
+      {(canOpen || Boolean(phone || email)) && (
+        <>
+          <Divider />
+          <Row gap="xl" style={styles.links}>
+            {phone ? (
+              <TextButton label={t('customers.call')} onPress={() => openDialer(phone)} />
+            ) : null}
+            {email ? (
+              <TextButton label={t('customers.write')} onPress={() => openMailComposer(email)} />
+            ) : null}
+            {canOpen && (
+              <TextButton
+                label={t('customers.open')}
+                onPress={() => navigation.navigate('Customer', { customerId: id })}
+              />
+            )}
+          </Row>
+        </>
+      )}
+    </>
+  );
+}
 
 export function CustomerCard({ reservation, openSheet }: SectionProps): ReactElement {
   const { t } = useTranslation();
@@ -38,16 +86,15 @@ export function CustomerCard({ reservation, openSheet }: SectionProps): ReactEle
           {reservation.ref}
         </Text>
       </Row>
-      {customer?.company ? <DetailLine icon="briefcase" text={customer.company} /> : null}
-      {customer?.email ? <DetailLine icon="mail" text={customer.email} /> : null}
-      {customer?.phone ? <DetailLine icon="phone" text={customer.phone} /> : null}
       {reservation.note ? <Notice message={reservation.note} /> : null}
       <OnlineNotices reservation={reservation} />
+      {customer && <CustomerContact customer={customer} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   menu: { margin: -spacing.sm, marginLeft: 0 },
+  links: { flexWrap: 'wrap', rowGap: 0, marginTop: -6, marginBottom: -spacing.md },
   labels: { flexWrap: 'wrap', paddingBottom: 2 },
 });

@@ -32,6 +32,7 @@ export function MoveSheet(props: SheetProps): ReactElement {
         date={date}
         activityId={slot.activityId}
         selectedSlotId={targetSlot?.id ?? slot.id}
+        onChangeDate={setDate}
         onSelect={(selected) => setTargetSlot(selected.id === slot.id ? null : selected)}
       />
       <Button

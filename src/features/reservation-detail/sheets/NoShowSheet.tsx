@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { markNoShowMutation } from '@/api';
-import { ConfirmSheet } from '@/components';
+import { ConfirmSheet, showToast } from '@/components';
 import { useWrite } from '@/features/data';
 import { getCustomerName, getReservationKey } from '@/features/reservations';
 
@@ -12,7 +12,10 @@ export function NoShowSheet({ reservation, onClose }: SheetProps): ReactElement 
   const { t } = useTranslation();
   const noShow = useWrite(markNoShowMutation(), {
     updatedQueryKey: getReservationKey(reservation.id),
-    onSuccess: onClose,
+    onSuccess: () => {
+      showToast('success', t('reservations.noShow.done'));
+      onClose();
+    },
     onReload: onClose,
   });
   return (

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { undoCheckInMutation } from '@/api';
-import { ConfirmSheet } from '@/components';
+import { ConfirmSheet, showToast } from '@/components';
 import { useWrite } from '@/features/data';
 import { countUsedTickets, getReservationKey } from '@/features/reservations';
 
@@ -13,7 +13,10 @@ export function UndoCheckInSheet({ reservation, onClose }: SheetProps): ReactEle
   const [usedCount] = useState(() => countUsedTickets(reservation));
   const undo = useWrite(undoCheckInMutation(), {
     updatedQueryKey: getReservationKey(reservation.id),
-    onSuccess: onClose,
+    onSuccess: () => {
+      showToast('success', t('reservations.undoCheckIn.done'));
+      onClose();
+    },
   });
   return (
     <ConfirmSheet

@@ -45,7 +45,7 @@ export function CodeInput({ value, hasError, onChange }: CodeInputProps): ReactE
 const styles = StyleSheet.create({
   box: {
     flex: 1,
-    height: 56,
+    minHeight: 56,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,

@@ -2,33 +2,26 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { ScanResult } from '@/api';
-import { Button, Column, Icon, type IconName, Text } from '@/components';
-import { type ColorName, colors, radii, spacing } from '@/constants/theme';
+import { Button, Column, Icon, Row, Text } from '@/components';
+import { colors, radii, spacing } from '@/constants/theme';
 import { useFormatter, useHasPermission } from '@/features/workspace';
 import { useBackHandler } from '@/lib/useBackHandler';
 
+import { SCAN_APPEARANCES } from '../scanAppearances';
 import type { ScanOutcome } from '../useTicketScan';
 import { ScannedTicketCard } from './ScannedTicketCard';
 
-const APPEARANCES: Record<ScanResult | 'offline', { background: ColorName; icon: IconName }> = {
-  valid: { background: 'success', icon: 'check' },
-  already_used: { background: 'warningSurface', icon: 'rotate-ccw' },
-  void: { background: 'error', icon: 'slash' },
-  unknown: { background: 'error', icon: 'x' },
-  wrong_date: { background: 'error', icon: 'calendar' },
-  wrong_location: { background: 'error', icon: 'map-pin' },
-  offline: { background: 'darkSurface', icon: 'wifi-off' },
-};
-
 const SHORT_SCREEN_HEIGHT = 740;
+const EMBLEM_ANIMATION = ZoomIn.duration(180);
 
 type ScanVerdictProps = {
   outcome: ScanOutcome;
   onRetry(): void;
   onTakePayment(reservationId: string): void;
+  onCheckInParty(reservationId: string): void;
   onOpenReservation(reservationId: string): void;
   onClose(): void;
 };
@@ -45,10 +38,12 @@ export function ScanVerdict({ outcome, ...actions }: ScanVerdictProps): ReactEle
   const isAdmitted = result === 'valid' || result === 'already_used';
   const offersPayment =
     useHasPermission('payment.take') && isAdmitted && reservation?.hasBalanceDue;
-  const emblemSize = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 64 : 128;
-  const { background, icon } = APPEARANCES[result];
+  // On a short screen the ticket's card needs the room, so the emblem and the title shrink.
+  const isCompact = useWindowDimensions().height < SHORT_SCREEN_HEIGHT && Boolean(scan?.ticket);
+  const emblemSize = isCompact ? 56 : 128;
+  const Heading = isCompact ? Row : Column;
+  const { background, foreground, icon } = SCAN_APPEARANCES[result];
   const isOnAmber = result === 'already_used';
-  const foreground = isOnAmber ? 'onBrand' : 'onColor';
   const outlineVariant = isOnAmber ? 'darkOutline' : 'lightOutline';
   const title = t(`checkIn.titles.${result}`);
   const message = t(`checkIn.messages.${result}`, {
@@ -71,23 +66,40 @@ export function ScanVerdict({ outcome, ...actions }: ScanVerdictProps): ReactEle
     >
       <StatusBar style={isOnAmber ? 'dark' : 'light'} />
       <ScrollView contentContainerStyle={[styles.column, styles.content]}>
-        <View
-          style={[
-            styles.emblem,
-            { width: emblemSize, height: emblemSize, backgroundColor: colors[foreground] },
-          ]}
-        >
-          <Icon name={icon} size={emblemSize * 0.56} color={background} />
-        </View>
-        <Column gap="xs">
-          <Text variant="hero" color={foreground} role="heading" centered>
-            {title}
-          </Text>
-          <Text variant="cardTitle" color={foreground} centered>
-            {message}
-          </Text>
-        </Column>
-        {scan?.ticket && <ScannedTicketCard ticket={scan.ticket} />}
+        <Heading gap={isCompact ? 'md' : 'xl'}>
+          <Animated.View
+            entering={EMBLEM_ANIMATION}
+            style={[
+              styles.emblem,
+              { width: emblemSize, height: emblemSize, backgroundColor: colors[foreground] },
+            ]}
+          >
+            <Icon name={icon} size={emblemSize * 0.56} color={background} />
+          </Animated.View>
+          <Column gap="xs" grow={isCompact}>
+            <Text
+              variant={isCompact ? 'display' : 'hero'}
+              color={foreground}
+              role="heading"
+              centered={!isCompact}
+            >
+              {title}
+            </Text>
+            <Text
+              variant={isCompact ? 'bodyStrong' : 'cardTitle'}
+              color={foreground}
+              centered={!isCompact}
+            >
+              {message}
+            </Text>
+          </Column>
+        </Heading>
+        {scan?.ticket && (
+          <ScannedTicketCard
+            ticket={scan.ticket}
+            onCheckInParty={isAdmitted && canOpen ? actions.onCheckInParty : undefined}
+          />
+        )}
       </ScrollView>
       <Column gap="sm" style={styles.column}>
         {!scan && (
@@ -126,7 +138,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 20,
     paddingVertical: spacing.md,
   },
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
   emblem: {
     alignSelf: 'center',
     alignItems: 'center',

@@ -2,15 +2,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScannedTicket } from '@/api';
-import { AmountRow, Card, Column, Divider, Notice, Text, TotalRow } from '@/components';
+import { AmountRow, Card, Column, Divider, Notice, Text, TextButton, TotalRow } from '@/components';
 import { getCustomerName } from '@/features/reservations';
 import { useFormatter } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
 
-export function ScannedTicketCard({ ticket }: { ticket: ScannedTicket }): ReactElement {
+type ScannedTicketCardProps = {
+  ticket: ScannedTicket;
+  onCheckInParty?(reservationId: string): void;
+};
+
+export function ScannedTicketCard({
+  ticket,
+  onCheckInParty,
+}: ScannedTicketCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime, formatMoney } = useFormatter();
   const { reservation } = ticket;
+  const remainingCount = reservation
+    ? reservation.participantCount - reservation.checkedInCount
+    : 0;
   return (
     <Card>
       {reservation && (
@@ -46,6 +57,13 @@ export function ScannedTicketCard({ ticket }: { ticket: ScannedTicket }): ReactE
             value={formatMoney(reservation.balanceCents)}
           />
         ))}
+      {reservation && onCheckInParty && remainingCount > 0 && (
+        <TextButton
+          label={t('checkIn.checkInOthers', { count: remainingCount })}
+          requiresConnection
+          onPress={() => onCheckInParty(reservation.id)}
+        />
+      )}
     </Card>
   );
 }

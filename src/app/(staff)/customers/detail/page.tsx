@@ -8,7 +8,7 @@ import type { PageProps } from '@/lib/navigation';
 export function CustomerPage({ route }: PageProps<'Customer'>): ReactElement {
   const { t } = useTranslation();
   return (
-    <DetailScreen title={t('booking.steps.customer')}>
+    <DetailScreen title={t('booking.steps.customer')} isOrganizationWide>
       <CustomerDetail customerId={route.params.customerId} />
     </DetailScreen>
   );

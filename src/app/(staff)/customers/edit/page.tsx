@@ -77,7 +77,10 @@ export function CustomerEditPage({ route }: PageProps<'CustomerEdit'>): ReactEle
   const { t } = useTranslation();
   const customerId = route.params?.customerId;
   return (
-    <DetailScreen title={t(customerId ? 'customers.edit' : 'booking.newCustomer')}>
+    <DetailScreen
+      title={t(customerId ? 'customers.edit' : 'booking.newCustomer')}
+      isOrganizationWide
+    >
       {customerId ? <ExistingCustomerForm customerId={customerId} /> : <CustomerForm />}
     </DetailScreen>
   );

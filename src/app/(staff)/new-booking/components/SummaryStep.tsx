@@ -11,9 +11,9 @@ import {
   FormToggle,
   ListRow,
   Section,
-  Tag,
   TextButton,
 } from '@/components';
+import { DuplicateWarning } from '@/features/customer-form';
 import { computeRatesTotal, countParticipants, MIN_GROUP_SIZE } from '@/features/reservations';
 import { useFormatter, useHasPermission } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
@@ -21,10 +21,13 @@ import { joinDetails } from '@/lib/text';
 import type { BookingValues } from '../useBookingForm';
 import { SlotSummary, type StepProps } from './SlotSummary';
 
-export function SummaryStep(props: StepProps & { onChangeCustomer(): void }): ReactElement {
+type SummaryStepProps = StepProps & { onChangeParticipants(): void; onChangeCustomer(): void };
+
+export function SummaryStep(props: SummaryStepProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  const { customer, quantities, awaitsQuote } = useFormikContext<BookingValues>().values;
+  const { values, setFieldValue } = useFormikContext<BookingValues>();
+  const { customer, quantities, awaitsQuote } = values;
   const isGroup = countParticipants(quantities) >= MIN_GROUP_SIZE;
   const offersQuote = useHasPermission('document.manage') && (isGroup || awaitsQuote);
   return (
@@ -55,13 +58,23 @@ export function SummaryStep(props: StepProps & { onChangeCustomer(): void }): Re
               hint={t('booking.emailHint')}
               kind="email"
             />
+            <DuplicateWarning
+              actionLabel={t('customers.duplicate.use')}
+              onSelect={(duplicate) => void setFieldValue('customer', duplicate)}
+            />
           </Column>
         )}
       </Section>
       <SlotSummary slot={props.slot} onChangeSlot={props.onChangeSlot} />
       <Section
-        title={t('booking.steps.participants')}
-        action={isGroup && <Tag label={t('reservations.group')} />}
+        title={joinDetails(t('booking.steps.participants'), isGroup && t('reservations.group'))}
+        action={
+          <TextButton
+            label={t('common.change')}
+            accessibilityLabel={t('booking.changeParticipants')}
+            onPress={props.onChangeParticipants}
+          />
+        }
       >
         {props.rates
           .filter((rate) => quantities[rate.ticketTypeId])
