@@ -4,8 +4,9 @@ import {
   createOnlineBooking,
   enableOnlineBooking,
   enableTestProvider,
+  openProviderPage,
 } from '../../test/support/onlineBooking';
-import { createVenue, generateEmail, waitForMail } from '../../test/support/venue';
+import { createLocation, createOrganization, createReservation, createVenue, generateEmail, waitForMail } from '../../test/support/venue';
 import { CATALOGUES } from '../../widget/src/locales';
 import { getControl } from '../support/device';
 import { test } from '../support/screenshots';
@@ -118,6 +119,22 @@ test('widget states', async ({ app, page, locale }) => {
   await app.capture('widget-disabled');
 });
 
+test('widget before it has loaded', async ({ app, page, locale }) => {
+  const messages = CATALOGUES[locale.slice(0, 2)];
+  const owner = await createOrganization();
+  const location = await createLocation(owner);
+  await enableOnlineBooking({ owner, location });
+  const request = new Promise((resolve) =>
+    page.route('**/public/locations/*', resolve, { times: 1 }),
+  );
+  await openShop(page, location.id);
+  await app.capture('widget-loading', { isLoading: true });
+  await (await request).abort();
+  await app.capture('widget-error');
+  await getControl(page, messages.retry).click();
+  await app.capture('widget-empty');
+});
+
 test('gift card shop', async ({ app, page, locale }) => {
   const messages = CATALOGUES[locale.slice(0, 2)];
   const email = generateEmail();
@@ -152,6 +169,20 @@ test('payment link', async ({ app, page }) => {
   await captureMail(app, page, email, /^Pay/, 'payment-link');
   await page.getByRole('link').click();
   await app.capture('pay-page');
+
+  const payment = await venue.owner.post('/payments/link', {
+    targetType: 'reservation',
+    targetId: (await createReservation(venue)).id,
+  });
+  const submitOutcome = await openProviderPage(`${payment.url}/checkout`);
+  await submitOutcome('decline');
+  await page.goto(payment.url);
+  await app.capture('pay-page-failed');
+  await submitOutcome('approve');
+  await page.reload();
+  await app.capture('pay-page-paid');
+  await page.goto(`${process.env.TEST_API_URL}/pay/unknown`);
+  await app.capture('page-not-found');
 });
 
 test('online booking settings', async ({ app, page }) => {

@@ -1,5 +1,6 @@
 import { PNG_BYTES } from '../../test/support/files';
-import { createLocation, createOrganization } from '../../test/support/venue';
+import { createLocation, createOrganization, generateEmail } from '../../test/support/venue';
+import { CATALOGUES } from '../../widget/src/locales';
 import { getControl } from '../support/device';
 import { test } from '../support/screenshots';
 
@@ -11,7 +12,7 @@ async function chooseImage(app, page, buffer) {
   await (await chooser).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
 }
 
-test('first run', async ({ app, page }) => {
+test('first run', async ({ app, page, locale }) => {
   await app.openAs(await createOrganization(), '/', null);
   await app.fill('settings.locations.name', 'Parc des Cimes');
   await app.capture('setup-first-location');
@@ -45,6 +46,24 @@ test('first run', async ({ app, page }) => {
   await app.press('openingHours.preview.confirm');
   await page.getByText(app.t('activities.ready')).waitFor();
   await app.capture('setup-ready');
+  await pressRow(page, app.t('activities.openOnlineBooking'));
+  await app.press('onlineBooking.enabled', 'switch');
+  await app.capture('setup-online-booking');
+  await app.press('common.save');
+  await page.getByText(app.t('onlineBooking.openedTitle')).waitFor();
+  await app.capture('setup-online-booking-open');
+
+  await page.goto(await page.getByText(/\/book\//).innerText());
+  const messages = CATALOGUES[locale.slice(0, 2)];
+  await getControl(page, /Laser tag/).click();
+  await getControl(page, /^16:00/).click();
+  await getControl(page, messages.increase('Adult')).click();
+  await getControl(page, messages.continue).click();
+  await page.getByLabel(messages.name).fill('Noah Fabre');
+  await page.getByLabel(messages.email, { exact: true }).fill(generateEmail());
+  await getControl(page, messages.confirmBooking).click();
+  await page.getByText(messages.confirmedTitle).waitFor();
+  await app.capture('widget-pay-on-site');
 });
 
 test('settings', async ({ app, page, context }) => {
@@ -66,6 +85,22 @@ test('settings', async ({ app, page, context }) => {
   await app.capture('settings-time-zone-refused');
   await context.setOffline(true);
   await app.capture('settings-offline');
+});
+
+test('location archive', async ({ app, page }) => {
+  const owner = await createOrganization();
+  const park = await createLocation(owner);
+  await createLocation(owner, 'Château de Verlac');
+  await createLocation(owner, 'Grotte des Eyzies');
+  await app.openAs(owner, '/settings/locations', park.id);
+  await pressRow(page, park.name);
+  await app.press('settings.locations.archive.label');
+  await app.capture('settings-location-archive');
+  await app.press('settings.locations.archive.label');
+  await page.getByText(app.t('settings.locations.archived')).waitFor();
+  await app.capture('settings-locations-archived');
+  await pressRow(page, park.name);
+  await app.capture('settings-location-restore');
 });
 
 test('activities', async ({ app, page }) => {

@@ -43,6 +43,7 @@ from gatehouse.jobs.queue import delete_consumed_broker_messages
 from gatehouse.jobs.service import JobHandler, enqueue_due_jobs
 from gatehouse.journal.integrity import check_journal_chains
 from gatehouse.live.router import router as live_router
+from gatehouse.location_archive.router import router as location_archive_router
 from gatehouse.online_booking import gift_card_orders, links
 from gatehouse.online_booking.limits import delete_expired_booking_clients
 from gatehouse.online_booking.pages import router as pages_router
@@ -72,6 +73,7 @@ ROUTERS = [
     live_router,
     files_router,
     venues_router,
+    location_archive_router,
     team_router,
     audit_log_router,
     shifts_router,

@@ -42,7 +42,7 @@ describe('settings', () => {
     await pressControl('Green', 'radio');
     await pressControl('Save');
 
-    await expectText('Saved');
+    await expectText('Online booking is open');
     expect(await venue.owner.get(`/locations/${venue.location.id}/online-booking`)).toMatchObject({
       enabled: true,
       leadTimeMin: 120,

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { expectNoText, expectText, pressControl, renderApp, typeText } from '../support/app';
 import { createFilePicker, PNG_BYTES } from '../support/files';
-import { createMember, createReservation, createVenue } from '../support/venue';
+import { createLocation, createMember, createReservation, createVenue } from '../support/venue';
 
 /** Adds a daily 16:00 slot, and returns today's. */
 async function createRule(venue) {
@@ -79,6 +79,22 @@ test('adding a second location stays in the settings', async () => {
 
   await expectText('Château de Verlac');
   await expectText('Add a location');
+});
+
+test('archiving the current location moves to another and offers to restore it', async () => {
+  const { owner } = await createVenue();
+  await renderApp(owner, { path: 'settings/locations' });
+  await expectText('Add a location');
+  await createLocation(owner, 'Château de Verlac');
+  await expectText('Château de Verlac');
+  await pressControl(/^Parc des Cimes/);
+  await pressControl('Archive this location');
+  await expectText('Archive Parc des Cimes?');
+
+  await pressControl('Archive this location');
+
+  await expectText('Archived locations');
+  await expectNoText('Edit location');
 });
 
 test('a stale price edit is refused, and Reload shows the other change', async () => {

@@ -19,6 +19,8 @@ class AuditAction(StrEnum):
     ORGANIZATION_BANK_CHANGED = "organization.bank_changed"
     ORGANIZATION_UPDATED = "organization.updated"
     CUSTOMER_UPDATED = "customer.updated"
+    LOCATION_ARCHIVED = "location.archived"
+    LOCATION_RESTORED = "location.restored"
     LOCATION_CREATED = "location.created"
     LOCATION_CLOSURE_ADDED = "location.closure_added"
     LOCATION_CLOSURE_REMOVED = "location.closure_removed"

@@ -58,10 +58,15 @@ class PayPageState(StrEnum):
     UNAVAILABLE = "unavailable"
 
 
-def get_request_language(request: Request) -> Language:
+def get_request_language(request: Request, default: Language = Language.ENGLISH) -> Language:
     """Return the first supported language of Accept-Language, which browsers list by preference."""
     codes = (tag.strip()[:2] for tag in request.headers.get("Accept-Language", "").split(","))
-    return next((Language(code) for code in codes if code in list(Language)), Language.ENGLISH)
+    return next((Language(code) for code in codes if code in list(Language)), default)
+
+
+def get_payer_language(request: Request, link: PaymentLink) -> Language:
+    """Anyone may open a staff member's link; a visitor's link has the language that they chose."""
+    return get_request_language(request, link.language) if link.member_id else link.language
 
 
 class PageRoute(TransactionalRoute):
@@ -199,7 +204,7 @@ async def find_purchase_url(context: Context, link: PaymentLink) -> str | None:
 
 @router.get("/pay/{token}")
 async def show_pay_page(
-    token: str, transaction: RequestTransaction, returned: bool = False
+    token: str, request: Request, transaction: RequestTransaction, returned: bool = False
 ) -> Response:
     """`returned` only selects the waiting text: the browser's return proves nothing."""
     access = await get_link_access(token, transaction)
@@ -210,7 +215,7 @@ async def show_pay_page(
     response = await render_page(
         context,
         link.location_id,
-        link.language,
+        get_payer_language(request, link),
         "pay_page",
         state=state,
         link=link,
@@ -222,7 +227,9 @@ async def show_pay_page(
 
 
 @router.get("/pay/{token}/checkout")
-async def redirect_to_provider(token: str, transaction: RequestTransaction) -> RedirectResponse:
+async def redirect_to_provider(
+    token: str, request: Request, transaction: RequestTransaction
+) -> RedirectResponse:
     access = await get_link_access(token, transaction)
     context, link = access.context, access.record
     pay_url = links.build_pay_url(context.settings, link)
@@ -237,7 +244,7 @@ async def redirect_to_provider(token: str, transaction: RequestTransaction) -> R
         "amountCents": link.amount_cents,
         "currency": "EUR",
         "description": (await get_location(context, link.location_id)).name,
-        "language": link.language,
+        "language": get_payer_language(request, link),
         "expiresAt": link.expires_at.isoformat(),
         "returnUrl": f"{pay_url}?returned=true",
         "cancelUrl": pay_url,

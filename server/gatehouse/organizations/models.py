@@ -36,6 +36,7 @@ class Location(OrganizationRecord):
     name: Mapped[str]
     timezone: Mapped[str]
     address: Mapped[str]
+    archived: Mapped[bool] = mapped_column(default=False, server_default="false")
     version: Mapped[int] = mapped_column(default=1)
 
 

@@ -1,5 +1,6 @@
 from typing import Annotated
 
+from fastapi import Query
 from fastapi.concurrency import run_in_threadpool
 
 from gatehouse.auth.dependencies import MemberContext, require_permission
@@ -12,6 +13,7 @@ from gatehouse.organizations import service as organizations
 from gatehouse.venues import service, timezones
 from gatehouse.venues.schemas import (
     LocationCreate,
+    LocationQuery,
     LocationResponse,
     MemberLanguageUpdate,
     OrganizationResponse,
@@ -23,9 +25,11 @@ router = create_router("locations")
 
 
 @router.get("/locations")
-async def list_locations(context: MemberContext) -> Page[LocationResponse]:
+async def list_locations(
+    query: Annotated[LocationQuery, Query()], context: MemberContext
+) -> Page[LocationResponse]:
     """The locations that the member can reach."""
-    locations = await service.list_locations(context)
+    locations = await service.list_locations(context, include_archived=query.include_archived)
     return Page(items=[LocationResponse.from_record(location) for location in locations])
 
 

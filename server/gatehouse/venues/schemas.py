@@ -40,11 +40,16 @@ class LocationCreate(RequestModel):
     address: MultilineText
 
 
+class LocationQuery(RequestModel):
+    include_archived: bool = False
+
+
 class LocationResponse(ResponseModel):
     id: UUID
     name: str
     timezone: str
     address: str
+    archived: bool
     version: int
 
 

@@ -18,10 +18,11 @@ async def create_location(context: Context, request: LocationCreate) -> Location
     return location
 
 
-async def list_locations(context: Context) -> list[Location]:
-    locations = await context.db_session.scalars(
-        context.select_records(Location).order_by(Location.id)
-    )
+async def list_locations(context: Context, *, include_archived: bool = True) -> list[Location]:
+    statement = context.select_records(Location).order_by(Location.id)
+    if not include_archived:
+        statement = statement.where(~Location.archived)
+    locations = await context.db_session.scalars(statement)
     return [location for location in locations if context.actor.has_location(location.id)]
 
 

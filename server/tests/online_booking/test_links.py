@@ -191,6 +191,17 @@ async def test_confirmation_links_to_a_page_that_pays_the_balance(online, server
     assert (await get_reservation(online, reservation))["balanceCents"] == 0
 
 
+@pytest.mark.parametrize(
+    ("browser_language", "expected_heading"), [("fr-FR", "Montant à régler"), ("de", "Amount to pay")]
+)
+async def test_staff_link_opens_in_the_language_of_the_browser(
+    online, link, browser_language, expected_heading
+):
+    page = await online.visitor.get(link["url"], headers={"Accept-Language": browser_language})
+
+    assert f"<h2>{expected_heading}</h2>" in page.text
+
+
 async def test_location_name_is_escaped_in_pages(online):
     location = await create_location(online.owner, name="<script>alert(1)</script>")
 

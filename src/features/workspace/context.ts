@@ -26,9 +26,10 @@ export function selectLocation(locationId: string): void {
   usePreferencesStore.setState({ locationId });
 }
 
-/** Switches to the location of a record that was opened by a link from elsewhere. */
+/** Switches to the location of a record that was opened by a link, unless it is archived. */
 export function useRecordLocation(locationId: string | undefined): void {
+  const selectableId = useWorkspace().locations.find(({ id }) => id === locationId)?.id;
   useEffect(() => {
-    if (locationId) selectLocation(locationId);
-  }, [locationId]);
+    if (selectableId) selectLocation(selectableId);
+  }, [selectableId]);
 }

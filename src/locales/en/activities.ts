@@ -31,6 +31,8 @@ export const activities = {
   notFound: 'This activity is not at this location',
   onSiteOnly: 'Not sold online',
   online: 'Sold online',
+  openOnlineBooking: 'Open online booking',
+  openOnlineBookingHint: 'It is turned off, so visitors cannot book this yet',
   photo: 'Photo',
   ready: 'This activity is ready for bookings.',
   restore: {

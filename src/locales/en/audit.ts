@@ -53,6 +53,8 @@ export const audit = {
     closure_removed: 'Closure days removed',
     slots_closed: 'Sessions closed over a period ({{slotCount}})',
     slots_opened: 'Sessions reopened over a period ({{slotCount}})',
+    archived: 'Location archived',
+    restored: 'Location restored',
     updated: 'Location changed',
     created: 'Location created',
   },

@@ -31,8 +31,8 @@ export const dataRequests = {
     },
     format: 'Language of your accountant’s Excel',
     formatHints: {
-      en: 'Commas between columns, and 12.50.',
-      fr: 'Semicolons between columns, and 12,50.',
+      en: 'Commas between columns, and amounts such as 12.50.',
+      fr: 'Semicolons between columns, and amounts such as 12,50.',
     },
     hint: 'CSV files for your accountant',
     new: 'New export',

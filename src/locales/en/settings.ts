@@ -9,6 +9,14 @@ export const settings = {
   locations: {
     add: 'Add a location',
     address: 'Address',
+    archive: {
+      done: 'Location archived',
+      label: 'Archive this location',
+      message:
+        'Nobody can choose it any more. Its activities are archived and its online booking stops. Past bookings, sales and invoices are kept, and you can restore it later.',
+      title: 'Archive {{name}}?',
+    },
+    archived: 'Archived locations',
     details: 'Location',
     edit: 'Edit location',
     firstMessage:
@@ -19,6 +27,14 @@ export const settings = {
     new: 'New location',
     noTimezone: 'No time zone matches. Try the country or its capital.',
     refineSearch: 'Keep typing to narrow the list.',
+    restore: {
+      done: 'Location restored',
+      hint: 'Restore it to reopen it or see its history',
+      label: 'Restore this location',
+      message:
+        'Your team can choose it again. To sell there, restore its activities and turn online booking back on.',
+      title: 'Restore {{name}}?',
+    },
     searchTimezone: 'City or country',
     timezone: 'Time zone',
     timezoneHint: 'It cannot change after the first booking or sale.',

@@ -7,7 +7,7 @@ export const activities = {
     timed: 'On réserve une heure de début, comme pour un escape game.',
   },
   admissions: {
-    open: 'Entrée libre dans la journée',
+    open: 'Billet à la journée',
     timed: 'Séances à horaire fixe',
   },
   archive: {
@@ -31,6 +31,8 @@ export const activities = {
   notFound: 'Cette activité n’est pas sur ce site',
   onSiteOnly: 'Non vendue en ligne',
   online: 'En ligne',
+  openOnlineBooking: 'Ouvrir la vente en ligne',
+  openOnlineBookingHint: 'Vos visiteurs ne peuvent pas encore réserver',
   photo: 'Photo',
   ready: 'Cette activité est prête à être réservée.',
   restore: {

@@ -53,6 +53,8 @@ export const audit = {
     closure_removed: 'Jours de fermeture retirés',
     slots_closed: 'Séances fermées sur une période ({{slotCount}})',
     slots_opened: 'Séances rouvertes sur une période ({{slotCount}})',
+    archived: 'Site archivé',
+    restored: 'Site rétabli',
     updated: 'Site modifié',
     created: 'Site créé',
   },

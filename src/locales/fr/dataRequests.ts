@@ -8,7 +8,7 @@ export const dataRequests = {
     emptyTitle: 'Aucune demande',
     forCustomer: 'Demander pour un client',
     forMyself: 'Demander pour moi',
-    hint: 'Pour vous ou pour un client',
+    hint: 'Effacer vos données ou celles d’un client',
     member: 'Membre de l’équipe',
     ownMessage:
       'Un propriétaire examine votre demande. Une fois celle-ci confirmée, vous ne pourrez plus vous connecter.',
@@ -16,7 +16,7 @@ export const dataRequests = {
     requested: 'Demande enregistrée',
     requestTitle: 'Demander la suppression des données ?',
     review: 'Examiner',
-    title: 'Suppression de données',
+    title: 'Suppressions',
   },
   exports: {
     emptyMessage:
@@ -35,8 +35,8 @@ export const dataRequests = {
     },
     format: 'Langue d’Excel chez votre comptable',
     formatHints: {
-      en: 'Virgules entre les colonnes, et 12.50.',
-      fr: 'Points-virgules entre les colonnes, et 12,50.',
+      en: 'Colonnes séparées par des virgules, montants écrits 12.50.',
+      fr: 'Colonnes séparées par des points-virgules, montants écrits 12,50.',
     },
     hint: 'Fichiers CSV pour votre comptable',
     new: 'Nouvel export',

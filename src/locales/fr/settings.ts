@@ -9,6 +9,14 @@ export const settings = {
   locations: {
     add: 'Ajouter un site',
     address: 'Adresse',
+    archive: {
+      done: 'Site archivé',
+      label: 'Archiver ce site',
+      message:
+        'Il ne sera plus proposé. Ses activités seront archivées et sa vente en ligne arrêtée. Les réservations passées, les ventes et les factures sont conservées. Vous pourrez le rétablir.',
+      title: 'Archiver {{name}}\u00a0?',
+    },
+    archived: 'Sites archivés',
     details: 'Site',
     edit: 'Modifier le site',
     firstMessage:
@@ -19,6 +27,14 @@ export const settings = {
     new: 'Nouveau site',
     noTimezone: 'Aucun fuseau ne correspond. Essayez le pays ou sa capitale.',
     refineSearch: 'Précisez votre recherche pour affiner la liste.',
+    restore: {
+      done: 'Site rétabli',
+      hint: 'À rétablir pour le rouvrir ou voir son historique',
+      label: 'Rétablir ce site',
+      message:
+        'Votre équipe pourra de nouveau le choisir. Pour y vendre, rétablissez ses activités et réactivez la vente en ligne.',
+      title: 'Rétablir {{name}}\u00a0?',
+    },
     searchTimezone: 'Ville ou pays',
     timezone: 'Fuseau horaire',
     timezoneHint: 'Il ne pourra plus changer après la première réservation ou vente.',

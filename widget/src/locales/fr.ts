@@ -28,7 +28,7 @@ export const fr: typeof en = {
   noActivitiesTitle: 'Rien à réserver pour l’instant',
   noActivitiesText: 'Revenez bientôt ou contactez-nous directement.',
   priceFrom: 'Dès',
-  openAdmission: 'Horaire libre',
+  openAdmission: 'À l’heure de votre choix',
   nextDate: (date) => `Dès le ${date}`,
   noDates: 'Aucune date disponible',
 
@@ -48,7 +48,7 @@ export const fr: typeof en = {
   },
   unavailableMonth: 'Aucune disponibilité ce mois-ci.',
   chooseDay: 'Choisissez un jour pour voir ses horaires.',
-  localTimes: 'Les horaires sont ceux du site.',
+  localTimes: 'Horaires indiqués à l’heure locale du lieu.',
   placesLeft: (count) => (count === 1 ? '1 place' : `${count} places`),
 
   participantsTitle: 'Qui participe\u00a0?',
@@ -66,7 +66,7 @@ export const fr: typeof en = {
   name: 'Prénom et nom',
   nameError: 'Indiquez votre nom.',
   email: 'E-mail',
-  emailHint: 'Nous envoyons tout à cette adresse.',
+  emailHint: 'Votre confirmation sera envoyée à cette adresse.',
   emailError: 'Saisissez une adresse e-mail, par exemple nom@example.org.',
   phone: 'Téléphone (facultatif)',
   phoneError: 'Saisissez un numéro de téléphone, en chiffres.',
@@ -77,7 +77,7 @@ export const fr: typeof en = {
   confirmBooking: 'Confirmer',
 
   paymentTitle: 'Paiement',
-  holdRemaining: (minuteCount) => `Nous gardons vos places pendant ${minuteCount} min.`,
+  holdRemaining: (minuteCount) => `Nous gardons vos places pendant ${minuteCount}\u00a0min.`,
   pay: (amount) => `Payer ${amount}`,
   paymentHint:
     'Le paiement s’ouvre dans un nouvel onglet. Cette page s’actualise dès qu’il est confirmé.',

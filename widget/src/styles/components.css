@@ -200,6 +200,10 @@ input {
   max-width: 460px;
 }
 
+.message > p + * {
+  margin-top: 8px;
+}
+
 .emblem {
   display: grid;
   place-items: center;

@@ -15,9 +15,14 @@ header img { max-width: 120px; height: 44px; object-fit: contain; }
 h1, h2 { margin: 0; color: {{ theme.TEXT_HEADING }}; font-size: 22px; font-weight: 800; line-height: 1.25; }
 .card { display: grid; gap: 14px; box-sizing: border-box; max-width: 440px; margin: 0 auto; padding: 28px 20px; border-radius: 20px; background: {{ theme.SURFACE }}; box-shadow: 0 2px 8px rgb(15 23 42 / 10%); text-align: center; }
 .card p { margin: 0; }
+.emblem { justify-self: center; width: 32px; height: 32px; padding: 20px; border-radius: 50%; background: {{ colors.accent_container }}; color: {{ colors.accent_text }}; fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; }
+.emblem.paid { background: {{ theme.SUCCESS_CONTAINER }}; color: {{ theme.SUCCESS }}; }
+.emblem.failed { background: {{ theme.ERROR_CONTAINER }}; color: {{ theme.ERROR_TEXT }}; }
 .amount { color: {{ colors.accent_text }}; font-size: 36px; font-weight: 800; }
 .amount.paid { color: {{ theme.SUCCESS }}; }
 .button { padding: 14px; border-radius: 12px; background: {{ colors.primary }}; color: {{ colors.on_primary }}; font-size: 16px; font-weight: 700; text-decoration: none; }
+.button:active { opacity: 0.8; }
+footer { padding: 20px 16px 0; font-size: 13px; text-align: center; white-space: pre-line; }
 .note { color: {{ theme.TEXT_SECONDARY }}; font-size: 13px; }
 </style>
 </head>
@@ -33,5 +38,8 @@ h1, h2 { margin: 0; color: {{ theme.TEXT_HEADING }}; font-size: 22px; font-weigh
 <main>
 {% block content %}{% endblock %}
 </main>
+{% if location and location.address %}
+<footer>{{ location.address }}</footer>
+{% endif %}
 </body>
 </html>

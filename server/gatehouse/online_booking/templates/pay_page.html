@@ -1,8 +1,10 @@
 {% extends "online_booking/templates/page.html" %}
+{% from "online_booking/templates/emblem.html" import render_emblem %}
 {% block title %}{{ t("online_booking.%s_heading" % state) }}{% endblock %}
 {% block content %}
 {% set amount = localizer.format_money(link.amount_cents) %}
 <div class="card">
+{{ render_emblem(state) }}
 <h2>{{ t("online_booking.%s_heading" % state) }}</h2>
 {% if state not in ("expired", "unavailable") %}
 <p class="amount {{ state }}">{{ amount }}</p>

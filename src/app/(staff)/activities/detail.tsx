@@ -25,6 +25,7 @@ import { type PageProps, useStackNavigation } from '@/lib/navigation';
 import { joinDetails } from '@/lib/text';
 
 import { ArchiveCard } from './components/ArchiveCard';
+import { OnlineBookingCard } from './components/OnlineBookingCard';
 import { OpeningRulesSection } from './components/OpeningRulesSection';
 import { type SetupStep, SetupSteps } from './components/SetupSteps';
 import { TicketTypesSection } from './components/TicketTypesSection';
@@ -76,7 +77,9 @@ function ActivityDetail({ activity }: { activity: ActivityResponse }): ReactElem
   const navigation = useStackNavigation();
   const canEdit = useHasPermission('catalog.manage');
   const canPlan = useHasPermission('slot.manage');
+  const canPublish = useHasPermission('online_booking.manage');
   const step = useSetupStep(activity);
+  const isBookable = !activity.archived && (step === null || step === 'done');
   const params = { activityId: activity.id };
   const actionsByStep: Record<NonNullable<typeof step>, ButtonProps | false> = {
     prices: canEdit && {
@@ -102,6 +105,9 @@ function ActivityDetail({ activity }: { activity: ActivityResponse }): ReactElem
           activity={activity}
           onEdit={canEdit ? () => navigation.navigate('ActivityEditor', params) : undefined}
         />
+        {canPublish && isBookable && activity.onlineSellable && (
+          <OnlineBookingCard locationId={activity.locationId} />
+        )}
         <TicketTypesSection activity={activity} />
         <OpeningRulesSection activityId={activity.id} />
         {canEdit && <ArchiveCard activity={activity} />}

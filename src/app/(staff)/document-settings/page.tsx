@@ -11,8 +11,9 @@ import {
   updateDocumentSettingsMutation,
 } from '@/api';
 import { Column, FormTextField, Notice, Section } from '@/components';
-import { QueryPage, showFieldErrors, useWrite } from '@/features/data';
-import { DetailScreen, FormPage } from '@/features/shell';
+import { showFieldErrors, useWrite } from '@/features/data';
+import { type SettingsFormProps, SettingsScreen } from '@/features/settings-form';
+import { FormPage } from '@/features/shell';
 import { createIntegerSchema } from '@/lib/validation';
 
 const DAY_COUNT_SCHEMA = createIntegerSchema(0, 365);
@@ -23,10 +24,7 @@ function toCustomTerms(text: string, defaultText: string): string | null {
   return text.trim() === defaultText ? null : text.trim() || null;
 }
 
-function SettingsForm(props: {
-  settings: DocumentSettingsResponse;
-  onReload(): void;
-}): ReactElement {
+function SettingsForm(props: SettingsFormProps<DocumentSettingsResponse>): ReactElement {
   const { t } = useTranslation();
   const [settings] = useState(props.settings);
   const write = useWrite(updateDocumentSettingsMutation(), {
@@ -104,18 +102,5 @@ function SettingsForm(props: {
 export function DocumentSettingsPage(): ReactElement {
   const { t } = useTranslation();
   const query = useQuery(getDocumentSettingsOptions());
-  const [reloadCount, setReloadCount] = useState(0);
-  return (
-    <DetailScreen title={t('documents.settings.title')}>
-      <QueryPage query={query}>
-        {(settings) => (
-          <SettingsForm
-            key={reloadCount}
-            settings={settings}
-            onReload={() => setReloadCount(reloadCount + 1)}
-          />
-        )}
-      </QueryPage>
-    </DetailScreen>
-  );
+  return <SettingsScreen title={t('documents.settings.title')} query={query} Form={SettingsForm} />;
 }

@@ -10,15 +10,14 @@ import {
   updateGiftCardSettingsMutation,
 } from '@/api';
 import { Column, FormTextField, Notice, Section } from '@/components';
-import { QueryPage, useWrite } from '@/features/data';
-import { DetailScreen, FormPage } from '@/features/shell';
+import { useWrite } from '@/features/data';
+import { type SettingsFormProps, SettingsScreen } from '@/features/settings-form';
+import { FormPage } from '@/features/shell';
 import { createIntegerSchema } from '@/lib/validation';
 
 const SCHEMA = object({ validityMonths: createIntegerSchema(1, 120) });
 
-type SettingsFormProps = { settings: GiftCardSettingsResponse; onReload(): void };
-
-function SettingsForm({ settings, onReload }: SettingsFormProps): ReactElement {
+function SettingsForm({ settings, onReload }: SettingsFormProps<GiftCardSettingsResponse>): ReactElement {
   const { t } = useTranslation();
   const [{ version, validityMonths }] = useState(settings);
   const write = useWrite(updateGiftCardSettingsMutation(), {
@@ -52,18 +51,5 @@ function SettingsForm({ settings, onReload }: SettingsFormProps): ReactElement {
 export function GiftCardSettingsPage(): ReactElement {
   const { t } = useTranslation();
   const query = useQuery(getGiftCardSettingsOptions());
-  const [reloadCount, setReloadCount] = useState(0);
-  return (
-    <DetailScreen title={t('shell.sections.GiftCards')}>
-      <QueryPage query={query}>
-        {(settings) => (
-          <SettingsForm
-            key={reloadCount}
-            settings={settings}
-            onReload={() => setReloadCount(reloadCount + 1)}
-          />
-        )}
-      </QueryPage>
-    </DetailScreen>
-  );
+  return <SettingsScreen title={t('shell.sections.GiftCards')} query={query} Form={SettingsForm} />;
 }

@@ -9,11 +9,15 @@ import { showFieldErrors, useReload, useWrite } from '@/features/data';
 import { createLocationValues, LOCATION_SCHEMA, LocationFields } from '@/features/location-form';
 import { DetailScreen, FormPage } from '@/features/shell';
 import { useWorkspace } from '@/features/workspace';
-import type { PageProps } from '@/lib/navigation';
+import { type PageProps, useStackNavigation } from '@/lib/navigation';
+
+import { ArchiveCard } from './ArchiveCard';
 
 function LocationForm(props: { location?: LocationResponse; onReload(): void }): ReactElement {
   const { t } = useTranslation();
   const [location] = useState(props.location);
+  const navigation = useStackNavigation();
+  const [isArchived, setIsArchived] = useState(false);
   const { timezone } = useWorkspace().location;
   const form = useFormik({
     initialValues: location
@@ -39,10 +43,11 @@ function LocationForm(props: { location?: LocationResponse; onReload(): void }):
   });
   const write = location ? update : create;
   return (
-    <FormPage form={form} isPending={write.isPending} isSaved={write.isSuccess}>
+    <FormPage form={form} isPending={write.isPending} isSaved={write.isSuccess || isArchived} onSaved={isArchived ? navigation.goBack : undefined}>
       <FormSection title={t('settings.locations.details')}>
         <LocationFields />
       </FormSection>
+      {location && <ArchiveCard location={location} onArchived={() => setIsArchived(true)} />}
     </FormPage>
   );
 }

@@ -1,14 +1,46 @@
-import type { ReactElement } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, CardList, FloatingButton, ListRow } from '@/components';
-import { useRefresh } from '@/features/data';
+import { listLocationsOptions, type LocationResponse } from '@/api';
+import { Card, CardList, FloatingButton, ListRow, Section } from '@/components';
+import { QueryView, useRefresh } from '@/features/data';
 import { DetailScreen } from '@/features/shell';
 import { useWorkspace } from '@/features/workspace';
 import type { PageProps } from '@/lib/navigation';
 
+import { RestoreSheet } from './RestoreSheet';
+
+function ArchivedLocations(props: { onSelect(location: LocationResponse): void }): ReactElement {
+  const { t } = useTranslation();
+  const query = useQuery({
+    ...listLocationsOptions({ query: { includeArchived: true } }),
+    select: ({ items }) => items.filter(({ archived }) => archived),
+  });
+  return (
+    <QueryView query={query} skeleton={null}>
+      {(locations) =>
+        locations.length > 0 && (
+          <Section title={t('settings.locations.archived')}>
+            {locations.map((location) => (
+              <ListRow
+                key={location.id}
+                icon="archive"
+                title={location.name}
+                subtitle={t('settings.locations.restore.hint')}
+                onPress={() => props.onSelect(location)}
+              />
+            ))}
+          </Section>
+        )
+      }
+    </QueryView>
+  );
+}
+
 export function LocationsPage({ navigation }: PageProps<'Locations'>): ReactElement {
   const { t } = useTranslation();
+  const [restoredLocation, setRestoredLocation] = useState<LocationResponse>();
   return (
     <DetailScreen title={t('settings.locations.title')}>
       <CardList
@@ -23,6 +55,7 @@ export function LocationsPage({ navigation }: PageProps<'Locations'>): ReactElem
             />
           </Card>
         )}
+        footer={<ArchivedLocations onSelect={setRestoredLocation} />}
         hasFloatingButton
         onRefresh={useRefresh()}
       />
@@ -31,6 +64,9 @@ export function LocationsPage({ navigation }: PageProps<'Locations'>): ReactElem
         icon="plus"
         onPress={() => navigation.navigate('LocationEditor')}
       />
+      {restoredLocation && (
+        <RestoreSheet location={restoredLocation} onClose={() => setRestoredLocation(undefined)} />
+      )}
     </DetailScreen>
   );
 }

@@ -3,7 +3,6 @@ import { useFormik } from 'formik';
 import { t } from 'i18next';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { object, string } from 'yup';
 
 import {
@@ -13,19 +12,16 @@ import {
   type WidgetSettingsResponse,
 } from '@/api';
 import {
-  Button,
   Card,
-  CopyField,
   FormSelect,
   FormSection,
   FormTextField,
   FormToggle,
-  Notice,
   Text,
 } from '@/components';
-import { QueryPage, showFieldErrors, useWrite } from '@/features/data';
-import { useHasPaymentProvider } from '@/features/payment-link';
-import { DetailScreen, FormPage } from '@/features/shell';
+import { showFieldErrors, useWrite } from '@/features/data';
+import { type SettingsFormProps, SettingsScreen } from '@/features/settings-form';
+import { FormPage } from '@/features/shell';
 import { useWorkspace } from '@/features/workspace';
 import { HEX_COLOR_PATTERN } from '@/lib/colors';
 import { webAddressSchema } from '@/lib/validation';
@@ -33,6 +29,8 @@ import { webAddressSchema } from '@/lib/validation';
 import { AllowedActivities } from './components/AllowedActivities';
 import { ColorField } from './components/ColorField';
 import { ColorPreview } from './components/ColorPreview';
+import { ProviderNotice } from './components/ProviderNotice';
+import { PublishingFields, PublishingPage } from './components/Publishing';
 
 const LEAD_TIMES_MIN = [0, 15, 30, 60, 120, 240, 720, 1440, 2880, 10_080];
 const PAYMENT_MODES = ['online', 'on_site'] as const;
@@ -53,12 +51,9 @@ function describeLeadTime(minutes: number): string {
   return t('onlineBooking.leadTimeMinutes', { minutes });
 }
 
-type SettingsFormProps = { settings: WidgetSettingsResponse; onReload(): void };
-
-function SettingsForm({ settings, onReload }: SettingsFormProps): ReactElement {
+function SettingsForm({ settings, onReload }: SettingsFormProps<WidgetSettingsResponse>): ReactElement {
   const { t } = useTranslation();
   const path = { location_id: useWorkspace().location.id };
-  const hasProvider = useHasPaymentProvider();
   const [{ snippet, pageUrl, ...saved }] = useState(settings);
   const form = useFormik({
     initialValues: {
@@ -80,6 +75,9 @@ function SettingsForm({ settings, onReload }: SettingsFormProps): ReactElement {
   });
   const leadTimes = [...new Set([...LEAD_TIMES_MIN, saved.leadTimeMin])].sort((a, b) => a - b);
 
+  if (write.isSuccess && form.values.enabled && !saved.enabled) {
+ return <PublishingPage pageUrl={pageUrl} snippet={snippet} />;
+}
   return (
     <FormPage form={form} isPending={write.isPending} isSaved={write.isSuccess}>
       <Card>
@@ -89,25 +87,10 @@ function SettingsForm({ settings, onReload }: SettingsFormProps): ReactElement {
           hint={t('onlineBooking.enabledHint')}
         />
       </Card>
-      <FormSection title={t('onlineBooking.website')}>
-        <CopyField
-          label={t('onlineBooking.snippet')}
-          hint={t('onlineBooking.snippetHint')}
-          text={snippet}
-        />
-        <CopyField
-          label={t('onlineBooking.page')}
-          hint={t('onlineBooking.pageHint')}
-          text={pageUrl}
-        />
-        <Button
-          label={t('onlineBooking.preview')}
-          icon="external-link"
-          variant="secondary"
-          onPress={() => void Linking.openURL(pageUrl)}
-        />
+{saved.enabled && (<FormSection title={t('onlineBooking.website')}>
+<PublishingFields pageUrl={pageUrl} snippet={snippet} />
         {form.dirty && <Text variant="metadata">{t('onlineBooking.previewHint')}</Text>}
-      </FormSection>
+      </FormSection>)}
       <AllowedActivities />
       <FormSection title={t('onlineBooking.rules')}>
         <FormSelect
@@ -129,9 +112,7 @@ function SettingsForm({ settings, onReload }: SettingsFormProps): ReactElement {
           }))}
         />
         <FormToggle name="sellsGiftCards" label={t('onlineBooking.sellsGiftCards')} />
-        {hasProvider === false && (
-          <Notice variant="warning" message={t('onlineBooking.providerMissing')} />
-        )}
+        <ProviderNotice />
         <FormTextField
           name="termsUrl"
           kind="url"
@@ -157,18 +138,5 @@ export function OnlineBookingPage(): ReactElement {
     // The form starts from this answer, and an activity's editor changes it too.
     gcTime: 0,
   });
-  const [reloadCount, setReloadCount] = useState(0);
-  return (
-    <DetailScreen title={t('onlineBooking.title')}>
-      <QueryPage query={query}>
-        {(settings) => (
-          <SettingsForm
-            key={reloadCount}
-            settings={settings}
-            onReload={() => setReloadCount(reloadCount + 1)}
-          />
-        )}
-      </QueryPage>
-    </DetailScreen>
-  );
+  return <SettingsScreen title={t('onlineBooking.title')} query={query} Form={SettingsForm} />;
 }

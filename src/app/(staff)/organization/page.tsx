@@ -12,20 +12,19 @@ import {
 } from '@/api';
 import { getProblem } from '@/api/errors';
 import { FormSection, FormSelect, FormTextField, showToast } from '@/components';
-import { QueryPage, useReload, useWrite } from '@/features/data';
+import { useWrite } from '@/features/data';
 import { FormImageField } from '@/features/files';
-import { DetailScreen, FormPage } from '@/features/shell';
+import { type SettingsFormProps, SettingsScreen } from '@/features/settings-form';
+import { FormPage } from '@/features/shell';
 import { LANGUAGES } from '@/lib/language';
 import { requiredTextSchema } from '@/lib/validation';
 
 const IDENTIFIER_FIELDS = ['siren', 'vatNumber', 'iban', 'bic'] as const;
 const SCHEMA = object({ name: requiredTextSchema });
 
-type OrganizationFormProps = { organization: OrganizationResponse; onReload(): void };
-
-function OrganizationForm({ organization, onReload }: OrganizationFormProps): ReactElement {
+function OrganizationForm({ settings, onReload }: SettingsFormProps<OrganizationResponse>): ReactElement {
   const { t } = useTranslation();
-  const [{ id: _id, ...savedValues }] = useState(organization);
+  const [{ id: _id, ...savedValues }] = useState(settings);
   const form = useFormik({
     initialValues: { ...savedValues, iban: savedValues.iban.replace(/(.{4})(?=.)/g, '$1 ') },
     validationSchema: SCHEMA,
@@ -84,14 +83,5 @@ function OrganizationForm({ organization, onReload }: OrganizationFormProps): Re
 export function OrganizationPage(): ReactElement {
   const { t } = useTranslation();
   const query = useQuery(getOrganizationOptions());
-  const { key, reload } = useReload();
-  return (
-    <DetailScreen title={t('settings.organization.title')}>
-      <QueryPage query={query}>
-        {(organization) => (
-          <OrganizationForm key={key} organization={organization} onReload={reload} />
-        )}
-      </QueryPage>
-    </DetailScreen>
-  );
+  return <SettingsScreen title={t('settings.organization.title')} query={query} Form={OrganizationForm} />;
 }

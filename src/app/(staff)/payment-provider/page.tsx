@@ -24,8 +24,9 @@ import {
   ScrollPage,
   Text,
 } from '@/components';
-import { QueryPage, showFieldErrors, useWrite } from '@/features/data';
-import { DetailScreen, FormPage } from '@/features/shell';
+import { showFieldErrors, useWrite } from '@/features/data';
+import { type SettingsFormProps, SettingsScreen } from '@/features/settings-form';
+import { FormPage } from '@/features/shell';
 import { useStackNavigation } from '@/lib/navigation';
 import { webAddressSchema } from '@/lib/validation';
 
@@ -54,11 +55,9 @@ function NewSecret(props: { secret: string; webhookUrl: string }): ReactElement 
   );
 }
 
-type ProviderFormProps = { provider: PaymentProviderResponse; onReload(): void };
-
-function ProviderForm({ provider, onReload }: ProviderFormProps): ReactElement {
+function ProviderForm({ settings, onReload }: SettingsFormProps<PaymentProviderResponse>): ReactElement {
   const { t } = useTranslation();
-  const [saved] = useState(provider);
+  const [saved] = useState(settings);
   const [response, setResponse] = useState<PaymentProviderResponse>();
   const isNew = saved.checkoutUrl === null;
   const form = useFormik({
@@ -122,18 +121,5 @@ function ProviderForm({ provider, onReload }: ProviderFormProps): ReactElement {
 export function PaymentProviderPage(): ReactElement {
   const { t } = useTranslation();
   const query = useQuery({ ...getPaymentProviderOptions(), gcTime: 0 });
-  const [reloadCount, setReloadCount] = useState(0);
-  return (
-    <DetailScreen title={t('paymentProvider.title')}>
-      <QueryPage query={query}>
-        {(provider) => (
-          <ProviderForm
-            key={reloadCount}
-            provider={provider}
-            onReload={() => setReloadCount(reloadCount + 1)}
-          />
-        )}
-      </QueryPage>
-    </DetailScreen>
-  );
+  return <SettingsScreen title={t('paymentProvider.title')} query={query} Form={ProviderForm} />;
 }

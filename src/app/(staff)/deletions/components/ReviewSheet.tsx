@@ -9,7 +9,7 @@ import {
   type DeletionPreview,
   previewDeletionOptions,
 } from '@/api';
-import { Button, Column, DetailLine, Notice, Sheet, Skeleton, Text } from '@/components';
+import { Button, Column, DetailLine, Notice, Sheet, SheetFooter, Skeleton, Text } from '@/components';
 import { QueryView, useWrite } from '@/features/data';
 
 function Consequences({
@@ -78,7 +78,7 @@ export function ReviewSheet({
         {(preview) => (
           <>
             <Consequences preview={preview} isCustomer={dataRequest.customerId !== null} />
-            <Button
+            <SheetFooter><Button
               label={t('dataRequests.review.confirm')}
               variant="danger"
               isBusy={confirmation.isPending}
@@ -90,8 +90,7 @@ export function ReviewSheet({
               variant="secondary"
               isBusy={refusal.isPending}
               requiresConnection
-              onPress={() => refusal.submit({ path })}
-            />
+              onPress={() => refusal.submit({ path })}/></SheetFooter>
           </>
         )}
       </QueryView>

@@ -1,7 +1,7 @@
 import { useField } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Field, Row, Text, Touchable } from '@/components';
 import { colors, radii, sizes } from '@/constants/theme';
@@ -9,8 +9,13 @@ import { formatWeekday, WEEKDAYS } from '@/features/opening-hours';
 import { capitalizeText } from '@/lib/text';
 import { useLanguage } from '@/lib/useLanguage';
 
+/** Below this window width, seven touch targets do not fit on one row of a card. */
+const SINGLE_ROW_MIN_WIDTH = 390;
+
 export function WeekdayField(): ReactElement {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const sizeStyle = width / fontScale < SINGLE_ROW_MIN_WIDTH ? styles.quarter : styles.seventh;
   const language = useLanguage();
   const [{ value: weekdays }, meta, helpers] = useField<number[]>('weekdays');
   const toggleWeekday = (toggled: number): void =>
@@ -26,7 +31,7 @@ export function WeekdayField(): ReactElement {
               role="checkbox"
               aria-checked={isSelected}
               onPress={() => toggleWeekday(weekday)}
-              style={[styles.day, isSelected && styles.selected]}
+              style={[styles.day, sizeStyle, isSelected && styles.selected]}
             >
               <Text variant="metadataStrong" color={isSelected ? 'onColor' : 'textPrimary'}>
                 {capitalizeText(formatWeekday(weekday, language)).replace('.', '')}
@@ -50,5 +55,7 @@ const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     borderRadius: radii.control,
   },
+  seventh: { flex: 1 },
+  quarter: { width: '23.7%' },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
 });

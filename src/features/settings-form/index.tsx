@@ -1,0 +1,26 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ComponentType, ReactElement } from 'react';
+
+import { QueryPage, useReload } from '@/features/data';
+import { DetailScreen } from '@/features/shell';
+
+export type SettingsFormProps<Settings> = { settings: Settings; onReload(): void };
+
+type SettingsScreenProps<Settings> = {
+  title: string;
+  query: UseQueryResult<Settings, unknown>;
+  Form: ComponentType<SettingsFormProps<Settings>>;
+};
+
+/** Loads one record into `Form`, which restarts from the current version on `onReload`. */
+export function SettingsScreen<Settings>(props: SettingsScreenProps<Settings>): ReactElement {
+  const { title, query, Form } = props;
+  const { key, reload } = useReload();
+  return (
+    <DetailScreen title={title}>
+      <QueryPage query={query}>
+        {(settings) => <Form key={key} settings={settings} onReload={reload} />}
+      </QueryPage>
+    </DetailScreen>
+  );
+}
