@@ -6,7 +6,14 @@ import {
   enableTestProvider,
   openProviderPage,
 } from '../../test/support/onlineBooking';
-import { createLocation, createOrganization, createReservation, createVenue, generateEmail, waitForMail } from '../../test/support/venue';
+import {
+  createLocation,
+  createOrganization,
+  createReservation,
+  createVenue,
+  generateEmail,
+  waitForMail,
+} from '../../test/support/venue';
 import { CATALOGUES } from '../../widget/src/locales';
 import { getControl } from '../support/device';
 import { test } from '../support/screenshots';

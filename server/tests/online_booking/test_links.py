@@ -192,7 +192,8 @@ async def test_confirmation_links_to_a_page_that_pays_the_balance(online, server
 
 
 @pytest.mark.parametrize(
-    ("browser_language", "expected_heading"), [("fr-FR", "Montant à régler"), ("de", "Amount to pay")]
+    ("browser_language", "expected_heading"),
+    [("fr-FR", "Montant à régler"), ("de", "Amount to pay")],
 )
 async def test_staff_link_opens_in_the_language_of_the_browser(
     online, link, browser_language, expected_heading

@@ -2,7 +2,17 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SlotChanges } from '@/api';
-import { Button, Column, ListRow, Notice, Sheet, SheetFooter, showToast, Text, TextButton } from '@/components';
+import {
+  Button,
+  Column,
+  ListRow,
+  Notice,
+  Sheet,
+  SheetFooter,
+  showToast,
+  Text,
+  TextButton,
+} from '@/components';
 import { useFormatter } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
 
@@ -63,7 +73,9 @@ export function useKeptSlotsReport(onDone?: () => void): KeptSlotsReport {
     sheet: changes && (
       <Sheet title={t('common.saved')} onClose={closeSheet}>
         <KeptSlotList changes={changes} />
-        <SheetFooter><Button label={t('common.done')} onPress={closeSheet} /></SheetFooter>
+        <SheetFooter>
+          <Button label={t('common.done')} onPress={closeSheet} />
+        </SheetFooter>
       </Sheet>
     ),
   };

@@ -124,7 +124,12 @@ def build_till(location_id: UUID) -> TillResponse:
 
 def create_store() -> Store:
     location = LocationResponse(
-        id=generate_id(), name="Parc des Cimes", timezone=TIMEZONE, address="Sarlat", archived=False, version=1
+        id=generate_id(),
+        name="Parc des Cimes",
+        timezone=TIMEZONE,
+        address="Sarlat",
+        archived=False,
+        version=1,
     )
     activity = build_activity(location.id)
     slots = [build_slot(activity, offset, hour) for offset in range(7) for hour in (10, 14, 18, 23)]

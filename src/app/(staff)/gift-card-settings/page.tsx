@@ -17,7 +17,10 @@ import { createIntegerSchema } from '@/lib/validation';
 
 const SCHEMA = object({ validityMonths: createIntegerSchema(1, 120) });
 
-function SettingsForm({ settings, onReload }: SettingsFormProps<GiftCardSettingsResponse>): ReactElement {
+function SettingsForm({
+  settings,
+  onReload,
+}: SettingsFormProps<GiftCardSettingsResponse>): ReactElement {
   const { t } = useTranslation();
   const [{ version, validityMonths }] = useState(settings);
   const write = useWrite(updateGiftCardSettingsMutation(), {

@@ -43,7 +43,12 @@ function LocationForm(props: { location?: LocationResponse; onReload(): void }):
   });
   const write = location ? update : create;
   return (
-    <FormPage form={form} isPending={write.isPending} isSaved={write.isSuccess || isArchived} onSaved={isArchived ? navigation.goBack : undefined}>
+    <FormPage
+      form={form}
+      isPending={write.isPending}
+      isSaved={write.isSuccess || isArchived}
+      onSaved={isArchived ? navigation.goBack : undefined}
+    >
       <FormSection title={t('settings.locations.details')}>
         <LocationFields />
       </FormSection>

@@ -11,14 +11,7 @@ import {
   updateWidgetSettingsMutation,
   type WidgetSettingsResponse,
 } from '@/api';
-import {
-  Card,
-  FormSelect,
-  FormSection,
-  FormTextField,
-  FormToggle,
-  Text,
-} from '@/components';
+import { Card, FormSelect, FormSection, FormTextField, FormToggle, Text } from '@/components';
 import { showFieldErrors, useWrite } from '@/features/data';
 import { type SettingsFormProps, SettingsScreen } from '@/features/settings-form';
 import { FormPage } from '@/features/shell';
@@ -51,7 +44,10 @@ function describeLeadTime(minutes: number): string {
   return t('onlineBooking.leadTimeMinutes', { minutes });
 }
 
-function SettingsForm({ settings, onReload }: SettingsFormProps<WidgetSettingsResponse>): ReactElement {
+function SettingsForm({
+  settings,
+  onReload,
+}: SettingsFormProps<WidgetSettingsResponse>): ReactElement {
   const { t } = useTranslation();
   const path = { location_id: useWorkspace().location.id };
   const [{ snippet, pageUrl, ...saved }] = useState(settings);
@@ -76,8 +72,8 @@ function SettingsForm({ settings, onReload }: SettingsFormProps<WidgetSettingsRe
   const leadTimes = [...new Set([...LEAD_TIMES_MIN, saved.leadTimeMin])].sort((a, b) => a - b);
 
   if (write.isSuccess && form.values.enabled && !saved.enabled) {
- return <PublishingPage pageUrl={pageUrl} snippet={snippet} />;
-}
+    return <PublishingPage pageUrl={pageUrl} snippet={snippet} />;
+  }
   return (
     <FormPage form={form} isPending={write.isPending} isSaved={write.isSuccess}>
       <Card>
@@ -87,10 +83,10 @@ function SettingsForm({ settings, onReload }: SettingsFormProps<WidgetSettingsRe
           hint={t('onlineBooking.enabledHint')}
         />
       </Card>
-{saved.enabled && (<FormSection title={t('onlineBooking.website')}>
-<PublishingFields pageUrl={pageUrl} snippet={snippet} />
+      <FormSection title={t('onlineBooking.website')}>
+        <PublishingFields pageUrl={pageUrl} snippet={snippet} />
         {form.dirty && <Text variant="metadata">{t('onlineBooking.previewHint')}</Text>}
-      </FormSection>)}
+      </FormSection>
       <AllowedActivities />
       <FormSection title={t('onlineBooking.rules')}>
         <FormSelect

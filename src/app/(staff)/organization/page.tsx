@@ -22,7 +22,10 @@ import { requiredTextSchema } from '@/lib/validation';
 const IDENTIFIER_FIELDS = ['siren', 'vatNumber', 'iban', 'bic'] as const;
 const SCHEMA = object({ name: requiredTextSchema });
 
-function OrganizationForm({ settings, onReload }: SettingsFormProps<OrganizationResponse>): ReactElement {
+function OrganizationForm({
+  settings,
+  onReload,
+}: SettingsFormProps<OrganizationResponse>): ReactElement {
   const { t } = useTranslation();
   const [{ id: _id, ...savedValues }] = useState(settings);
   const form = useFormik({
@@ -83,5 +86,11 @@ function OrganizationForm({ settings, onReload }: SettingsFormProps<Organization
 export function OrganizationPage(): ReactElement {
   const { t } = useTranslation();
   const query = useQuery(getOrganizationOptions());
-  return <SettingsScreen title={t('settings.organization.title')} query={query} Form={OrganizationForm} />;
+  return (
+    <SettingsScreen
+      title={t('settings.organization.title')}
+      query={query}
+      Form={OrganizationForm}
+    />
+  );
 }

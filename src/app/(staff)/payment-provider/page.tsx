@@ -55,7 +55,10 @@ function NewSecret(props: { secret: string; webhookUrl: string }): ReactElement 
   );
 }
 
-function ProviderForm({ settings, onReload }: SettingsFormProps<PaymentProviderResponse>): ReactElement {
+function ProviderForm({
+  settings,
+  onReload,
+}: SettingsFormProps<PaymentProviderResponse>): ReactElement {
   const { t } = useTranslation();
   const [saved] = useState(settings);
   const [response, setResponse] = useState<PaymentProviderResponse>();

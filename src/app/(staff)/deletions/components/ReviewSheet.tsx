@@ -9,7 +9,16 @@ import {
   type DeletionPreview,
   previewDeletionOptions,
 } from '@/api';
-import { Button, Column, DetailLine, Notice, Sheet, SheetFooter, Skeleton, Text } from '@/components';
+import {
+  Button,
+  Column,
+  DetailLine,
+  Notice,
+  Sheet,
+  SheetFooter,
+  Skeleton,
+  Text,
+} from '@/components';
 import { QueryView, useWrite } from '@/features/data';
 
 function Consequences({
@@ -78,19 +87,22 @@ export function ReviewSheet({
         {(preview) => (
           <>
             <Consequences preview={preview} isCustomer={dataRequest.customerId !== null} />
-            <SheetFooter><Button
-              label={t('dataRequests.review.confirm')}
-              variant="danger"
-              isBusy={confirmation.isPending}
-              requiresConnection
-              onPress={() => confirmation.submit({ path })}
-            />
-            <Button
-              label={t('dataRequests.review.decline')}
-              variant="secondary"
-              isBusy={refusal.isPending}
-              requiresConnection
-              onPress={() => refusal.submit({ path })}/></SheetFooter>
+            <SheetFooter>
+              <Button
+                label={t('dataRequests.review.confirm')}
+                variant="danger"
+                isBusy={confirmation.isPending}
+                requiresConnection
+                onPress={() => confirmation.submit({ path })}
+              />
+              <Button
+                label={t('dataRequests.review.decline')}
+                variant="secondary"
+                isBusy={refusal.isPending}
+                requiresConnection
+                onPress={() => refusal.submit({ path })}
+              />
+            </SheetFooter>
           </>
         )}
       </QueryView>

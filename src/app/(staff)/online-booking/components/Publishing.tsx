@@ -43,7 +43,7 @@ export function PublishingPage(props: PublishingProps): ReactElement {
         <Card>
           <Message
             icon="check-circle"
-            tone="success"
+            variant="success"
             title={t('onlineBooking.openedTitle')}
             message={t('onlineBooking.openedMessage')}
           />

@@ -33,13 +33,15 @@ export function PreviewSheet(props: PreviewSheetProps): ReactElement {
       <Notice message={summary || t('openingHours.preview.unchanged')} />
       {!props.isDeletion && <PreviewWeek days={days} />}
       {keptCount > 0 && <KeptSlotList changes={slotChanges} />}
-<SheetFooter><Button
-        label={t(props.isDeletion ? 'openingHours.delete' : 'openingHours.preview.confirm')}
-        variant={props.isDeletion ? 'danger' : 'primary'}
-        isBusy={props.isBusy}
-        requiresConnection
-        onPress={props.onConfirm}
-      />
-</SheetFooter></Sheet>
+      <SheetFooter>
+        <Button
+          label={t(props.isDeletion ? 'openingHours.delete' : 'openingHours.preview.confirm')}
+          variant={props.isDeletion ? 'danger' : 'primary'}
+          isBusy={props.isBusy}
+          requiresConnection
+          onPress={props.onConfirm}
+        />
+      </SheetFooter>
+    </Sheet>
   );
 }

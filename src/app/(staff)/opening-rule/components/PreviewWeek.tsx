@@ -36,7 +36,9 @@ function RangeRow({ startDate, endDate, times }: DayRange): ReactElement {
       <Row style={styles.heading}>
         <Text variant="label">{dates.join(' – ')}</Text>
         {times.length > 1 && (
-          <Text variant="metadata">{t('openingHours.slotsPerDay', { slotCount: times.length })}</Text>
+          <Text variant="metadata">
+            {t('openingHours.slotsPerDay', { slotCount: times.length })}
+          </Text>
         )}
       </Row>
       <Text color={times.length > 0 ? 'textPrimary' : 'textSecondary'} tabular>
