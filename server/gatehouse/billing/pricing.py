@@ -34,6 +34,12 @@ def compute_units_amount(line: Line, unit_count: int) -> int:
     return full_price_cents + sum(unit_amounts[: unit_count - full_price_qty])
 
 
+def compute_negotiated_total(line: Line, unit_cents: int) -> int:
+    """A new price replaces the discount, and keeps what refunds and credit notes took off."""
+    reduction_cents = max(line.qty * line.unit_cents - line.discount_cents - line.total_cents, 0)
+    return max(line.qty * unit_cents - reduction_cents, 0)
+
+
 def build_vat_total(vat_rate: Decimal, gross_cents: int, vat_cents: int) -> VatTotal:
     return VatTotal(
         vat_rate=vat_rate,

@@ -78,9 +78,8 @@ def compute_refundable_amount(ledger: Ledger) -> int:
     return ledger.overpayment_cents + sum(line.paid_cents for line in list_reducible_lines(ledger))
 
 
-def plan_amount_refund(ledger: Ledger, amount_cents: int) -> RefundPlan:
+def plan_amount_refund(ledger: Ledger, amount_cents: int, refundable_cents: int) -> RefundPlan:
     """Take the overpayment first, then lower the lines in proportion to what they received."""
-    refundable_cents = compute_refundable_amount(ledger)
     if amount_cents > refundable_cents:
         raise RefundExceedsPaidError(amount_cents=amount_cents, refundable_cents=refundable_cents)
     shares = ledger.list_shares()

@@ -10,12 +10,14 @@ from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
 from gatehouse.core.errors import InvalidFieldError
 from gatehouse.documents.credit_notes import credit_reduced_lines
+from gatehouse.documents.offsetting import offset_overpayments
 from gatehouse.reservations.editing import lock_for_edit
 
 
 async def complete_adjustment(ledger: Ledger) -> None:
     """Runs once after every edit, discount, refund or cancellation that can change line totals."""
     await credit_reduced_lines(ledger)
+    await offset_overpayments(ledger)
     for bill_id in ledger.bills:
         ledger.context.publish_change(Entity.BILL, bill_id, ledger.location.id)
 

@@ -14,6 +14,7 @@ from gatehouse.documents.credit_notes import list_document_lines
 from gatehouse.documents.errors import DocumentStatusError
 from gatehouse.documents.events import record_document_event
 from gatehouse.documents.models import Document, DocumentStatus, DocumentType
+from gatehouse.documents.offsetting import add_invoiced_amounts
 
 
 @dataclass
@@ -30,9 +31,7 @@ class InvoiceTarget(PaymentTarget):
             raise NotFoundError(entity=cls.target_type, id=target_id)
         aggregate = await load_aggregate(context, invoice, lock=lock)
         lines = await list_document_lines(context, invoice.id)
-        uncredited_amounts = {line.line_id: line.uncredited_cents for line in lines}
-        for line in aggregate.ledger.lines:
-            aggregate.ledger.invoiced_cents[line.bill_id] += uncredited_amounts.get(line.id, 0)
+        add_invoiced_amounts(aggregate.ledger, lines)
         return cls(
             invoice.id,
             aggregate.ledger,
@@ -56,6 +55,11 @@ class InvoiceTarget(PaymentTarget):
         )
         unpaid_cents = max(self.total_cents - self.ledger.paid_cents + uninvoiced_cents, 0)
         return unpaid_cents + min(self.ledger.balance_cents, 0)
+
+    @property
+    def refundable_cents(self) -> int:
+        """The lines of a cancelled invoice belong to its reservations, or to its replacement."""
+        return super().refundable_cents if self.uncredited_cents else self.ledger.overpayment_cents
 
     def get_payment_refusal(self) -> ApiError | None:
         if self.invoice.number and self.uncredited_cents == 0 < self.invoice.total_cents:

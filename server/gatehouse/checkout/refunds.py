@@ -99,7 +99,7 @@ def plan_refund(
     check_no_pending_payment(target.ledger)
     sold_gift_cards = {gift_card.line_id: gift_card for gift_card in gift_cards}
     plan = (
-        plan_amount_refund(target.ledger, request.amount_cents)
+        plan_amount_refund(target.ledger, request.amount_cents, target.refundable_cents)
         if request.amount_cents
         else plan_line_refund(
             target.ledger, build_reductions(target, request.lines, sold_gift_cards)

@@ -1,12 +1,16 @@
 from typing import Annotated
 from uuid import UUID
 
+from fastapi import Query
+
 from gatehouse.auth.dependencies import require_permission
 from gatehouse.billing.models import PaymentTargetType
 from gatehouse.billing.schemas import PaymentResponse
 from gatehouse.billing.service import describe_payments
-from gatehouse.checkout import refunds, service
+from gatehouse.checkout import overpayments, refunds, service
 from gatehouse.checkout.schemas import (
+    Overpayment,
+    OverpaymentQuery,
     PaymentCorrect,
     PaymentCreate,
     PaymentResolve,
@@ -18,6 +22,7 @@ from gatehouse.checkout.schemas import (
 )
 from gatehouse.checkout.target_types import get_target_detail
 from gatehouse.core.context import Context
+from gatehouse.core.pagination import Page
 from gatehouse.core.permissions import Permission
 from gatehouse.core.routing import create_router
 
@@ -68,3 +73,11 @@ async def preview_refund(body: RefundPreviewRequest, context: ViewerContext) -> 
 @router.post("/refunds", status_code=201)
 async def create_refund(body: RefundCreate, context: RefunderContext) -> RefundResponse:
     return await refunds.create_refund(context, body)
+
+
+@router.get("/overpayments")
+async def list_overpayments(
+    query: Annotated[OverpaymentQuery, Query()], context: RefunderContext
+) -> Page[Overpayment]:
+    """What was received and is no longer owed, oldest first. `POST /refunds` gives it back."""
+    return Page(items=await overpayments.list_overpayments(context, query.location_id))

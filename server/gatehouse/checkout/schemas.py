@@ -1,3 +1,4 @@
+from datetime import date
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
@@ -119,3 +120,17 @@ class RefundResponse(ResponseModel):
     payments: list[PaymentResponse]
     gift_cards: Annotated[list[GiftCardResponse], Field(description="Issued by this refund.")]
     receipt_id: UUID
+
+
+class OverpaymentQuery(RequestModel):
+    location_id: UUID
+
+
+class Overpayment(ResponseModel):
+    id: Annotated[UUID, Field(description="The bill's id.")]
+    target_type: PaymentTargetType
+    target_id: UUID
+    reference: Annotated[str | None, Field(description="A reservation's ref, or invoice number.")]
+    customer_name: str | None
+    amount_cents: int
+    business_date: Annotated[date, Field(description="The day on which the amount last changed.")]

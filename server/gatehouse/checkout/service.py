@@ -30,9 +30,8 @@ async def take_payment(context: Context, request: PaymentCreate) -> Payment:
         raise refusal
     cash_session = None
     if request.method not in REMOTE_METHODS:
-        cash_session = await lock_payment_cash_session(
-            context, target.ledger.location.id, request.till_id or target.default_till_id
-        )
+        till_id = request.till_id or await target.find_default_till_id()
+        cash_session = await lock_payment_cash_session(context, target.ledger.location.id, till_id)
     batch = target.create_batch(cash_session)
     payment = await add_tender(batch, request, target.balance_cents)
     await target.settle(payment)

@@ -4,7 +4,6 @@ from uuid import UUID
 
 from gatehouse.billing.models import LineKind, PaymentKind, PaymentMethod, PaymentTargetType
 from gatehouse.billing.pricing import compute_vat_totals
-from gatehouse.billing.refunds import compute_refundable_amount
 from gatehouse.billing.service import describe_ledger_payments, get_full_labels
 from gatehouse.billing.tenders import compute_payable_amount
 from gatehouse.checkout.invoice_target import InvoiceTarget
@@ -65,7 +64,7 @@ async def get_target_detail(
             ledger, PaymentMethod.GIFT_CARD, balance_cents
         ),
         overpayment_cents=ledger.overpayment_cents,
-        refundable_cents=0 if target.get_refund_refusal() else compute_refundable_amount(ledger),
+        refundable_cents=0 if target.get_refund_refusal() else target.refundable_cents,
         lines=[
             TargetLine.from_record(
                 line, label=labels[line.id], refundable_qty=target.get_refundable_qty(line)

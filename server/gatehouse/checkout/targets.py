@@ -16,6 +16,7 @@ from gatehouse.billing.models import (
     PaymentTargetType,
     ReceiptKind,
 )
+from gatehouse.billing.refunds import compute_refundable_amount
 from gatehouse.core.context import Context
 from gatehouse.core.errors import ApiError
 from gatehouse.reservations.aggregate import ReservationAggregate, load_reservations
@@ -25,6 +26,7 @@ from gatehouse.reservations.models import Reservation, ReservationStatus
 from gatehouse.sales.aggregate import SaleAggregate, load_sale
 from gatehouse.sales.errors import SaleStatusError
 from gatehouse.sales.models import SaleStatus
+from gatehouse.tills.cash_sessions import find_open_till_id
 from gatehouse.tills.models import CashSession
 
 
@@ -68,7 +70,12 @@ class PaymentTarget(ABC):
         return None
 
     @property
-    def default_till_id(self) -> UUID | None:
+    def refundable_cents(self) -> int:
+        """The most that a refund by amount may give back."""
+        return compute_refundable_amount(self.ledger)
+
+    async def find_default_till_id(self) -> UUID | None:
+        """The till of a tender that names none. None leaves it to `lock_payment_cash_session`."""
         return None
 
     def get_refundable_qty(self, line: Line) -> int:
@@ -138,12 +145,16 @@ class ReservationTarget(PaymentTarget):
         """Any money confirms a hold, except a gift card that leaves the rest to pay online."""
         await super().settle(payment)
         [aggregate] = self.reservations
+        reservation = aggregate.reservation
+        if not reservation.is_online_hold:
+            return
         is_decisive = self.balance_cents <= 0 or payment.method is not PaymentMethod.GIFT_CARD
-        has_succeeded = payment.status is PaymentStatus.SUCCEEDED
-        if aggregate.reservation.is_online_hold and has_succeeded and is_decisive:
+        if payment.status is PaymentStatus.SUCCEEDED and is_decisive:
             confirm_hold(aggregate)
-        elif aggregate.reservation.is_online_hold and payment.status is PaymentStatus.PENDING:
-            # The hold must not expire while the card reader takes the money.
+        elif self.ledger.pending_cents:
+            # The card reader may have taken the money, so the hold waits for its answer.
+            reservation.hold_expires_at = None
+        elif reservation.hold_expires_at is None:
             start_hold(aggregate)
 
 
@@ -179,9 +190,12 @@ class SaleTarget(PaymentTarget):
     def receipt_id(self) -> UUID | None:
         return self.aggregate.sale.receipt_id
 
-    @property
-    def default_till_id(self) -> UUID | None:
-        return self.aggregate.sale.till_id
+    async def find_default_till_id(self) -> UUID | None:
+        """The seller is taken to be at the sale's till, unless their device is bound to one."""
+        context, sale = self.aggregate.context, self.aggregate.sale
+        if context.actor.till_id is None and context.actor.member_id == sale.member_id:
+            return sale.till_id
+        return await find_open_till_id(context, sale.location_id) or sale.till_id
 
     def get_refundable_qty(self, line: Line) -> int:
         is_paid = self.aggregate.status is SaleStatus.PAID

@@ -10,7 +10,7 @@ from gatehouse.core.permissions import Permission
 from gatehouse.core.routing import create_router
 from gatehouse.daily_plan import service
 from gatehouse.daily_plan.schemas import DayQuery, DaySummary, SlotQuery, SlotResponse
-from gatehouse.reservations.holds import release_overdue_holds
+from gatehouse.reservations.holds import release_slot_holds
 from gatehouse.scheduling import service as scheduling
 from gatehouse.scheduling.models import Slot
 from gatehouse.scheduling.schemas import SlotCreate, SlotUpdate
@@ -49,7 +49,7 @@ async def update_slot(
 ) -> SlotResponse:
     """`status` needs the permission `slot.close`, and `capacity` needs `slot.manage`."""
     slot = await context.get_record(Slot, slot_id)
-    await release_overdue_holds(context, slot.location_id)
+    await release_slot_holds(context, slot.id)
     await scheduling.update_slot(context, slot_id, body)
     return await service.get_slot(context, slot_id)
 

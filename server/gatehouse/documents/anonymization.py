@@ -3,8 +3,9 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, update
+from sqlalchemy import func, select, update
 
+from gatehouse.billing.models import Line, Receipt
 from gatehouse.core.context import Context
 from gatehouse.documents.attachments import delete_all_attachments
 from gatehouse.documents.drafting import delete_drafts
@@ -41,6 +42,26 @@ async def anonymize_offers(context: Context, document_ids: Sequence[UUID]) -> No
     )
 
 
+async def erase_copied_labels(context: Context, document_ids: Sequence[UUID]) -> None:
+    """An invoice's free lines are copied to billing lines and receipts, which no law retains."""
+    free_line_ids = select(DocumentLine.line_id).where(
+        DocumentLine.document_id.in_(document_ids), ~DocumentLine.is_shared
+    )
+    labels = set()
+    # A ticket line has the catalog's label, and not the typed one.
+    for line in await context.db_session.scalars(
+        select(Line).where(Line.id.in_(free_line_ids), Line.ticket_type_id.is_(None))
+    ):
+        labels.add(line.label)
+        line.label = ERASED_TEXT
+    for receipt in await context.db_session.scalars(
+        select(Receipt).where(Receipt.target_id.in_(document_ids))
+    ):
+        receipt.lines = [
+            row | {"label": ERASED_TEXT} if row["label"] in labels else row for row in receipt.lines
+        ]
+
+
 async def anonymize_customer_documents(context: Context, customer_id: UUID) -> None:
     """Drafts and attachments are deleted. Quotes and purchase orders keep only their figures."""
     documents = list(
@@ -52,6 +73,7 @@ async def anonymize_customer_documents(context: Context, customer_id: UUID) -> N
         )
     )
     await delete_all_attachments(context, [document.id for document in documents])
+    await erase_copied_labels(context, [document.id for document in documents])
     await anonymize_offers(
         context, [document.id for document in documents if document.type not in RETAINED_TYPES]
     )

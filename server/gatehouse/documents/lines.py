@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import Row
 
 from gatehouse.billing.models import Line
+from gatehouse.billing.pricing import compute_negotiated_total
 from gatehouse.catalog.models import Activity, TicketType
 from gatehouse.core.context import Context
 from gatehouse.documents.models import Document, DocumentBill, DocumentLine
@@ -29,7 +30,7 @@ def build_shared_line(draft: Document, row: Row[Any]) -> DocumentLine:
     is_negotiable = reservation and reservation.status is not ReservationStatus.CANCELLED
     if is_negotiable and str(line.id) in draft.negotiated_prices:
         unit_cents = draft.negotiated_prices[str(line.id)]
-        amount_cents = line.qty * unit_cents
+        amount_cents = compute_negotiated_total(line, unit_cents)
     return DocumentLine(
         document_id=draft.id,
         line_id=line.id,

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.billing.models import Line, LineKind
+from gatehouse.billing.pricing import compute_negotiated_total
 from gatehouse.catalog.models import TicketType
 from gatehouse.core.context import Context
 from gatehouse.customers.models import Customer
@@ -39,7 +40,11 @@ def apply_negotiated_prices(aggregate: DocumentAggregate) -> None:
         lines = [line for line in reservation_aggregate.lines if str(line.id) in prices]
         if lines and reservation.status is not ReservationStatus.CANCELLED:
             for line in lines:
-                aggregate.ledger.set_line_price(line, prices[str(line.id)])
+                unit_cents = prices[str(line.id)]
+                total_cents = compute_negotiated_total(line, unit_cents)
+                aggregate.ledger.set_line_price(line, unit_cents)
+                if line.total_cents != total_cents:
+                    aggregate.ledger.set_line_total(line, total_cents)
             reservation.version += 1
             reservation_aggregate.record_event(
                 AuditAction.RESERVATION_PRICE_NEGOTIATED,

@@ -35,6 +35,7 @@ from gatehouse.documents.models import (
     DocumentStatus,
     DocumentType,
 )
+from gatehouse.documents.offsetting import offset_overpayments
 from gatehouse.documents.schemas import (
     CreditedLine,
     CreditNoteCreate,
@@ -100,6 +101,7 @@ async def cancel_covered_reservations(context: Context, document: Document) -> N
             request = ReservationCancel(version=reservation.version)
             await cancel_reservation(context, reservation.id, request)
     await credit_reduced_lines(aggregate.ledger)
+    await offset_overpayments(aggregate.ledger)
 
 
 async def refuse_document(context: Context, document_id: UUID, request: DocumentRefuse) -> None:
@@ -219,4 +221,6 @@ async def credit_invoice(
     lower_billing_lines(aggregate, {line.line_id: amounts[line.id] for line in lowered_lines})
     if not request.lines and (quantities := count_remaining_products(aggregate, lowered_lines)):
         await move_stock(context, MovementKind.RETURN, quantities)
-    return await issue_credit_note(aggregate.ledger, invoice, amounts, request.note)
+    credit_note = await issue_credit_note(aggregate.ledger, invoice, amounts, request.note)
+    await offset_overpayments(aggregate.ledger)
+    return credit_note

@@ -207,10 +207,10 @@ async def create_balance_link(context: Context, reservation_id: UUID) -> PublicP
 
 async def redeem_gift_card(context: Context, reservation: Reservation, code: str) -> None:
     """Pay as much of the balance as the card holds."""
-    # An overdue hold may still hold this card's money.
-    await release_overdue_holds(context, reservation.location_id)
     target = await lock_target(context, PaymentTargetType.RESERVATION, reservation.id)
     check_payable_online(reservation, context.now)
+    # An overdue hold may still hold this card's money.
+    await release_overdue_holds(context, Reservation.location_id == reservation.location_id)
     ledger = target.ledger
     payable_cents = compute_payable_amount(
         ledger, PaymentMethod.GIFT_CARD, links.resolve_amount(target, None)
@@ -233,7 +233,7 @@ async def redeem_gift_card(context: Context, reservation: Reservation, code: str
 async def abandon_hold(context: Context, reservation_id: UUID) -> None:
     """Free the capacity of a hold. A booking in any other state is left as it is."""
     reservation = await context.get_record(Reservation, reservation_id, lock=True)
-    if reservation.is_online_hold:
+    if reservation.is_online_hold and reservation.hold_expires_at:
         # Without its deadline, a late payment does not restore it beside the visitor's next one.
         reservation.hold_expires_at = None
         await links.cancel_pending_links(context, reservation_id)

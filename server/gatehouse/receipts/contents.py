@@ -19,6 +19,7 @@ from gatehouse.gift_cards.models import GiftCard, GiftCardEntry, GiftCardEntryKi
 from gatehouse.organizations.service import get_organization
 from gatehouse.receipts.layout import ReceiptLayout
 from gatehouse.reservations.models import Reservation
+from gatehouse.sales.gift_card_codes import match_readable_code
 from gatehouse.scheduling.models import Slot
 from gatehouse.tickets.models import Ticket, TicketStatus
 from gatehouse.tickets.pdf import PrintedTicket
@@ -28,8 +29,9 @@ from gatehouse.tickets.pdf import PrintedTicket
 class ReceiptContents:
     layout: ReceiptLayout
     receipts: list[ReceiptDetail]
-    # Admission tickets, then gift cards, which share their layout.
     tickets: list[PrintedTicket]
+    # Only those whose code the actor may read. They have the layout of tickets.
+    gift_cards: list[PrintedTicket]
     customer_id: UUID | None
 
 
@@ -73,7 +75,7 @@ async def list_gift_cards(
     localizer = layout.localizer
     gift_cards = await context.db_session.scalars(
         context.select_records(GiftCard)
-        .where(condition, GiftCard.balance_cents > 0)
+        .where(condition, GiftCard.balance_cents > 0, match_readable_code(context))
         .order_by(GiftCard.id)
     )
     return [
@@ -95,24 +97,24 @@ async def list_gift_cards(
 
 async def list_issued_tickets(
     context: Context, layout: ReceiptLayout, receipts: list[ReceiptDetail], line_ids: list[UUID]
-) -> list[PrintedTicket]:
-    """A payment comes with what it bought, and a refund with the gift card that it created."""
+) -> tuple[list[PrintedTicket], list[PrintedTicket]]:
+    """Return the tickets and gift cards that a payment bought, or that a refund created."""
     if any(receipt.kind is ReceiptKind.PAYMENT for receipt in receipts):
         is_included: ColumnElement[bool] = Ticket.line_id.in_(line_ids)
         if receipts[0].target_type is not PaymentTargetType.SALE:
             # A party that pays after its visit has no use for its tickets.
             is_included &= Ticket.status == TicketStatus.VALID
-        return [
-            *await list_tickets(context, layout, is_included),
-            *await list_gift_cards(context, layout, GiftCard.line_id.in_(line_ids)),
-        ]
+        return (
+            await list_tickets(context, layout, is_included),
+            await list_gift_cards(context, layout, GiftCard.line_id.in_(line_ids)),
+        )
     payments = [payment for receipt in receipts for payment in receipt.payments]
     issued_ids = select(GiftCardEntry.gift_card_id).where(
         GiftCardEntry.gift_card_id.in_([payment.gift_card_id for payment in payments]),
         GiftCardEntry.payment_id.in_([payment.id for payment in payments]),
         GiftCardEntry.kind == GiftCardEntryKind.ISSUE,
     )
-    return await list_gift_cards(context, layout, GiftCard.id.in_(issued_ids))
+    return [], await list_gift_cards(context, layout, GiftCard.id.in_(issued_ids))
 
 
 async def load_contents(context: Context, receipt_ids: Collection[UUID]) -> ReceiptContents:
@@ -128,5 +130,5 @@ async def load_contents(context: Context, receipt_ids: Collection[UUID]) -> Rece
     localizer = Localizer(language or organization.language)
     layout = ReceiptLayout(organization, target.ledger.location, localizer)
     line_ids = [line.id for line in target.ledger.lines]
-    tickets = await list_issued_tickets(context, layout, receipts, line_ids)
-    return ReceiptContents(layout, receipts, tickets, target.customer_id)
+    tickets, gift_cards = await list_issued_tickets(context, layout, receipts, line_ids)
+    return ReceiptContents(layout, receipts, tickets, gift_cards, target.customer_id)

@@ -1,6 +1,7 @@
 """E-mails receipts, with their tickets and gift cards as a PDF."""
 
 import asyncio
+from dataclasses import replace
 from typing import Any
 from uuid import UUID
 
@@ -21,7 +22,12 @@ SEND_MAIL_JOB = "receipts.send_mail"
 async def schedule_receipts_mail(context: Context, request: ReceiptsEmail) -> None:
     """The address is stored only in the job, which is deleted once the mail is sent."""
     contents = await load_contents(context, request.receipt_ids)
-    payload = {**request.model_dump(by_alias=False), "customer_id": contents.customer_id}
+    payload = {
+        **request.model_dump(by_alias=False),
+        "customer_id": contents.customer_id,
+        # The job runs with every permission, so the member's right to the codes is decided here.
+        "omits_gift_cards": not contents.gift_cards,
+    }
     schedule_job(context, SEND_MAIL_JOB, payload)
 
 
@@ -30,9 +36,9 @@ async def deliver_mail(context: Context, contents: ReceiptContents, recipient: s
     localizer = layout.localizer
     subject = f"{layout.format_title(first_receipt)} · {layout.location.name}"
     attachments = []
-    if contents.tickets:
+    if tickets := contents.tickets + contents.gift_cards:
         filename = localizer.translate_text("receipts.filename", number=first_receipt.number)
-        pdf = await asyncio.to_thread(render_tickets_pdf, subject, contents.tickets)
+        pdf = await asyncio.to_thread(render_tickets_pdf, subject, tickets)
         attachments.append(Attachment(filename, "application/pdf", pdf))
     await send_mail(
         context,
@@ -50,6 +56,8 @@ async def deliver_mail(context: Context, contents: ReceiptContents, recipient: s
 
 async def send_receipts_mail(context: Context, payload: dict[str, Any]) -> None:
     contents = await load_contents(context, [UUID(text) for text in payload["receipt_ids"]])
+    if payload.get("omits_gift_cards"):
+        contents = replace(contents, gift_cards=[])
     try:
         await deliver_mail(context, contents, payload["email"])
     except MailRejectedError:

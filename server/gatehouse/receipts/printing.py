@@ -76,7 +76,7 @@ async def print_receipts(context: Context, request: ReceiptsPrint) -> PrintoutRe
         title=layout.format_title(contents.receipts[0]),
         pages=[
             *(layout.build_page(receipt, number) for receipt, number in prints),
-            *map(build_ticket_page, contents.tickets),
+            *map(build_ticket_page, contents.tickets + contents.gift_cards),
         ],
     )
 

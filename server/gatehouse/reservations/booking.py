@@ -14,7 +14,7 @@ from gatehouse.core.permissions import Permission
 from gatehouse.customers.models import Customer
 from gatehouse.organizations.service import get_location
 from gatehouse.reservations.aggregate import ReservationAggregate
-from gatehouse.reservations.holds import release_overdue_holds
+from gatehouse.reservations.holds import release_slot_holds
 from gatehouse.reservations.mail import schedule_tickets_mail
 from gatehouse.reservations.models import Reservation, ReservationSource, ReservationStatus
 from gatehouse.reservations.queries import get_reservation_detail
@@ -83,9 +83,7 @@ async def reserve_capacity(
     if override_capacity:
         context.actor.check_permission(Permission.RESERVATION_OVERRIDE_CAPACITY)
     if count > 0:
-        await release_overdue_holds(
-            context, aggregate.slot.location_id, except_id=aggregate.reservation.id
-        )
+        await release_slot_holds(context, aggregate.slot.id, except_id=aggregate.reservation.id)
     slot = await change_booked_count(
         context, aggregate.slot.id, count, override_capacity=override_capacity
     )

@@ -86,21 +86,38 @@ async def end_holds(context: Context, reservation_ids: Sequence[UUID], action: A
         await batch.close()
 
 
-async def release_overdue_holds(
-    context: Context, location_id: UUID, *, except_id: UUID | None = None
-) -> None:
-    """End the location's holds that are past their deadline, as the server rather than a member."""
-    system_context = context.bind_actor(Actor.create_system_actor(context.actor.organization_id))
-    reservation_ids = await context.db_session.scalars(
-        context.select_records(Reservation)
-        .with_only_columns(Reservation.id)
-        .where(Reservation.location_id == location_id, match_overdue_hold(context.now))
-        .where(Reservation.id != except_id)
-        .order_by(Reservation.id)
+async def release_overdue_holds(context: Context, scope: ColumnElement[bool]) -> None:
+    """End the overdue holds that match `scope`, as the server rather than a member.
+
+    The caller may already hold a slot's lock, so this never waits for a reservation's: a hold that
+    another transaction is paying or editing is skipped. Two releases queue on the slot instead.
+    """
+    select_holds = context.select_records(Reservation).where(scope, match_overdue_hold(context.now))
+    locked_slot_ids = await context.db_session.scalars(
+        select(Slot.id)
+        .where(Slot.id.in_(select_holds.with_only_columns(Reservation.slot_id)))
+        .order_by(Slot.id)
         .with_for_update(key_share=True)
     )
+    if not (slot_ids := locked_slot_ids.all()):
+        return
+    reservation_ids = await context.db_session.scalars(
+        select_holds.with_only_columns(Reservation.id)
+        .where(Reservation.slot_id.in_(slot_ids))
+        .order_by(Reservation.id)
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    system_context = context.bind_actor(Actor.create_system_actor(context.actor.organization_id))
     await end_holds(system_context, reservation_ids.all(), AuditAction.RESERVATION_HOLD_EXPIRED)
 
 
+async def release_slot_holds(
+    context: Context, slot_id: UUID, *, except_id: UUID | None = None
+) -> None:
+    """Locks no other slot, so a caller that works through slots by ascending id stays in order."""
+    scope = (Reservation.slot_id == slot_id) & (Reservation.id != except_id)
+    await release_overdue_holds(context, scope)
+
+
 async def run_release_job(context: Context, payload: dict[str, Any]) -> None:
-    await release_overdue_holds(context, UUID(payload["location_id"]))
+    await release_overdue_holds(context, Reservation.location_id == UUID(payload["location_id"]))

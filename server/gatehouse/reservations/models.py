@@ -61,8 +61,8 @@ class Reservation(LocationRecord):
 
     @property
     def is_online_hold(self) -> bool:
-        is_pending = self.status is ReservationStatus.PENDING
-        return is_pending and self.sale_id is None and self.hold_expires_at is not None
+        """Its `hold_expires_at` is None while a card payment is pending."""
+        return self.status is ReservationStatus.PENDING and self.source is ReservationSource.WIDGET
 
     @property
     def is_in_open_sale(self) -> bool:

@@ -18,11 +18,11 @@ from gatehouse.core.pagination import Page, create_page, decode_cursor
 from gatehouse.core.permissions import Permission
 from gatehouse.core.schemas import Instant
 from gatehouse.customers.models import Customer
-from gatehouse.gift_cards.models import GiftCard
 from gatehouse.inventory.models import Product
 from gatehouse.organizations.models import Member
 from gatehouse.organizations.service import get_location
 from gatehouse.reservations.models import Reservation
+from gatehouse.sales.gift_card_codes import list_sold_gift_cards
 from gatehouse.sales.models import Sale, SaleStatus
 from gatehouse.sales.schemas import SaleDetail, SaleQuery, SaleReservation, SaleSummary
 from gatehouse.sales.search import build_filters
@@ -155,9 +155,6 @@ async def get_sale_detail(context: Context, sale_id: UUID) -> SaleDetail:
     tickets = await db_session.scalars(
         select(Ticket).where(Ticket.line_id.in_(labels)).order_by(Ticket.line_id, Ticket.id)
     )
-    gift_cards = await db_session.scalars(
-        select(GiftCard).where(GiftCard.line_id.in_(labels)).order_by(GiftCard.id)
-    )
     product_ids = [line.product_id for line in billing_rows.lines if line.product_id]
     negative_stock_products = await db_session.scalars(
         select(Product).where(Product.id.in_(product_ids), Product.stock_qty < 0)
@@ -167,7 +164,7 @@ async def get_sale_detail(context: Context, sale_id: UUID) -> SaleDetail:
         customer=row.Customer if context.actor.has_permission(Permission.CUSTOMER_VIEW) else None,
         payments=describe_payments(billing_rows.payments),
         tickets=[TicketResponse.from_record(row, label=labels[row.line_id]) for row in tickets],
-        gift_cards=gift_cards.all(),
+        gift_cards=await list_sold_gift_cards(context, billing_rows.lines),
         reservations=await list_sale_reservations(context, sale_id),
         negative_stock_products=negative_stock_products.all(),
     )

@@ -20,7 +20,6 @@ from gatehouse.core.schemas import (
     VatRate,
 )
 from gatehouse.customers.schemas import CustomerResponse
-from gatehouse.gift_cards.schemas import GiftCardResponse
 from gatehouse.reservations.models import ReservationStatus
 from gatehouse.sales.models import SaleStatus
 from gatehouse.tickets.schemas import TicketResponse
@@ -161,10 +160,22 @@ class SaleProduct(ResponseModel):
     stock_qty: int
 
 
+class SaleGiftCard(ResponseModel):
+    id: UUID
+    code: Annotated[
+        str | None,
+        Field(description="Null without `payment.refund`, except for its seller for 30 minutes."),
+    ]
+    code_suffix: str
+    initial_cents: int
+    balance_cents: int
+    expires_on: date
+
+
 class SaleDetail(SaleSummary):
     customer: CustomerResponse | None
     payments: list[PaymentResponse]
     tickets: list[TicketResponse]
-    gift_cards: list[GiftCardResponse]
+    gift_cards: list[SaleGiftCard]
     reservations: list[SaleReservation]
     negative_stock_products: list[SaleProduct]

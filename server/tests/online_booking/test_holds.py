@@ -1,9 +1,15 @@
+import asyncio
+from uuid import UUID
+
+from gatehouse.reservations.models import Reservation
 from tests.support.factories import (
     cancel_reservation,
     create_payment,
     create_reservation,
+    create_slot,
     get_json,
     get_slot,
+    patch_reservation,
     patch_slot,
     post_json,
 )
@@ -17,6 +23,7 @@ from tests.support.online_booking import (
     open_checkout,
     send_webhook,
 )
+from tests.support.sales import resolve_payment
 from tests.support.tills import find_violations
 
 
@@ -183,3 +190,60 @@ async def test_restored_hold_keeps_its_discount(online, booking, clock, server):
 
     restored = await get_booking(online, booking)
     assert (restored["status"], restored["balanceCents"]) == ("confirmed", 0)
+
+
+async def create_pending_payment(online, booking):
+    reservation = await find_reservation(online, booking)
+    return await create_payment(online, reservation, 5000, method="card")
+
+
+async def test_hold_does_not_expire_while_a_card_payment_is_pending(online, booking, clock, server):
+    payment = await create_pending_payment(online, booking)
+    clock.advance_time(hours=1)
+    await server.run_due_jobs()
+
+    await resolve_payment(online, payment, "succeeded")
+
+    assert (await get_booking(online, booking))["status"] == "confirmed"
+
+
+async def test_declined_card_payment_restarts_the_hold(online, booking, clock):
+    payment = await create_pending_payment(online, booking)
+    clock.advance_time(hours=1)
+
+    await resolve_payment(online, payment, "failed")
+
+    held = await get_booking(online, booking)
+    assert (held["status"], held["holdRemainingMin"]) == ("held", 30)
+
+
+async def test_visitor_cannot_give_up_a_hold_with_a_pending_card_payment(online, booking):
+    await create_pending_payment(online, booking)
+
+    await post_json(online.visitor, f"/public/bookings/{booking['token']}/release")
+
+    assert (await get_slot(online))["bookedCount"] == 2
+
+
+async def test_move_does_not_wait_for_an_overdue_hold_that_is_locked(online, clock, server):
+    """The other transaction may need the slot that the move has locked, which would deadlock."""
+    reservation = await create_reservation(online)
+    online.slot = await create_slot(online.owner, online.activity, "2027-07-10T16:00:00+02:00")
+    hold = await find_reservation(online, await create_booking(online))
+    clock.advance_time(minutes=30)
+
+    async def move_while_hold_is_locked(transaction):
+        await transaction.db_session.get_one(Reservation, UUID(hold["id"]), with_for_update=True)
+        async with asyncio.timeout(10):
+            return await patch_reservation(online, reservation, slotId=online.slot["id"])
+
+    assert (await server.run_operation(move_while_hold_is_locked)).status_code == 200
+
+
+async def test_simultaneous_bookings_share_the_capacity_of_an_overdue_hold(online, clock):
+    await create_booking(online, 10)
+    clock.advance_time(minutes=30)
+
+    await asyncio.gather(*(create_reservation(online, 2) for _ in range(5)))
+
+    assert (await get_slot(online))["bookedCount"] == 10

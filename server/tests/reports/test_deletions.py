@@ -2,9 +2,10 @@ from uuid import UUID
 
 import pytest
 from sqlalchemy import text
+from sqlalchemy.exc import DBAPIError
 
 from gatehouse.core.database import Base
-from tests.support.documents import issue_document
+from tests.support.documents import build_line, issue_document, pay_invoice
 from tests.support.factories import (
     authenticate_member,
     build_reservation,
@@ -149,3 +150,31 @@ async def test_member_lists_only_their_own_requests(venue):
     staff = await create_member_client(venue, "staff")
 
     assert (await get_json(staff, "/data-requests", kind="deletion"))["items"] == []
+
+
+async def test_name_in_an_invoice_line_remains_only_on_the_issued_invoice(venue, customer):
+    lines = [build_line(label="Birthday of Philibert")]
+    invoice = await issue_document(venue, customerId=customer["id"], lines=lines)
+    await pay_invoice(venue, invoice, 100)
+
+    await delete_customer(venue, customer)
+
+    table_names = await list_tables_containing(venue, "Philibert")
+    assert table_names == ["document_lines"]
+
+
+@pytest.mark.parametrize(
+    "assignment",
+    [
+        "number = number + 1",
+        "lines = jsonb_set(lines, '{0,total_cents}', '1')",
+        "lines = jsonb_set(lines, '{0,label}', '\"Other\"')",
+        "lines = '[]'",
+    ],
+)
+async def test_database_refuses_any_change_to_a_receipt_but_erasing_a_label(venue, assignment):
+    payment = await create_payment(venue, await create_reservation(venue), 100)
+    statement = text(f"UPDATE receipts SET {assignment} WHERE id = :id")
+
+    with pytest.raises(DBAPIError, match="receipts"):
+        await venue.server.execute_sql(statement.bindparams(id=UUID(payment["receiptId"])))

@@ -17,9 +17,9 @@ export function SaleNotices({ saleId }: { saleId: string }): ReactElement {
       {sale?.giftCards.map((card) => (
         <ListRow
           key={card.id}
-          leading={<QrCode value={card.code} size={48} />}
+          leading={card.code && <QrCode value={card.code} size={48} />}
           title={joinDetails(t('checkout.methods.giftcard'), formatMoney(card.initialCents))}
-          subtitle={formatCode(card.code)}
+          subtitle={card.code ? formatCode(card.code) : `•••• ${card.codeSuffix}`}
         />
       ))}
       {sale?.negativeStockProducts.map(({ id, name, stockQty }) => (

@@ -46,13 +46,13 @@ export function DeliverySection({ sale }: { sale: SaleDetail }): ReactElement | 
           subtitle={joinDetails(...ticketCounts)}
         />
       )}
-      {giftCards.map(({ id, code, balanceCents }) => (
+      {giftCards.map(({ id, code, codeSuffix, balanceCents }) => (
         <ListRow
           key={id}
           icon="gift"
-          title={formatCode(code)}
+          title={code ? formatCode(code) : `•••• ${codeSuffix}`}
           subtitle={t('sales.giftCardBalance', { amount: formatMoney(balanceCents) })}
-          onPress={() => setGiftCardCode(code)}
+          onPress={code ? () => setGiftCardCode(code) : undefined}
         />
       ))}
       {giftCardCode && (

@@ -108,7 +108,7 @@ async def seed_sale(demo: DemoTill, event: str, sold_at: datetime) -> None:
     role = Role.MANAGER if event in ("discount", "refund") else Role.CASHIER
     context = scenario.create_context(role, sold_at)
     sale = await sell_basket(demo, context, event)
-    demo.gift_card_codes += [gift_card.code for gift_card in sale.gift_cards]
+    demo.gift_card_codes += [gift_card.code for gift_card in sale.gift_cards if gift_card.code]
     if all(reservation.starts_at <= scenario.now for reservation in sale.reservations):
         for ticket in sale.tickets:
             await scan_ticket(context, ScanRequest(code=ticket.code, location_id=sale.location_id))
