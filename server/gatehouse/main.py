@@ -1,8 +1,14 @@
 """The production API: `uvicorn gatehouse.main:app`."""
 
+import gc
+
 from gatehouse.application import create_app
 from gatehouse.core.settings import Settings
 from gatehouse.production import create_services
 
 settings = Settings()
 app = create_app(settings, create_services(settings))
+# Modules, models and routes live as long as the process. Without this, each full collection
+# traverses them all, and stalls requests that hold row locks.
+gc.collect()
+gc.freeze()

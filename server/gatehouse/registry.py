@@ -67,7 +67,11 @@ from gatehouse.team.router import router as team_router
 from gatehouse.tills.router import router as tills_router
 from gatehouse.venues.router import router as venues_router
 
+# A request is matched against the routers in turn, so the busiest come first.
 ROUTERS = [
+    reservations_router,
+    checkout_sale_router,
+    checkout_router,
     health_router,
     auth_router,
     live_router,
@@ -83,18 +87,15 @@ ROUTERS = [
     opening_hours_router,
     inventory_router,
     daily_plan_router,
-    reservations_router,
     tills_router,
     cash_reports_router,
     gift_cards_router,
     sales_router,
     documents_router,
-    checkout_router,
     admission_router,
     receipts_router,
     reports_router,
     data_requests_router,
-    checkout_sale_router,
     checkout_reservation_router,
     online_booking_router,
     public_router,

@@ -3,10 +3,12 @@
 from collections.abc import Collection
 from dataclasses import replace
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
 import jwt
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import Row, bindparam, case, delete, select, update
+from sqlalchemy.orm import aliased
 
 from gatehouse.auth.errors import TillLockedError
 from gatehouse.auth.models import AuthSession
@@ -21,14 +23,28 @@ from gatehouse.organizations.service import create_member_actor
 AUTH_SESSION_LIFETIME = timedelta(days=30)
 ALGORITHM = "HS256"
 
-SELECT_AUTHENTICATED_MEMBER = (
-    select(Organization, Member, AuthSession)
-    .join(Member, Member.organization_id == Organization.id)
-    .join(AuthSession, AuthSession.member_id == Member.id)
+SignedInMember = aliased(Member)
+# NULL while the device is locked.
+ACTING_MEMBER_ID = case(
+    (AuthSession.till_id.is_(None), AuthSession.member_id), else_=AuthSession.acting_member_id
+)
+SELECT_DEVICE = (
+    select(
+        Member,
+        Organization.role_permission_overrides,
+        AuthSession.organization_id,
+        AuthSession.member_id.label("signed_in_member_id"),
+        AuthSession.till_id,
+        AuthSession.till_location_id,
+    )
+    .select_from(AuthSession)
+    .join(SignedInMember, SignedInMember.id == AuthSession.member_id)
+    .join(Organization, Organization.id == AuthSession.organization_id)
+    .outerjoin(Member, Member.id == ACTING_MEMBER_ID)
     .where(
         AuthSession.id == bindparam("auth_session_id"),
         AuthSession.expires_at > bindparam("now"),
-        Member.active,
+        SignedInMember.active,
     )
 )
 
@@ -48,27 +64,21 @@ def issue_token(transaction: Transaction, member: Member) -> str:
     return jwt.encode(claims, derive_token_key(transaction), ALGORITHM)
 
 
-async def create_till_actor(
-    transaction: Transaction, organization: Organization, auth_session: AuthSession
-) -> Actor:
+def create_till_actor(device: Row[Any], auth_session_id: UUID) -> Actor:
     """Act as the member who unlocked the till, or as nobody while it is locked."""
-    location_id = auth_session.till_location_id
-    assert location_id is not None
     locked_actor = Actor(
-        organization_id=organization.id,
+        organization_id=device.organization_id,
         member_id=None,
         permissions=frozenset(),
-        location_ids=frozenset({location_id}),
-        auth_session_id=auth_session.id,
-        till_id=auth_session.till_id,
+        location_ids=frozenset({device.till_location_id}),
+        auth_session_id=auth_session_id,
+        till_id=device.till_id,
     )
-    if auth_session.acting_member_id is None:
+    member: Member | None = device.Member
+    if member is None or not member.works_at(device.till_location_id):
         return locked_actor
-    member = await transaction.db_session.get_one(Member, auth_session.acting_member_id)
-    if not member.works_at(location_id):
-        return locked_actor
-    permissions = create_member_actor(organization, member).permissions
-    is_delegated = member.id != auth_session.member_id
+    permissions = create_member_actor(device, member).permissions
+    is_delegated = member.id != device.signed_in_member_id
     return replace(
         locked_actor,
         member_id=member.id,
@@ -85,14 +95,14 @@ async def resolve_device(transaction: Transaction, token: str) -> Actor:
         raise UnauthenticatedError() from error
     auth_session_id = UUID(claims["sid"])
     result = await transaction.db_session.execute(
-        SELECT_AUTHENTICATED_MEMBER, {"auth_session_id": auth_session_id, "now": transaction.now}
+        SELECT_DEVICE, {"auth_session_id": auth_session_id, "now": transaction.now}
     )
-    row = result.one_or_none()
-    if row is None:
+    device = result.one_or_none()
+    if device is None:
         raise UnauthenticatedError()
-    if row.AuthSession.till_id:
-        return await create_till_actor(transaction, row.Organization, row.AuthSession)
-    return create_member_actor(row.Organization, row.Member, auth_session_id)
+    if device.till_id:
+        return create_till_actor(device, auth_session_id)
+    return create_member_actor(device, device.Member, auth_session_id)
 
 
 def check_unlocked(actor: Actor) -> None:

@@ -15,11 +15,11 @@ from gatehouse.billing.models import (
     ReceiptKind,
 )
 from gatehouse.billing.schemas import ReceiptLine
-from gatehouse.billing.service import get_full_labels
+from gatehouse.billing.service import build_receipt_lines, get_full_labels
 from gatehouse.core.changes import Entity
 from gatehouse.core.database import generate_id
 from gatehouse.journal.models import JournalEntryKind
-from gatehouse.journal.service import append_journal_entry
+from gatehouse.journal.service import Journal, lock_journal
 from gatehouse.tills.models import CashSession
 
 
@@ -36,6 +36,7 @@ class PaymentBatch:
     receipt_lines: list[ReceiptLine] | None = None
     _is_receipt_new: bool = field(default=False, init=False)
     _succeeded_payments: list[Payment] = field(default_factory=list, init=False)
+    _journals: dict[CashSession | None, Journal] = field(default_factory=dict, init=False)
 
     def create_payment(self, method: PaymentMethod, amount_cents: int, **values: object) -> Payment:
         """Build a pending payment, which `add_payment` then records."""
@@ -80,50 +81,53 @@ class PaymentBatch:
             self._is_receipt_new = True
         return self.receipt_id
 
-    async def close(self) -> None:
-        """Write the receipt and the journal entries. This locks journal heads: call it last."""
+    async def close(self) -> Receipt | None:
+        """Write the journal entries, and return the receipt if the batch issues one.
+
+        This locks journal heads: call it last.
+        """
+        receipt = await self._issue_receipt() if self._is_receipt_new else None
         # A till's journal head is always locked before its location's.
         payments = sorted(self._succeeded_payments, key=lambda row: row.cash_session_id is None)
-        if self._is_receipt_new:
-            await self._issue_receipt()
         for payment in payments:
-            await append_journal_entry(
-                self.ledger.context,
+            journal = await self._lock_journal(
+                self.cash_session if payment.cash_session_id else None
+            )
+            journal.append_entry(
                 JournalEntryKind.PAYMENT if payment.amount_cents > 0 else JournalEntryKind.REFUND,
-                location=self.ledger.location,
-                cash_session=self.cash_session if payment.cash_session_id else None,
                 subject_id=payment.id,
                 amount_cents=payment.amount_cents,
                 method=payment.method,
                 receipt_id=payment.receipt_id,
             )
+        return receipt
+
+    async def _lock_journal(self, cash_session: CashSession | None) -> Journal:
+        if cash_session not in self._journals:
+            self._journals[cash_session] = await lock_journal(
+                self.ledger.context, self.ledger.location, cash_session
+            )
+        return self._journals[cash_session]
 
     def _publish_change(self, payment: Payment) -> None:
         self.ledger.context.publish_change(Entity.PAYMENT, payment.id, payment.location_id)
 
-    async def _issue_receipt(self) -> None:
+    async def _issue_receipt(self) -> Receipt:
         ledger, context = self.ledger, self.ledger.context
         receipt_id = self.reserve_receipt_id()
         lines = self.receipt_lines
         if lines is None:
-            labels = await get_full_labels(context, ledger.lines)
-            lines = [
-                ReceiptLine.from_record(line, label=labels[line.id])
-                for line in ledger.lines
-                if line.qty or line.total_cents
-            ]
-        entry = await append_journal_entry(
-            context,
+            lines = build_receipt_lines(ledger.lines, await get_full_labels(context, ledger.lines))
+        journal = await self._lock_journal(self.cash_session)
+        entry = journal.append_entry(
             JournalEntryKind.RECEIPT,
-            location=ledger.location,
-            cash_session=self.cash_session,
             subject_id=receipt_id,
             amount_cents=sum(line.total_cents for line in lines),
             issues_receipt=True,
             receipt_kind=self.receipt_kind,
             target_id=self.target_id,
         )
-        context.add_record(
+        return context.add_record(
             Receipt(
                 id=receipt_id,
                 location_id=ledger.location.id,

@@ -1,16 +1,22 @@
 """Reads lines and payments."""
 
 from collections import Counter
-from collections.abc import Collection
+from collections.abc import Collection, Iterable, Mapping
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import any_, bindparam, exists, select
 
 from gatehouse.billing.ledger import Ledger
 from gatehouse.billing.models import Allocation, Line, Payment, PaymentStatus
-from gatehouse.billing.schemas import PaymentResponse
+from gatehouse.billing.schemas import PaymentResponse, ReceiptLine
 from gatehouse.catalog.models import Activity, TicketType
 from gatehouse.core.context import Context
+
+SELECT_ACTIVITY_NAMES = (
+    select(TicketType.id, Activity.name)
+    .join(Activity, Activity.id == TicketType.activity_id)
+    .where(TicketType.id == any_(bindparam("ticket_type_ids")))
+)
 
 
 async def get_full_labels(context: Context, lines: Collection[Line]) -> dict[UUID, str]:
@@ -18,12 +24,18 @@ async def get_full_labels(context: Context, lines: Collection[Line]) -> dict[UUI
     prefixes: dict[UUID | None, str] = {}
     if ticket_type_ids := {line.ticket_type_id for line in lines if line.ticket_type_id}:
         rows = await context.db_session.execute(
-            select(TicketType.id, Activity.name)
-            .join(Activity, Activity.id == TicketType.activity_id)
-            .where(TicketType.id.in_(ticket_type_ids))
+            SELECT_ACTIVITY_NAMES, {"ticket_type_ids": list(ticket_type_ids)}
         )
         prefixes = {ticket_type_id: f"{name} – " for ticket_type_id, name in rows}
     return {line.id: prefixes.get(line.ticket_type_id, "") + line.label for line in lines}
+
+
+def build_receipt_lines(lines: Iterable[Line], labels: Mapping[UUID, str]) -> list[ReceiptLine]:
+    return [
+        ReceiptLine.from_record(line, label=labels[line.id])
+        for line in lines
+        if line.qty or line.total_cents
+    ]
 
 
 def describe_payments(payments: Collection[Payment]) -> list[PaymentResponse]:

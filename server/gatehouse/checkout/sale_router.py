@@ -19,8 +19,7 @@ SellerContext = Annotated[Context, require_permission(Permission.SALE_CREATE)]
 @router.post("/sales", status_code=201)
 async def create_sale(body: SaleCreate, context: SellerContext) -> SaleDetail:
     """The sale is open until its payments cover it."""
-    sale = await selling.create_sale(context, body)
-    return await get_sale_detail(context, sale.id)
+    return await selling.create_sale(context, body)
 
 
 @router.post("/sales/{sale_id}/cancel")

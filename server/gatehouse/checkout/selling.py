@@ -6,6 +6,7 @@ from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry
 from gatehouse.billing.models import ReceiptKind
 from gatehouse.billing.refunds import reverse_payment
+from gatehouse.billing.service import build_receipt_lines
 from gatehouse.billing.tenders import add_tender, check_no_pending_payment
 from gatehouse.checkout.adjustments import complete_adjustment
 from gatehouse.checkout.targets import SaleTarget
@@ -21,9 +22,10 @@ from gatehouse.organizations.service import get_location
 from gatehouse.reservations.booking import reserve_capacity
 from gatehouse.sales.building import build_sale
 from gatehouse.sales.errors import TotalChangedError
-from gatehouse.sales.models import Sale, SaleStatus
+from gatehouse.sales.models import SaleStatus
+from gatehouse.sales.new_sale import describe_new_sale, prepare_new_sale
 from gatehouse.sales.pricing import price_basket
-from gatehouse.sales.schemas import SaleCancel, SaleCreate
+from gatehouse.sales.schemas import SaleCancel, SaleCreate, SaleDetail
 from gatehouse.tills.cash_sessions import (
     lock_open_cash_session,
     lock_payment_cash_session,
@@ -39,19 +41,25 @@ def check_sale_permissions(context: Context, request: SaleCreate) -> None:
         context.actor.check_permission(Permission.PAYMENT_TAKE)
 
 
-async def create_sale(context: Context, request: SaleCreate) -> Sale:
+async def create_sale(context: Context, request: SaleCreate) -> SaleDetail:
+    """Reads come first, because other sales wait from the first product or slot lock on."""
     check_sale_permissions(context, request)
     cash_session = await lock_open_cash_session(context, request.till_id)
     location = await get_location(context, cash_session.location_id)
+    customer = None
     if request.customer_id:
-        await context.get_record(Customer, request.customer_id)
-    aggregate = await build_sale(
-        context,
-        location,
-        await price_basket(context, location, request),
-        till_id=request.till_id,
-        customer_id=request.customer_id,
-    )
+        customer = await context.get_record(Customer, request.customer_id)
+    priced_lines = await price_basket(context, location, request)
+    # Without autoflush, each row is inserted once, after the tenders have changed it.
+    with context.db_session.no_autoflush:
+        aggregate = await build_sale(
+            context,
+            location,
+            priced_lines,
+            till_id=request.till_id,
+            customer_id=request.customer_id,
+        )
+        new_sale = await prepare_new_sale(aggregate, priced_lines, customer)
     sale = aggregate.sale
     if request.expected_total_cents not in (None, sale.total_cents):
         raise TotalChangedError(
@@ -71,6 +79,7 @@ async def create_sale(context: Context, request: SaleCreate) -> Sale:
         await lock_gift_cards(context, GiftCard.code.in_(codes))
     target = SaleTarget.from_aggregate(aggregate)
     batch = target.create_batch(cash_session)
+    batch.receipt_lines = build_receipt_lines(aggregate.ledger.lines, new_sale.labels)
     for tender in request.payments:
         await target.settle(await add_tender(batch, tender))
     await aggregate.update_status()
@@ -83,8 +92,8 @@ async def create_sale(context: Context, request: SaleCreate) -> Sale:
             reservation.reservation.participant_count,
             override_capacity=request.override_capacity,
         )
-    await batch.close()
-    return sale
+    receipt = await batch.close()
+    return await describe_new_sale(new_sale, receipt)
 
 
 async def cancel_sale(context: Context, sale_id: UUID, request: SaleCancel) -> None:

@@ -1,22 +1,42 @@
 """What a use case runs in: one database transaction, and the actor that it acts for."""
 
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
 from dataclasses import dataclass, field
 from datetime import datetime
+from functools import cache
 from typing import Self, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from gatehouse.core.changes import Change, Entity
-from gatehouse.core.database import LocationRecord, OrganizationRecord
+from gatehouse.core.database import LocationRecord, OrganizationRecord, add_row_lock
 from gatehouse.core.errors import LocationDeniedError, NotFoundError, PermissionDeniedError
 from gatehouse.core.permissions import Permission
 from gatehouse.core.services import Services
 from gatehouse.core.settings import Settings
 
 RecordT = TypeVar("RecordT", bound=OrganizationRecord)
+
+
+@cache
+def select_by_id(model: type[RecordT], *, lock: bool) -> Select[tuple[RecordT]]:
+    """Cached, because building a statement costs more than PostgreSQL takes to run this one."""
+    statement = select(model).where(
+        model.organization_id == bindparam("organization_id"), model.id == bindparam("id")
+    )
+    return add_row_lock(statement) if lock else statement
+
+
+@cache
+def select_by_ids(model: type[RecordT]) -> Select[tuple[RecordT]]:
+    return (
+        select(model)
+        .where(model.organization_id == bindparam("organization_id"))
+        .where(model.id == any_(bindparam("ids")))
+        .order_by(model.id)
+    )
 
 
 @dataclass(frozen=True)
@@ -98,17 +118,30 @@ class Context(Transaction):
         self, model: type[RecordT], record_id: UUID, *, lock: bool = False
     ) -> RecordT:
         """Load a record that the actor may reach. Another organization's record is not found."""
-        statement = self.select_records(model).where(model.id == record_id)
-        if lock:
-            # FOR NO KEY UPDATE does not block the foreign key checks of other transactions.
-            statement = statement.with_for_update(key_share=True)
-            statement = statement.execution_options(populate_existing=True)
-        record = await self.db_session.scalar(statement)
+        record: RecordT | None = await self.db_session.scalar(
+            select_by_id(model, lock=lock),
+            {"organization_id": self.actor.organization_id, "id": record_id},
+        )
         if record is None:
             raise NotFoundError(entity=model.__name__, id=record_id)
         if isinstance(record, LocationRecord):
             self.actor.check_location(record.location_id)
         return record
+
+    async def get_records(
+        self, model: type[RecordT], record_ids: Collection[UUID]
+    ) -> dict[UUID, RecordT]:
+        """Load the organization's records, by ascending id. The caller checks their location."""
+        if not record_ids:
+            return {}
+        rows = await self.db_session.scalars(
+            select_by_ids(model),
+            {"organization_id": self.actor.organization_id, "ids": list(record_ids)},
+        )
+        records = {record.id: record for record in rows}
+        if missing_ids := set(record_ids) - records.keys():
+            raise NotFoundError(entity=model.__name__, id=min(missing_ids))
+        return records
 
     def add_record(self, record: RecordT) -> RecordT:
         record.organization_id = self.actor.organization_id

@@ -4,8 +4,11 @@ from collections.abc import Mapping
 from uuid import UUID
 
 from gatehouse.core.changes import Entity
-from gatehouse.core.context import Context
+from gatehouse.core.context import Context, select_by_ids
+from gatehouse.core.database import add_row_lock
 from gatehouse.inventory.models import MovementKind, Product, StockMovement
+
+LOCK_TRACKED_PRODUCTS = add_row_lock(select_by_ids(Product).where(Product.tracks_stock))
 
 
 async def move_stock(
@@ -23,11 +26,8 @@ async def move_stock(
     if not quantities:
         return []
     products = await context.db_session.scalars(
-        context.select_records(Product)
-        .where(Product.id.in_(quantities), Product.tracks_stock)
-        .order_by(Product.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
+        LOCK_TRACKED_PRODUCTS,
+        {"organization_id": context.actor.organization_id, "ids": list(quantities)},
     )
     movements = []
     for product in products:

@@ -1,9 +1,17 @@
+from typing import Any, Protocol
 from uuid import UUID
 
 from gatehouse.core.context import Actor, Context, Transaction
 from gatehouse.core.permissions import Role, resolve_permissions
 from gatehouse.organizations.models import Location, Member, Organization
 from gatehouse.organizations.schemas import OrganizationCreate
+
+
+class RolePermissions(Protocol):
+    """An `Organization`, or a row that holds this column of it."""
+
+    @property
+    def role_permission_overrides(self) -> dict[str, Any]: ...
 
 
 async def create_organization(transaction: Transaction, request: OrganizationCreate) -> Member:
@@ -32,11 +40,11 @@ async def get_location(context: Context, location_id: UUID) -> Location:
 
 
 def create_member_actor(
-    organization: Organization, member: Member, auth_session_id: UUID | None = None
+    organization: RolePermissions, member: Member, auth_session_id: UUID | None = None
 ) -> Actor:
     role_overrides = organization.role_permission_overrides.get(member.role, {})
     return Actor(
-        organization_id=organization.id,
+        organization_id=member.organization_id,
         member_id=member.id,
         permissions=resolve_permissions(member.role, role_overrides, member.permission_overrides),
         location_ids=None if member.role is Role.OWNER else frozenset(member.location_ids),

@@ -11,7 +11,7 @@ from gatehouse.billing.models import Bill, Line, LineKind
 from gatehouse.catalog.models import TicketType
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
-from gatehouse.core.errors import InvalidFieldError, NotFoundError
+from gatehouse.core.errors import InvalidFieldError
 from gatehouse.reservations.errors import ReservationStatusError
 from gatehouse.reservations.models import Reservation, ReservationStatus
 from gatehouse.scheduling.models import Slot
@@ -87,15 +87,7 @@ class ReservationAggregate:
 
     async def _get_ticket_types(self, quantities: Mapping[UUID, int]) -> list[TicketType]:
         ticket_type_ids = {ticket_type_id for ticket_type_id, qty in quantities.items() if qty}
-        ticket_types = list(
-            await self.context.db_session.scalars(
-                self.context.select_records(TicketType)
-                .where(TicketType.id.in_(ticket_type_ids))
-                .order_by(TicketType.id)
-            )
-        )
-        if missing_ids := ticket_type_ids - {ticket_type.id for ticket_type in ticket_types}:
-            raise NotFoundError(entity=TicketType.__name__, id=min(missing_ids))
+        ticket_types = list((await self.context.get_records(TicketType, ticket_type_ids)).values())
         for ticket_type in ticket_types:
             if ticket_type.activity_id != self.slot.activity_id:
                 raise InvalidFieldError(

@@ -3,13 +3,12 @@
 from collections.abc import Mapping
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import bindparam, exists, select
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.billing.ledger import Ledger, create_ledger
 from gatehouse.core.codes import REFERENCE_LENGTH, generate_code
 from gatehouse.core.context import Context
-from gatehouse.core.database import generate_id
 from gatehouse.core.permissions import Permission
 from gatehouse.customers.models import Customer
 from gatehouse.organizations.service import get_location
@@ -17,30 +16,29 @@ from gatehouse.reservations.aggregate import ReservationAggregate
 from gatehouse.reservations.holds import release_slot_holds
 from gatehouse.reservations.mail import schedule_tickets_mail
 from gatehouse.reservations.models import Reservation, ReservationSource, ReservationStatus
-from gatehouse.reservations.queries import get_reservation_detail
+from gatehouse.reservations.queries import describe_new_reservation
 from gatehouse.reservations.schemas import ReservationCreate, ReservationDetail, sum_quantities
 from gatehouse.scheduling.capacity import change_booked_count
 from gatehouse.scheduling.models import Slot
 
+SELECT_IS_REFERENCE_USED = select(
+    exists().where(
+        Reservation.organization_id == bindparam("organization_id"),
+        Reservation.ref == bindparam("ref"),
+    )
+)
 
-async def insert_reservation(context: Context, **values: object) -> Reservation:
-    """Insert the row, drawing references until one is unused in the organization."""
+
+async def generate_reference(context: Context) -> str:
+    """Draw references until one is unused in the organization.
+
+    Two uncommitted bookings draw the same one once in 244 million; a constraint refuses the second.
+    """
     while True:
-        reservation = await context.db_session.scalar(
-            insert(Reservation)
-            .values(
-                id=generate_id(),
-                organization_id=context.actor.organization_id,
-                ref=generate_code(REFERENCE_LENGTH),
-                version=1,
-                created_at=context.now,
-                **values,
-            )
-            .on_conflict_do_nothing()
-            .returning(Reservation)
-        )
-        if reservation is not None:
-            return reservation
+        reference = generate_code(REFERENCE_LENGTH)
+        parameters = {"organization_id": context.actor.organization_id, "ref": reference}
+        if not await context.db_session.scalar(SELECT_IS_REFERENCE_USED, parameters):
+            return reference
 
 
 async def build_reservation(
@@ -55,10 +53,10 @@ async def build_reservation(
 ) -> ReservationAggregate:
     """Write a reservation on a new bill of `ledger`. The caller must then `reserve_capacity`."""
     context = ledger.context
-    # Without autoflush, the bill is inserted once, with its final total.
+    # Without autoflush, each row is inserted once, with its final values.
     with context.db_session.no_autoflush:
-        reservation = await insert_reservation(
-            context,
+        reservation = Reservation(
+            ref=await generate_reference(context),
             location_id=slot.location_id,
             slot_id=slot.id,
             starts_at=slot.starts_at,
@@ -68,7 +66,10 @@ async def build_reservation(
             status=status,
             source=source,
             note=note,
+            version=1,
+            created_at=context.now,
         )
+        context.add_record(reservation)
         aggregate = ReservationAggregate(context, reservation, slot, ledger, tickets=[])
         await aggregate.set_quantities(quantities)
     aggregate.record_event(AuditAction.RESERVATION_CREATED, source=source)
@@ -96,7 +97,7 @@ async def reserve_capacity(
 
 
 async def build_staff_reservation(
-    context: Context, request: ReservationCreate
+    context: Context, request: ReservationCreate, customer: Customer
 ) -> ReservationAggregate:
     """Write a reservation, with its tickets unless it awaits a quote.
 
@@ -105,7 +106,6 @@ async def build_staff_reservation(
     if request.awaits_quote:
         context.actor.check_permission(Permission.DOCUMENT_MANAGE)
     slot = await context.get_record(Slot, request.slot_id)
-    customer = await context.get_record(Customer, request.customer_id)
     aggregate = await build_reservation(
         create_ledger(context, await get_location(context, slot.location_id)),
         slot,
@@ -123,9 +123,10 @@ async def build_staff_reservation(
 async def create_staff_reservation(
     context: Context, request: ReservationCreate
 ) -> ReservationDetail:
-    aggregate = await build_staff_reservation(context, request)
-    # Read before the slot is locked, so that other bookings of this slot wait less.
-    detail = await get_reservation_detail(context, aggregate.reservation.id)
+    customer = await context.get_record(Customer, request.customer_id)
+    aggregate = await build_staff_reservation(context, request, customer)
+    # Built before the slot is locked, so that other bookings of this slot wait less.
+    detail = await describe_new_reservation(aggregate, customer)
     await reserve_capacity(
         aggregate, detail.participant_count, override_capacity=request.override_capacity
     )

@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ColumnElement, ScalarSelect, func, select
+from sqlalchemy import BigInteger, ColumnElement, ScalarSelect, bindparam, exists, func, literal_column, select
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.billing.batch import PaymentBatch
@@ -24,8 +24,15 @@ HOLD_DURATION = timedelta(minutes=30)
 RELEASE_HOLDS_JOB = "reservations.release_holds"
 
 
-def match_overdue_hold(now: datetime) -> ColumnElement[bool]:
-    return (Reservation.status == ReservationStatus.PENDING) & (Reservation.hold_expires_at <= now)
+def match_overdue_hold(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
+    # With a bound parameter, a prepared statement's generic plan could not use the partial index.
+    is_pending = Reservation.status == literal_column(f"'{ReservationStatus.PENDING}'")
+    return is_pending & (Reservation.hold_expires_at <= now)
+
+
+SELECT_HAS_OVERDUE_HOLD = select(
+    exists().where(Reservation.slot_id == bindparam("slot_id"), match_overdue_hold(bindparam("now")))
+)
 
 
 def select_overdue_count(now: datetime) -> ScalarSelect[int]:
@@ -115,8 +122,10 @@ async def release_slot_holds(
     context: Context, slot_id: UUID, *, except_id: UUID | None = None
 ) -> None:
     """Locks no other slot, so a caller that works through slots by ascending id stays in order."""
-    scope = (Reservation.slot_id == slot_id) & (Reservation.id != except_id)
-    await release_overdue_holds(context, scope)
+    parameters = {"slot_id": slot_id, "now": context.now}
+    if await context.db_session.scalar(SELECT_HAS_OVERDUE_HOLD, parameters):
+        scope = (Reservation.slot_id == slot_id) & (Reservation.id != except_id)
+        await release_overdue_holds(context, scope)
 
 
 async def run_release_job(context: Context, payload: dict[str, Any]) -> None:

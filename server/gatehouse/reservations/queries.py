@@ -3,14 +3,15 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import timedelta
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Row, Select, select, tuple_
+from sqlalchemy import ColumnElement, Row, Select, bindparam, select, tuple_
 
 from gatehouse.audit.models import AuditEntry
 from gatehouse.billing.models import Bill, Line
+from gatehouse.billing.schemas import PaymentResponse
 from gatehouse.billing.service import list_bill_payments
 from gatehouse.catalog.models import Activity
 from gatehouse.core.clock import get_start_of_day, to_business_date
@@ -24,7 +25,7 @@ from gatehouse.customers.models import Customer
 from gatehouse.customers.service import match_customer
 from gatehouse.organizations.models import Member
 from gatehouse.organizations.service import get_location
-from gatehouse.reservations.aggregate import list_reservation_tickets
+from gatehouse.reservations.aggregate import ReservationAggregate, list_reservation_tickets
 from gatehouse.reservations.models import Reservation
 from gatehouse.reservations.schemas import (
     HistoryEntry,
@@ -35,10 +36,28 @@ from gatehouse.reservations.schemas import (
     ReservationSummary,
 )
 from gatehouse.scheduling.models import Slot
+from gatehouse.tickets.models import Ticket
 from gatehouse.tickets.schemas import TicketResponse
 
 CURSOR_ADAPTER = TypeAdapter(tuple[Instant, UUID])
 SORT_KEY = tuple_(Reservation.starts_at, Reservation.id)
+SELECT_HISTORY = (
+    select(AuditEntry, Member.display_name)
+    .outerjoin(Member, Member.id == AuditEntry.member_id)
+    .where(AuditEntry.organization_id == bindparam("organization_id"))
+    .where(AuditEntry.subject_id == bindparam("subject_id"))
+    .order_by(AuditEntry.created_at.desc(), AuditEntry.id.desc())
+)
+
+
+class ReservationRow(NamedTuple):
+    """The columns of `select_reservation_rows`."""
+
+    reservation: Reservation
+    bill: Bill
+    slot: Slot
+    customer: Customer | None
+    activity_name: str
 
 
 def select_reservation_rows(context: Context) -> Select[Any]:
@@ -63,12 +82,12 @@ async def get_lines_by_bill(context: Context, rows: Sequence[Row[Any]]) -> dict[
     return lines_by_bill
 
 
-def build_summary(context: Context, row: Row[Any], lines: list[Line]) -> ReservationSummary:
+def build_summary(context: Context, row: ReservationRow, lines: list[Line]) -> ReservationSummary:
     filter_amount = context.actor.filter_amount
     return ReservationSummary.from_record(
-        row.Reservation,
-        slot=ReservationSlot.from_record(row.Slot, activity_name=row.activity_name),
-        customer_name=row.Customer.name if row.Customer else None,
+        row.reservation,
+        slot=ReservationSlot.from_record(row.slot, activity_name=row.activity_name),
+        customer_name=row.customer.name if row.customer else None,
         lines=[
             ReservationLine.from_record(
                 line,
@@ -79,9 +98,9 @@ def build_summary(context: Context, row: Row[Any], lines: list[Line]) -> Reserva
             for line in lines
             if line.qty > 0
         ],
-        total_cents=filter_amount(row.Bill.total_cents),
-        paid_cents=filter_amount(row.Bill.paid_cents),
-        balance_cents=filter_amount(row.Bill.balance_cents),
+        total_cents=filter_amount(row.bill.total_cents),
+        paid_cents=filter_amount(row.bill.paid_cents),
+        balance_cents=filter_amount(row.bill.balance_cents),
     )
 
 
@@ -149,18 +168,16 @@ async def list_reservations(context: Context, query: ReservationQuery) -> Page[R
         if missing_count := query.limit + 1 - len(rows):
             rows.extend(await context.db_session.execute(part.limit(missing_count)))
     lines_by_bill = await get_lines_by_bill(context, rows)
-    items = [build_summary(context, row, lines_by_bill[row.Bill.id]) for row in rows]
+    items = [
+        build_summary(context, ReservationRow(*row), lines_by_bill[row.Bill.id]) for row in rows
+    ]
     return create_page(items, query.limit, lambda item: (item.slot.starts_at, item.id))
 
 
 async def list_history(context: Context, subject_id: UUID) -> list[HistoryEntry]:
     can_view_amounts = context.actor.has_permission(Permission.AMOUNT_VIEW)
     rows = await context.db_session.execute(
-        select(AuditEntry, Member.display_name)
-        .outerjoin(Member, Member.id == AuditEntry.member_id)
-        .where(AuditEntry.organization_id == context.actor.organization_id)
-        .where(AuditEntry.subject_id == subject_id)
-        .order_by(AuditEntry.created_at.desc(), AuditEntry.id.desc())
+        SELECT_HISTORY, {"organization_id": context.actor.organization_id, "subject_id": subject_id}
     )
     return [
         HistoryEntry.from_record(
@@ -176,6 +193,35 @@ async def list_history(context: Context, subject_id: UUID) -> list[HistoryEntry]
     ]
 
 
+async def build_detail(
+    context: Context,
+    row: ReservationRow,
+    lines: list[Line],
+    tickets: list[Ticket],
+    payments: list[PaymentResponse],
+) -> ReservationDetail:
+    labels = {line.id: line.label for line in lines}
+    return ReservationDetail.from_record(
+        build_summary(context, row, lines),
+        customer=row.customer if context.actor.has_permission(Permission.CUSTOMER_VIEW) else None,
+        tickets=[
+            TicketResponse.from_record(ticket, label=labels[ticket.line_id]) for ticket in tickets
+        ],
+        payments=payments,
+        history=await list_history(context, row.reservation.id),
+    )
+
+
+async def describe_new_reservation(
+    aggregate: ReservationAggregate, customer: Customer
+) -> ReservationDetail:
+    """Give what `get_reservation_detail` would, without reading back the rows just written."""
+    context, slot = aggregate.context, aggregate.slot
+    activity = await context.get_record(Activity, slot.activity_id)
+    row = ReservationRow(aggregate.reservation, aggregate.bill, slot, customer, activity.name)
+    return await build_detail(context, row, aggregate.lines, aggregate.tickets, payments=[])
+
+
 async def get_reservation_detail(context: Context, reservation_id: UUID) -> ReservationDetail:
     result = await context.db_session.execute(
         select_reservation_rows(context).where(Reservation.id == reservation_id)
@@ -185,16 +231,11 @@ async def get_reservation_detail(context: Context, reservation_id: UUID) -> Rese
         raise NotFoundError(entity=Reservation.__name__, id=reservation_id)
     context.actor.check_location(row.Reservation.location_id)
 
-    lines = (await get_lines_by_bill(context, [row]))[row.Bill.id]
-    labels = {line.id: line.label for line in lines}
     can_view_amounts = context.actor.has_permission(Permission.AMOUNT_VIEW)
-    return ReservationDetail.from_record(
-        build_summary(context, row, lines),
-        customer=row.Customer if context.actor.has_permission(Permission.CUSTOMER_VIEW) else None,
-        tickets=[
-            TicketResponse.from_record(ticket, label=labels[ticket.line_id])
-            for ticket in await list_reservation_tickets(context, reservation_id)
-        ],
+    return await build_detail(
+        context,
+        ReservationRow(*row),
+        lines=(await get_lines_by_bill(context, [row]))[row.Bill.id],
+        tickets=await list_reservation_tickets(context, reservation_id),
         payments=await list_bill_payments(context, row.Bill.id) if can_view_amounts else [],
-        history=await list_history(context, reservation_id),
     )

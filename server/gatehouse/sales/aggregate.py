@@ -1,7 +1,7 @@
 """A sale together with the rows that change with it, from open to paid, cancelled or expired."""
 
 from collections import Counter
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -22,6 +22,7 @@ from gatehouse.reservations.holds import HOLD_DURATION
 from gatehouse.reservations.models import Reservation, ReservationStatus
 from gatehouse.sales.errors import SaleStatusError
 from gatehouse.sales.models import Sale, SaleStatus
+from gatehouse.tickets.models import Ticket
 from gatehouse.tickets.service import reconcile_tickets
 
 EXPIRE_SALE_JOB = "sales.expire_sale"
@@ -33,6 +34,8 @@ class SaleAggregate:
     sale: Sale
     ledger: Ledger
     reservations: list[ReservationAggregate]
+    # The tickets of `own_lines`, if the sale became paid in this transaction.
+    issued_tickets: list[Ticket] = field(default_factory=list)
 
     @property
     def status(self) -> SaleStatus:
@@ -101,7 +104,7 @@ class SaleAggregate:
             elif line.kind is LineKind.GIFT_CARD:
                 await issue_gift_card(context, ledger.location, line.total_cents, line_id=line.id)
             else:
-                reconcile_tickets(context, line, [], valid_date=ledger.business_date)
+                reconcile_tickets(context, line, self.issued_tickets, valid_date=sale.business_date)
         if stock_changes:
             await move_stock(context, MovementKind.SALE, stock_changes, sale_id=sale.id)
 

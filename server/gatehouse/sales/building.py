@@ -27,7 +27,7 @@ def add_discount(ledger: Ledger, line: Line, priced_line: PricedLine) -> None:
 def add_own_line(ledger: Ledger, bill: Bill, priced_line: PricedLine) -> None:
     line = Line(
         kind=priced_line.kind,
-        product_id=priced_line.product_id,
+        product_id=priced_line.product.id if priced_line.product else None,
         ticket_type_id=priced_line.ticket_type_id,
         label=priced_line.label,
         qty=priced_line.qty,

@@ -13,7 +13,7 @@ from gatehouse.catalog.models import Activity, Admission, TicketType
 from gatehouse.core.clock import to_business_date
 from gatehouse.core.context import Context
 from gatehouse.core.database import LocationRecord
-from gatehouse.core.errors import InvalidFieldError, NotFoundError
+from gatehouse.core.errors import InvalidFieldError
 from gatehouse.core.localization import Localizer
 from gatehouse.core.schemas import MAX_AMOUNT_CENTS
 from gatehouse.inventory.models import Product
@@ -40,7 +40,7 @@ class PricedLine:
     qty: int
     unit_cents: int
     vat_rate: Decimal
-    product_id: UUID | None = None
+    product: Product | None = None
     ticket_type_id: UUID | None = None
     activity: Activity | None = None
     slot: Slot | None = None
@@ -55,15 +55,7 @@ class PricedLine:
 async def get_records(
     context: Context, location: Location, model: type[RecordT], ids: Collection[UUID | None]
 ) -> dict[UUID, RecordT]:
-    record_ids = {record_id for record_id in ids if record_id}
-    if not record_ids:
-        return {}
-    rows = await context.db_session.scalars(
-        context.select_records(model).where(model.id.in_(record_ids))
-    )
-    records = {record.id: record for record in rows}
-    if missing_ids := record_ids - records.keys():
-        raise NotFoundError(entity=model.__name__, id=min(missing_ids))
+    records = await context.get_records(model, {record_id for record_id in ids if record_id})
     for record in records.values():
         if record.location_id != location.id:
             raise InvalidFieldError(
@@ -78,7 +70,7 @@ async def get_records(
 
 def price_product(product: Product, qty: int) -> PricedLine:
     return PricedLine(
-        LineKind.GOODS, product.name, qty, product.price_cents, product.vat_rate, product.id
+        LineKind.GOODS, product.name, qty, product.price_cents, product.vat_rate, product
     )
 
 
@@ -112,7 +104,10 @@ async def price_lines(
     activities = await get_records(
         context, location, Activity, [row.activity_id for row in ticket_types.values()]
     )
-    localizer = Localizer((await get_organization(context)).language)
+    gift_card_label = ""
+    if any(row.gift_card_amount_cents for row in inputs):
+        localizer = Localizer((await get_organization(context)).language)
+        gift_card_label = localizer.translate_text("sales.gift_card_label")
     lines = []
     for row in inputs:
         if row.product_id:
@@ -122,11 +117,10 @@ async def price_lines(
             slot = slots[row.slot_id] if row.slot_id else None
             activity = activities[ticket_type.activity_id]
             lines.append(price_ticket(ticket_type, activity, slot, row.qty))
-        elif row.gift_card_amount_cents:
-            label = localizer.translate_text("sales.gift_card_label")
+        elif amount_cents := row.gift_card_amount_cents:
             # VAT is due when the card is spent, not when it is sold.
             lines.append(
-                PricedLine(LineKind.GIFT_CARD, label, 1, row.gift_card_amount_cents, Decimal(0))
+                PricedLine(LineKind.GIFT_CARD, gift_card_label, 1, amount_cents, Decimal(0))
             )
     return lines
 

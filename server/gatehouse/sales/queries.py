@@ -1,8 +1,9 @@
 """Reads sales for lists and details."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from typing import Any
+from operator import attrgetter
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -32,6 +33,16 @@ from gatehouse.tickets.schemas import TicketResponse
 from gatehouse.tills.models import Till
 
 CURSOR_ADAPTER = TypeAdapter(tuple[Instant, UUID])
+
+
+class SaleRow(NamedTuple):
+    """The columns of `select_sale_rows`."""
+
+    sale: Sale
+    customer: Customer | None
+    till_name: str | None
+    member_name: str | None
+    receipt_number: int | None
 
 
 @dataclass
@@ -75,8 +86,8 @@ async def load_billing_rows(context: Context, rows: Sequence[Row[Any]]) -> Billi
     return BillingRows(bills.all(), line_list, labels, payments.all())
 
 
-def build_summary(context: Context, row: Row[Any], billing_rows: BillingRows) -> SaleSummary:
-    sale: Sale = row.Sale
+def build_summary(context: Context, row: SaleRow, billing_rows: BillingRows) -> SaleSummary:
+    sale = row.sale
     bill_ids = set(sale.bill_ids)
     bills = [bill for bill in billing_rows.bills if bill.id in bill_ids]
     payments = [
@@ -98,7 +109,7 @@ def build_summary(context: Context, row: Row[Any], billing_rows: BillingRows) ->
         sale,
         till_name=row.till_name,
         member_name=row.member_name,
-        customer_name=row.Customer.name if row.Customer else None,
+        customer_name=row.customer.name if row.customer else None,
         receipt_number=row.receipt_number,
         status=SaleStatus.REFUNDED if is_refunded else status,
         paid_cents=paid_cents,
@@ -124,7 +135,7 @@ async def list_sales(context: Context, query: SaleQuery) -> Page[SaleSummary]:
     )
     rows = result.all()
     billing_rows = await load_billing_rows(context, rows)
-    items = [build_summary(context, row, billing_rows) for row in rows]
+    items = [build_summary(context, SaleRow(*row), billing_rows) for row in rows]
     return create_page(items, query.limit, lambda item: (item.created_at, item.id))
 
 
@@ -134,12 +145,36 @@ async def list_sale_reservations(context: Context, sale_id: UUID) -> list[SaleRe
         .join(Slot, Slot.id == Reservation.slot_id)
         .join(Activity, Activity.id == Slot.activity_id)
         .where(Reservation.sale_id == sale_id)
-        .order_by(Reservation.starts_at, Reservation.id)
     )
     return [
         SaleReservation.from_record(reservation, business_date=business_date, activity_name=name)
         for reservation, business_date, name in rows
     ]
+
+
+async def build_detail(
+    context: Context,
+    row: SaleRow,
+    billing_rows: BillingRows,
+    *,
+    tickets: Iterable[Ticket],
+    reservations: Iterable[SaleReservation],
+    products: Iterable[Product],
+) -> SaleDetail:
+    return SaleDetail.from_record(
+        build_summary(context, row, billing_rows),
+        customer=row.customer if context.actor.has_permission(Permission.CUSTOMER_VIEW) else None,
+        payments=describe_payments(billing_rows.payments),
+        tickets=[
+            TicketResponse.from_record(ticket, label=billing_rows.labels[ticket.line_id])
+            for ticket in sorted(tickets, key=attrgetter("line_id", "id"))
+        ],
+        gift_cards=await list_sold_gift_cards(context, billing_rows.lines),
+        reservations=sorted(reservations, key=attrgetter("starts_at", "id")),
+        negative_stock_products=[
+            product for product in sorted(products, key=attrgetter("id")) if product.stock_qty < 0
+        ],
+    )
 
 
 async def get_sale_detail(context: Context, sale_id: UUID) -> SaleDetail:
@@ -151,20 +186,13 @@ async def get_sale_detail(context: Context, sale_id: UUID) -> SaleDetail:
     context.actor.check_location(row.Sale.location_id)
 
     billing_rows = await load_billing_rows(context, [row])
-    labels = billing_rows.labels
-    tickets = await db_session.scalars(
-        select(Ticket).where(Ticket.line_id.in_(labels)).order_by(Ticket.line_id, Ticket.id)
-    )
-    product_ids = [line.product_id for line in billing_rows.lines if line.product_id]
-    negative_stock_products = await db_session.scalars(
-        select(Product).where(Product.id.in_(product_ids), Product.stock_qty < 0)
-    )
-    return SaleDetail.from_record(
-        build_summary(context, row, billing_rows),
-        customer=row.Customer if context.actor.has_permission(Permission.CUSTOMER_VIEW) else None,
-        payments=describe_payments(billing_rows.payments),
-        tickets=[TicketResponse.from_record(row, label=labels[row.line_id]) for row in tickets],
-        gift_cards=await list_sold_gift_cards(context, billing_rows.lines),
+    line_ids = [line.id for line in billing_rows.lines]
+    product_ids = {line.product_id for line in billing_rows.lines if line.product_id}
+    return await build_detail(
+        context,
+        SaleRow(*row),
+        billing_rows,
+        tickets=await db_session.scalars(select(Ticket).where(Ticket.line_id.in_(line_ids))),
         reservations=await list_sale_reservations(context, sale_id),
-        negative_stock_products=negative_stock_products.all(),
+        products=(await context.get_records(Product, product_ids)).values(),
     )

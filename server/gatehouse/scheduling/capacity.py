@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select, update
+from sqlalchemy import BigInteger, Boolean, bindparam, exists, select, update
 
 from gatehouse.catalog.models import Activity
 from gatehouse.core.changes import Entity
@@ -11,6 +11,19 @@ from gatehouse.scheduling.errors import CapacityExceededError, SlotClosedError
 from gatehouse.scheduling.models import Slot, SlotStatus
 
 IS_ARCHIVED = exists().where(Activity.id == Slot.activity_id, Activity.archived)
+DELTA = bindparam("delta", type_=BigInteger)
+HAS_ROOM = bindparam("override_capacity", type_=Boolean) | (
+    Slot.booked_count + DELTA <= Slot.capacity
+)
+UPDATE_BOOKED_COUNT = (
+    update(Slot)
+    .where(Slot.id == bindparam("slot_id"))
+    .where(Slot.organization_id == bindparam("actor_organization_id"))
+    .where((DELTA <= 0) | ((Slot.status == SlotStatus.OPEN) & ~IS_ARCHIVED & HAS_ROOM))
+    .values(booked_count=Slot.booked_count + DELTA, was_booked=True)
+    .returning(Slot)
+    .execution_options(populate_existing=True, synchronize_session=False)
+)
 
 
 async def change_booked_count(
@@ -21,17 +34,14 @@ async def change_booked_count(
     The check and the write are one UPDATE, so concurrent bookings cannot oversell. The row stays
     locked until the commit: call this last, and by ascending `slot_id` for several slots.
     """
-    statement = update(Slot).where(
-        Slot.id == slot_id, Slot.organization_id == context.actor.organization_id
-    )
-    if delta > 0:
-        statement = statement.where(Slot.status == SlotStatus.OPEN, ~IS_ARCHIVED)
-        if not override_capacity:
-            statement = statement.where(Slot.booked_count + delta <= Slot.capacity)
     slot = await context.db_session.scalar(
-        statement.values(booked_count=Slot.booked_count + delta, was_booked=True)
-        .returning(Slot)
-        .execution_options(populate_existing=True, synchronize_session=False)
+        UPDATE_BOOKED_COUNT,
+        {
+            "slot_id": slot_id,
+            "actor_organization_id": context.actor.organization_id,
+            "delta": delta,
+            "override_capacity": override_capacity,
+        },
     )
     if slot is not None:
         context.publish_change(Entity.SLOT, slot.id, slot.location_id)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select
+from sqlalchemy import Select, bindparam, select
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry
@@ -21,9 +21,17 @@ from gatehouse.tills.errors import (
 from gatehouse.tills.models import CashSession, Till
 from gatehouse.tills.schemas import CashSessionCreate, TillSummary
 
+IS_OPEN = CashSession.closed_at.is_(None)
+LOCK_OPEN_CASH_SESSION = (
+    select(CashSession)
+    .where(CashSession.organization_id == bindparam("organization_id"))
+    .where(CashSession.till_id == bindparam("till_id"), IS_OPEN)
+    .with_for_update(read=True)
+)
+
 
 def select_open_cash_sessions(context: Context) -> Select[tuple[CashSession]]:
-    return context.select_records(CashSession).where(CashSession.closed_at.is_(None))
+    return context.select_records(CashSession).where(IS_OPEN)
 
 
 async def open_cash_session(
@@ -72,9 +80,8 @@ async def open_cash_session(
 async def lock_open_cash_session(context: Context, till_id: UUID) -> CashSession:
     """Keep the till's session open until the commit. The lock is shared: only closing waits."""
     cash_session = await context.db_session.scalar(
-        select_open_cash_sessions(context)
-        .where(CashSession.till_id == till_id)
-        .with_for_update(read=True)
+        LOCK_OPEN_CASH_SESSION,
+        {"organization_id": context.actor.organization_id, "till_id": till_id},
     )
     if cash_session is None:
         till = await context.get_record(Till, till_id)
@@ -88,7 +95,7 @@ async def find_open_till_id(context: Context, location_id: UUID) -> UUID | None:
     open_tills = await context.db_session.scalars(
         context.select_records(Till)
         .join(CashSession, CashSession.till_id == Till.id)
-        .where(Till.location_id == location_id, CashSession.closed_at.is_(None))
+        .where(Till.location_id == location_id, IS_OPEN)
         .order_by(Till.id)
     )
     tills = {till.id: TillSummary.from_record(till) for till in open_tills}

@@ -96,7 +96,7 @@ async def sell_basket(demo: DemoTill, context: Context, event: str) -> SaleDetai
         else None,
         payments=choose_tenders(demo, event, lines),
     )
-    sale = await get_sale_detail(context, (await create_sale(context, request)).id)
+    sale = await create_sale(context, request)
     if sale.payments[-1].status is not PaymentStatus.PENDING:
         return sale
     await resolve_payment(context, sale.payments[-1].id, PaymentResolve(status="succeeded"))
