@@ -6,7 +6,16 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ColumnElement, ScalarSelect, bindparam, exists, func, literal_column, select
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    ScalarSelect,
+    bindparam,
+    exists,
+    func,
+    literal_column,
+    select,
+)
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.billing.batch import PaymentBatch
@@ -31,7 +40,9 @@ def match_overdue_hold(now: datetime | ColumnElement[datetime]) -> ColumnElement
 
 
 SELECT_HAS_OVERDUE_HOLD = select(
-    exists().where(Reservation.slot_id == bindparam("slot_id"), match_overdue_hold(bindparam("now")))
+    exists().where(
+        Reservation.slot_id == bindparam("slot_id"), match_overdue_hold(bindparam("now"))
+    )
 )
 
 
