@@ -5,7 +5,7 @@ import { test } from '../support/screenshots';
 test('schedule', async ({ app, page, context }) => {
   await app.openAs('manager', '/schedule');
   await app.capture('schedule');
-  await getControl(page, /^Hugo Bernard.*(overlapping|simultanés)/).click();
+  await getControl(page, /^\W*Hugo (has two|a deux)/).click();
   await app.capture('schedule-conflicts');
   await getControl(page, /^14:00/).click();
   await app.capture('schedule-shift');

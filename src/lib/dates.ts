@@ -22,6 +22,7 @@ const DATE_PATTERNS = {
   month: 'LLLL yyyy',
   shortMonth: 'LLL',
   weekday: 'EEE',
+  longWeekday: 'EEEE',
   day: 'd',
 } as const;
 

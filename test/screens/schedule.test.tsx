@@ -38,7 +38,7 @@ test('an overlap is explained, and editing the shift resolves it', async () => {
   await createShift(hugo.member, 9, 13);
   await createShift(hugo.member, 12, 17);
   await renderApp(venue.owner, { path: 'schedule' });
-  await pressControl(/Hugo Bernard has overlapping shifts/);
+  await pressControl(/Hugo has two shifts at once/);
   await pressControl(/12:00.–.17:00/);
   await expectText(/already works 09:00.–.13:00 at Parc des Cimes/);
 
@@ -46,7 +46,7 @@ test('an overlap is explained, and editing the shift resolves it', async () => {
   await pressControl('Save');
 
   await expectText('13–17');
-  await expectNoText(/overlapping shifts/);
+  await expectNoText(/two shifts at once/);
 });
 
 test('a double-booked resource is named', async () => {

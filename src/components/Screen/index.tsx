@@ -60,17 +60,22 @@ export function useRefreshControl(
 /** In a browser, the keyboard can only scroll content that takes the focus or holds a control. */
 export const SCROLL_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
 
-type ScrollPageProps = { children: ReactNode; onRefresh?(): Promise<unknown> };
+type ScrollPageProps = {
+  children: ReactNode;
+  /** Takes the full width, for content that has several columns. */
+  isWide?: boolean;
+  onRefresh?(): Promise<unknown>;
+};
 
 /** A screen's scrolling column of cards. Use `CardList` when their number is unbounded. */
-export function ScrollPage({ children, onRefresh }: ScrollPageProps): ReactElement {
+export function ScrollPage({ children, isWide, onRefresh }: ScrollPageProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       tabIndex={SCROLL_TAB_INDEX}
       refreshControl={useRefreshControl(onRefresh)}
-      contentContainerStyle={[styles.page, { paddingBottom: bottom + spacing.md }]}
+      contentContainerStyle={[styles.page, isWide && styles.wide, { paddingBottom: bottom + spacing.md }]}
     >
       {children}
     </ScrollView>
@@ -84,6 +89,7 @@ export function PageHeader({ children }: { children: ReactNode }): ReactElement 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  wide: { maxWidth: '100%' },
   header: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
   page: {
     alignSelf: 'center',

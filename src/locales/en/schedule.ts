@@ -1,7 +1,7 @@
 export const schedule = {
   addShiftFor: 'Add a shift: {{name}}, {{date}}',
   conflict: {
-    member: '{{name}} has overlapping shifts on {{date}}',
+    member: '{{name}} has two shifts at once on {{date}}',
     resource: '{{name}} is double-booked on {{date}}',
     several: '{{conflictCount}} conflicts this week',
     title: 'Conflicts',

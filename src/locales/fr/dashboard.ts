@@ -10,7 +10,7 @@ export const dashboard = {
       'Sommes encaissées pour les billets, produits et prestations, TTC, remboursements déduits, au jour de l’encaissement. Une carte cadeau compte quand elle est utilisée, pas quand elle est vendue.',
     visitorCount: 'Billets contrôlés à l’entrée, visites libres comprises.',
     averageBasketCents:
-      'Chiffre d’affaires divisé par le nombre de ventes, réservations et factures ayant reçu un paiement.',
+      'Recettes divisées par le nombre de ventes, réservations et factures ayant reçu un paiement.',
     occupancyPercent:
       'Places réservées sur les places proposées dans les séances à horaire. Une séance fermée ne propose que ses places déjà réservées.',
   },
@@ -31,7 +31,7 @@ export const dashboard = {
     today: 'Jour',
     week: '7 jours',
     month: '30 jours',
-    custom: 'Autre',
+    custom: 'Dates',
   },
   pointChange_one: '{{sign}}{{count}} point',
   pointChange_other: '{{sign}}{{count}} points',

@@ -11,6 +11,7 @@ import { SectionScreen } from '@/features/shell';
 import { useHasPermission, useToday, useWorkspace } from '@/features/workspace';
 
 import { DashboardCharts } from './components/DashboardCharts';
+import { DashboardSkeleton } from './components/DashboardSkeleton';
 import { KeyFigureTiles } from './components/KeyFigureTiles';
 import { getPresetPeriod, type Preset } from './periods';
 
@@ -56,7 +57,7 @@ export function DashboardPage(): ReactElement {
           : undefined
       }
     >
-      <ScrollPage onRefresh={useRefresh()}>
+      <ScrollPage isWide onRefresh={useRefresh()}>
         <SegmentedControl
           options={TABS.map((value) => ({ value, label: t(`dashboard.periods.${value}`) }))}
           value={tab}
@@ -70,7 +71,7 @@ export function DashboardPage(): ReactElement {
             />
           </Card>
         )}
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={<DashboardSkeleton />}>
           {(dashboard) => (
             <>
               <KeyFigureTiles dashboard={dashboard} />

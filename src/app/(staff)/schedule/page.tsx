@@ -6,8 +6,10 @@ import { Button, Footer, PageHeader, SegmentedControl, Skeleton } from '@/compon
 import { QueryPage } from '@/features/data';
 import { SectionScreen } from '@/features/shell';
 import { useHasPermission, useToday, useWorkspace } from '@/features/workspace';
+import { useBreakpoint } from '@/lib/useBreakpoint';
 import { useIsOnline } from '@/stores/connectionStore';
 
+import { Toolbar } from './components/Toolbar';
 import { WeekSwitcher } from './components/WeekSwitcher';
 import { type ShiftDefaults, type TabProps, useScheduleQuery } from './schedule';
 import { CopyWeekSheet } from './sheets/CopyWeekSheet';
@@ -32,6 +34,7 @@ export function SchedulePage(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const isOnline = useIsOnline();
+  const { isTablet } = useBreakpoint();
   const locationId = useWorkspace().location.id;
   const canManage = useHasPermission('schedule.manage');
   const seesTeam = useHasPermission('schedule.view') || canManage;
@@ -61,18 +64,46 @@ export function SchedulePage(): ReactElement {
     return <ResourcesTab {...props} onEditResource={canManage ? editResource : undefined} />;
   }
 
+  const tabControl = tabs.length > 1 && (
+    <SegmentedControl
+      options={tabs.map((value) => ({ value, label: t(`schedule.tabs.${value}`) }))}
+      value={tab}
+      onChange={setSelectedTab}
+    />
+  );
+  const weekSwitcher = <WeekSwitcher startDate={startDate} onChange={setStartDate} />;
+  const actions = (
+    <>
+      {(isTablet || tab === 'staff') && (
+        <Button
+          label={t('schedule.copy.action')}
+          variant="secondary"
+          disabled={!query.data}
+          requiresConnection
+          onPress={() => setSheet({ name: 'copy' })}
+        />
+      )}
+      <Button
+        label={t('schedule.shift.add')}
+        icon="plus"
+        disabled={!query.data}
+        requiresConnection
+        grow
+        onPress={() => addShift({ date: getWeekStart(today) === startDate ? today : startDate })}
+      />
+    </>
+  );
+
   return (
     <SectionScreen title={t('shell.sections.Schedule')}>
-      <PageHeader>
-        {tabs.length > 1 && (
-          <SegmentedControl
-            options={tabs.map((value) => ({ value, label: t(`schedule.tabs.${value}`) }))}
-            value={tab}
-            onChange={setSelectedTab}
-          />
-        )}
-        <WeekSwitcher startDate={startDate} onChange={setStartDate} />
-      </PageHeader>
+      {isTablet && seesTeam ? (
+        <Toolbar tabs={tabControl} weekSwitcher={weekSwitcher} actions={canManage && actions} />
+      ) : (
+        <PageHeader>
+          {tabControl}
+          {weekSwitcher}
+        </PageHeader>
+      )}
       {tab === 'activities' ? (
         <ActivitiesTab key={startDate} startDate={startDate} />
       ) : (
@@ -84,26 +115,7 @@ export function SchedulePage(): ReactElement {
           {renderShifts}
         </QueryPage>
       )}
-      {canManage && query.data && tab !== 'activities' && (
-        <Footer>
-          <Button
-            label={t(tab === 'staff' ? 'schedule.copy.action' : 'schedule.resource.add')}
-            variant="secondary"
-            requiresConnection
-            grow
-            onPress={() => (tab === 'staff' ? setSheet({ name: 'copy' }) : editResource())}
-          />
-          <Button
-            label={t('schedule.shift.add')}
-            icon="plus"
-            requiresConnection
-            grow
-            onPress={() =>
-              addShift({ date: getWeekStart(today) === startDate ? today : startDate })
-            }
-          />
-        </Footer>
-      )}
+      {canManage && !isTablet && tab !== 'activities' && <Footer>{actions}</Footer>}
       {sheet?.name === 'shift' && query.data && (
         <ShiftSheet {...sheet} schedule={query.data} onClose={closeSheet} />
       )}

@@ -5,6 +5,8 @@ import { useWorkspace } from '@/features/workspace';
 import type { LocalDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 
+import { shortenName } from './gridLayout';
+
 /** What a new shift starts with. */
 export type ShiftDefaults = { date: LocalDate; memberId?: string; resourceId?: string };
 
@@ -24,8 +26,16 @@ export function getConflictingShiftIds({ conflicts }: WeekSchedule): Set<string>
   return new Set(conflicts.flatMap(({ shifts }) => shifts.map(({ id }) => id)));
 }
 
+export function getShortName({ members }: WeekSchedule, name: string): string {
+  return shortenName(name, members.map(({ displayName }) => displayName));
+}
+
 /** What the member does during the shift, or where they are if it is at another location. */
+export function listAssignments(shift: ScheduledShift, locationId: string): string[] {
+  if (shift.locationId !== locationId) return [shift.locationName];
+  return [shift.activityName, shift.resourceName, shift.note].flatMap((text) => text || []);
+}
+
 export function describeAssignment(shift: ScheduledShift, locationId: string): string {
-  if (shift.locationId !== locationId) return shift.locationName;
-  return joinDetails(shift.activityName, shift.resourceName, shift.note);
+  return joinDetails(...listAssignments(shift, locationId));
 }

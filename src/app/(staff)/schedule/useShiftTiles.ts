@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { ScheduledShift } from '@/api';
 import { useFormatter, useWorkspace } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
+import { useBreakpoint } from '@/lib/useBreakpoint';
 
 import type { Tile } from './components/GridTile';
-import { describeAssignment, getConflictingShiftIds, type TabProps } from './schedule';
+import { describeAssignment, getConflictingShiftIds, listAssignments, type TabProps } from './schedule';
 import { formatShortInterval } from './shiftTimes';
 
 /** Returns a function that builds a shift's tile. `subtitle` defaults to the assignment. */
@@ -13,15 +14,18 @@ export function useShiftTiles(props: TabProps): (shift: ScheduledShift, subtitle
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { location } = useWorkspace();
+  const { isTablet } = useBreakpoint();
   const conflictingIds = getConflictingShiftIds(props.schedule);
   return (shift, subtitle) => {
     const hasConflict = conflictingIds.has(shift.id);
     const title = formatShortInterval(shift, location.timezone);
     const assignment = describeAssignment(shift, location.id);
+    const [mainAssignment = ''] = listAssignments(shift, location.id);
+    const defaultSubtitle = isTablet ? assignment : mainAssignment;
     return {
       id: shift.id,
       title,
-      subtitle: hasConflict ? t('schedule.overlap') : (subtitle ?? assignment),
+      subtitle: hasConflict ? t('schedule.overlap') : (subtitle ?? defaultSubtitle),
       accessibilityLabel: joinDetails(
         shift.memberName,
         formatDate(shift.businessDate, 'long'),

@@ -6,19 +6,23 @@ import { Rect } from 'react-native-svg';
 import { Card, Row, Text } from '@/components';
 import { colors, fonts, typography } from '@/constants/theme';
 
+import { useGridCardStyle } from './CardGrid';
+
 export type Bar = { label: string; value: number };
 
 type BarChartCardProps = {
   title: string;
   caption?: string;
   bars: Bar[];
+  isFullWidth?: boolean;
   formatValue(value: number): string;
 };
 
 const CHART_HEIGHT = 170;
-/** With more bars than this, their values no longer fit above them and move to an axis. */
-const MAX_LABELLED_BAR_COUNT = 10;
-
+/** The library keeps this room for the value axis even when it is hidden. */
+const AXIS_WIDTH = 28;
+/** With less room for each bar, the values no longer fit above the bars and move to an axis. */
+const MIN_LABELLED_BAR_WIDTH = 32;
 const LABEL_HEADROOM = 1.15;
 
 const CHART_THEME = {
@@ -37,14 +41,15 @@ export function BarChartCard({
   title,
   caption,
   bars,
+  isFullWidth,
   formatValue,
 }: BarChartCardProps): ReactElement {
   const [width, setWidth] = useState(0);
   const maxValue = Math.max(...bars.map((bar) => bar.value));
-  const labelsBars = bars.length <= MAX_LABELLED_BAR_COUNT;
+  const labelsBars = bars.length * MIN_LABELLED_BAR_WIDTH <= width;
   const description = bars.map(({ label, value }) => `${label} ${formatValue(value)}`).join(', ');
   return (
-    <Card>
+    <Card style={useGridCardStyle(isFullWidth)}>
       <Row style={styles.header}>
         <Text variant="bodyStrong" role="heading">
           {title}
@@ -56,14 +61,15 @@ export function BarChartCard({
         role="img"
         aria-label={description}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={[styles.chart, labelsBars && styles.withoutAxis]}
+        style={styles.chart}
       >
         {width > 0 && (
-          <BarChart
+          <View style={labelsBars && styles.withoutAxis}>
+<BarChart
             data={bars.map((bar, index) => ({ position: String(index), value: bar.value }))}
             xKey="position"
             yKey="value"
-            width={width}
+            width={labelsBars ? width + AXIS_WIDTH : width}
             height={CHART_HEIGHT}
             theme={CHART_THEME}
             yDomain={
@@ -89,7 +95,7 @@ export function BarChartCard({
                 fill={bar.value === maxValue ? colors.brand : colors.primary}
               />
             )}
-          />
+          /></View>
         )}
       </View>
     </Card>
@@ -99,6 +105,5 @@ export function BarChartCard({
 const styles = StyleSheet.create({
   header: { justifyContent: 'space-between', flexWrap: 'wrap', rowGap: 0 },
   chart: { height: CHART_HEIGHT, marginHorizontal: -8 },
-  // The library keeps the room of the value axis even when it is hidden.
-  withoutAxis: { marginLeft: -36 },
+  withoutAxis: { marginLeft: -AXIS_WIDTH },
 });

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { AmountRow, Card, Column, ProgressBar, Text, TextButton, TotalRow } from '@/components';
 import { useFormatter } from '@/features/workspace';
 
-const COLLAPSED_ROW_COUNT = 8;
+import { useGridCardStyle } from './CardGrid';
+
+const COLLAPSED_ROW_COUNT = 7;
 
 type BreakdownCardProps = { title: string; rows: { name: string; revenueCents: number }[] };
 
@@ -12,11 +14,12 @@ export function BreakdownCard({ title, rows }: BreakdownCardProps): ReactElement
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
+  const style = useGridCardStyle();
   if (rows.length === 0) return null;
   const totalCents = rows.reduce((sum, row) => sum + row.revenueCents, 0);
   const visibleRows = isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT);
   return (
-    <Card>
+    <Card style={style} footer={<TotalRow label={t('common.total')} value={formatMoney(totalCents)} />}>
       <Column gap="sm">
         <Text variant="bodyStrong" role="heading">
           {title}
@@ -33,7 +36,6 @@ export function BreakdownCard({ title, rows }: BreakdownCardProps): ReactElement
             onPress={() => setIsExpanded(true)}
           />
         )}
-        <TotalRow label={t('common.total')} value={formatMoney(totalCents)} />
       </Column>
     </Card>
   );

@@ -11,6 +11,7 @@ import { useLanguage } from '@/lib/useLanguage';
 import { groupRevenue } from '../periods';
 import { BarChartCard } from './BarChartCard';
 import { BreakdownCard } from './BreakdownCard';
+import { CardGrid } from './CardGrid';
 
 const ANY_MONDAY = '2024-01-01';
 const WEEK_LENGTH = 7;
@@ -49,6 +50,7 @@ export function DashboardCharts({ dashboard, onShowMonth }: DashboardChartsProps
   const nameRows = (rows: NamedRevenue[]): { name: string; revenueCents: number }[] =>
     rows.map((row) => ({ ...row, name: row.name ?? t('dashboard.otherLines') }));
 
+  const isNetwork = dashboard.locations.length > 1;
   const { unit, bars } = groupRevenue(days);
   const formatBarDate = (date: string): string => {
     if (unit === 'month') return formatDateHeading(date, 'shortMonth');
@@ -62,16 +64,17 @@ export function DashboardCharts({ dashboard, onShowMonth }: DashboardChartsProps
     .slice(visitorsByHour.findIndex(Boolean), visitorsByHour.findLastIndex(Boolean) + 1);
 
   return (
-    <>
+    <CardGrid>
       {days.length > 1 && (
         <BarChartCard
           title={t(`dashboard.revenueBy.${unit}`)}
           caption={periodCaption}
+          isFullWidth={!isNetwork}
           bars={bars.map(({ date, cents }) => ({ label: formatBarDate(date), value: cents / 100 }))}
           formatValue={formatCount}
         />
       )}
-      {dashboard.locations.length > 1 && (
+      {isNetwork && (
         <BreakdownCard title={t('dashboard.byLocation')} rows={nameRows(dashboard.locations)} />
       )}
       <BreakdownCard title={t('dashboard.byActivity')} rows={nameRows(dashboard.activities)} />
@@ -107,6 +110,6 @@ export function DashboardCharts({ dashboard, onShowMonth }: DashboardChartsProps
           formatValue={formatCount}
         />
       )}
-    </>
+    </CardGrid>
   );
 }

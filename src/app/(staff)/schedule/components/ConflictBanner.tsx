@@ -8,7 +8,7 @@ import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useFormatter, useWorkspace } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
 
-import { describeAssignment, type TabProps } from '../schedule';
+import { describeAssignment, getShortName, type TabProps } from '../schedule';
 
 export function ConflictBanner({ schedule, onOpenShift }: TabProps): ReactElement | null {
   const { t } = useTranslation();
@@ -23,8 +23,8 @@ export function ConflictBanner({ schedule, onOpenShift }: TabProps): ReactElemen
     // The overlap begins with the second shift.
     const shift = shifts[1] as ScheduledShift;
     return t(`schedule.conflict.${kind}`, {
-      name: kind === 'member' ? shift.memberName : shift.resourceName,
-      date: formatDate(shift.businessDate, 'long'),
+      name: kind === 'member' ? getShortName(schedule, shift.memberName) : shift.resourceName,
+      date: formatDate(shift.businessDate, 'longWeekday'),
     });
   }
 
@@ -32,7 +32,7 @@ export function ConflictBanner({ schedule, onOpenShift }: TabProps): ReactElemen
     <>
       <Touchable onPress={() => setIsOpen(true)} style={styles.banner}>
         <Icon name="alert-triangle" size={18} color="errorText" />
-        <Text variant="label" color="errorText" grow>
+        <Text variant="metadataStrong" color="errorText" grow>
           {conflicts.length === 1
             ? describeConflict(firstConflict)
             : t('schedule.conflict.several', { conflictCount: conflicts.length })}

@@ -24,9 +24,16 @@ export function useGridScale(): number {
   return Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_FONT_SCALE);
 }
 
-export function GridTile({ tile }: { tile: Tile }): ReactElement {
+const TALL_TILE_HEIGHT = 56;
+
+/** A tile alone in its cell has room for a subtitle of two lines. */
+export function getTileHeight(isStacked: boolean): number {
+  return isStacked ? sizes.touchTarget : TALL_TILE_HEIGHT;
+}
+
+export function GridTile({ tile, isStacked }: { tile: Tile; isStacked: boolean }): ReactElement {
   const palette = PALETTES[tile.variant];
-  const height = sizes.touchTarget * useGridScale();
+  const height = getTileHeight(isStacked) * useGridScale();
   return (
     <Touchable
       aria-label={tile.accessibilityLabel}
@@ -44,7 +51,7 @@ export function GridTile({ tile }: { tile: Tile }): ReactElement {
         {tile.title}
       </Text>
       {tile.subtitle ? (
-        <Text variant="caption" color={palette.text} numberOfLines={1}>
+        <Text variant="caption" color={palette.text} numberOfLines={isStacked ? 1 : 2} style={styles.subtitle}>
           {tile.subtitle}
         </Text>
       ) : null}
@@ -55,8 +62,10 @@ export function GridTile({ tile }: { tile: Tile }): ReactElement {
 const styles = StyleSheet.create({
   tile: {
     justifyContent: 'center',
-    paddingHorizontal: 5,
+    paddingLeft: 4,
+    paddingRight: 1,
     borderWidth: 1.5,
     borderRadius: radii.small,
   },
+  subtitle: { lineHeight: 14 },
 });

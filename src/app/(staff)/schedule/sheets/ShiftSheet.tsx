@@ -8,9 +8,11 @@ import {
   Button,
   Column,
   ConfirmSheet,
+  FieldRow,
   FormDateField,
   FormSelect,
   FormTextField,
+  FormTimeField,
   Row,
   Sheet,
   showToast,
@@ -98,39 +100,34 @@ function ShiftForm(props: ShiftSheetProps): ReactElement {
     <FormikProvider value={form}>
       <FormSelect name="memberId" label={t('schedule.shift.member')} options={memberOptions} />
       <FormDateField name="date" label={t('schedule.shift.date')} />
-      <Row style={styles.fields}>
+      <Row gap="md" style={styles.fields}>
         <Column grow>
-          <FormTextField name="startTime" label={t('schedule.shift.start')} kind="decimal" />
+          <FormTimeField name="startTime" label={t('schedule.shift.start')} />
         </Column>
         <Column grow>
-          <FormTextField
+          <FormTimeField
             name="endTime"
             label={t('schedule.shift.end')}
             hint={joinDetails(duration, endsNextDay && t('schedule.shift.nextDay')) || undefined}
-            kind="decimal"
           />
         </Column>
       </Row>
-      <Row style={styles.fields}>
-        <Column grow>
-          <FormSelect
-            name="activityId"
-            label={t('schedule.shift.activity')}
-            options={[noOption, ...activityOptions]}
-          />
-        </Column>
-        {resourceOptions.length > 0 && (
-          <Column grow>
-            <FormSelect
-              name="resourceId"
-              label={t('schedule.shift.resource')}
-              options={[noOption, ...resourceOptions]}
-            />
-          </Column>
-        )}
-      </Row>
-      <FormTextField name="note" label={t('schedule.shift.note')} />
       <OverlapWarnings values={form.values} shiftId={shift?.id} />
+      <FieldRow>
+        <FormSelect
+          name="activityId"
+          label={t('schedule.shift.activity')}
+          options={[noOption, ...activityOptions]}
+        />
+        {resourceOptions.length > 0 && (
+          <FormSelect
+            name="resourceId"
+            label={t('schedule.shift.resource')}
+            options={[noOption, ...resourceOptions]}
+          />
+        )}
+      </FieldRow>
+      <FormTextField name="note" label={t('schedule.shift.note')} />
       <Row>
         {shift && <DeleteShiftButton shift={shift} onDeleted={props.onClose} />}
         <Button

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ResourceResponse } from '@/api';
-import { EmptyState, ScrollPage } from '@/components';
+import { EmptyState, ScrollPage, TextButton } from '@/components';
 import { useRefresh } from '@/features/data';
 
 import { ConflictBanner } from '../components/ConflictBanner';
 import { type GridRow, WeekGrid } from '../components/WeekGrid';
-import type { TabProps } from '../schedule';
+import { getShortName, type TabProps } from '../schedule';
 import { useShiftTiles } from '../useShiftTiles';
 
 type ResourcesTabProps = TabProps & { onEditResource?(resource?: ResourceResponse): void };
@@ -45,11 +45,14 @@ export function ResourcesTab(props: ResourcesTabProps): ReactElement {
       listTiles: (date) =>
         shifts
           .filter(({ businessDate }) => businessDate === date)
-          .map((shift) => buildTile(shift, shift.memberName)),
+          .map((shift) => buildTile(shift, getShortName(schedule, shift.memberName))),
       onPressName: onEditResource && (() => onEditResource(resource)),
       onPressEmptyDay: onAddShift && ((date) => onAddShift({ date, resourceId: resource.id })),
     };
   });
   const banner = schedule.conflicts.length > 0 && <ConflictBanner {...props} />;
-  return <WeekGrid startDate={schedule.startDate} rows={rows} banner={banner} />;
+  const footer = onEditResource && (
+    <TextButton label={t('schedule.resource.add')} requiresConnection onPress={onEditResource} />
+  );
+  return <WeekGrid startDate={schedule.startDate} rows={rows} banner={banner} footer={footer} />;
 }

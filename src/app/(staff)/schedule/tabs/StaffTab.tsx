@@ -5,7 +5,7 @@ import { Notice } from '@/components';
 
 import { ConflictBanner } from '../components/ConflictBanner';
 import { type GridRow, WeekGrid } from '../components/WeekGrid';
-import type { TabProps } from '../schedule';
+import { getShortName, type TabProps } from '../schedule';
 import { formatDuration } from '../shiftTimes';
 import { useShiftTiles } from '../useShiftTiles';
 
@@ -18,6 +18,7 @@ export function StaffTab(props: TabProps): ReactElement {
     return {
       id: member.id,
       name: member.displayName,
+      shortName: getShortName(schedule, member.displayName),
       caption: formatDuration(member.scheduledMin),
       listTiles: (date) =>
         shifts.filter(({ businessDate }) => businessDate === date).map((shift) => buildTile(shift)),
