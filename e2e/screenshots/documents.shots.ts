@@ -51,8 +51,8 @@ test('document list without data', async ({ app, page }) => {
 test('invoice', async ({ app, page }) => {
   await openDocument(app, { status: 'partially_paid' });
   await app.capture('invoice');
-  await scrollToText(page, app.t('reservations.payments'));
-  await app.capture('invoice-payments');
+  await scrollToText(page, app.t('documents.netLines'));
+  await app.capture('invoice-lines');
   await getControl(page, new RegExp(app.t('checkout.takePayment', { amount: '' }))).click();
   await app.press('checkout.methods.transfer', 'radio');
   await app.capture('invoice-transfer');
@@ -64,6 +64,8 @@ test('invoice', async ({ app, page }) => {
   await app.capture('invoice-credit');
   await openDocument(app, { overdue: true });
   await app.capture('invoice-overdue');
+  await openAction(app, 'documents.email.action');
+  await app.capture('invoice-email');
   await openDocument(app, { type: 'credit_note' });
   await app.capture('credit-note');
 });
@@ -72,6 +74,12 @@ test('quote', async ({ app, page }) => {
   const quote = await findDocument(app, { type: 'quote', status: 'sent' });
   await app.openAs('manager', `/documents/${quote.id}`);
   await app.capture('quote');
+  await app.press('documents.accept.action');
+  await app.capture('quote-accept');
+  await app.press('common.close');
+  await openAction(app, 'documents.withdraw.action');
+  await app.capture('quote-withdraw');
+  await app.press('common.close');
   await openAction(app, 'documents.refuse.action');
   await app.capture('quote-refuse');
   await app.press('common.close');
@@ -85,6 +93,10 @@ test('quote', async ({ app, page }) => {
 
 test('draft', async ({ app, page }) => {
   await openDocument(app, { status: 'draft' });
+  await app.capture('draft');
+  await openAction(app, 'documents.delete.action');
+  await app.capture('draft-delete');
+  await app.press('common.close');
   await app.press('documents.send.action');
   await app.capture('draft-send');
   await app.press('common.close');

@@ -9,6 +9,15 @@ test('schedule', async ({ app, page, context }) => {
   await app.capture('schedule-conflicts');
   await getControl(page, /^14:00/).click();
   await app.capture('schedule-shift');
+  await app.press('common.delete');
+  await app.capture('schedule-shift-delete');
+  await page.reload();
+  await app.press('schedule.shift.add');
+  await app.press('common.save');
+  await app.capture('schedule-shift-errors');
+  await app.press('common.close');
+  await getControl(page, /^Maëlle Guérin · (Sunday|dimanche)/).click();
+  await app.capture('schedule-shift-elsewhere');
   await app.press('common.close');
   await app.press('schedule.tabs.resources', 'tab');
   await app.capture('schedule-resources');
@@ -34,6 +43,8 @@ test('schedule', async ({ app, page, context }) => {
 test('own shifts', async ({ app }) => {
   await app.openAs('staff', '/schedule');
   await app.capture('schedule-own');
+  await app.press('schedule.nextWeek');
+  await app.capture('schedule-own-empty');
 });
 
 test('schedule without data', async ({ app }) => {

@@ -75,7 +75,11 @@ export function ScrollPage({ children, isWide, onRefresh }: ScrollPageProps): Re
       keyboardShouldPersistTaps="handled"
       tabIndex={SCROLL_TAB_INDEX}
       refreshControl={useRefreshControl(onRefresh)}
-      contentContainerStyle={[styles.page, isWide && styles.wide, { paddingBottom: bottom + spacing.md }]}
+      contentContainerStyle={[
+        styles.page,
+        isWide && styles.wide,
+        { paddingBottom: bottom + spacing.md },
+      ]}
     >
       {children}
     </ScrollView>

@@ -59,7 +59,7 @@ function DocumentFooter({ document, openSheet }: SectionProps): ReactElement {
       ) : (
         <Button
           label={t(nextStep ? 'documents.pdf' : 'documents.sharePdf')}
-          icon="share"
+          icon={nextStep ? undefined : 'share'}
           variant={nextStep ? 'secondary' : 'primary'}
           grow={!nextStep}
           isBusy={isPending}
@@ -88,8 +88,8 @@ function LoadedDocument(props: { document: Document; onDeleted(): void }): React
     <>
       <ScrollPage onRefresh={useRefresh()}>
         <BuyerCard {...sectionProps} />
-        <LinesSection {...sectionProps} />
         <PaymentsSection {...sectionProps} />
+        <LinesSection {...sectionProps} />
         <ChainSection {...sectionProps} />
         <SourcesSection {...sectionProps} />
         <AttachmentsSection {...sectionProps} />

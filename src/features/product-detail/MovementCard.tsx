@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { MovementKind, StockMovementResponse } from '@/api';
-import { Card, Column, type IconName, ListRow, Text } from '@/components';
+import { Card, Column, type IconName, ListHeading, ListRow, Text } from '@/components';
+import { spacing } from '@/constants/theme';
 import { formatStockQuantity } from '@/features/products';
-import { useFormatter } from '@/features/workspace';
+import { useFormatter, useToday, useWorkspace } from '@/features/workspace';
+import { toBusinessDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 
 export const MOVEMENT_ICONS: Record<MovementKind, IconName> = {
@@ -17,37 +20,57 @@ export const MOVEMENT_ICONS: Record<MovementKind, IconName> = {
 
 type MovementCardProps = {
   movement: StockMovementResponse;
+  /** The list's preceding item. The first movement of each day has a heading. */
+  previous: StockMovementResponse | undefined;
   /** Makes the card name its product, and open it. */
   onOpenProduct?(productId: string): void;
 };
 
-export function MovementCard({ movement, onOpenProduct }: MovementCardProps): ReactElement {
+export function MovementCard(props: MovementCardProps): ReactElement {
+  const { movement, previous, onOpenProduct } = props;
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatter();
+  const { formatDate, formatTime } = useFormatter();
+  const { timezone } = useWorkspace().location;
+  const today = useToday();
   const { qty, resultingStockQty } = movement;
+  const date = toBusinessDate(movement.at, timezone);
+  const startsDay = !previous || toBusinessDate(previous.at, timezone) !== date;
   const kindLabel = t(`inventory.kinds.${movement.kind}`);
   const details = joinDetails(
     onOpenProduct && kindLabel,
-    formatDateTime(movement.at),
+    formatTime(movement.at),
     movement.memberName,
   );
   return (
-    <Card onPress={onOpenProduct && (() => onOpenProduct(movement.productId))}>
-      <ListRow
-        icon={MOVEMENT_ICONS[movement.kind]}
-        title={onOpenProduct ? movement.productName : kindLabel}
-        subtitle={movement.note ? `${details}\n${movement.note}` : details}
-        trailing={
-          <Column gap="none" style={{ alignItems: 'flex-end' }}>
-            <Text variant="cardTitle" color={qty > 0 ? 'success' : 'textHeading'} tabular>
-              {qty > 0 ? `+${qty}` : formatStockQuantity(qty)}
-            </Text>
-            <Text variant="caption" color={resultingStockQty < 0 ? 'errorText' : undefined}>
-              {t('inventory.stock.after', { qty: formatStockQuantity(resultingStockQty) })}
-            </Text>
-          </Column>
-        }
-      />
-    </Card>
+    <>
+      {startsDay && (
+        <ListHeading title={date === today ? t('common.today') : formatDate(date, 'full')} />
+      )}
+      <Card onPress={onOpenProduct && (() => onOpenProduct(movement.productId))}>
+        <View style={styles.row}>
+          <ListRow
+            icon={MOVEMENT_ICONS[movement.kind]}
+            title={onOpenProduct ? movement.productName : kindLabel}
+            subtitle={movement.note ? `${details}\n${movement.note}` : details}
+            trailing={
+              <Column gap="none" style={styles.quantities}>
+                <Text variant="cardTitle" color={qty > 0 ? 'success' : 'textHeading'} tabular>
+                  {qty > 0 ? `+${qty}` : formatStockQuantity(qty)}
+                </Text>
+                <Text variant="caption" color={resultingStockQty < 0 ? 'errorText' : undefined}>
+                  {t('inventory.stock.after', { qty: formatStockQuantity(resultingStockQty) })}
+                </Text>
+              </Column>
+            }
+          />
+        </View>
+      </Card>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  // `ListRow` has vertical padding of its own.
+  row: { marginVertical: -spacing.sm },
+  quantities: { alignItems: 'flex-end' },
+});

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getProductOptions, listStockMovementsInfiniteOptions, type ProductResponse } from '@/api';
-import { Button, EmptyState, Footer, ListHeading } from '@/components';
+import { Button, EmptyState, Footer } from '@/components';
 import { PagedList, QueryPage, usePagedQuery } from '@/features/data';
 import { useHasPermission, useRecordLocation } from '@/features/workspace';
 import { useStackNavigation } from '@/lib/navigation';
@@ -28,10 +28,7 @@ function LoadedProduct({ product }: { product: ProductResponse }): ReactElement 
         query={movementsQuery}
         header={<ProductSummary product={product} />}
         renderItem={(movement, previous) => (
-          <>
-            {!previous && <ListHeading title={t('inventory.tabs.movements')} />}
-            <MovementCard movement={movement} />
-          </>
+          <MovementCard movement={movement} previous={previous} />
         )}
         emptyState={
           product.tracksStock && (
@@ -55,6 +52,7 @@ function LoadedProduct({ product }: { product: ProductResponse }): ReactElement 
           {product.tracksStock && (
             <Button
               label={t('inventory.movement.add')}
+              icon="plus"
               grow
               requiresConnection
               onPress={() => setIsAddingMovement(true)}

@@ -68,6 +68,7 @@ export const inventory = {
   selectTitle: 'Choose a product',
   stock: {
     after: 'Stock {{qty}}',
+    level: '{{qty}} left · reorder at {{reorderLevel}}',
     low: 'Low stock',
     negative: 'Negative stock',
     negativeWarning: 'More went out than came in. Count the shelf and add an adjustment.',
@@ -94,5 +95,6 @@ export const inventory = {
     products: 'Products',
     suppliers: 'Suppliers',
   },
+  toReorder: 'To reorder',
   unknownBarcode: 'No product has this barcode.',
 };

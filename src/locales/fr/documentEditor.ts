@@ -10,7 +10,7 @@ export const documentEditor = {
   frozenMessage: 'Un document numéroté n’est plus modifiable.',
   customerRequired: 'Choisissez le destinataire.',
   linesRequired: 'Ajoutez au moins une ligne.',
-  addCatalogLine: 'Choisir au catalogue',
+  addCatalogLine: 'Choisir dans le catalogue',
   addFreeLine: 'Ajouter une ligne libre',
   addReservation: 'Ajouter une réservation',
   removeReservation: 'Retirer la réservation {{ref}}',
@@ -54,6 +54,6 @@ export const documentEditor = {
     products: 'Produits',
     search: 'Rechercher un produit',
     ticketsHint:
-      'Ces lignes ne réservent aucune place. Pour retenir un créneau, ajoutez une réservation.',
+      'Ces lignes ne réservent aucune place. Pour retenir une séance, ajoutez une réservation.',
   },
 };

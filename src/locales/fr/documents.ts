@@ -55,10 +55,10 @@ export const documents = {
   dueOn: 'Éch. {{date}}',
   until: 'Jusqu’au {{date}}',
   dates: {
-    issueDate: 'Émission le {{date}}',
-    serviceDate: 'Prestation le {{date}}',
-    validUntil: 'Valable jusqu’au {{date}}',
-    dueDate: 'Échéance le {{date}}',
+    issueDate: 'Émission',
+    serviceDate: 'Prestation',
+    validUntil: 'Fin de validité',
+    dueDate: 'Échéance',
   },
   overdueBy_one: 'Retard de paiement\u00a0: {{count}}\u00a0jour',
   overdueBy_other: 'Retard de paiement\u00a0: {{count}}\u00a0jours',
@@ -110,7 +110,7 @@ export const documents = {
   accept: {
     action: 'Marquer accepté',
     title: 'Le client a-t-il accepté\u00a0?',
-    message: 'Vous pourrez ensuite le transformer en facture.',
+    message: 'Vous pourrez ensuite le convertir en facture.',
     confirms_one: 'La réservation en attente est confirmée et reçoit ses billets.',
     confirms_other:
       'Les {{count}} réservations en attente sont confirmées et reçoivent leurs billets.',
@@ -136,7 +136,7 @@ export const documents = {
     done: 'Brouillon supprimé',
   },
   convert: {
-    action: 'Transformer',
+    action: 'Convertir',
     message:
       'Le document est considéré comme accepté, et ses lignes sont reprises dans un brouillon à vérifier avant l’envoi.',
     correct: 'Refacturer',

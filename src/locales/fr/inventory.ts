@@ -13,7 +13,7 @@ export const inventory = {
     noSupplier: 'Aucun',
     price: 'Prix TTC',
     reorderLevel: 'Seuil d’alerte',
-    reorderLevelHint: 'Le stock est signalé comme bas à partir de cette quantité.',
+    reorderLevelHint: 'Le stock est signalé comme bas à cette quantité ou en dessous.',
     stockQty: 'Stock initial',
     supplier: 'Fournisseur',
     tracksStock: 'Suivre le stock',
@@ -42,7 +42,7 @@ export const inventory = {
   lowStockCount_one: '{{count}} produit en stock bas',
   lowStockCount_other: '{{count}} produits en stock bas',
   movement: {
-    add: 'Ajouter un mouvement',
+    add: 'Mouvement',
     kind: 'Type de mouvement',
     negative: 'Le stock sera négatif.',
     note: 'Note (facultatif)',
@@ -68,6 +68,7 @@ export const inventory = {
   selectTitle: 'Choisissez un produit',
   stock: {
     after: 'Stock {{qty}}',
+    level: 'Stock {{qty}} · seuil {{reorderLevel}}',
     low: 'Stock bas',
     negative: 'Stock négatif',
     negativeWarning: 'Il y a plus de sorties que d’entrées. Comptez le rayon et ajustez le stock.',
@@ -85,7 +86,7 @@ export const inventory = {
     editNamed: 'Modifier {{name}}',
     emptyMessage: 'Gardez leurs coordonnées sous la main pour la prochaine commande.',
     emptyTitle: 'Aucun fournisseur',
-    linkFailed: 'Aucune application de cet appareil ne le permet.',
+    linkFailed: 'Aucune application ne peut ouvrir ce lien.',
     phone: 'Téléphone',
   },
   supply: 'Code-barres et stock',
@@ -94,5 +95,6 @@ export const inventory = {
     products: 'Produits',
     suppliers: 'Fournisseurs',
   },
+  toReorder: 'À commander',
   unknownBarcode: 'Aucun produit n’a ce code-barres.',
 };

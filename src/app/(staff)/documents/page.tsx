@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { listDocumentsInfiniteOptions } from '@/api';
 import {
+  type ButtonProps,
   EmptyState,
   FloatingButton,
   PageHeader,
@@ -38,6 +39,17 @@ export function DocumentsPage({ navigation }: PageProps<'Documents'>): ReactElem
     listDocumentsInfiniteOptions({ query: { locationId, search, type, ...statusQuery } }),
   );
   const isFiltered = Boolean(search || type || status);
+  const isEmpty =
+    !isFiltered &&
+    !searchText &&
+    !query.isPlaceholderData &&
+    query.data?.pages[0]?.items.length === 0;
+  const addButton: ButtonProps = {
+    label: t('documents.newDocument'),
+    icon: 'plus',
+    requiresConnection: true,
+    onPress: () => setIsCreating(true),
+  };
 
   function clearFilters(): void {
     setSearchText('');
@@ -56,11 +68,7 @@ export function DocumentsPage({ navigation }: PageProps<'Documents'>): ReactElem
       icon="file-text"
       title={t('documents.emptyTitle')}
       message={t('documents.emptyMessage')}
-      action={{
-        label: t('documents.create.quote'),
-        icon: 'plus',
-        onPress: () => navigation.navigate('DocumentEdit', { type: 'quote' }),
-      }}
+      action={addButton}
     />
   );
   const detailPane = selectedId ? (
@@ -77,15 +85,17 @@ export function DocumentsPage({ navigation }: PageProps<'Documents'>): ReactElem
 
   return (
     <SectionScreen title={t('shell.sections.Documents')}>
-      <SplitView detail={isTablet && detailPane}>
-        <PageHeader>
-          <SearchField
-            placeholder={t('documents.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-          <FilterChips filters={filters} onChange={setFilters} />
-        </PageHeader>
+      <SplitView detail={isTablet && !isEmpty && detailPane}>
+        {!isEmpty && (
+          <PageHeader>
+            <SearchField
+              placeholder={t('documents.search')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+            <FilterChips filters={filters} onChange={setFilters} />
+          </PageHeader>
+        )}
         <PagedList
           query={query}
           header={!isFiltered && <Receivables />}
@@ -103,12 +113,7 @@ export function DocumentsPage({ navigation }: PageProps<'Documents'>): ReactElem
             />
           )}
         />
-        <FloatingButton
-          label={t('documents.newDocument')}
-          icon="plus"
-          requiresConnection
-          onPress={() => setIsCreating(true)}
-        />
+        {!isEmpty && <FloatingButton {...addButton} />}
       </SplitView>
       {isCreating && <NewDocumentSheet onClose={() => setIsCreating(false)} />}
     </SectionScreen>

@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, PageHeader, ScrollPage, SegmentedControl, SplitView } from '@/components';
+import { PageHeader, SegmentedControl, SplitView } from '@/components';
 import { ProductDetail } from '@/features/product-detail';
 import { SectionScreen } from '@/features/shell';
 import type { PageProps } from '@/lib/navigation';
 import { useBreakpoint } from '@/lib/useBreakpoint';
 
+import { ReorderPane } from './components/ReorderPane';
 import { MovementsTab } from './tabs/MovementsTab';
 import { ProductsTab } from './tabs/ProductsTab';
 import { SuppliersTab } from './tabs/SuppliersTab';
@@ -27,13 +28,7 @@ export function InventoryPage({ navigation }: PageProps<'Inventory'>): ReactElem
   const detailPane = selectedId ? (
     <ProductDetail productId={selectedId} />
   ) : (
-    <ScrollPage>
-      <EmptyState
-        icon="package"
-        title={t('inventory.selectTitle')}
-        message={t('inventory.selectMessage')}
-      />
-    </ScrollPage>
+    <ReorderPane onOpenProduct={openProduct} />
   );
 
   return (
@@ -49,7 +44,7 @@ export function InventoryPage({ navigation }: PageProps<'Inventory'>): ReactElem
         {tab === 'products' && (
           <ProductsTab selectedId={isTablet ? selectedId : null} onOpenProduct={openProduct} />
         )}
-        {tab === 'suppliers' && <SuppliersTab />}
+        {tab === 'suppliers' && <SuppliersTab onOpenProduct={openProduct} />}
         {tab === 'movements' && <MovementsTab onOpenProduct={openProduct} />}
       </SplitView>
     </SectionScreen>

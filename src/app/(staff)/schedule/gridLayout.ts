@@ -35,6 +35,8 @@ function getFirstName(name: string): string {
 /** Returns the first name, or all of `name` if another of `teamNames` has the same first name. */
 export function shortenName(name: string, teamNames: string[]): string {
   const firstName = getFirstName(name);
-  const isAmbiguous = teamNames.some((other) => other !== name && getFirstName(other) === firstName);
+  const isAmbiguous = teamNames.some(
+    (other) => other !== name && getFirstName(other) === firstName,
+  );
   return isAmbiguous ? name : firstName;
 }

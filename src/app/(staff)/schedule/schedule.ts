@@ -27,7 +27,10 @@ export function getConflictingShiftIds({ conflicts }: WeekSchedule): Set<string>
 }
 
 export function getShortName({ members }: WeekSchedule, name: string): string {
-  return shortenName(name, members.map(({ displayName }) => displayName));
+  return shortenName(
+    name,
+    members.map(({ displayName }) => displayName),
+  );
 }
 
 /** What the member does during the shift, or where they are if it is at another location. */

@@ -6,7 +6,12 @@ import { joinDetails } from '@/lib/text';
 import { useBreakpoint } from '@/lib/useBreakpoint';
 
 import type { Tile } from './components/GridTile';
-import { describeAssignment, getConflictingShiftIds, listAssignments, type TabProps } from './schedule';
+import {
+  describeAssignment,
+  getConflictingShiftIds,
+  listAssignments,
+  type TabProps,
+} from './schedule';
 import { formatShortInterval } from './shiftTimes';
 
 /** Returns a function that builds a shift's tile. `subtitle` defaults to the assignment. */

@@ -6,40 +6,37 @@ import {
   Badge,
   Card,
   DetailLine,
+  Divider,
   IconButton,
   Notice,
   Row,
-  Tag,
   Text,
   TextButton,
 } from '@/components';
 import { spacing } from '@/constants/theme';
-import { getBuyerName, getDocumentStatus } from '@/features/documents';
+import { getBuyerName, getDocumentStatus, getSignedTotal } from '@/features/documents';
 import { useFormatter, useHasPermission, useToday } from '@/features/workspace';
 import { countDaysBetween } from '@/lib/dates';
 import { useStackNavigation } from '@/lib/navigation';
+import { joinDetails } from '@/lib/text';
 
 import type { SectionProps } from '../types';
-
-const DATE_FIELDS = [
-  { name: 'issueDate', icon: 'send' },
-  { name: 'serviceDate', icon: 'calendar' },
-  { name: 'validUntil', icon: 'clock' },
-  { name: 'dueDate', icon: 'clock' },
-] as const;
+import { DateColumns } from './DateColumns';
 
 export function BuyerCard({ document, openSheet }: SectionProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatMoney } = useFormatter();
   const today = useToday();
   const navigation = useStackNavigation();
   const canEditBuyer = useHasPermission('customer.edit') && document.status === 'draft';
-  const { buyer, customerId, customerReference, dueDate } = document;
+  const { buyer, customerId, customerReference, dueDate, note } = document;
+  const hasContact = getBuyerName(document) !== buyer.name;
+  const hasDetails = hasContact || Boolean(buyer.billingAddress || customerReference || note);
   return (
     <Card>
       <Row>
-        <Text variant="title" role="heading" grow>
-          {getBuyerName(document)}
+        <Text variant="overline" selectable grow>
+          {joinDetails(t(`documents.types.${document.type}`), document.number)}
         </Text>
         <IconButton
           icon="more-horizontal"
@@ -49,33 +46,31 @@ export function BuyerCard({ document, openSheet }: SectionProps): ReactElement {
           style={styles.menu}
         />
       </Row>
-      <Row style={styles.labels}>
-        <Badge {...getDocumentStatus(document)} />
-        <Tag label={t(`documents.types.${document.type}`)} />
-        <Text variant="metadata" selectable>
-          {document.number}
+      <Text variant="title" role="heading">
+        {getBuyerName(document)}
+      </Text>
+      <Row style={styles.total}>
+        <Text variant="cardTitle" color="priceText" tabular>
+          {formatMoney(getSignedTotal(document))}
         </Text>
+        <Badge {...getDocumentStatus(document)} />
       </Row>
-      {getBuyerName(document) !== buyer.name && <DetailLine icon="user" text={buyer.name} />}
-      {buyer.billingAddress ? (
-        <DetailLine icon="map-pin" text={buyer.billingAddress.replaceAll('\n', ', ')} />
-      ) : null}
-      {DATE_FIELDS.map(({ name, icon }) => {
-        const date = document[name];
-        if (!date) return null;
-        const text = t(`documents.dates.${name}`, { date: formatDate(date, 'shortWithYear') });
-        return <DetailLine key={name} icon={icon} text={text} />;
-      })}
-      {customerReference ? (
-        <DetailLine icon="hash" text={t('documents.reference', { customerReference })} />
-      ) : null}
+      <DateColumns document={document} />
       {document.isOverdue && dueDate ? (
         <Notice
           variant="error"
           message={t('documents.overdueBy', { count: countDaysBetween(dueDate, today) })}
         />
       ) : null}
-      {document.note ? <Notice message={document.note} /> : null}
+      {hasDetails && <Divider />}
+      {hasContact && <DetailLine icon="user" text={buyer.name} />}
+      {buyer.billingAddress ? (
+        <DetailLine icon="map-pin" text={buyer.billingAddress.replaceAll('\n', ', ')} />
+      ) : null}
+      {customerReference ? (
+        <DetailLine icon="hash" text={t('documents.reference', { customerReference })} />
+      ) : null}
+      {note ? <DetailLine icon="message-square" text={note} /> : null}
       {canEditBuyer && (
         <TextButton
           label={t('documents.editBuyer')}
@@ -87,6 +82,6 @@ export function BuyerCard({ document, openSheet }: SectionProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  menu: { margin: -spacing.sm, marginLeft: 0 },
-  labels: { flexWrap: 'wrap', paddingBottom: 2 },
+  menu: { marginVertical: -spacing.md, marginRight: -spacing.sm },
+  total: { flexWrap: 'wrap', justifyContent: 'space-between' },
 });

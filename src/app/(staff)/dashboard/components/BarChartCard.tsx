@@ -65,37 +65,38 @@ export function BarChartCard({
       >
         {width > 0 && (
           <View style={labelsBars && styles.withoutAxis}>
-<BarChart
-            data={bars.map((bar, index) => ({ position: String(index), value: bar.value }))}
-            xKey="position"
-            yKey="value"
-            width={labelsBars ? width + AXIS_WIDTH : width}
-            height={CHART_HEIGHT}
-            theme={CHART_THEME}
-            yDomain={
-              labelsBars
-                ? { max: Math.max(maxValue, 1) * LABEL_HEADROOM, includeZero: true }
-                : undefined
-            }
-            legend={false}
-            barWidthRatio={0.7}
-            showValuesOnTopOfBars={labelsBars}
-            showYAxisLabels={!labelsBars}
-            showHorizontalGridLines={!labelsBars}
-            labelStrategy={labelsBars ? 'show' : 'auto'}
-            formatXLabel={(position) => bars[Number(position)]?.label ?? ''}
-            formatYLabel={formatValue}
-            renderBar={({ bar }) => (
-              <Rect
-                x={bar.x}
-                y={bar.y}
-                width={bar.width}
-                height={bar.height}
-                rx={Math.min(6, bar.width / 3)}
-                fill={bar.value === maxValue ? colors.brand : colors.primary}
-              />
-            )}
-          /></View>
+            <BarChart
+              data={bars.map((bar, index) => ({ position: String(index), value: bar.value }))}
+              xKey="position"
+              yKey="value"
+              width={labelsBars ? width + AXIS_WIDTH : width}
+              height={CHART_HEIGHT}
+              theme={CHART_THEME}
+              yDomain={
+                labelsBars
+                  ? { max: Math.max(maxValue, 1) * LABEL_HEADROOM, includeZero: true }
+                  : undefined
+              }
+              legend={false}
+              barWidthRatio={0.7}
+              showValuesOnTopOfBars={labelsBars}
+              showYAxisLabels={!labelsBars}
+              showHorizontalGridLines={!labelsBars}
+              labelStrategy={labelsBars ? 'show' : 'auto'}
+              formatXLabel={(position) => bars[Number(position)]?.label ?? ''}
+              formatYLabel={formatValue}
+              renderBar={({ bar }) => (
+                <Rect
+                  x={bar.x}
+                  y={bar.y}
+                  width={bar.width}
+                  height={bar.height}
+                  rx={Math.min(6, bar.width / 3)}
+                  fill={bar.value === maxValue ? colors.brand : colors.primary}
+                />
+              )}
+            />
+          </View>
         )}
       </View>
     </Card>

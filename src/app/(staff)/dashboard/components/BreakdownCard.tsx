@@ -19,7 +19,10 @@ export function BreakdownCard({ title, rows }: BreakdownCardProps): ReactElement
   const totalCents = rows.reduce((sum, row) => sum + row.revenueCents, 0);
   const visibleRows = isExpanded ? rows : rows.slice(0, COLLAPSED_ROW_COUNT);
   return (
-    <Card style={style} footer={<TotalRow label={t('common.total')} value={formatMoney(totalCents)} />}>
+    <Card
+      style={style}
+      footer={<TotalRow label={t('common.total')} value={formatMoney(totalCents)} />}
+    >
       <Column gap="sm">
         <Text variant="bodyStrong" role="heading">
           {title}

@@ -30,6 +30,7 @@ function CatalogRows({ lines, onSelect }: PickerProps & { lines: FreeLine[] }): 
       {lines.map((line) => (
         <ListRow
           key={line.ticketTypeId ?? line.productId}
+          icon={line.ticketTypeId ? 'tag' : 'shopping-bag'}
           title={line.label}
           trailing={
             <Text variant="bodyStrong" color="priceText" tabular>

@@ -5,7 +5,15 @@ import { StyleSheet } from 'react-native';
 import { object } from 'yup';
 
 import type { FreeLine } from '@/api';
-import { Button, Column, FormTextField, Row, Sheet, useSheetDiscardGuard } from '@/components';
+import {
+  Button,
+  Column,
+  FormTextField,
+  Row,
+  Sheet,
+  TextButton,
+  useSheetDiscardGuard,
+} from '@/components';
 import { formatMoneyInput, parseMoney } from '@/lib/money';
 import { formatDecimal, parsePercentage } from '@/lib/numbers';
 import { useLanguage } from '@/lib/useLanguage';
@@ -63,7 +71,7 @@ function LineForm({ line, pricesIncludeVat, onSave, onRemove }: LineSheetProps):
         unit="€"
         label={t(`documentEditor.line.${pricesIncludeVat ? 'grossPrice' : 'netPrice'}`)}
       />
-      <Row style={styles.fields}>
+      <Row gap="md" style={styles.fields}>
         <Column grow>
           <FormTextField name="qty" kind="integer" label={t('documentEditor.line.qty')} />
         </Column>
@@ -76,13 +84,13 @@ function LineForm({ line, pricesIncludeVat, onSave, onRemove }: LineSheetProps):
           />
         </Column>
       </Row>
+      {onRemove && (
+        <TextButton label={t('documentEditor.line.remove')} color="errorText" onPress={onRemove} />
+      )}
       <Button
         label={t(onRemove ? 'common.done' : 'documentEditor.line.add')}
         onPress={form.submitForm}
       />
-      {onRemove && (
-        <Button label={t('documentEditor.line.remove')} variant="secondary" onPress={onRemove} />
-      )}
     </FormikProvider>
   );
 }

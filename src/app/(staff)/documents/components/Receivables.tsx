@@ -9,14 +9,14 @@ import { useFormatter, useWorkspace } from '@/features/workspace';
 /** Shown only while an invoice is unpaid. */
 export function Receivables(): ReactElement | null {
   const { t } = useTranslation();
-  const { formatShortMoney } = useFormatter();
+  const { formatMoney } = useFormatter();
   const locationId = useWorkspace().location.id;
   const { data } = useQuery(getReceivablesOptions({ query: { locationId } }));
   if (!data?.unpaidCents) return null;
   return (
     <Row>
-      <StatTile label={t('documents.toCollect')} value={formatShortMoney(data.unpaidCents)} />
-      <StatTile label={t('documents.ofWhichOverdue')} value={formatShortMoney(data.overdueCents)} />
+      <StatTile label={t('documents.toCollect')} value={formatMoney(data.unpaidCents)} />
+      <StatTile label={t('documents.ofWhichOverdue')} value={formatMoney(data.overdueCents)} />
     </Row>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ProductResponse } from '@/api';
 import { Badge, Card, Column, ListRow, Text } from '@/components';
+import { spacing } from '@/constants/theme';
 import { formatStockQuantity, getStockAlert, PRODUCT_ICONS } from '@/features/products';
 import { useFormatter } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
@@ -16,31 +17,35 @@ export function ProductCard({ product, isSelected, onPress }: ProductCardProps):
   const alert = getStockAlert(product);
   return (
     <Card isSelected={isSelected} onPress={onPress}>
-      <ListRow
-        icon={PRODUCT_ICONS[product.icon]}
-        title={product.name}
-        subtitle={joinDetails(formatMoney(product.priceCents), product.category)}
-        trailing={
-          <Column gap="none" style={styles.stock}>
-            {product.tracksStock && (
-              <Text variant="title" color={alert?.tone} tabular>
-                {formatStockQuantity(product.stockQty)}
-              </Text>
-            )}
-            {alert ? (
-              <Badge {...alert} />
-            ) : (
-              <Text variant="caption">
-                {t(product.tracksStock ? 'inventory.stock.unit' : 'inventory.stock.untracked')}
-              </Text>
-            )}
-          </Column>
-        }
-      />
+      <View style={styles.row}>
+        <ListRow
+          icon={PRODUCT_ICONS[product.icon]}
+          title={product.name}
+          subtitle={joinDetails(formatMoney(product.priceCents), product.category)}
+          trailing={
+            <Column gap="none" style={styles.stock}>
+              {product.tracksStock && (
+                <Text variant="cardTitle" color={alert?.tone} tabular>
+                  {formatStockQuantity(product.stockQty)}
+                </Text>
+              )}
+              {alert ? (
+                <Badge {...alert} />
+              ) : (
+                <Text variant="caption">
+                  {t(product.tracksStock ? 'inventory.stock.unit' : 'inventory.stock.untracked')}
+                </Text>
+              )}
+            </Column>
+          }
+        />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  // `ListRow` has vertical padding of its own.
+  row: { marginVertical: -spacing.sm },
   stock: { alignItems: 'flex-end' },
 });

@@ -88,13 +88,13 @@ function SupplierForm({ supplier, onClose }: SupplierSheetProps): ReactElement {
       <FormTextField name="name" kind="name" label={t('common.name')} />
       <FormTextField name="email" kind="email" label={t('common.email')} />
       <FormTextField name="phone" kind="phone" label={t('inventory.suppliers.phone')} />
+      {supplier && <DeleteSupplierButton supplier={supplier} onClose={onClose} />}
       <Button
         label={t('common.save')}
         isBusy={createSupplier.isPending || updateSupplier.isPending}
         requiresConnection
         onPress={form.submitForm}
       />
-      {supplier && <DeleteSupplierButton supplier={supplier} onClose={onClose} />}
     </FormikProvider>
   );
 }

@@ -48,8 +48,12 @@ export function MovementsTab(props: { onOpenProduct(productId: string): void }):
       <PagedList
         query={query}
         emptyState={emptyState}
-        renderItem={(movement) => (
-          <MovementCard movement={movement} onOpenProduct={props.onOpenProduct} />
+        renderItem={(movement, previous) => (
+          <MovementCard
+            movement={movement}
+            previous={previous}
+            onOpenProduct={props.onOpenProduct}
+          />
         )}
       />
     </>

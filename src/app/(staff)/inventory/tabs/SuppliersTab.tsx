@@ -2,12 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import type { SupplierResponse } from '@/api';
+import type { ProductResponse, SupplierResponse } from '@/api';
 import {
   type ButtonProps,
   Card,
   CardList,
   Column,
+  Divider,
   EmptyState,
   FloatingButton,
   IconButton,
@@ -20,9 +21,18 @@ import { QueryPage, useRefresh } from '@/features/data';
 import { useSuppliersQuery } from '@/features/products';
 import { useHasPermission } from '@/features/workspace';
 
+import { ReorderRow } from '../components/ReorderRow';
 import { SupplierSheet } from '../components/SupplierSheet';
+import { useLowStockProducts } from '../useLowStockProducts';
 
-function SupplierCard(props: { supplier: SupplierResponse; onEdit?(): void }): ReactElement {
+type SupplierCardProps = {
+  supplier: SupplierResponse;
+  lowStockProducts: ProductResponse[];
+  onOpenProduct(productId: string): void;
+  onEdit?(): void;
+};
+
+function SupplierCard(props: SupplierCardProps): ReactElement {
   const { t } = useTranslation();
   const { name, email, phone } = props.supplier;
 
@@ -64,14 +74,26 @@ function SupplierCard(props: { supplier: SupplierResponse; onEdit?(): void }): R
           />
         )}
       </Column>
+      {props.lowStockProducts.length > 0 && (
+        <Column gap="sm">
+          <Divider />
+          <Column gap="none">
+            <Text variant="overline">{t('inventory.toReorder')}</Text>
+            {props.lowStockProducts.map((product) => (
+              <ReorderRow key={product.id} product={product} onOpenProduct={props.onOpenProduct} />
+            ))}
+          </Column>
+        </Column>
+      )}
     </Card>
   );
 }
 
-export function SuppliersTab(): ReactElement {
+export function SuppliersTab(props: { onOpenProduct(productId: string): void }): ReactElement {
   const { t } = useTranslation();
   const canManage = useHasPermission('inventory.manage');
   const refreshQueries = useRefresh();
+  const lowStockProducts = useLowStockProducts();
   const [editor, setEditor] = useState<{ supplier?: SupplierResponse } | null>(null);
   const addButton: ButtonProps = {
     label: t('inventory.suppliers.add'),
@@ -96,6 +118,10 @@ export function SuppliersTab(): ReactElement {
             renderItem={(supplier) => (
               <SupplierCard
                 supplier={supplier}
+                lowStockProducts={lowStockProducts.filter(
+                  ({ supplierId }) => supplierId === supplier.id,
+                )}
+                onOpenProduct={props.onOpenProduct}
                 onEdit={canManage ? () => setEditor({ supplier }) : undefined}
               />
             )}

@@ -43,7 +43,9 @@ export function GridHeader(props: GridHeaderProps): ReactElement {
         </Animated.View>
         {visibleRatio < 1 && (
           <View style={styles.track}>
-            <Animated.View style={[styles.thumb, { width: `${100 * visibleRatio}%` }, thumbStyle]} />
+            <Animated.View
+              style={[styles.thumb, { width: `${100 * visibleRatio}%` }, thumbStyle]}
+            />
           </View>
         )}
       </View>

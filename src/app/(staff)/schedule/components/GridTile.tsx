@@ -51,7 +51,12 @@ export function GridTile({ tile, isStacked }: { tile: Tile; isStacked: boolean }
         {tile.title}
       </Text>
       {tile.subtitle ? (
-        <Text variant="caption" color={palette.text} numberOfLines={isStacked ? 1 : 2} style={styles.subtitle}>
+        <Text
+          variant="caption"
+          color={palette.text}
+          numberOfLines={isStacked ? 1 : 2}
+          style={styles.subtitle}
+        >
           {tile.subtitle}
         </Text>
       ) : null}

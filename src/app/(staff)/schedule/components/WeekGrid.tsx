@@ -1,10 +1,7 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedScrollHandler,
-  useSharedValue,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Text, Touchable, useRefreshControl } from '@/components';
@@ -39,7 +36,7 @@ function NameCell(props: { row: GridRow; label: string; height: number }): React
   const color = row.onPressName ? 'primaryText' : 'textHeading';
   const content = (
     <>
-      <Text variant="metadataStrong" color={color} numberOfLines={2}>
+      <Text variant="metadataStrong" color={color} numberOfLines={3} style={styles.nameText}>
         {label}
       </Text>
       {row.caption ? (
@@ -186,6 +183,7 @@ const styles = StyleSheet.create({
   },
   row: { borderTopWidth: 1, borderColor: colors.track },
   name: { justifyContent: 'center', paddingLeft: 10, paddingRight: 2 },
+  nameText: { lineHeight: 15 },
   days: { flexDirection: 'row' },
   day: { justifyContent: 'center', gap: TILE_GAP, paddingHorizontal: TILE_GAP / 2 },
   today: { backgroundColor: colors.primarySurface },
