@@ -12,6 +12,7 @@ import {
   OfflineBanner,
   Row,
   Sheet,
+  SheetFooter,
   showToast,
   TotalRow,
   useSheetDiscardGuard,
@@ -87,12 +88,14 @@ function MovementForm({ product, onClose }: MovementSheetProps): ReactElement {
         value={`${formatStockQuantity(product.stockQty)} → ${formatStockQuantity(resultingQty)}`}
       />
       {resultingQty < 0 && <Notice variant="warning" message={t('inventory.movement.negative')} />}
-      <Button
-        label={t('common.save')}
-        isBusy={createMovement.isPending}
-        requiresConnection
-        onPress={form.submitForm}
-      />
+      <SheetFooter>
+        <Button
+          label={t('common.save')}
+          isBusy={createMovement.isPending}
+          requiresConnection
+          onPress={form.submitForm}
+        />
+      </SheetFooter>
     </FormikProvider>
   );
 }

@@ -19,7 +19,7 @@ export const schedule = {
     title: 'Recopier la semaine précédente ?',
   },
   emptyWeek: 'Aucun service cette semaine.',
-  emptyWeekHint: 'Aucun service cette semaine. Touchez un jour ou recopiez la semaine précédente.',
+  emptyWeekHint: 'Semaine vide. Touchez un jour ou recopiez la précédente.',
   guides_one: 'Guide : {{names}}',
   guides_other: 'Guides : {{names}}',
   hoursThisWeek: '{{duration}} cette semaine',

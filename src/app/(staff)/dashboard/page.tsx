@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 
-import { getDashboardOptions } from '@/api';
+import { getDashboardOptions, listLocationsOptions } from '@/api';
 import { Card, ScrollPage, SegmentedControl } from '@/components';
 import { QueryView, useRefresh } from '@/features/data';
 import { type Period, PeriodFields } from '@/features/period';
@@ -30,7 +30,14 @@ export function DashboardPage(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { location, locations } = useWorkspace();
-  const canViewNetwork = useHasPermission('dashboard.view_network') && locations.length > 1;
+  const hasNetworkPermission = useHasPermission('dashboard.view_network');
+  // The network's figures include archived locations, which the workspace omits.
+  const { data: networkLocations } = useQuery({
+    ...listLocationsOptions({ query: { includeArchived: true } }),
+    enabled: hasNetworkPermission && locations.length === 1,
+  });
+  const locationCount = Math.max(locations.length, networkLocations?.items.length ?? 0);
+  const canViewNetwork = hasNetworkPermission && locationCount > 1;
   const isNetwork = useDashboardStore((state) => state.isNetwork) && canViewNetwork;
   const tab = useDashboardStore((state) => state.tab);
   const setTab = (value: Preset | 'custom'): void => useDashboardStore.setState({ tab: value });

@@ -25,12 +25,11 @@ export function useShiftTiles(props: TabProps): (shift: ScheduledShift, subtitle
     const hasConflict = conflictingIds.has(shift.id);
     const title = formatShortInterval(shift, location.timezone);
     const assignment = describeAssignment(shift, location.id);
-    const [mainAssignment = ''] = listAssignments(shift, location.id);
-    const defaultSubtitle = isTablet ? assignment : mainAssignment;
+    const assignmentLines = listAssignments(shift, location.id).slice(0, isTablet ? 2 : 1);
     return {
       id: shift.id,
       title,
-      subtitle: hasConflict ? t('schedule.overlap') : (subtitle ?? defaultSubtitle),
+      subtitle: hasConflict ? t('schedule.overlap') : (subtitle ?? assignmentLines.join('\n')),
       accessibilityLabel: joinDetails(
         shift.memberName,
         formatDate(shift.businessDate, 'long'),

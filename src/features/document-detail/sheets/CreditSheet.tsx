@@ -8,6 +8,7 @@ import {
   FormTextField,
   SegmentedControl,
   Sheet,
+  SheetFooter,
   Text,
   useSheetDiscardGuard,
 } from '@/components';
@@ -94,14 +95,16 @@ function CreditForm(props: SheetProps & { onIssued(documentId: string): void }):
           />
         ))}
       <FormTextField name="note" label={t('documents.credit.reason')} />
-      <Button
-        label={t('documents.credit.confirm', { amount: formatMoney(amountCents) })}
-        variant="danger"
-        disabled={amountCents === 0}
-        isBusy={write.isPending}
-        requiresConnection
-        onPress={form.submitForm}
-      />
+      <SheetFooter>
+        <Button
+          label={t('documents.credit.confirm', { amount: formatMoney(amountCents) })}
+          variant="danger"
+          disabled={amountCents === 0}
+          isBusy={write.isPending}
+          requiresConnection
+          onPress={form.submitForm}
+        />
+      </SheetFooter>
     </FormikProvider>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { emailDocumentMutation } from '@/api';
-import { Button, FormTextField, Sheet, showToast } from '@/components';
+import { Button, FormTextField, Sheet, SheetFooter, showToast } from '@/components';
 import { showFieldErrors, useWrite } from '@/features/data';
 import { requiredEmailSchema } from '@/lib/validation';
 
@@ -34,13 +34,15 @@ function EmailForm({ document, onClose }: SheetProps): ReactElement {
         label={t('common.email')}
         hint={t('documents.email.hint')}
       />
-      <Button
-        label={t('documents.email.confirm')}
-        icon="mail"
-        isBusy={write.isPending}
-        requiresConnection
-        onPress={form.submitForm}
-      />
+      <SheetFooter>
+        <Button
+          label={t('documents.email.confirm')}
+          icon="mail"
+          isBusy={write.isPending}
+          requiresConnection
+          onPress={form.submitForm}
+        />
+      </SheetFooter>
     </FormikProvider>
   );
 }

@@ -5,7 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
 import { getOrganizationOptions, sendDocumentMutation } from '@/api';
-import { Button, FormTextField, FormToggle, Notice, Sheet, showToast, Text } from '@/components';
+import {
+  Button,
+  FormTextField,
+  FormToggle,
+  Notice,
+  Sheet,
+  SheetFooter,
+  showToast,
+  Text,
+} from '@/components';
 import { showFieldErrors, useWrite } from '@/features/data';
 import { getBuyerName } from '@/features/documents';
 import { useFormatter } from '@/features/workspace';
@@ -71,12 +80,14 @@ function SendForm(props: SheetProps): ReactElement {
           hint={t('documents.email.hint')}
         />
       )}
-      <Button
-        label={t(form.values.byEmail ? 'documents.send.confirm' : 'documents.send.confirmIssue')}
-        isBusy={write.isPending}
-        requiresConnection
-        onPress={form.submitForm}
-      />
+      <SheetFooter>
+        <Button
+          label={t(form.values.byEmail ? 'documents.send.confirm' : 'documents.send.confirmIssue')}
+          isBusy={write.isPending}
+          requiresConnection
+          onPress={form.submitForm}
+        />
+      </SheetFooter>
     </FormikProvider>
   );
 }

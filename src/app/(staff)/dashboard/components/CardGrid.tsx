@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { spacing } from '@/constants/theme';
 import { useBreakpoint } from '@/lib/useBreakpoint';
 
 /** Lays out cards that have the style of `useGridCardStyle`: one column, or two on a tablet. */
@@ -13,7 +14,7 @@ export function useGridCardStyle(isFullWidth = false): ViewStyle {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10, columnGap: spacing.sm },
   // Cards of one row are equally tall, and their footers align.
   half: { flexGrow: 1, flexBasis: '40%', justifyContent: 'space-between' },
   full: { width: '100%' },

@@ -44,7 +44,7 @@ export function DashboardCharts({ dashboard, onShowMonth }: DashboardChartsProps
   const formatCount = (count: number): string =>
     Math.abs(count) < 1000
       ? String(Math.round(count))
-      : `${formatDecimal((count / 1000).toFixed(1), language)}k`;
+      : `${formatDecimal(String(Math.round(count / 100) / 10), language)}k`;
   const formatWeekday = (date: string): string =>
     formatDateHeading(date, 'weekday').replace('.', '');
   const nameRows = (rows: NamedRevenue[]): { name: string; revenueCents: number }[] =>

@@ -11,6 +11,7 @@ import {
   FormTextField,
   Row,
   Sheet,
+  SheetFooter,
   TextButton,
   useSheetDiscardGuard,
 } from '@/components';
@@ -87,10 +88,12 @@ function LineForm({ line, pricesIncludeVat, onSave, onRemove }: LineSheetProps):
       {onRemove && (
         <TextButton label={t('documentEditor.line.remove')} color="errorText" onPress={onRemove} />
       )}
-      <Button
-        label={t(onRemove ? 'common.done' : 'documentEditor.line.add')}
-        onPress={form.submitForm}
-      />
+      <SheetFooter>
+        <Button
+          label={t(onRemove ? 'common.done' : 'documentEditor.line.add')}
+          onPress={form.submitForm}
+        />
+      </SheetFooter>
     </FormikProvider>
   );
 }

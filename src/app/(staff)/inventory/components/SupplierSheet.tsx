@@ -15,6 +15,7 @@ import {
   FormTextField,
   OfflineBanner,
   Sheet,
+  SheetFooter,
   showToast,
   TextButton,
   useSheetDiscardGuard,
@@ -89,12 +90,14 @@ function SupplierForm({ supplier, onClose }: SupplierSheetProps): ReactElement {
       <FormTextField name="email" kind="email" label={t('common.email')} />
       <FormTextField name="phone" kind="phone" label={t('inventory.suppliers.phone')} />
       {supplier && <DeleteSupplierButton supplier={supplier} onClose={onClose} />}
-      <Button
-        label={t('common.save')}
-        isBusy={createSupplier.isPending || updateSupplier.isPending}
-        requiresConnection
-        onPress={form.submitForm}
-      />
+      <SheetFooter>
+        <Button
+          label={t('common.save')}
+          isBusy={createSupplier.isPending || updateSupplier.isPending}
+          requiresConnection
+          onPress={form.submitForm}
+        />
+      </SheetFooter>
     </FormikProvider>
   );
 }

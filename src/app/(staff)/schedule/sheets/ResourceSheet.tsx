@@ -15,6 +15,7 @@ import {
   FormTextField,
   Row,
   Sheet,
+  SheetFooter,
   showToast,
   useSheetDiscardGuard,
 } from '@/components';
@@ -66,23 +67,25 @@ function ResourceForm({ resource, onClose }: ResourceSheetProps): ReactElement {
         label={t('schedule.resource.kind')}
         hint={t('schedule.resource.kindHint')}
       />
-      <Row>
-        {resource && (
+      <SheetFooter>
+        <Row>
+          {resource && (
+            <Button
+              label={t('common.delete')}
+              variant="secondary"
+              requiresConnection
+              onPress={() => setIsConfirmingDeletion(true)}
+            />
+          )}
           <Button
-            label={t('common.delete')}
-            variant="secondary"
+            label={t('common.save')}
+            isBusy={creation.isPending || update.isPending}
             requiresConnection
-            onPress={() => setIsConfirmingDeletion(true)}
+            grow
+            onPress={form.submitForm}
           />
-        )}
-        <Button
-          label={t('common.save')}
-          isBusy={creation.isPending || update.isPending}
-          requiresConnection
-          grow
-          onPress={form.submitForm}
-        />
-      </Row>
+        </Row>
+      </SheetFooter>
       {resource && isConfirmingDeletion && (
         <ConfirmSheet
           title={t('schedule.resource.deleteTitle', { name: resource.name })}

@@ -15,6 +15,7 @@ import {
   FormTimeField,
   Row,
   Sheet,
+  SheetFooter,
   showToast,
   useSheetDiscardGuard,
 } from '@/components';
@@ -128,16 +129,18 @@ function ShiftForm(props: ShiftSheetProps): ReactElement {
         )}
       </FieldRow>
       <FormTextField name="note" label={t('schedule.shift.note')} />
-      <Row>
-        {shift && <DeleteShiftButton shift={shift} onDeleted={props.onClose} />}
-        <Button
-          label={t('common.save')}
-          isBusy={isPending}
-          requiresConnection
-          grow
-          onPress={form.submitForm}
-        />
-      </Row>
+      <SheetFooter>
+        <Row>
+          {shift && <DeleteShiftButton shift={shift} onDeleted={props.onClose} />}
+          <Button
+            label={t('common.save')}
+            isBusy={isPending}
+            requiresConnection
+            grow
+            onPress={form.submitForm}
+          />
+        </Row>
+      </SheetFooter>
     </FormikProvider>
   );
 }
