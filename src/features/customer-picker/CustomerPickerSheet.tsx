@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CustomerResponse } from '@/api';
-import { Button, Sheet, useSheetDiscardGuard } from '@/components';
+import { Button, Sheet, SheetFooter, useSheetDiscardGuard } from '@/components';
 import {
   BillingFields,
   ContactFields,
@@ -32,13 +32,15 @@ function NewCustomerForm(props: ContentProps & { search: string; onBack(): void 
       <ContactFields />
       <DuplicateWarning actionLabel={t('customers.duplicate.use')} onSelect={props.onSelect} />
       {props.asksBillingDetails && <BillingFields />}
-      <Button
-        label={t('customers.add')}
-        isBusy={isPending}
-        requiresConnection
-        onPress={form.submitForm}
-      />
-      <Button label={t('customers.backToSearch')} variant="secondary" onPress={props.onBack} />
+      <SheetFooter>
+        <Button
+          label={t('customers.add')}
+          isBusy={isPending}
+          requiresConnection
+          onPress={form.submitForm}
+        />
+        <Button label={t('customers.backToSearch')} variant="secondary" onPress={props.onBack} />
+      </SheetFooter>
     </FormikProvider>
   );
 }

@@ -8,6 +8,7 @@ import {
   CounterRow,
   Notice,
   Sheet,
+  SheetFooter,
   showToast,
   Skeleton,
   Text,
@@ -77,26 +78,28 @@ function CheckInForm(props: { reservation: ReservationDetail; onClose(): void })
           message={t('reservations.balance.due', { amount: formatMoney(reservation.balanceCents) })}
         />
       )}
-      <Button
-        label={t('reservations.checkIn.confirm', {
-          count: arrivedCount,
-          total: reservation.participantCount,
-        })}
-        icon="check-circle"
-        disabled={arrivedCount === 0}
-        isBusy={checkIn.isPending}
-        requiresConnection
-        onPress={() =>
-          checkIn.submit({
-            path: { reservation_id: reservation.id },
-            body: {
-              lines: toLineQuantities(arrivedCounts),
-              reduceBooking: canReduce && reducesBooking,
-              version,
-            },
-          })
-        }
-      />
+      <SheetFooter>
+        <Button
+          label={t('reservations.checkIn.confirm', {
+            count: arrivedCount,
+            total: reservation.participantCount,
+          })}
+          icon="check-circle"
+          disabled={arrivedCount === 0}
+          isBusy={checkIn.isPending}
+          requiresConnection
+          onPress={() =>
+            checkIn.submit({
+              path: { reservation_id: reservation.id },
+              body: {
+                lines: toLineQuantities(arrivedCounts),
+                reduceBooking: canReduce && reducesBooking,
+                version,
+              },
+            })
+          }
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { cancelReservationMutation } from '@/api';
-import { Button, Sheet, showToast, Text, TextField, TotalRow } from '@/components';
+import { Button, Sheet, SheetFooter, showToast, Text, TextField, TotalRow } from '@/components';
 import { useWrite } from '@/features/data';
 import { getCustomerName, getReservationKey } from '@/features/reservations';
 import { useFormatter } from '@/features/workspace';
@@ -57,20 +57,22 @@ function CancelForm({ reservation, onClose }: SheetProps): ReactElement {
           value={formatMoney(paidCents - keptCents)}
         />
       )}
-      <Button
-        label={t('reservations.cancel.action')}
-        variant="danger"
-        disabled={!isValid}
-        isBusy={cancellation.isPending}
-        requiresConnection
-        onPress={() =>
-          cancellation.submit({
-            path: { reservation_id: reservation.id },
-            body: { version, keptCents: keptCents ?? 0 },
-          })
-        }
-      />
-      <Button label={t('reservations.cancel.keep')} variant="secondary" onPress={onClose} />
+      <SheetFooter>
+        <Button
+          label={t('reservations.cancel.action')}
+          variant="danger"
+          disabled={!isValid}
+          isBusy={cancellation.isPending}
+          requiresConnection
+          onPress={() =>
+            cancellation.submit({
+              path: { reservation_id: reservation.id },
+              body: { version, keptCents: keptCents ?? 0 },
+            })
+          }
+        />
+        <Button label={t('reservations.cancel.keep')} variant="secondary" onPress={onClose} />
+      </SheetFooter>
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { SlotResponse } from '@/api';
-import { Button, Divider, Sheet } from '@/components';
+import { Button, Divider, Sheet, SheetFooter } from '@/components';
 import { spacing } from '@/constants/theme';
 import { DayStrip, SlotPicker } from '@/features/slots';
 import { useFormatter, useToday } from '@/features/workspace';
@@ -35,17 +35,19 @@ export function MoveSheet(props: SheetProps): ReactElement {
         onChangeDate={setDate}
         onSelect={(selected) => setTargetSlot(selected.id === slot.id ? null : selected)}
       />
-      <Button
-        label={
-          targetSlot
-            ? t('reservations.move.confirm', { time: formatDateTime(targetSlot.startsAt) })
-            : t('reservations.move.choose')
-        }
-        disabled={!targetSlot}
-        isBusy={isPending}
-        requiresConnection
-        onPress={() => saveChanges({ slotId: targetSlot?.id })}
-      />
+      <SheetFooter>
+        <Button
+          label={
+            targetSlot
+              ? t('reservations.move.confirm', { time: formatDateTime(targetSlot.startsAt) })
+              : t('reservations.move.choose')
+          }
+          disabled={!targetSlot}
+          isBusy={isPending}
+          requiresConnection
+          onPress={() => saveChanges({ slotId: targetSlot?.id })}
+        />
+      </SheetFooter>
       {refusalSheet}
     </Sheet>
   );

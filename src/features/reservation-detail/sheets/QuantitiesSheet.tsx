@@ -2,7 +2,15 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ActivityResponse, ReservationDetail } from '@/api';
-import { Button, Notice, Sheet, Skeleton, TotalRow, useSheetDiscardGuard } from '@/components';
+import {
+  Button,
+  Notice,
+  Sheet,
+  SheetFooter,
+  Skeleton,
+  TotalRow,
+  useSheetDiscardGuard,
+} from '@/components';
 import { QueryView } from '@/features/data';
 import {
   computeRatesTotal,
@@ -59,13 +67,15 @@ function QuantitiesForm({ rates, ...props }: SheetProps & { rates: Rate[] }): Re
           value={formatMoney(computeRatesTotal(rates, quantities))}
         />
       )}
-      <Button
-        label={t('common.save')}
-        disabled={isEmpty || !isChanged}
-        isBusy={isPending}
-        requiresConnection
-        onPress={() => saveChanges({ lines: toLineQuantities(quantities) })}
-      />
+      <SheetFooter>
+        <Button
+          label={t('common.save')}
+          disabled={isEmpty || !isChanged}
+          isBusy={isPending}
+          requiresConnection
+          onPress={() => saveChanges({ lines: toLineQuantities(quantities) })}
+        />
+      </SheetFooter>
       {refusalSheet}
     </>
   );
