@@ -182,7 +182,7 @@ test('a manager is told about a double payment and marks it as refunded', async 
   await submitPayment();
   await submitPayment();
 
-  await pressControl(/1 online payment is waiting to be refunded/);
+  await pressControl(/1 online payment to refund/);
   await pressControl('Mark as refunded');
   await expectText('Did you refund €50.00?');
   await pressControl('Mark as refunded');

@@ -99,6 +99,31 @@ test('a cancellation is confirmed first', async () => {
   await expectText('Nothing to pay');
 });
 
+test('the main action of a cancelled, paid reservation is its refund', async () => {
+  const path = `/reservations/${reservation.id}`;
+  await venue.owner.post('/payments', {
+    targetType: 'reservation',
+    targetId: reservation.id,
+    method: 'cash',
+    amountCents: 4250,
+  });
+  await venue.owner.post(`${path}/cancel`, { version: reservation.version });
+
+  await openReservation();
+
+  await expectText('Refund · €42.50');
+});
+
+test('on a tablet, the pane follows the first result of a search', async () => {
+  await createReservation(venue, { name: 'Hélène Lebœuf', slot: await createLaterSlot(venue, 2) });
+  await renderApp(venue.owner, { path: 'reservations', width: 1000 });
+  await screen.findByRole('heading', { name: 'Camille Roux' });
+
+  await typeText('Name, reference or phone', 'helene');
+
+  expect(await screen.findByRole('heading', { name: 'Hélène Lebœuf' })).toBeOnTheScreen();
+});
+
 test('a party that did not come is marked as a no-show', async () => {
   reservation = await createReservation(venue, { slot: await createLaterSlot(venue, -5) });
   await openReservation();

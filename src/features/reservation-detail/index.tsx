@@ -8,7 +8,7 @@ import { HistorySection } from '@/features/audit/HistorySection';
 import { CheckoutSheet } from '@/features/checkout';
 import { QueryPage, useRefresh } from '@/features/data';
 import { DocumentsSection } from '@/features/documents';
-import { CorrectTenderSheet, RefundSheet } from '@/features/refunds';
+import { CorrectTenderSheet, RefundSheet, useCanRefund } from '@/features/refunds';
 import {
   CheckInSheet,
   countUsedTickets,
@@ -83,15 +83,15 @@ function LoadedReservation({ reservation }: { reservation: Reservation }): React
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const balanceCents = reservation.balanceCents ?? 0;
   const canTakePayment = useHasPermission('payment.take') && balanceCents > 0;
+  const canRefundExcess = useCanRefund() && balanceCents < 0;
+  const hasMoneyAction = canTakePayment || canRefundExcess;
   const canCheckIn =
     useHasPermission('ticket.scan') &&
     isAdmissible(reservation, today, now) &&
     countUsedTickets(reservation) < reservation.participantCount;
   const { width, fontScale } = useWindowDimensions();
-  const paymentLabel =
-    canCheckIn && width / fontScale < MIN_WIDTH_FOR_AMOUNT
-      ? t('checkIn.takePayment')
-      : t('checkout.takePayment', { amount: formatMoney(balanceCents) });
+  const showsAmount = !canCheckIn || width / fontScale >= MIN_WIDTH_FOR_AMOUNT;
+  const amount = formatMoney(Math.abs(balanceCents));
   const sectionProps = { reservation, openSheet: setSheetName };
   const OpenSheet = sheetName && SHEETS[sheetName];
 
@@ -110,23 +110,31 @@ function LoadedReservation({ reservation }: { reservation: Reservation }): React
         <TicketsSection {...sectionProps} />
         <HistorySection entries={reservation.history} />
       </ScrollPage>
-      {(canCheckIn || canTakePayment) && (
+      {(canCheckIn || hasMoneyAction) && (
         <Footer>
           {canCheckIn && (
             <Button
               label={t('reservations.checkIn.action')}
-              variant={canTakePayment ? 'secondary' : 'primary'}
-              grow={!canTakePayment}
+              variant={hasMoneyAction ? 'secondary' : 'primary'}
+              grow={!hasMoneyAction}
               requiresConnection
               onPress={() => setSheetName('checkIn')}
             />
           )}
           {canTakePayment && (
             <Button
-              label={paymentLabel}
+              label={showsAmount ? t('checkout.takePayment', { amount }) : t('checkIn.takePayment')}
               grow
               requiresConnection
               onPress={() => setSheetName('checkout')}
+            />
+          )}
+          {canRefundExcess && (
+            <Button
+              label={showsAmount ? t('reservations.refund', { amount }) : t('refunds.action')}
+              grow
+              requiresConnection
+              onPress={() => setSheetName('refund')}
             />
           )}
         </Footer>

@@ -6,13 +6,13 @@ import {
   Button,
   Column,
   CounterRow,
-  Notice,
   Sheet,
   SheetFooter,
   showToast,
   Skeleton,
   Text,
   ToggleRow,
+  TotalRow,
 } from '@/components';
 import { QueryView, useWrite } from '@/features/data';
 import { useFormatter, useHasPermission } from '@/features/workspace';
@@ -73,9 +73,10 @@ function CheckInForm(props: { reservation: ReservationDetail; onClose(): void })
         />
       )}
       {reservation.balanceCents !== null && reservation.balanceCents > 0 && (
-        <Notice
-          variant="warning"
-          message={t('reservations.balance.due', { amount: formatMoney(reservation.balanceCents) })}
+        <TotalRow
+          variant="due"
+          label={t('reservations.balance.dueLabel')}
+          value={formatMoney(reservation.balanceCents)}
         />
       )}
       <SheetFooter>

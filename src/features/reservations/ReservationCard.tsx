@@ -42,10 +42,7 @@ export function ReservationCard({
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const status = getReservationStatus(reservation.status);
-  const party = joinDetails(
-    t('reservations.people', { count: reservation.participantCount }),
-    reservation.isGroup && t('reservations.group').toLowerCase(),
-  );
+  const party = t('reservations.people', { count: reservation.participantCount });
   return (
     <Card tone={status.tone} {...cardProps}>
       <Row>
@@ -57,6 +54,7 @@ export function ReservationCard({
       <Row>
         <Text variant="metadata">{reservation.ref}</Text>
         <Tag label={t(`reservations.source.${reservation.source}`)} />
+        {reservation.isGroup && <Tag label={t('reservations.group')} />}
       </Row>
       {showsSlot && (
         <DetailLine

@@ -3,4 +3,5 @@ export * from './FormPage';
 export * from './LanguageField';
 export * from './screens';
 export * from './SignOutSheet';
+export * from './usePaneSelection';
 export * from './WelcomeScreen';

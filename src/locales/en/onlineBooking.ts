@@ -104,6 +104,6 @@ export const linkRefunds = {
   settingsHint: 'Online payments to give back',
   targets: { invoice: 'Invoice', reservation: 'Reservation', sale: 'Sale' },
   title: 'Online refunds',
-  waiting_one: '{{count}} online payment is waiting to be refunded',
-  waiting_other: '{{count}} online payments are waiting to be refunded',
+  waiting_one: '{{count}} online payment to refund',
+  waiting_other: '{{count}} online payments to refund',
 };

@@ -61,6 +61,7 @@ export const reservations = {
     newTotal: 'New total',
   },
   reference: 'Reservation {{ref}}',
+  refund: 'Refund · {{amount}}',
   resend: {
     action: 'Resend',
     confirm: 'Send tickets',

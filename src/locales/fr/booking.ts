@@ -9,7 +9,7 @@ export const booking = {
   confirmed: 'Réservation confirmée',
   email: 'E-mail (facultatif)',
   emailHint: 'Les billets sont envoyés à cette adresse.',
-  groupNotice: 'À partir de 10 personnes, c’est une réservation de groupe.',
+  groupNotice: 'Réservation de groupe, dès 10 personnes.',
   newCustomer: 'Nouveau client',
   noCustomerMatches: 'Aucun client existant ne correspond.',
   noRates: 'Cette activité n’a pas encore de tarif.',

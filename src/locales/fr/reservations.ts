@@ -61,6 +61,7 @@ export const reservations = {
     newTotal: 'Nouveau total',
   },
   reference: 'Réservation {{ref}}',
+  refund: 'Rembourser {{amount}}',
   resend: {
     action: 'Renvoyer',
     confirm: 'Envoyer les billets',

@@ -1,5 +1,5 @@
 export const signIn = {
-  changeEmail: 'Changer d’e-mail',
+  changeEmail: 'Autre e-mail',
   checkEmail: 'Consultez vos e-mails',
   chooseLocation: 'Où êtes-vous aujourd’hui ?',
   chooseOrganization: 'Choisissez une organisation',
@@ -11,7 +11,7 @@ export const signIn = {
   noLocationMessage:
     'Demandez à un propriétaire de {{organization}} de vous donner accès à un site.',
   noLocationTitle: 'Aucun site pour l’instant',
-  resend: 'Renvoyer un code',
+  resend: 'Nouveau code',
   resendIn: 'Renvoi dans {{time}}',
   sendCode: 'Recevoir un code',
   tagline: 'Réservations, billets et caisse, au même endroit.',

@@ -17,7 +17,7 @@ import {
 } from '@/components';
 import { CustomerDetail } from '@/features/customer-detail';
 import { PagedList, usePagedQuery } from '@/features/data';
-import { SectionScreen } from '@/features/shell';
+import { SectionScreen, usePaneSelection } from '@/features/shell';
 import { useHasPermission } from '@/features/workspace';
 import type { PageProps } from '@/lib/navigation';
 import { joinDetails } from '@/lib/text';
@@ -54,12 +54,9 @@ export function CustomersPage({ navigation }: PageProps<'Customers'>): ReactElem
   const { isTablet } = useBreakpoint();
   const canEdit = useHasPermission('customer.edit');
   const [searchText, setSearchText] = useState('');
-  const [selectedId, setSelectedId] = useState<string | null>(null);
   const search = useDebouncedValue(searchText.trim());
   const query = usePagedQuery(listCustomersInfiniteOptions({ query: { search } }));
-  // Stored rather than derived, so that a live update of the list does not replace the open pane.
-  const firstId = query.data?.pages[0]?.items[0]?.id;
-  if (isTablet && !selectedId && firstId) setSelectedId(firstId);
+  const [selectedId, selectId] = usePaneSelection(query, search);
 
   const emptyState = search ? (
     <EmptyState
@@ -101,7 +98,7 @@ export function CustomersPage({ navigation }: PageProps<'Customers'>): ReactElem
               isSelected={isTablet && customer.id === selectedId}
               onPress={() =>
                 isTablet
-                  ? setSelectedId(customer.id)
+                  ? selectId(customer.id)
                   : navigation.navigate('Customer', { customerId: customer.id })
               }
             />

@@ -6,7 +6,7 @@ import { EmptyState, IconButton, PageHeader, SearchField, SplitView } from '@/co
 import { DayHeading, PagedList, usePagedQuery } from '@/features/data';
 import { ReservationDetail } from '@/features/reservation-detail';
 import { ReservationCard } from '@/features/reservations';
-import { SectionScreen } from '@/features/shell';
+import { SectionScreen, usePaneSelection } from '@/features/shell';
 import { useHasPermission, useToday, useWorkspace } from '@/features/workspace';
 import type { PageProps } from '@/lib/navigation';
 import { useBreakpoint } from '@/lib/useBreakpoint';
@@ -22,15 +22,11 @@ export function ReservationsPage({ navigation }: PageProps<'Reservations'>): Rea
   const canBook = useHasPermission('reservation.create');
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState<Filters>({});
-  const [selectedId, setSelectedId] = useState<string | null>(null);
   const search = useDebouncedValue(searchText.trim());
   const query = usePagedQuery(
     listReservationsInfiniteOptions({ query: { locationId, search, ...filters } }),
   );
-
-  // Stored rather than derived, so that a live update of the list does not replace the open pane.
-  const firstId = query.data?.pages[0]?.items[0]?.id;
-  if (isTablet && !selectedId && firstId) setSelectedId(firstId);
+  const [selectedId, selectId] = usePaneSelection(query, JSON.stringify({ search, ...filters }));
 
   function clearFilters(): void {
     setSearchText('');
@@ -97,7 +93,7 @@ export function ReservationsPage({ navigation }: PageProps<'Reservations'>): Rea
                 isSelected={isTablet && reservation.id === selectedId}
                 onPress={() =>
                   isTablet
-                    ? setSelectedId(reservation.id)
+                    ? selectId(reservation.id)
                     : navigation.navigate('Reservation', { reservationId: reservation.id })
                 }
               />
