@@ -3,6 +3,7 @@
 from collections.abc import Collection
 from dataclasses import replace
 from datetime import timedelta
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -49,8 +50,18 @@ SELECT_DEVICE = (
 )
 
 
-def derive_token_key(transaction: Transaction) -> jwt.Key:
-    return jwt.Key.load(compute_signature(transaction.settings, "token_key", ""), ALGORITHM)
+def derive_token_secret(transaction: Transaction) -> str:
+    return compute_signature(transaction.settings, "token_key", "")
+
+
+@lru_cache(maxsize=1024)
+def decode_auth_session_id(token: str, secret: str) -> UUID:
+    """Can be cached because expiry and revocation are in the database, not in the claims."""
+    try:
+        claims = jwt.decode(token, jwt.Key.load(secret, ALGORITHM), algorithms=[ALGORITHM])
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError() from error
+    return UUID(claims["sid"])
 
 
 def issue_token(transaction: Transaction, member: Member) -> str:
@@ -61,7 +72,7 @@ def issue_token(transaction: Transaction, member: Member) -> str:
     )
     transaction.db_session.add(auth_session)
     claims = {"sub": str(member.id), "sid": str(auth_session.id)}
-    return jwt.encode(claims, derive_token_key(transaction), ALGORITHM)
+    return jwt.encode(claims, jwt.Key.load(derive_token_secret(transaction), ALGORITHM), ALGORITHM)
 
 
 def create_till_actor(device: Row[Any], auth_session_id: UUID) -> Actor:
@@ -89,11 +100,7 @@ def create_till_actor(device: Row[Any], auth_session_id: UUID) -> Actor:
 
 async def resolve_device(transaction: Transaction, token: str) -> Actor:
     """Reads the database on every call, so revocations and permission changes apply at once."""
-    try:
-        claims = jwt.decode(token, derive_token_key(transaction), algorithms=[ALGORITHM])
-    except jwt.InvalidTokenError as error:
-        raise UnauthenticatedError() from error
-    auth_session_id = UUID(claims["sid"])
+    auth_session_id = decode_auth_session_id(token, derive_token_secret(transaction))
     result = await transaction.db_session.execute(
         SELECT_DEVICE, {"auth_session_id": auth_session_id, "now": transaction.now}
     )

@@ -11,7 +11,7 @@ from sqlalchemy import Select, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from gatehouse.core.changes import Change, Entity
-from gatehouse.core.database import LocationRecord, OrganizationRecord, add_row_lock
+from gatehouse.core.database import LocationRecord, OrganizationRecord
 from gatehouse.core.errors import LocationDeniedError, NotFoundError, PermissionDeniedError
 from gatehouse.core.permissions import Permission
 from gatehouse.core.services import Services
@@ -26,7 +26,10 @@ def select_by_id(model: type[RecordT], *, lock: bool) -> Select[tuple[RecordT]]:
     statement = select(model).where(
         model.organization_id == bindparam("organization_id"), model.id == bindparam("id")
     )
-    return add_row_lock(statement) if lock else statement
+    if not lock:
+        return statement
+    # FOR NO KEY UPDATE does not block the foreign key checks of other transactions.
+    return statement.with_for_update(key_share=True).execution_options(populate_existing=True)
 
 
 @cache

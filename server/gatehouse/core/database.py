@@ -2,18 +2,16 @@
 
 from datetime import datetime
 from enum import StrEnum
-from typing import Any, ClassVar, TypeVar
+from typing import Any, ClassVar
 from uuid import UUID
 
-from sqlalchemy import BigInteger, DateTime, Enum, ForeignKey, MetaData, Select, Text
+from sqlalchemy import BigInteger, DateTime, Enum, ForeignKey, MetaData, Text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, MappedColumn, mapped_column
 from uuid_utils.compat import uuid7
 
 from gatehouse.core.settings import Settings
-
-SelectT = TypeVar("SelectT", bound=Select[Any])
 
 
 def create_foreign_key(
@@ -22,12 +20,6 @@ def create_foreign_key(
     """Declare a reference to `table_name.id`, checked at commit so flush order is irrelevant."""
     foreign_key = ForeignKey(f"{table_name}.id", deferrable=True, initially="DEFERRED")
     return mapped_column(foreign_key, index=index, primary_key=primary_key)
-
-
-def add_row_lock(statement: SelectT) -> SelectT:
-    """Lock the selected rows until the commit, and refresh those that are already loaded."""
-    # FOR NO KEY UPDATE does not block the foreign key checks of other transactions.
-    return statement.with_for_update(key_share=True).execution_options(populate_existing=True)
 
 
 def get_enum_values(enum_class: type[StrEnum]) -> list[str]:

@@ -3,12 +3,36 @@
 from collections.abc import Mapping
 from uuid import UUID
 
+from sqlalchemy import ARRAY, BigInteger, Uuid, bindparam, func, select, update
+
 from gatehouse.core.changes import Entity
-from gatehouse.core.context import Context, select_by_ids
-from gatehouse.core.database import add_row_lock
+from gatehouse.core.context import Context
 from gatehouse.inventory.models import MovementKind, Product, StockMovement
 
-LOCK_TRACKED_PRODUCTS = add_row_lock(select_by_ids(Product).where(Product.tracks_stock))
+CHANGES = (
+    func.unnest(
+        bindparam("product_ids", type_=ARRAY(Uuid)),
+        bindparam("quantities", type_=ARRAY(BigInteger)),
+    )
+    .table_valued("product_id", "qty")
+    .render_derived()
+)
+# An UPDATE alone would lock its rows in no particular order.
+LOCKED_CHANGES = (
+    select(Product.id, CHANGES.c.qty)
+    .join(CHANGES, CHANGES.c.product_id == Product.id)
+    .where(Product.organization_id == bindparam("actor_organization_id"), Product.tracks_stock)
+    .order_by(Product.id)
+    .with_for_update(of=Product, key_share=True)
+    .subquery()
+)
+UPDATE_STOCK = (
+    update(Product)
+    .where(Product.id == LOCKED_CHANGES.c.id)
+    .values(stock_qty=Product.stock_qty + LOCKED_CHANGES.c.qty)
+    .returning(Product)
+    .execution_options(populate_existing=True, synchronize_session=False)
+)
 
 
 async def move_stock(
@@ -26,12 +50,15 @@ async def move_stock(
     if not quantities:
         return []
     products = await context.db_session.scalars(
-        LOCK_TRACKED_PRODUCTS,
-        {"organization_id": context.actor.organization_id, "ids": list(quantities)},
+        UPDATE_STOCK,
+        {
+            "actor_organization_id": context.actor.organization_id,
+            "product_ids": list(quantities),
+            "quantities": list(quantities.values()),
+        },
     )
     movements = []
     for product in products:
-        product.stock_qty += quantities[product.id]
         movement = StockMovement(
             location_id=product.location_id,
             product_id=product.id,

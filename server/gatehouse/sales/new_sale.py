@@ -77,6 +77,6 @@ async def describe_new_sale(new_sale: NewSale, receipt: Receipt | None) -> SaleD
             )
             for row in aggregate.reservations
         ],
-        # Locking a product refreshed this same object, so its `stock_qty` is current.
+        # `move_stock` refreshed these same objects, so their `stock_qty` is current.
         products={line.product for line in priced_lines if line.product},
     )
