@@ -42,6 +42,14 @@ function confirmTender(app, page, method) {
 
 test('checkout tenders', async ({ app, page, context }) => {
   const giftCard = await startCheckout(app, page);
+  await app.press('checkout.other', 'radio');
+  await app.fill('checkout.amountReceived', '40');
+  await app.capture('checkout-cash-short');
+  await app.press('checkout.methods.cheque', 'radio');
+  await app.press('checkout.payPart');
+  await app.fill('checkout.share', '20');
+  await app.capture('checkout-cheque-share');
+  await app.press('checkout.payAll');
   await app.press('checkout.methods.voucher', 'radio');
   await app.fill('checkout.voucher.value', '30');
   await app.capture('checkout-voucher');

@@ -71,6 +71,11 @@ test('refund', async ({ app, page, context }) => {
   await page.getByRole('button', { name: /(Refund|Rembourser) .*\d/ }).click();
   await page.getByRole('button', { name: app.t('common.done') }).waitFor();
   await app.capture('refund-done');
+  await app.press('common.done');
+  await app.capture('sale-refunded');
+  await page.goto('/till');
+  await app.press('tills.menu');
+  await app.capture('till-menu-last-sale');
 });
 
 test('gift cards', async ({ app, page }) => {

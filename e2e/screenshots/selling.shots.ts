@@ -42,6 +42,12 @@ test('till', async ({ app, page, context, viewport }) => {
   await app.capture('till-discount');
   await app.press('discounts.apply');
   await app.capture('till-basket-discount');
+  await app.press('selling.basket.clear');
+  await app.capture('till-clear');
+  await app.press('common.goBack');
+  await app.press('selling.basket.addCustomer');
+  await app.capture('till-customer');
+  await app.press('common.close');
   if (isPhone) await app.press('common.close');
   await context.setOffline(true);
   await app.capture('till-offline');

@@ -40,7 +40,9 @@ test('PIN pad', async ({ app, page, context }) => {
   await page.keyboard.type('7\n');
   await app.press('tills.menu');
   await app.capture('till-menu');
-  await app.press('common.close');
+  await getControl(page, new RegExp(app.t('tills.leave.action'))).click();
+  await app.capture('till-leave');
+  await app.press('common.goBack');
   await app.press('pin.lock.action');
   await getControl(page, 'Hugo Bernard', 'radio').click();
   await enterPin(app, page, '0000', 'pin.pad.unlock');
@@ -95,6 +97,7 @@ test('cash drawers', async ({ app, page }) => {
   await app.fill('drawers.counted', '150');
   await app.capture('cash-drawer-variance');
   await app.press('drawers.close.countCoins', 'switch');
+  await page.getByLabel(/^(€20|20\s€)$/).fill('7');
   await app.capture('cash-drawer-count');
 });
 

@@ -87,7 +87,7 @@ test('a holiday voucher above the balance warns that it gives no change', async 
 
   await expectText('Vouchers give no change: the customer loses €7.50.');
   await pressControl('Confirm €50.00 in vouchers');
-  await expectText('€42.50 received.');
+  await expectText('€42.50 paid.');
 });
 
 test('an unknown gift card is refused beside its code', async () => {

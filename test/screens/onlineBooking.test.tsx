@@ -135,6 +135,15 @@ describe('the link tender', () => {
     await expectText('Waiting for €50.00…');
   });
 
+  test('leaves the other tenders available while it is pending', async () => {
+    await createLink();
+
+    await pressControl('Pay another way');
+    await pressControl('Confirm €50.00 in cash');
+
+    await expectText('Paid in full');
+  });
+
   test('is e-mailed', async () => {
     const email = generateEmail();
     await createLink();

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { useFakePrinterStore } from '../../dev/devices/fakePrinter';
 import {
   dropNextResponse,
   expectNoText,
@@ -113,6 +114,17 @@ test('refunding two of three mugs restocks them and says what to hand back', asy
 
   await expectText('Give back €24.00 in cash.');
   expect((await venue.owner.get(`/products/${mug.id}`)).stockQty).toBe(4);
+});
+
+test('a cash refund opens the drawer of the device’s till', async () => {
+  await venue.owner.patch(`/tills/${till.id}`, { version: 1, printerAddress: '192.0.2.10' });
+  await renderApp(venue.owner, { path: `sales/${(await sellMugs(2)).id}`, tillId: till.id });
+  await pressControl('Refund');
+
+  await pressControl('More: Mug');
+  await pressControl('Refund €12.00');
+
+  await waitFor(() => expect(useFakePrinterStore.getState().drawerKickCount).toBe(1));
 });
 
 test('a refund whose response was lost is not repeated', async () => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { cancelSaleMutation, type PaymentTargetResponse } from '@/api';
 import { isOutcomeUnknown } from '@/api/errors';
-import { Message, showToast, TextButton } from '@/components';
+import { Message, showToast, TextButton, useSheetStep } from '@/components';
 import { useWrite } from '@/features/data';
 import { useUnpaidLink } from '@/features/payment-link';
 import { usePrinter } from '@/features/printing';
@@ -43,6 +43,8 @@ export function Checkout({ ref, target, onClose }: CheckoutProps): ReactElement 
   const hasPayments =
     controls.isUnanswered || target.payments.some(({ status }) => status !== 'failed');
   const isPaid = target.isPaid && !hasPendingCharge;
+
+  useSheetStep(isPaid || isLeaving || hasPendingCharge);
 
   const cancellation = useWrite(cancelSaleMutation(), {
     onSuccess: (sale) => {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PaymentResponse } from '@/api';
-import { Button, Column, ListRow, OfflineBanner, Text } from '@/components';
+import { Button, Column, ListRow, OfflineBanner, SheetFooter, Text } from '@/components';
 import { useFormatter } from '@/features/workspace';
 import { useIsOnline } from '@/stores/connectionStore';
 
@@ -48,7 +48,9 @@ export function LeaveSaleStep(props: LeaveSaleStepProps): ReactElement {
           onPress={props.onCancel}
         />
       </Column>
-      <Button label={t('checkout.leave.back')} variant="secondary" onPress={props.onBack} />
+      <SheetFooter>
+        <Button label={t('checkout.leave.back')} variant="secondary" onPress={props.onBack} />
+      </SheetFooter>
     </>
   );
 }

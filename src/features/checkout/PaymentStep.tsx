@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { PaymentResponse, PaymentTargetResponse, Tender } from '@/api';
-import { Column, Notice, Row, Text, TotalRow } from '@/components';
+import { Column, Notice, Row, Text } from '@/components';
 import { colors, radii } from '@/constants/theme';
 import { useFormatter } from '@/features/workspace';
 
+import { ChangeRow } from './ChangeRow';
 import { isReaderPending } from './isReaderPending';
 import { PaymentRows } from './PaymentRows';
 import { PendingCharge } from './PendingCharge';
@@ -27,7 +28,6 @@ export function PaymentStep({ lastPayment, ...props }: PaymentStepProps): ReactE
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const pendingPayment = target.payments.find(isReaderPending);
-  const changeCents = lastPayment?.changeCents ?? 0;
   const declinedPayment = lastPayment?.status === 'failed' ? lastPayment : undefined;
   return (
     <>
@@ -46,9 +46,7 @@ export function PaymentStep({ lastPayment, ...props }: PaymentStepProps): ReactE
           </Text>
         </Row>
       </Column>
-      {changeCents > 0 && (
-        <TotalRow variant="settled" label={t('checkout.change')} value={formatMoney(changeCents)} />
-      )}
+      <ChangeRow changeCents={lastPayment?.changeCents ?? 0} />
       {declinedPayment && <Notice variant="error" message={t('checkout.reader.failed')} />}
       {pendingPayment ? (
         <>

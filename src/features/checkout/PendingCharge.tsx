@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { type PaymentResponse, resolvePaymentMutation } from '@/api';
-import { Button, Message, OfflineBanner } from '@/components';
+import { Button, Message, OfflineBanner, SheetFooter } from '@/components';
 import { colors } from '@/constants/theme';
 import { useWrite } from '@/features/data';
 import { useFormatter } from '@/features/workspace';
@@ -82,19 +82,21 @@ export function PendingCharge({ payment, isBusy }: PendingChargeProps): ReactEle
         })}
       />
       <OfflineBanner />
-      <Button
-        label={t('checkout.reader.approved')}
-        icon="check"
-        requiresConnection
-        onPress={() => answer('approved')}
-      />
-      <Button
-        label={t('checkout.reader.declined')}
-        icon="x"
-        variant="secondary"
-        requiresConnection
-        onPress={() => answer('declined')}
-      />
+      <SheetFooter>
+        <Button
+          label={t('checkout.reader.approved')}
+          icon="check"
+          requiresConnection
+          onPress={() => answer('approved')}
+        />
+        <Button
+          label={t('checkout.reader.declined')}
+          icon="x"
+          variant="secondary"
+          requiresConnection
+          onPress={() => answer('declined')}
+        />
+      </SheetFooter>
     </>
   );
 }

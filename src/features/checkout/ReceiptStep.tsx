@@ -2,11 +2,12 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PaymentResponse, PaymentTargetResponse } from '@/api';
-import { Button, Message, OfflineBanner, TotalRow } from '@/components';
+import { Button, Message, OfflineBanner, SheetFooter, TotalRow } from '@/components';
 import { ReceiptActions } from '@/features/printing';
 import { useCurrentTill } from '@/features/till';
 import { useFormatter, useHasPermission } from '@/features/workspace';
 
+import { ChangeRow } from './ChangeRow';
 import { CheckInNow } from './CheckInNow';
 import { useCheckoutStore } from './checkoutStore';
 import { SaleNotices } from './SaleNotices';
@@ -37,7 +38,6 @@ export function ReceiptStep(props: ReceiptStepProps): ReactElement {
   const isSale = target.targetType === 'sale';
   const isPaid = target.balanceCents <= 0;
   const receiptIds = listReceiptIds(props);
-  const changeCents = payments.at(-1)?.changeCents ?? 0;
 
   const [appliesDefaults] = useState(
     () =>
@@ -55,11 +55,9 @@ export function ReceiptStep(props: ReceiptStepProps): ReactElement {
         icon="check"
         variant="success"
         title={t(isPaid ? 'checkout.paidInFull' : 'checkout.paidInPart')}
-        message={t('checkout.received', { amount: formatMoney(target.paidCents) })}
+        message={t('checkout.amountPaid', { amount: formatMoney(target.paidCents) })}
       />
-      {changeCents > 0 && (
-        <TotalRow variant="settled" label={t('checkout.change')} value={formatMoney(changeCents)} />
-      )}
+      <ChangeRow changeCents={payments.at(-1)?.changeCents ?? 0} />
       {!isPaid && (
         <TotalRow
           variant="due"
@@ -83,7 +81,9 @@ export function ReceiptStep(props: ReceiptStepProps): ReactElement {
           startsAtOnce={appliesDefaults && isSale && Boolean(till?.checksInByDefault)}
         />
       )}
-      <Button label={t('common.done')} onPress={props.onDone} />
+      <SheetFooter>
+        <Button label={t('common.done')} onPress={props.onDone} />
+      </SheetFooter>
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { PaymentMethod, PaymentTargetResponse, Tender } from '@/api';
-import { ChoiceTile, OfflineBanner, TextButton, TextField } from '@/components';
+import { ChoiceTile, OfflineBanner, TextButton, TextField, useSheetStep } from '@/components';
 import { spacing } from '@/constants/theme';
 import { useUnpaidLink } from '@/features/payment-link';
 import { useFormatter } from '@/features/workspace';
@@ -28,8 +28,9 @@ export function TenderForm(props: TenderFormProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { width, fontScale } = useWindowDimensions();
-  const cellWidth = width / fontScale < FOUR_COLUMN_MIN_WIDTH ? '33.33%' : '25%';
   const tenders = useTenders(target);
+  const hasFourColumns = tenders.length % 3 !== 0 && width / fontScale >= FOUR_COLUMN_MIN_WIDTH;
+  const cellWidth = hasFourColumns ? '25%' : '33.33%';
   const isLinkPending = useUnpaidLink(target.targetId)?.status === 'pending';
   const [chosenMethod, setMethod] = useState<PaymentMethod | null>(null);
   const method = chosenMethod ?? (isLinkPending ? 'link' : props.initialMethod);
@@ -38,22 +39,27 @@ export function TenderForm(props: TenderFormProps): ReactElement {
   const { payableCents } = target;
   const shareCents = shareText === null ? payableCents : (parseMoney(shareText) ?? 0);
   const amountCents = shareCents <= payableCents ? shareCents : 0;
-  const takesShare = !tender?.asksForAmount && !(method === 'link' && isLinkPending);
+  // The QR code replaces the tiles, so that it fits a small phone without scrolling.
+  const showsLink = method === 'link' && isLinkPending;
+  const takesShare = !tender?.asksForAmount && !showsLink;
+  useSheetStep(showsLink);
 
   return (
     <>
-      <View role="radiogroup" aria-label={t('checkout.method')} style={styles.grid}>
-        {tenders.map((candidate) => (
-          <View key={candidate.method} style={[styles.cell, { width: cellWidth }]}>
-            <ChoiceTile
-              label={t(`checkout.methods.${candidate.method}`)}
-              icon={candidate.icon}
-              isSelected={candidate === tender}
-              onPress={() => setMethod(candidate.method)}
-            />
-          </View>
-        ))}
-      </View>
+      {!showsLink && (
+        <View role="radiogroup" aria-label={t('checkout.method')} style={styles.grid}>
+          {tenders.map((candidate) => (
+            <View key={candidate.method} style={[styles.cell, { width: cellWidth }]}>
+              <ChoiceTile
+                label={t(`checkout.methods.${candidate.method}`)}
+                icon={candidate.icon}
+                isSelected={candidate === tender}
+                onPress={() => setMethod(candidate.method)}
+              />
+            </View>
+          ))}
+        </View>
+      )}
       {takesShare && shareText !== null && (
         <TextField
           label={t('checkout.share')}
@@ -80,8 +86,14 @@ export function TenderForm(props: TenderFormProps): ReactElement {
           onSubmit={(details) => onSubmit({ method, amountCents, ...details })}
         />
       )}
-      {(takesShare || leaveButton) && (
+      {(takesShare || showsLink || leaveButton) && (
         <View style={styles.links}>
+          {showsLink && (
+            <TextButton
+              label={t('checkout.otherMethod')}
+              onPress={() => setMethod(props.initialMethod)}
+            />
+          )}
           {takesShare && (
             <TextButton
               label={t(shareText === null ? 'checkout.payPart' : 'checkout.payAll')}
@@ -102,6 +114,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: spacing.xl,
+    marginVertical: -spacing.sm,
   },
   cell: { flexDirection: 'row', padding: spacing.xs },
 });

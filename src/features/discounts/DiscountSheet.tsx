@@ -14,6 +14,7 @@ import {
   Row,
   SegmentedControl,
   Sheet,
+  SheetFooter,
   TextButton,
   TotalRow,
   useSheetDiscardGuard,
@@ -114,18 +115,20 @@ function DiscountForm(props: DiscountSheetProps & { target: DiscountTarget }): R
         label={t('discounts.size')}
       />
       <FormTextField name="reason" label={t('discounts.reason')} />
-      <TotalRow
-        label={t('discounts.newTotal')}
-        value={formatMoney(target.totalCents - discountCents)}
-        variant="due"
-      />
       {!canDiscount && <Notice message={t('discounts.approvalNeeded')} />}
-      <Button
-        label={t('discounts.apply')}
-        isBusy={isBusy}
-        requiresConnection
-        onPress={form.submitForm}
-      />
+      <SheetFooter>
+        <TotalRow
+          label={t('discounts.newTotal')}
+          value={formatMoney(target.totalCents - discountCents)}
+          variant="due"
+        />
+        <Button
+          label={t('discounts.apply')}
+          isBusy={isBusy}
+          requiresConnection
+          onPress={form.submitForm}
+        />
+      </SheetFooter>
       {target.discount && (
         <TextButton
           label={t('discounts.remove')}

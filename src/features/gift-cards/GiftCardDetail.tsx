@@ -1,38 +1,36 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { type GiftCardEntryKind, type GiftCardEntryResponse, sdk } from '@/api';
+import { type GiftCardEntryResponse, sdk } from '@/api';
 import { getProblem } from '@/api/errors';
-import { EmptyState, type IconName, ListRow, Section, Skeleton, Text } from '@/components';
+import { Column, EmptyState, Row, Section, Skeleton, Text } from '@/components';
+import { colors, spacing } from '@/constants/theme';
 import { QueryView } from '@/features/data';
 import { useFormatter } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
 
 import { GiftCardFace } from './GiftCardFace';
 
-const ENTRY_ICONS: Record<GiftCardEntryKind, IconName> = {
-  issue: 'gift',
-  debit: 'shopping-bag',
-  credit: 'corner-up-left',
-  withdrawal: 'x-circle',
-};
-
 function EntryRow({ entry }: { entry: GiftCardEntryResponse }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatDateTime } = useFormatter();
   const isCredit = entry.amountCents > 0;
+  const origin = joinDetails(entry.locationName, entry.memberName);
   return (
-    <ListRow
-      icon={ENTRY_ICONS[entry.kind]}
-      title={t(`giftCards.entries.${entry.kind}`)}
-      subtitle={joinDetails(formatDateTime(entry.createdAt), entry.locationName, entry.memberName)}
-      trailing={
+    <Column gap="none" style={styles.entry}>
+      <Row>
+        <Text variant="bodyStrong" grow>
+          {t(`giftCards.entries.${entry.kind}`)}
+        </Text>
         <Text variant="bodyStrong" color={isCredit ? 'success' : 'textPrimary'} tabular>
           {`${isCredit ? '+' : '−'} ${formatMoney(Math.abs(entry.amountCents))}`}
         </Text>
-      }
-    />
+      </Row>
+      <Text variant="metadata">{formatDateTime(entry.createdAt)}</Text>
+      {origin ? <Text variant="metadata">{origin}</Text> : null}
+    </Column>
   );
 }
 
@@ -69,3 +67,12 @@ export function GiftCardDetail({ code }: { code: string }): ReactElement {
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({
+  entry: {
+    marginVertical: spacing.xs,
+    paddingLeft: spacing.md,
+    borderLeftWidth: 3,
+    borderLeftColor: colors.primary,
+  },
+});

@@ -8,7 +8,17 @@ import {
   type PaymentLinkResponse,
   type PaymentTargetResponse,
 } from '@/api';
-import { Button, Column, copyText, Notice, QrCode, Row, Text, TextButton } from '@/components';
+import {
+  Button,
+  Column,
+  copyText,
+  Notice,
+  QrCode,
+  Row,
+  SheetFooter,
+  Text,
+  TextButton,
+} from '@/components';
 import { spacing } from '@/constants/theme';
 import { useWrite } from '@/features/data';
 import { useFormatter } from '@/features/workspace';
@@ -47,11 +57,17 @@ function PendingLink(props: { link: PaymentLinkResponse; customerEmail: string }
         </Text>
       </Column>
       {link.hasFailed && <Notice variant="error" message={t('paymentLink.failed')} />}
-      <Row>
-        <Button {...actionProps} label={t('paymentLink.share')} onPress={shareLink} />
-        <Button {...actionProps} label={t('paymentLink.copy')} onPress={() => copyText(link.url)} />
-        <Button {...actionProps} label={t('common.email')} onPress={() => setIsEmailing(true)} />
-      </Row>
+      <SheetFooter>
+        <Row>
+          <Button {...actionProps} label={t('paymentLink.share')} onPress={shareLink} />
+          <Button
+            {...actionProps}
+            label={t('paymentLink.copy')}
+            onPress={() => copyText(link.url)}
+          />
+          <Button {...actionProps} label={t('common.email')} onPress={() => setIsEmailing(true)} />
+        </Row>
+      </SheetFooter>
       <TextButton
         label={t('paymentLink.cancel')}
         color="errorText"
@@ -93,15 +109,17 @@ export function PaymentLinkPanel({ target, amountCents }: PaymentLinkPanelProps)
       ) : (
         <Text>{t('paymentLink.introduction')}</Text>
       )}
-      <Button
-        label={t(link ? 'paymentLink.recreate' : 'checkout.confirm.link', {
-          amount: formatMoney(amountCents),
-        })}
-        disabled={amountCents <= 0}
-        isBusy={creation.isPending}
-        requiresConnection
-        onPress={() => creation.submit({ body: { targetType, targetId, amountCents } })}
-      />
+      <SheetFooter>
+        <Button
+          label={t(link ? 'paymentLink.recreate' : 'checkout.confirm.link', {
+            amount: formatMoney(amountCents),
+          })}
+          disabled={amountCents <= 0}
+          isBusy={creation.isPending}
+          requiresConnection
+          onPress={() => creation.submit({ body: { targetType, targetId, amountCents } })}
+        />
+      </SheetFooter>
     </>
   );
 }

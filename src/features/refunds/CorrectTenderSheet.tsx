@@ -10,6 +10,7 @@ import {
   FormTextField,
   OfflineBanner,
   Sheet,
+  SheetFooter,
   showToast,
   Text,
   useSheetDiscardGuard,
@@ -107,12 +108,14 @@ function CorrectTenderForm(props: CorrectTenderProps): ReactElement {
         />
       )}
       <FormTextField name="reason" label={t('refunds.reason')} />
-      <Button
-        label={t('refunds.correct.confirm')}
-        isBusy={write.isPending}
-        requiresConnection
-        onPress={form.submitForm}
-      />
+      <SheetFooter>
+        <Button
+          label={t('refunds.correct.confirm')}
+          isBusy={write.isPending}
+          requiresConnection
+          onPress={form.submitForm}
+        />
+      </SheetFooter>
       {authorization.sheets}
     </FormikProvider>
   );

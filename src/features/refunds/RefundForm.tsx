@@ -20,10 +20,13 @@ import {
   Notice,
   OfflineBanner,
   SegmentedControl,
+  SheetFooter,
   TextButton,
   useSheetDiscardGuard,
 } from '@/components';
 import { useWrite } from '@/features/data';
+import { usePrinter } from '@/features/printing';
+import { useCurrentTill } from '@/features/till';
 import { useFormatter } from '@/features/workspace';
 import { useLanguage } from '@/lib/useLanguage';
 import { playHapticFeedback } from '@/services/haptics';
@@ -71,11 +74,17 @@ export function RefundForm({ target, onRefunded }: RefundFormProps): ReactElemen
   const language = useLanguage();
   const { formatMoney } = useFormatter();
   const authorization = useRefundAuthorization();
+  const deviceTill = useCurrentTill();
+  const printer = usePrinter();
   const [initialValues] = useState(() => createInitialValues(target, language));
   const write = useWrite(createRefundMutation(), {
     onError: authorization.handleError,
     onSuccess: (refund) => {
       playHapticFeedback('success');
+      const isDrawerNeeded = refund.payments.some(
+        ({ method, tillId }) => method === 'cash' && tillId === deviceTill?.id,
+      );
+      if (isDrawerNeeded) printer.openDrawer();
       onRefunded(refund);
     },
   });
@@ -150,18 +159,20 @@ export function RefundForm({ target, onRefunded }: RefundFormProps): ReactElemen
         <TextButton label={t('common.retry')} onPress={preview.refetch} />
       )}
       {preview.data && <TenderRows tenders={preview.data.tenders} />}
-      <Button
-        label={
-          preview.data
-            ? t('refunds.confirm', { amount: formatMoney(preview.data.amountCents) })
-            : t('refunds.action')
-        }
-        variant="danger"
-        disabled={!preview.isSuccess && (scope === 'lines' || request !== null)}
-        isBusy={write.isPending}
-        requiresConnection
-        onPress={form.submitForm}
-      />
+      <SheetFooter>
+        <Button
+          label={
+            preview.data
+              ? t('refunds.confirm', { amount: formatMoney(preview.data.amountCents) })
+              : t('refunds.action')
+          }
+          variant="danger"
+          disabled={!preview.isSuccess && (scope === 'lines' || request !== null)}
+          isBusy={write.isPending}
+          requiresConnection
+          onPress={form.submitForm}
+        />
+      </SheetFooter>
       {authorization.sheets}
     </FormikProvider>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PaymentResponse, RefundResponse } from '@/api';
-import { Button, Message, Notice } from '@/components';
+import { Button, Message, Notice, SheetFooter } from '@/components';
 import { GiftCardFace } from '@/features/gift-cards';
 import { ReceiptActions } from '@/features/printing';
 import { useFormatter } from '@/features/workspace';
@@ -13,6 +13,12 @@ type RefundResultProps = { refund: RefundResponse; customerEmail?: string | null
 export function RefundResult({ refund, customerEmail, onDone }: RefundResultProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
+
+  // A gift card's instruction comes last, directly above the card.
+  const payments = [
+    ...refund.payments.filter(({ method }) => method !== 'giftcard'),
+    ...refund.payments.filter(({ method }) => method === 'giftcard'),
+  ];
 
   function describeRefund({ method, amountCents, giftCardId }: PaymentResponse): string {
     const isNewCard = refund.giftCards.some(({ id }) => id === giftCardId);
@@ -27,7 +33,7 @@ export function RefundResult({ refund, customerEmail, onDone }: RefundResultProp
         variant="success"
         title={t('refunds.done', { amount: formatMoney(refund.amountCents) })}
       />
-      {refund.payments.map((payment) => (
+      {payments.map((payment) => (
         <Notice
           key={payment.id}
           variant={payment.method === 'giftcard' ? 'info' : 'warning'}
@@ -38,7 +44,9 @@ export function RefundResult({ refund, customerEmail, onDone }: RefundResultProp
         <GiftCardFace key={giftCard.id} giftCard={giftCard} />
       ))}
       <ReceiptActions receiptIds={[refund.receiptId]} customerEmail={customerEmail} />
-      <Button label={t('common.done')} onPress={onDone} />
+      <SheetFooter>
+        <Button label={t('common.done')} onPress={onDone} />
+      </SheetFooter>
     </>
   );
 }

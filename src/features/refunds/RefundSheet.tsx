@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getPaymentTargetOptions, type PaymentTargetResponse, type RefundResponse } from '@/api';
-import { Message, Sheet, Skeleton } from '@/components';
+import { Message, Sheet, Skeleton, useSheetStep } from '@/components';
 import type { CheckoutTarget } from '@/features/checkout';
 import { QueryView } from '@/features/data';
 import { useHasPermission } from '@/features/workspace';
@@ -26,6 +26,7 @@ function RefundSteps(props: { target: PaymentTargetResponse; onClose(): void }):
   const [isRefundable] = useState(
     target.refundableCents > 0 || listRefundableLines(target).length > 0,
   );
+  useSheetStep(refund !== undefined);
   if (refund) {
     return <RefundResult refund={refund} customerEmail={target.customer?.email} onDone={onClose} />;
   }

@@ -53,6 +53,10 @@ export function PaymentsSection({ sale }: { sale: SaleDetail }): ReactElement | 
   const [isCorrecting, setIsCorrecting] = useState(false);
   const canCorrect = useCanRefund() && sale.payments.some(isCorrectable);
   const payments = sale.payments.filter(({ status }) => status !== 'failed');
+  const hasRefund = payments.some(({ kind }) => kind === 'refund');
+  const netCents = payments
+    .filter(({ status }) => status === 'succeeded')
+    .reduce((total, { amountCents }) => total + amountCents, 0);
   const { balanceCents } = sale;
   if (payments.length === 0) return null;
   return (
@@ -71,6 +75,7 @@ export function PaymentsSection({ sale }: { sale: SaleDetail }): ReactElement | 
       {payments.map((payment) => (
         <PaymentRow key={payment.id} payment={payment} />
       ))}
+      {hasRefund && <TotalRow label={t('sales.afterRefunds')} value={formatMoney(netCents)} />}
       {balanceCents !== 0 && (
         <TotalRow
           variant="due"

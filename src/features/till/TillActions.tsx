@@ -8,6 +8,7 @@ import { useHasPermission, useSignOut, useWorkspace } from '@/features/workspace
 import { useStackNavigation } from '@/lib/navigation';
 import { selectTill } from '@/stores/tillStore';
 
+import { LastSaleRow } from './LastSaleRow';
 import { LockButton } from './LockButton';
 import { useCurrentTill } from './queries';
 
@@ -43,6 +44,7 @@ export function TillActions(): ReactElement | null {
   const closeSheet = (): void => setOpenSheet(null);
   const navigation = useStackNavigation();
   const canOperate = useHasPermission('cash_session.operate');
+  const canViewSales = useHasPermission('sale.view');
   if (!till) return null;
   const cashSessionId = till.cashSession?.id;
   return (
@@ -67,6 +69,26 @@ export function TillActions(): ReactElement | null {
                   navigation.navigate('CashSession', { cashSessionId });
                 }}
               />
+            )}
+            {canViewSales && (
+              <>
+                <LastSaleRow
+                  till={till}
+                  onSelect={(saleId) => {
+                    closeSheet();
+                    navigation.navigate('Sale', { saleId });
+                  }}
+                />
+                <ListRow
+                  icon="search"
+                  title={t('tills.findSale')}
+                  subtitle={t('tills.findSaleHint')}
+                  onPress={() => {
+                    closeSheet();
+                    navigation.navigate('Sales');
+                  }}
+                />
+              </>
             )}
             <ListRow
               icon="log-out"

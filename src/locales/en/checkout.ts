@@ -1,4 +1,5 @@
 export const checkout = {
+  amountPaid: '{{amount}} paid.',
   amountReceived: 'Amount received',
   cashReceived: 'Cash received',
   cashShort: '{{amount}} is missing.',
@@ -74,6 +75,7 @@ export const checkout = {
     title: 'No payment can be taken',
   },
   other: 'Other',
+  otherMethod: 'Pay another way',
   paidInFull: 'Paid in full',
   paidInPart: 'Paid in part',
   payAll: 'Pay it all',
@@ -93,7 +95,6 @@ export const checkout = {
       '{{amount}} may already have been charged. Check the reader’s screen or its last slip.',
     waiting: 'Waiting for the terminal',
   },
-  received: '{{amount}} received.',
   share: 'Part to pay now',
   takePayment: 'Take payment · {{amount}}',
   title: 'Checkout',

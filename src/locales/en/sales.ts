@@ -1,4 +1,5 @@
 export const sales = {
+  afterRefunds: 'After refunds',
   change: '{{amount}} change',
   discount: 'Discount',
   editedHint: 'The booking was changed after this sale.',
@@ -6,6 +7,7 @@ export const sales = {
   emptyTitle: 'No sales yet',
   filters: { cancelled: 'Cancelled', open: 'Unfinished', refunded: 'Refunded' },
   giftCardBalance: '{{amount}} left on the card',
+  goToTill: 'Go to the till',
   issued: 'Issued',
   items: 'Items',
   lineRefunded_zero: '{{amount}} refunded',

@@ -29,6 +29,9 @@ export const tills = {
   },
   emptyMessage: 'A till has its own cash drawer, staff and printer.',
   emptyTitle: 'No till here yet',
+  findSale: 'Find a sale',
+  findSaleHint: 'To refund it or reprint its receipt',
+  lastSale: 'Last sale',
   leave: {
     action: 'Leave this till',
     andSignOut: 'Leave and sign out',

@@ -1,4 +1,5 @@
 export const checkout = {
+  amountPaid: 'Total encaissé : {{amount}}.',
   amountReceived: 'Montant reçu',
   cashReceived: 'Espèces reçues',
   cashShort: 'Il manque {{amount}}.',
@@ -74,10 +75,11 @@ export const checkout = {
     title: 'Encaissement impossible',
   },
   other: 'Autre',
+  otherMethod: 'Payer autrement',
   paidInFull: 'Tout est réglé',
   paidInPart: 'Paiement partiel',
   payAll: 'Tout payer',
-  payLater: 'Laisser le reste pour plus tard',
+  payLater: 'Régler le reste plus tard',
   payPart: 'Payer une partie',
   pending: 'En attente',
   reader: {
@@ -93,7 +95,6 @@ export const checkout = {
       'La carte a peut-être déjà été débitée de {{amount}}. Vérifiez l’écran du TPE ou son dernier ticket.',
     waiting: 'En attente du TPE',
   },
-  received: 'Montant reçu : {{amount}}.',
   share: 'Part à payer maintenant',
   takePayment: 'Encaisser {{amount}}',
   title: 'Encaissement',

@@ -14,7 +14,7 @@ export const drawers = {
   expected: 'Espèces attendues',
   journal: {
     emptyMessage: 'Reçus, paiements, remboursements et clôtures s’affichent ici au fil de l’eau.',
-    emptyTitle: 'Rien ce jour-là',
+    emptyTitle: 'Aucune écriture ce jour-là',
     entries: 'Toutes les écritures',
     hint: 'Les écritures et les encaissements hors caisse',
     kinds: {

@@ -1,4 +1,5 @@
 export const sales = {
+  afterRefunds: 'Net encaissé',
   change: '{{amount}} rendus',
   discount: 'Remise',
   editedHint: 'La réservation a été modifiée après cette vente.',
@@ -7,6 +8,7 @@ export const sales = {
   emptyTitle: 'Aucune vente pour le moment',
   filters: { cancelled: 'Annulées', open: 'En cours', refunded: 'Remboursées' },
   giftCardBalance: 'Solde de la carte : {{amount}}',
+  goToTill: 'Aller à la caisse',
   issued: 'Remis au client',
   items: 'Articles',
   lineRefunded_zero: 'Remboursé : {{amount}}',

@@ -30,6 +30,9 @@ export const tills = {
   },
   emptyMessage: 'Chaque caisse a son tiroir, son équipe et son imprimante.',
   emptyTitle: 'Pas encore de caisse ici',
+  findSale: 'Retrouver une vente',
+  findSaleHint: 'Pour rembourser ou réimprimer',
+  lastSale: 'Dernière vente',
   leave: {
     action: 'Quitter cette caisse',
     andSignOut: 'Quitter et se déconnecter',

@@ -14,7 +14,7 @@ import { DayHeading, PagedList, usePagedQuery } from '@/features/data';
 import { SaleDetail } from '@/features/sale-detail';
 import { CodeScannerSheet } from '@/features/scanner';
 import { SectionScreen } from '@/features/shell';
-import { useToday, useWorkspace } from '@/features/workspace';
+import { useHasPermission, useToday, useWorkspace } from '@/features/workspace';
 import { type LocalDate, toBusinessDate } from '@/lib/dates';
 import type { PageProps } from '@/lib/navigation';
 import { useBreakpoint } from '@/lib/useBreakpoint';
@@ -27,6 +27,7 @@ export function SalesPage({ navigation }: PageProps<'Sales'>): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useBreakpoint();
   const today = useToday();
+  const canSell = useHasPermission('sale.create');
   const { id: locationId, timezone } = useWorkspace().location;
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState<Filters>({});
@@ -59,6 +60,13 @@ export function SalesPage({ navigation }: PageProps<'Sales'>): ReactElement {
         icon="file-text"
         title={t('sales.emptyTitle')}
         message={t('sales.emptyMessage')}
+        action={
+          canSell && {
+            label: t('sales.goToTill'),
+            icon: 'shopping-cart',
+            onPress: () => navigation.navigate('Till'),
+          }
+        }
       />
     );
   const detailPane = selectedId ? (

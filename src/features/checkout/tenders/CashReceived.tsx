@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceTile, Column, Row, Text, TextField, TotalRow } from '@/components';
+import { ChoiceTile, Column, Row, Text, TextField } from '@/components';
 import { useFormatter } from '@/features/workspace';
 import { computeChange, parseMoney, suggestCashAmounts } from '@/lib/money';
 
@@ -12,7 +12,7 @@ type CashReceivedProps = {
   onChange(tenderedCents: number | null): void;
 };
 
-/** Asks how much cash was handed over, and shows the change. */
+/** Asks how much cash was handed over. */
 export function CashReceived({
   dueCents,
   tenderedCents,
@@ -66,9 +66,6 @@ export function CashReceived({
           error={getError()}
           onChangeText={typeAmount}
         />
-      )}
-      {changeCents !== null && changeCents > 0 && (
-        <TotalRow variant="settled" label={t('checkout.change')} value={formatMoney(changeCents)} />
       )}
     </Column>
   );

@@ -1,5 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
+import { computeChange } from '@/lib/money';
+
+import { ChangeRow } from '../ChangeRow';
 import type { TenderProps } from '../types';
 import { CashReceived } from './CashReceived';
 import { ConfirmButton } from './ConfirmButton';
@@ -7,6 +10,7 @@ import { ConfirmButton } from './ConfirmButton';
 function CashForm(props: TenderProps): ReactElement {
   const { amountCents, onSubmit } = props;
   const [tenderedCents, setTenderedCents] = useState<number | null>(amountCents);
+  const changeCents = computeChange(tenderedCents ?? 0, amountCents);
   return (
     <>
       {amountCents > 0 && (
@@ -18,7 +22,8 @@ function CashForm(props: TenderProps): ReactElement {
       )}
       <ConfirmButton
         {...props}
-        disabled={(tenderedCents ?? 0) < amountCents}
+        summary={<ChangeRow changeCents={changeCents} />}
+        disabled={changeCents < 0}
         onPress={() => onSubmit({ tenderedCents })}
       />
     </>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type GiftCardDetail, lookUpGiftCardMutation } from '@/api';
 import { describeError } from '@/api/errors';
-import { AmountRow, Button, Column, Notice, Row, TextField } from '@/components';
+import { AmountRow, Button, Column, Notice, Row, SheetFooter, TextField } from '@/components';
 import { CameraScanner } from '@/features/scanner';
 import { useFormatter } from '@/features/workspace';
 
@@ -106,22 +106,24 @@ export function GiftCardTender(props: TenderProps): ReactElement {
       {card && !refusal ? (
         <GiftCardPayment {...props} card={card} />
       ) : (
-        <Row>
-          <Button
-            label={t('checkout.giftCard.scan')}
-            icon="maximize"
-            variant="secondary"
-            onPress={() => setIsScanning(true)}
-          />
-          <Button
-            label={t('checkout.giftCard.check')}
-            grow
-            disabled={!code.trim()}
-            isBusy={lookup.isPending}
-            requiresConnection
-            onPress={() => lookUpCard(code)}
-          />
-        </Row>
+        <SheetFooter>
+          <Row>
+            <Button
+              label={t('checkout.giftCard.scan')}
+              icon="maximize"
+              variant="secondary"
+              onPress={() => setIsScanning(true)}
+            />
+            <Button
+              label={t('checkout.giftCard.check')}
+              grow
+              disabled={!code.trim()}
+              isBusy={lookup.isPending}
+              requiresConnection
+              onPress={() => lookUpCard(code)}
+            />
+          </Row>
+        </SheetFooter>
       )}
     </>
   );

@@ -5,17 +5,17 @@ import { object } from 'yup';
 
 import { type CashReport, closeCashSessionMutation, getCashReportQueryKey } from '@/api';
 import {
-  AmountRow,
+  Badge,
   Button,
-  Column,
-  Counter,
   FormTextField,
-  Notice,
+  OfflineBanner,
   Row,
   Sheet,
+  SheetFooter,
   showToast,
   Text,
   ToggleRow,
+  TotalRow,
   useSheetDiscardGuard,
 } from '@/components';
 import { describeVariance } from '@/features/cash-report';
@@ -24,41 +24,15 @@ import { useFormatter } from '@/features/workspace';
 import { computeTotal, formatMoneyInput, parseMoney } from '@/lib/money';
 import { useLanguage } from '@/lib/useLanguage';
 import { moneySchema } from '@/lib/validation';
+import { playHapticFeedback } from '@/services/haptics';
 
-const DENOMINATIONS_CENTS = [20_000, 10_000, 5000, 2000, 1000, 500, 200, 100, 50, 20, 10, 5, 2, 1];
+import {
+  type DenominationCount,
+  DenominationCounters,
+  INITIAL_COUNTS,
+} from './DenominationCounters';
+
 const SCHEMA = object({ counted: moneySchema });
-
-function DenominationCounters(props: { onChange(totalCents: number): void }): ReactElement {
-  const { formatShortMoney } = useFormatter();
-  const [lines, setLines] = useState(
-    DENOMINATIONS_CENTS.map((unitCents) => ({ unitCents, qty: 0 })),
-  );
-
-  function changeQuantity(unitCents: number, qty: number): void {
-    const newLines = lines.map((line) =>
-      line.unitCents === unitCents ? { unitCents, qty } : line,
-    );
-    setLines(newLines);
-    props.onChange(computeTotal(newLines));
-  }
-
-  return (
-    <Column gap="xs">
-      {lines.map(({ unitCents, qty }) => (
-        <Row key={unitCents}>
-          <Text variant="bodyStrong" tabular grow>
-            {formatShortMoney(unitCents)}
-          </Text>
-          <Counter
-            label={formatShortMoney(unitCents)}
-            value={qty}
-            onChange={(value) => changeQuantity(unitCents, value)}
-          />
-        </Row>
-      ))}
-    </Column>
-  );
-}
 
 type CloseSheetProps = { report: CashReport; onClose(): void };
 
@@ -67,10 +41,12 @@ function CloseForm({ report, onClose }: CloseSheetProps): ReactElement {
   const formatter = useFormatter();
   const language = useLanguage();
   const [isCounting, setIsCounting] = useState(false);
+  const [counts, setCounts] = useState(INITIAL_COUNTS);
   const path = { cash_session_id: report.id };
   const write = useWrite(closeCashSessionMutation(), {
     updatedQueryKey: getCashReportQueryKey({ path }),
     onSuccess: () => {
+      playHapticFeedback('success');
       showToast('success', t('drawers.close.done'));
       onClose();
     },
@@ -83,39 +59,40 @@ function CloseForm({ report, onClose }: CloseSheetProps): ReactElement {
   });
   useSheetDiscardGuard(form.dirty);
   const countedCents = parseMoney(form.values.counted);
-  const varianceCents = countedCents === null ? null : countedCents - report.expectedCents;
+
+  function changeCounts(newCounts: DenominationCount[]): void {
+    setCounts(newCounts);
+    void form.setFieldValue('counted', formatMoneyInput(computeTotal(newCounts), language));
+  }
+
   return (
     <FormikProvider value={form}>
+      <OfflineBanner />
       <Text>{t('drawers.close.message')}</Text>
+      <TotalRow label={t('drawers.expected')} value={formatter.formatMoney(report.expectedCents)} />
+      <FormTextField name="counted" label={t('drawers.counted')} kind="decimal" unit="€" />
       <ToggleRow
         label={t('drawers.close.countCoins')}
         value={isCounting}
         onChange={setIsCounting}
       />
-      {isCounting && (
-        <DenominationCounters
-          onChange={(cents) =>
-            void form.setFieldValue('counted', formatMoneyInput(cents, language))
-          }
+      {isCounting && <DenominationCounters counts={counts} onChange={changeCounts} />}
+      <SheetFooter>
+        {countedCents !== null && (
+          <Row aria-live="polite">
+            <Text variant="title" tabular grow>
+              {formatter.formatMoney(countedCents)}
+            </Text>
+            <Badge {...describeVariance(countedCents - report.expectedCents, formatter)} />
+          </Row>
+        )}
+        <Button
+          label={t('drawers.close.confirm')}
+          isBusy={write.isPending}
+          requiresConnection
+          onPress={form.submitForm}
         />
-      )}
-      <FormTextField name="counted" label={t('drawers.counted')} kind="decimal" unit="€" />
-      <AmountRow
-        label={t('drawers.expected')}
-        value={formatter.formatMoney(report.expectedCents)}
-      />
-      {varianceCents !== null && (
-        <Notice
-          variant={varianceCents === 0 ? 'success' : 'warning'}
-          message={describeVariance(varianceCents, formatter).label}
-        />
-      )}
-      <Button
-        label={t('drawers.close.confirm')}
-        isBusy={write.isPending}
-        requiresConnection
-        onPress={form.submitForm}
-      />
+      </SheetFooter>
     </FormikProvider>
   );
 }

@@ -9,6 +9,7 @@ import { describeError, getProblem } from '@/api/errors';
 import {
   Button,
   FormTextField,
+  OfflineBanner,
   SegmentedControl,
   Sheet,
   SheetFooter,
@@ -16,6 +17,8 @@ import {
   useSheetDiscardGuard,
 } from '@/components';
 import { showFieldErrors, useWrite } from '@/features/data';
+import { usePrinter } from '@/features/printing';
+import { useCurrentTill } from '@/features/till';
 import { parseMoney } from '@/lib/money';
 import { requiredTextSchema } from '@/lib/validation';
 
@@ -37,10 +40,13 @@ type MovementSheetProps = { report: CashReport; onClose(): void };
 
 function MovementForm({ report, onClose }: MovementSheetProps): ReactElement {
   const { t } = useTranslation();
+  const deviceTill = useCurrentTill();
+  const printer = usePrinter();
   const path = { cash_session_id: report.id };
   const write = useWrite(createCashMovementMutation(), {
     updatedQueryKey: getCashReportQueryKey({ path }),
     onSuccess: () => {
+      if (report.tillId === deviceTill?.id) printer.openDrawer();
       showToast('success', t('drawers.movement.done'));
       onClose();
     },
@@ -60,6 +66,7 @@ function MovementForm({ report, onClose }: MovementSheetProps): ReactElement {
   useSheetDiscardGuard(Boolean(amount || reason));
   return (
     <FormikProvider value={form}>
+      <OfflineBanner />
       <SegmentedControl
         options={DIRECTIONS.map((value) => ({
           value,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { JournalEntryKind, JournalEntryResponse, PaymentMethod } from '@/api';
-import { Card, type IconName, ListRow, Text } from '@/components';
+import { Card, Icon, type IconName, Row, Text } from '@/components';
 import { useFormatter } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
 
@@ -23,28 +23,30 @@ export function EntryCard({ entry }: { entry: JournalEntryResponse }): ReactElem
   const { kind, amountCents, details } = entry;
   const method = details.method as PaymentMethod | undefined;
   const number = entry.receiptNumber ?? details.number;
+  const isReversal = kind === 'refund' || kind === 'sale_voided';
   return (
     <Card>
-      <ListRow
-        icon={ICONS[kind]}
-        isDestructive={kind === 'refund' || kind === 'sale_voided'}
-        title={joinDetails(
-          t(`drawers.journal.kinds.${kind}`, { replace: { number } }),
-          method && t(`checkout.methods.${method}`),
+      <Row>
+        <Icon name={ICONS[kind]} size={18} color={isReversal ? 'errorText' : 'priceText'} />
+        <Text variant="bodyStrong" color={isReversal ? 'errorText' : 'textHeading'} grow>
+          {joinDetails(
+            t(`drawers.journal.kinds.${kind}`, { replace: { number } }),
+            method && t(`checkout.methods.${method}`),
+          )}
+        </Text>
+        {kind !== 'reprint' && (
+          <Text variant="bodyStrong" tabular>
+            {formatMoney(amountCents)}
+          </Text>
         )}
-        subtitle={joinDetails(
+      </Row>
+      <Text variant="metadata">
+        {joinDetails(
           formatTime(entry.createdAt),
           `${entry.tillName ?? t('drawers.journal.noTill')} #${entry.sequenceNumber}`,
           entry.memberName,
         )}
-        trailing={
-          kind !== 'reprint' && (
-            <Text variant="bodyStrong" tabular>
-              {formatMoney(amountCents)}
-            </Text>
-          )
-        }
-      />
+      </Text>
     </Card>
   );
 }

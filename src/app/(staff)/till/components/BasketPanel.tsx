@@ -11,6 +11,7 @@ import {
   OfflineBanner,
   Row,
   Sheet,
+  SheetFooter,
   Text,
   TextButton,
 } from '@/components';
@@ -34,6 +35,18 @@ function AddCustomerButton({ openSheet }: BasketActions): ReactElement | null {
       label={t('selling.basket.addCustomer')}
       requiresConnection
       onPress={() => openSheet({ name: 'customer' })}
+    />
+  );
+}
+
+function ClearButton({ openSheet }: BasketActions): ReactElement | null {
+  const { t } = useTranslation();
+  if (useBasketStore((basket) => basket.lines.length === 0)) return null;
+  return (
+    <TextButton
+      label={t('selling.basket.clear')}
+      color="textSecondary"
+      onPress={() => openSheet({ name: 'clear' })}
     />
   );
 }
@@ -65,14 +78,7 @@ function BasketContent(props: BasketProps): ReactElement {
           message={t('selling.basket.emptyMessage')}
         />
       ) : (
-        <>
-          <BasketLines {...props} />
-          <TextButton
-            label={t('selling.basket.clear')}
-            color="textSecondary"
-            onPress={() => props.openSheet({ name: 'clear' })}
-          />
-        </>
+        <BasketLines {...props} />
       )}
     </Column>
   );
@@ -92,6 +98,7 @@ export function BasketPanel(props: BasketProps): ReactElement {
       </Row>
       <ScrollView keyboardShouldPersistTaps="handled">
         <BasketContent {...props} />
+        <ClearButton {...props} />
       </ScrollView>
       <BasketSummary {...props} />
     </Column>
@@ -105,12 +112,15 @@ export function BasketSheet(props: BasketProps & { onClose(): void }): ReactElem
     <Sheet title={t('selling.basket.title')} onClose={props.onClose}>
       <OfflineBanner />
       <Column gap="none">
-        <Row>
+        <Row style={styles.sheetActions}>
+          <ClearButton {...props} />
           <AddCustomerButton {...props} />
         </Row>
         <BasketContent {...props} />
       </Column>
-      <BasketSummary {...props} />
+      <SheetFooter>
+        <BasketSummary {...props} />
+      </SheetFooter>
     </Sheet>
   );
 }
@@ -129,4 +139,5 @@ const styles = StyleSheet.create({
     boxShadow: shadows.card,
   },
   header: { minHeight: 44 },
+  sheetActions: { flexWrap: 'wrap', justifyContent: 'space-between', marginTop: -spacing.md },
 });

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ChoiceTile, Row, Sheet, Text, TextField } from '@/components';
+import { Button, ChoiceTile, Row, Sheet, SheetFooter, Text, TextField } from '@/components';
 import { useFormatter } from '@/features/workspace';
 import { formatMoneyInput, parseMoney } from '@/lib/money';
 import { useLanguage } from '@/lib/useLanguage';
@@ -46,7 +46,9 @@ function GiftCardForm({ onClose }: { onClose(): void }): ReactElement {
         error={isSubmitted && !amountCents ? t('validation.amount') : undefined}
         onChangeText={setText}
       />
-      <Button label={t('selling.giftCard.add')} onPress={addGiftCard} />
+      <SheetFooter>
+        <Button label={t('selling.giftCard.add')} onPress={addGiftCard} />
+      </SheetFooter>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, ConfirmSheet, Row } from '@/components';
+import { Button, Column, ConfirmSheet, Row, SheetFooter } from '@/components';
 import { CustomerPickerSheet } from '@/features/customer-picker';
 import { BarcodeSheet } from '@/features/products';
 import { clearBasket, useBasketStore } from '@/stores/basketStore';
@@ -27,12 +27,14 @@ export function OpenTillSheet(props: OpenTillSheetProps): ReactElement {
     case 'camera':
       return (
         <BarcodeSheet onScan={props.onScan} onClose={onClose}>
-          <Row>
-            <Column grow>
-              <BasketCount />
-            </Column>
-            <Button label={t('common.done')} grow onPress={onClose} />
-          </Row>
+          <SheetFooter>
+            <Row>
+              <Column grow>
+                <BasketCount />
+              </Column>
+              <Button label={t('common.done')} grow onPress={onClose} />
+            </Row>
+          </SheetFooter>
         </BarcodeSheet>
       );
     case 'clear':
