@@ -149,7 +149,7 @@ describe('the link tender', () => {
     await createLink();
 
     await pressControl('E-mail');
-    await typeText('E-mail', email);
+    await typeText('Customer’s e-mail address', email);
     await pressControl('Send the link');
 
     expect((await waitForMail(email, /^Pay/)).subject).toBe('Pay €50.00 to Parc des Cimes');

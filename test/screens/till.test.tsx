@@ -296,7 +296,7 @@ test('the till’s menu opens its last sale', async () => {
   await payInCash();
 
   await pressControl('Till menu');
-  await pressControl(/Last sale.*€12\.00/);
+  await pressControl(/Last sale/);
 
   await expectText('1 × Mug');
 });

@@ -10,6 +10,7 @@ import { colors, spacing } from '@/constants/theme';
 import { QueryView } from '@/features/data';
 import { useFormatter } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
+import { useBreakpoint } from '@/lib/useBreakpoint';
 
 import { GiftCardFace } from './GiftCardFace';
 
@@ -37,6 +38,7 @@ function EntryRow({ entry }: { entry: GiftCardEntryResponse }): ReactElement {
 /** Looks a code up, and shows the card with every change of its balance. */
 export function GiftCardDetail({ code }: { code: string }): ReactElement {
   const { t } = useTranslation();
+  const { isTablet } = useBreakpoint();
   const query = useQuery({
     queryKey: [{ tags: ['gift_cards'] }, 'giftCard', code],
     queryFn: async () => (await sdk.lookUpGiftCard({ body: { code }, throwOnError: true })).data,
@@ -55,20 +57,25 @@ export function GiftCardDetail({ code }: { code: string }): ReactElement {
   return (
     <QueryView query={query} skeleton={<Skeleton cardCount={2} lineCount={4} />}>
       {(giftCard) => (
-        <>
-          <GiftCardFace giftCard={giftCard} />
-          <Section title={t('giftCards.history')}>
-            {giftCard.entries.map((entry) => (
-              <EntryRow key={entry.id} entry={entry} />
-            ))}
-          </Section>
-        </>
+        <Column style={isTablet && styles.sideBySide}>
+          <Column grow={isTablet}>
+            <GiftCardFace giftCard={giftCard} />
+          </Column>
+          <Column grow={isTablet}>
+            <Section title={t('giftCards.history')}>
+              {giftCard.entries.map((entry) => (
+                <EntryRow key={entry.id} entry={entry} />
+              ))}
+            </Section>
+          </Column>
+        </Column>
       )}
     </QueryView>
   );
 }
 
 const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
   entry: {
     marginVertical: spacing.xs,
     paddingLeft: spacing.md,

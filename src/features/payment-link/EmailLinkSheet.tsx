@@ -29,7 +29,7 @@ function EmailLinkForm({ linkId, initialEmail, onClose }: EmailLinkProps): React
   });
   return (
     <FormikProvider value={form}>
-      <FormTextField name="email" kind="email" label={t('common.email')} />
+      <FormTextField name="email" kind="email" label={t('printing.address')} />
       <Button
         label={t('paymentLink.send')}
         icon="send"

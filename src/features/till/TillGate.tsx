@@ -94,11 +94,7 @@ function ClosedTill({ till }: { till: TillResponse }): ReactElement {
   const canOpen = useHasPermission('cash_session.operate');
   return (
     <Card>
-      <Message
-        icon="inbox"
-        title={t('tills.open.title', { name: till.name })}
-        message={t('tills.open.message')}
-      />
+      <Message icon="inbox" title={t('tills.open.title')} message={t('tills.open.message')} />
       <Column>
         {canOpen ? (
           <OpenDrawerForm tillId={till.id} />

@@ -48,7 +48,7 @@ export const tills = {
     floatHint: 'The cash in the drawer now.',
     message: 'Count the drawer to start selling.',
     notPermitted: 'Ask a manager to open this till.',
-    title: '{{name}} is closed',
+    title: 'This till is closed',
   },
   openSince: 'Since {{time}}',
   settingsHint: 'Staff, PINs and receipt printers',

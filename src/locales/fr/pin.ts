@@ -8,7 +8,7 @@ export const pin = {
     nobodyTitle: 'Personne ne peut encore autoriser',
     override: 'Le code d’un responsable autorise ce seul dépassement de capacité.',
     refund: 'Le code d’un responsable autorise ce seul remboursement.',
-    title: 'Accord d’un responsable',
+    title: 'Autorisation',
   },
   change: 'Changer le code',
   choose: 'Choisissez 4 à 6 chiffres.',

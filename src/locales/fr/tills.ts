@@ -3,7 +3,7 @@ export const tills = {
   archivedMessage: 'Quittez-la pour travailler sur une autre caisse.',
   archivedTitle: 'Cette caisse est archivée',
   askManager: 'Demandez à un responsable d’en ajouter une dans les réglages.',
-  choose: 'Choisissez votre caisse',
+  choose: 'Quelle caisse ?',
   chooseHint: 'Cet appareil retient votre choix.',
   editor: {
     active: 'En service',
@@ -50,7 +50,7 @@ export const tills = {
     floatHint: 'Les espèces présentes dans le tiroir.',
     message: 'Comptez le tiroir pour commencer à vendre.',
     notPermitted: 'Demandez à un responsable d’ouvrir cette caisse.',
-    title: 'Caisse fermée : {{name}}',
+    title: 'Caisse fermée',
   },
   openSince: 'Depuis le {{time}}',
   settingsHint: 'Équipe, codes PIN et imprimantes',

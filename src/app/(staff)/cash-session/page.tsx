@@ -3,17 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type CashReport, getCashReportOptions } from '@/api';
-import {
-  Badge,
-  Button,
-  Card,
-  Column,
-  DetailLine,
-  Footer,
-  Row,
-  ScrollPage,
-  Text,
-} from '@/components';
+import { Badge, Button, Card, Column, Footer, ListRow, Row, ScrollPage, Text } from '@/components';
 import { buildReportSections, describeVariance, ReportCards } from '@/features/cash-report';
 import { QueryPage, useRefresh } from '@/features/data';
 import { DetailScreen } from '@/features/shell';
@@ -24,12 +14,10 @@ import { CloseSheet } from './components/CloseSheet';
 import { MovementSheet } from './components/MovementSheet';
 import { PendingPayments } from './components/PendingPayments';
 import { ReportActions } from './components/ReportActions';
-import { describePeriod } from './printout';
 
 function SummaryCard({ report }: { report: CashReport }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const [opening, closing] = describePeriod(report, formatter);
   const status =
     report.varianceCents === null
       ? ({ label: t('tills.status.open'), tone: 'success' } as const)
@@ -48,8 +36,20 @@ function SummaryCard({ report }: { report: CashReport }): ReactElement {
           {formatter.formatMoney(report.totalCents)}
         </Text>
       </Column>
-      <DetailLine icon="unlock" text={opening} />
-      {closing && <DetailLine icon="lock" text={closing} />}
+      <Column gap="none">
+        <ListRow
+          icon="unlock"
+          title={t('drawers.openedAt', { time: formatter.formatDateTime(report.openedAt) })}
+          subtitle={report.openedByName ?? undefined}
+        />
+        {report.closedAt && (
+          <ListRow
+            icon="lock"
+            title={t('drawers.closedAt', { time: formatter.formatDateTime(report.closedAt) })}
+            subtitle={report.closedByName ?? undefined}
+          />
+        )}
+      </Column>
     </Card>
   );
 }

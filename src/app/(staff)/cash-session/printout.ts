@@ -7,7 +7,7 @@ import { toBusinessDate } from '@/lib/dates';
 import { createRow, createText, createTitle, type Printout, RULE } from '@/lib/printout';
 import { joinDetails } from '@/lib/text';
 
-export function describePeriod(
+function describePeriod(
   report: CashReport,
   { formatDateTime }: Pick<Formatter, 'formatDateTime'>,
 ): [opening: string, closing: string | null] {

@@ -73,11 +73,13 @@ export function SalesPage({ navigation }: PageProps<'Sales'>): ReactElement {
     <SaleDetail saleId={selectedId} />
   ) : (
     <ScrollPage>
-      <EmptyState
-        icon="file-text"
-        title={t('sales.selectTitle')}
-        message={t('sales.selectMessage')}
-      />
+      {Boolean(query.data?.pages[0]?.items.length) && (
+        <EmptyState
+          icon="file-text"
+          title={t('sales.selectTitle')}
+          message={t('sales.selectMessage')}
+        />
+      )}
     </ScrollPage>
   );
 
