@@ -8,6 +8,7 @@ process.env.CLOCK_OFFSET_SECONDS ??= String((shownTime.getTime() - Date.now()) /
 
 const createProject = (name, width, height, locale) => ({
   name,
+  testIgnore: name === 'phone' ? [] : ['states.shots.ts'],
   use: { viewport: { width, height }, locale },
 });
 

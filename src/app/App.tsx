@@ -15,7 +15,7 @@ import { useTillStore } from '@/stores/tillStore';
 
 import { PinPadPage } from './(auth)/pin-pad/page';
 import { SignInPage } from './(auth)/sign-in/page';
-import { ErrorBoundary } from './ErrorBoundary';
+import { AppErrorBoundary } from './ErrorBoundary';
 import { SignedInApp } from './SignedInApp';
 import { useStartup } from './useStartup';
 
@@ -48,9 +48,9 @@ export function App({ services }: { services: Services }): ReactElement | null {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <StatusBar style="dark" />
-          <ErrorBoundary>
+          <AppErrorBoundary>
             <AuthScope key={`${token}:${lockedTillId}`} token={token} lockedTillId={lockedTillId} />
-          </ErrorBoundary>
+          </AppErrorBoundary>
           <ToastHost />
         </SafeAreaProvider>
       </GestureHandlerRootView>

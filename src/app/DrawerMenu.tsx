@@ -50,7 +50,7 @@ export function DrawerMenu({ navigation, state }: DrawerContentComponentProps): 
   const { t } = useTranslation();
   const container = useContext(NavigationContainerRefContext);
   const { member } = useWorkspace();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left } = useSafeAreaInsets();
   const { isDesktop } = useBreakpoint();
   const isVisible = useDrawerStatus() === 'open' || isDesktop;
   const [isSigningOut, setIsSigningOut] = useState(false);
@@ -76,7 +76,10 @@ export function DrawerMenu({ navigation, state }: DrawerContentComponentProps): 
     <Column
       grow
       aria-hidden={!isVisible}
-      style={[styles.menu, { paddingTop: top + spacing.lg, paddingBottom: bottom + spacing.sm }]}
+      style={[
+        styles.menu,
+        { paddingTop: top + spacing.lg, paddingBottom: bottom + spacing.sm, marginLeft: left },
+      ]}
     >
       <Row gap="md" style={styles.inset}>
         <Logo size={40} />

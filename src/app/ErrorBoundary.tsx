@@ -1,11 +1,14 @@
-import { t } from 'i18next';
-import { Component, type ReactNode } from 'react';
+import { Component, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { DarkScreen, EmptyState } from '@/components';
+import { DarkScreen, EmptyState, ScrollPage } from '@/components';
+import { DetailScreen, SectionScreen } from '@/features/shell';
+
+type ErrorBoundaryProps = { renderFallback(reset: () => void): ReactNode; children: ReactNode };
 
 type State = { hasError: boolean };
 
-export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
+class ErrorBoundary extends Component<ErrorBoundaryProps, State> {
   state: State = { hasError: false };
 
   static getDerivedStateFromError(): State {
@@ -14,16 +17,55 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
 
   render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
-    return (
-      <DarkScreen>
-        <EmptyState
-          icon="alert-triangle"
-          variant="error"
-          title={t('shell.crashTitle')}
-          message={t('shell.crashMessage')}
-          action={{ label: t('shell.restart'), onPress: () => this.setState({ hasError: false }) }}
-        />
-      </DarkScreen>
-    );
+    return this.props.renderFallback(() => this.setState({ hasError: false }));
   }
+}
+
+export function AppErrorBoundary({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ErrorBoundary
+      renderFallback={(reset) => (
+        <DarkScreen>
+          <EmptyState
+            icon="alert-triangle"
+            variant="error"
+            title={t('shell.crashTitle')}
+            message={t('shell.crashMessage')}
+            action={{ label: t('shell.restart'), onPress: reset }}
+          />
+        </DarkScreen>
+      )}
+    >
+      {children}
+    </ErrorBoundary>
+  );
+}
+
+/** Keeps the menu or Back working when a screen fails to render, as a restart would reopen it. */
+export function ScreenErrorBoundary(props: {
+  isSection: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  const Frame = props.isSection ? SectionScreen : DetailScreen;
+  return (
+    <ErrorBoundary
+      renderFallback={(reset) => (
+        <Frame title="Gatehouse">
+          <ScrollPage>
+            <EmptyState
+              icon="alert-triangle"
+              variant="error"
+              title={t('shell.crashTitle')}
+              message={t('shell.screenCrashMessage')}
+              action={{ label: t('common.retry'), icon: 'refresh-cw', onPress: reset }}
+            />
+          </ScrollPage>
+        </Frame>
+      )}
+    >
+      {props.children}
+    </ErrorBoundary>
+  );
 }

@@ -8,7 +8,7 @@ import {
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, Fragment, type ReactElement } from 'react';
+import { type ComponentType, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { StackParams } from '@/constants/routes';
@@ -18,6 +18,7 @@ import { useBreakpoint } from '@/lib/useBreakpoint';
 import { useTillStore } from '@/stores/tillStore';
 
 import { DrawerMenu } from './DrawerMenu';
+import { ScreenErrorBoundary } from './ErrorBoundary';
 import { DETAILS, listPermittedScreens, SECTIONS } from './screens';
 
 type DrawerParams = { Main: NavigatorScreenParams<StackParams> };
@@ -58,7 +59,11 @@ function MainStack(): ReactElement {
           // A section's edge swipe opens the drawer, and a detail's goes back.
           options={name in SECTIONS ? { animation: 'fade', gestureEnabled: false } : {}}
           // Filters and selections belong to a location, so they reset with it.
-          layout={({ children }) => <Fragment key={location.id}>{children}</Fragment>}
+          layout={({ children }) => (
+            <ScreenErrorBoundary key={location.id} isSection={name in SECTIONS}>
+              {children}
+            </ScreenErrorBoundary>
+          )}
         />
       ))}
     </Stack.Navigator>

@@ -28,6 +28,7 @@ export * from './SegmentedControl';
 export * from './Sheet';
 export * from './Sheet/ConfirmSheet';
 export * from './Sheet/OptionSheet';
+export * from './Skeleton';
 export * from './States';
 export * from './StatTile';
 export * from './StepIndicator';

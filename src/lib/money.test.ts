@@ -19,6 +19,13 @@ test('formatMoney uses French separators', () => {
   expect(formatMoney(120450, 'fr')).toBe('1\u202f204,50\u00a0€');
 });
 
+test.each([
+  [-1250, '−€12.50'],
+  [-0, '€0.00'],
+])('formatMoney writes %d cents as %s', (amountCents, expectedText) => {
+  expect(formatMoney(amountCents, 'en')).toBe(expectedText);
+});
+
 test('formatMoneyInput uses a decimal comma in French', () => {
   expect(formatMoneyInput(4250, 'fr')).toBe('42,50');
 });

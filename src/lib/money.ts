@@ -21,14 +21,19 @@ function createFormats(fractionDigits: number): Record<Language, Intl.NumberForm
 const CENT_FORMATS = createFormats(2);
 const EURO_FORMATS = createFormats(0);
 
+function applyFormat(format: Intl.NumberFormat, amountCents: number): string {
+  // Intl writes a hyphen for the minus sign, and keeps the sign of a negated zero.
+  return `${amountCents < 0 ? '−' : ''}${format.format(Math.abs(amountCents) / 100)}`;
+}
+
 export function formatMoney(amountCents: number, language: Language): string {
-  return CENT_FORMATS[language].format(amountCents / 100);
+  return applyFormat(CENT_FORMATS[language], amountCents);
 }
 
 /** Omits the cents when they are zero. */
 export function formatShortMoney(amountCents: number, language: Language): string {
   const formats = amountCents % 100 === 0 ? EURO_FORMATS : CENT_FORMATS;
-  return formats[language].format(amountCents / 100);
+  return applyFormat(formats[language], amountCents);
 }
 
 /** The editable text of an amount, which `parseMoney` reads back. */

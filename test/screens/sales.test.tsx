@@ -239,7 +239,7 @@ test('the gift card lookup shows the balance and the ledger', async () => {
   await typeText('Gift card code', code.toLowerCase());
 
   await expectText('€18.00');
-  await expectText('− €12.00');
+  await expectText('−€12.00');
 });
 
 test('the gift card lookup reports an unknown code', async () => {

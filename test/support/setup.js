@@ -1,11 +1,20 @@
 // Replaces the native modules. The app's own code and the server are real.
 import 'react-native-gesture-handler/jestSetup';
 
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import WebSocket from 'ws';
 
 configure({ asyncUtilTimeout: 20_000 });
 globalThis.WebSocket = WebSocket;
+
+// The cache's garbage collection timers outlive the app by five minutes, and would keep Jest alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 // A real server answers at any moment, so updates cannot all be wrapped in act().
 beforeEach(() => {

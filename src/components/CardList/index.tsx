@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/theme';
@@ -45,6 +45,8 @@ export function CardList<Item extends { id: string }>(props: CardListProps<Item>
         // Otherwise rows inserted at the top, as by a cleared search, stay scrolled out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        // A browser would blur the search field on any scroll, including one caused by its results.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         contentContainerStyle={{ paddingTop: 6, paddingBottom }}
       />
     </View>

@@ -7,7 +7,7 @@ import { colors } from '@/constants/theme';
 import { parseLocalDate, toLocalDate } from '@/lib/dates';
 
 import { Button } from '../Button';
-import { Sheet } from '../Sheet';
+import { Sheet, SheetFooter } from '../Sheet';
 import type { DatePickerProps } from './types';
 
 /** The system's date picker. It is open while it is mounted. */
@@ -41,7 +41,9 @@ export function DatePicker({ value, onSelect, onClose }: DatePickerProps): React
         locale={i18n.language}
         onValueChange={(_event, selectedDate) => setDate(selectedDate)}
       />
-      <Button label={t('common.done')} onPress={() => confirmDate(date)} />
+      <SheetFooter>
+        <Button label={t('common.done')} onPress={() => confirmDate(date)} />
+      </SheetFooter>
     </Sheet>
   );
 }

@@ -22,6 +22,11 @@ type ListRowProps = {
   isChecked?: boolean;
 };
 
+/** Text without spaces, such as an e-mail address, is truncated rather than broken mid-word. */
+function getLineLimit(text: string): number | undefined {
+  return /\s/.test(text) ? undefined : 1;
+}
+
 export function ListRow(props: ListRowProps): ReactElement {
   const { onPress, isDestructive, isChecked } = props;
   const { trailing = onPress && <Icon name="chevron-right" color="textSecondary" /> } = props;
@@ -34,10 +39,18 @@ export function ListRow(props: ListRowProps): ReactElement {
         </View>
       )}
       <Column gap="none" grow>
-        <Text variant="label" color={isDestructive ? 'errorText' : 'textHeading'}>
+        <Text
+          variant="label"
+          color={isDestructive ? 'errorText' : 'textHeading'}
+          numberOfLines={getLineLimit(props.title)}
+        >
           {props.title}
         </Text>
-        {props.subtitle ? <Text variant="metadata">{props.subtitle}</Text> : null}
+        {props.subtitle ? (
+          <Text variant="metadata" numberOfLines={getLineLimit(props.subtitle)}>
+            {props.subtitle}
+          </Text>
+        ) : null}
       </Column>
       {trailing}
     </>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/constants/theme';
 
@@ -23,8 +23,10 @@ export function Notice({ message, variant = 'info' }: NoticeProps): ReactElement
       role={variant === 'error' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
-      <Icon name={icon} size={18} color={foreground} />
-      <Text variant="label" color={foreground} grow>
+      <View style={styles.icon}>
+        <Icon name={icon} size={18} color={foreground} />
+      </View>
+      <Text color={variant === 'error' ? foreground : 'textHeading'} grow>
         {message}
       </Text>
     </Row>
@@ -32,5 +34,6 @@ export function Notice({ message, variant = 'info' }: NoticeProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: spacing.md, borderRadius: radii.control },
+  icon: { marginTop: 2 },
+  notice: { alignItems: 'flex-start', padding: spacing.md, borderRadius: radii.control },
 });

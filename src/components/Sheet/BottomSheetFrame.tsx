@@ -45,6 +45,15 @@ function Backdrop(props: { animatedIndex: SharedValue<number>; onPress(): void }
   );
 }
 
+/** VoiceOver ignores only the siblings of a modal view, and this is the navigator's sibling. */
+function ModalContainer({ children }: { children?: ReactNode }): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
 function Handle(): ReactElement {
   return <View style={styles.handle} />;
 }
@@ -108,13 +117,20 @@ export function BottomSheetFrame(props: FrameProps): ReactElement {
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
+      containerComponent={ModalContainer}
       backdropComponent={renderBackdrop}
       handleComponent={Handle}
       backgroundComponent={Background}
       style={{ marginHorizontal: Math.max((width - MAX_WIDTH) / 2, 0) }}
       onDismiss={requestClose}
     >
-      <View role="dialog" aria-modal aria-label={props.title} style={styles.dialog}>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={props.title}
+        onAccessibilityEscape={requestClose}
+        style={styles.dialog}
+      >
         <SheetBody
           title={props.title}
           isBottomSheet
@@ -129,6 +145,7 @@ export function BottomSheetFrame(props: FrameProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   background: {
     position: 'absolute',

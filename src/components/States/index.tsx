@@ -68,27 +68,6 @@ export function ErrorState(props: { message: string; onRetry(): void }): ReactEl
   );
 }
 
-type SkeletonProps = { cardCount?: number; lineCount?: number };
-
-export function Skeleton({ cardCount = 4, lineCount = 2 }: SkeletonProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Column accessible role="progressbar" aria-label={t('common.loading')}>
-      {Array.from({ length: cardCount }, (_, cardIndex) => (
-        <Card key={cardIndex}>
-          <View style={[styles.bar, styles.titleBar]} />
-          {Array.from({ length: lineCount }, (_, lineIndex) => (
-            <View
-              key={lineIndex}
-              style={[styles.bar, { width: `${85 - (lineIndex % 3) * 15}%` }]}
-            />
-          ))}
-        </Card>
-      ))}
-    </Column>
-  );
-}
-
 const styles = StyleSheet.create({
   message: { paddingHorizontal: spacing.md, paddingVertical: spacing.lg },
   emblem: {
@@ -101,6 +80,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   action: { marginTop: spacing.sm },
-  bar: { height: 12, marginVertical: 3, borderRadius: radii.small, backgroundColor: colors.track },
-  titleBar: { width: '55%', height: 16 },
 });

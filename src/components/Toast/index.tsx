@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
@@ -12,6 +13,8 @@ import { Text } from '../Text';
 
 type ToastAction = { label: string; onPress(): void };
 
+/** Keeps Back and the menu uncovered, up to a font scale of 130%. */
+const TOP_BAR_CLEARANCE = 68;
 const VISIBLE_MS = { success: 2500, error: 5000, withAction: 15_000 };
 
 export function showToast(type: 'success' | 'error', message: string, action?: ToastAction): void {
@@ -29,7 +32,11 @@ function renderToast(toast: ToastConfigParams<{ action?: ToastAction }>): ReactE
   const { action } = toast.props;
   const isError = toast.type === 'error';
   return (
-    <Row role="alert" gap="md" style={[styles.toast, isError && styles.error]}>
+    <Row
+      role="alert"
+      gap="md"
+      style={[styles.toast, isError && styles.error, !isError && !action && styles.passive]}
+    >
       <Icon name={isError ? 'alert-triangle' : 'check-circle'} color="onColor" />
       <Text variant="label" color="onColor" grow>
         {toast.text1}
@@ -52,7 +59,14 @@ const TOAST_RENDERERS = { success: renderToast, error: renderToast };
 
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
-  return <Toast config={TOAST_RENDERERS} topOffset={top + spacing.sm} />;
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Toast
+      config={TOAST_RENDERERS}
+      topOffset={top + TOP_BAR_CLEARANCE}
+      animationConfig={isMotionReduced ? { type: 'timing', duration: 0 } : undefined}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -67,4 +81,6 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   error: { backgroundColor: colors.darkSurface },
+  // A confirmation must not delay the next tap on the controls beneath it.
+  passive: { pointerEvents: 'none' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 
@@ -25,6 +25,7 @@ export function ToggleRow({
   onChange,
   disabled,
 }: ToggleRowProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
   return (
     <Touchable
       role="switch"
@@ -45,7 +46,7 @@ export function ToggleRow({
             {
               transform: [{ translateX: value ? THUMB_TRAVEL : 0 }],
               transitionProperty: 'transform',
-              transitionDuration: 150,
+              transitionDuration: isMotionReduced ? 0 : 150,
             },
           ]}
         />

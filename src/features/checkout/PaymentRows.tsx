@@ -29,8 +29,8 @@ function PaymentRow(props: { payment: PaymentResponse; hidesDate?: boolean }): R
   );
   const amount = formatMoney(Math.abs(amountCents - excessCents));
   if (status === 'pending') return <AmountRow label={label} value={amount} color="warning" />;
-  if (amountCents < 0) return <AmountRow label={label} value={`+ ${amount}`} />;
-  return <AmountRow label={label} value={`− ${amount}`} color="success" />;
+  if (amountCents < 0) return <AmountRow label={label} value={`+${amount}`} />;
+  return <AmountRow label={label} value={`−${amount}`} color="success" />;
 }
 
 /** A total, followed by the payments that reduce it. */

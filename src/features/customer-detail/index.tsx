@@ -7,7 +7,7 @@ import {
   getCustomerOptions,
   listCustomerHistoryInfiniteOptions,
 } from '@/api';
-import { Button, EmptyState, Footer, IconButton, ListHeading } from '@/components';
+import { Button, DetailSkeleton, EmptyState, Footer, IconButton, ListHeading } from '@/components';
 import { PagedList, QueryPage, usePagedQuery } from '@/features/data';
 import { RequestDeletionSheet } from '@/features/data-requests';
 import { DocumentsSection } from '@/features/documents';
@@ -89,6 +89,8 @@ function LoadedCustomer({ customer }: { customer: CustomerResponse }): ReactElem
 export function CustomerDetail({ customerId }: { customerId: string }): ReactElement {
   const query = useQuery(getCustomerOptions({ path: { customer_id: customerId } }));
   return (
-    <QueryPage query={query}>{(customer) => <LoadedCustomer customer={customer} />}</QueryPage>
+    <QueryPage query={query} skeleton={<DetailSkeleton />}>
+      {(customer) => <LoadedCustomer customer={customer} />}
+    </QueryPage>
   );
 }

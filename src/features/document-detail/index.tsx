@@ -2,7 +2,7 @@ import { type ComponentType, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DocumentDetail as Document } from '@/api';
-import { Button, Footer, ScrollPage } from '@/components';
+import { Button, DetailSkeleton, Footer, ScrollPage } from '@/components';
 import { HistorySection } from '@/features/audit/HistorySection';
 import { CheckoutSheet } from '@/features/checkout';
 import { QueryPage, useRefresh } from '@/features/data';
@@ -112,7 +112,7 @@ export function DocumentDetail(props: { documentId: string; onDeleted(): void })
   const query = useDocumentQuery(props.documentId);
   useRecordLocation(query.data?.locationId);
   return (
-    <QueryPage query={query}>
+    <QueryPage query={query} skeleton={<DetailSkeleton />}>
       {(document) => (
         <LoadedDocument key={document.id} document={document} onDeleted={props.onDeleted} />
       )}

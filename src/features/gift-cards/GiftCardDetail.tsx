@@ -26,7 +26,7 @@ function EntryRow({ entry }: { entry: GiftCardEntryResponse }): ReactElement {
           {t(`giftCards.entries.${entry.kind}`)}
         </Text>
         <Text variant="bodyStrong" color={isCredit ? 'success' : 'textPrimary'} tabular>
-          {`${isCredit ? '+' : '−'} ${formatMoney(Math.abs(entry.amountCents))}`}
+          {`${isCredit ? '+' : ''}${formatMoney(entry.amountCents)}`}
         </Text>
       </Row>
       <Text variant="metadata">{formatDateTime(entry.createdAt)}</Text>

@@ -2,17 +2,22 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ActivityResponse } from '@/api';
-import { EmptyState, ScrollPage } from '@/components';
+import { EmptyState, FormSkeleton, ScrollPage } from '@/components';
 import { QueryPage } from '@/features/data';
 import { useActivitiesQuery } from '@/features/slots';
 
 type ActivityQueryPageProps = {
   activityId: string;
+  skeleton?: ReactNode;
   children(activity: ActivityResponse): ReactNode;
 };
 
 /** A `QueryPage` for one activity of the current location. */
-export function ActivityQueryPage({ activityId, children }: ActivityQueryPageProps): ReactElement {
+export function ActivityQueryPage({
+  activityId,
+  skeleton = <FormSkeleton />,
+  children,
+}: ActivityQueryPageProps): ReactElement {
   const { t } = useTranslation();
   const { data, error, refetch, isFetching } = useActivitiesQuery();
   const activity = data?.find(({ id }) => id === activityId);
@@ -24,5 +29,9 @@ export function ActivityQueryPage({ activityId, children }: ActivityQueryPagePro
       </ScrollPage>
     );
   }
-  return <QueryPage query={{ data: activity, error, refetch }}>{children}</QueryPage>;
+  return (
+    <QueryPage query={{ data: activity, error, refetch }} skeleton={skeleton}>
+      {children}
+    </QueryPage>
+  );
 }

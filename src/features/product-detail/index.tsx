@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getProductOptions, listStockMovementsInfiniteOptions, type ProductResponse } from '@/api';
-import { Button, EmptyState, Footer } from '@/components';
+import { Button, DetailSkeleton, EmptyState, Footer } from '@/components';
 import { PagedList, QueryPage, usePagedQuery } from '@/features/data';
 import { useHasPermission, useRecordLocation } from '@/features/workspace';
 import { useStackNavigation } from '@/lib/navigation';
@@ -72,7 +72,7 @@ export function ProductDetail({ productId }: { productId: string }): ReactElemen
   const query = useQuery(getProductOptions({ path: { product_id: productId } }));
   useRecordLocation(query.data?.locationId);
   return (
-    <QueryPage query={query}>
+    <QueryPage query={query} skeleton={<DetailSkeleton />}>
       {(product) => <LoadedProduct key={product.id} product={product} />}
     </QueryPage>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import type { ReservationDetail as Reservation } from '@/api';
-import { Button, Footer, ScrollPage } from '@/components';
+import { Button, DetailSkeleton, Footer, ScrollPage } from '@/components';
 import { HistorySection } from '@/features/audit/HistorySection';
 import { CheckoutSheet } from '@/features/checkout';
 import { QueryPage, useRefresh } from '@/features/data';
@@ -149,7 +149,7 @@ export function ReservationDetail({ reservationId }: { reservationId: string }):
   const query = useReservationQuery(reservationId);
   useRecordLocation(query.data?.locationId);
   return (
-    <QueryPage query={query}>
+    <QueryPage query={query} skeleton={<DetailSkeleton />}>
       {(reservation) => <LoadedReservation key={reservation.id} reservation={reservation} />}
     </QueryPage>
   );

@@ -45,7 +45,7 @@ export function ItemsSection({ sale }: { sale: SaleDetail }): ReactElement {
       {sale.discountCents > 0 && (
         <AmountRow
           label={joinDetails(t('sales.discount'), ...discountReasons)}
-          value={`− ${formatMoney(sale.discountCents)}`}
+          value={formatMoney(-sale.discountCents)}
           color="success"
         />
       )}

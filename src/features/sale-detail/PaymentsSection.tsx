@@ -40,7 +40,7 @@ function PaymentRow({ payment }: { payment: PaymentResponse }): ReactElement {
       )}
       trailing={
         <Text variant="bodyStrong" color={amountCents < 0 ? 'textPrimary' : receivedColor} tabular>
-          {amountCents < 0 ? `− ${formatMoney(-amountCents)}` : formatMoney(amountCents)}
+          {formatMoney(amountCents)}
         </Text>
       }
     />

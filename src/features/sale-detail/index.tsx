@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getSaleOptions, type SaleDetail as Sale } from '@/api';
-import { Button, Footer, ScrollPage } from '@/components';
+import { Button, DetailSkeleton, Footer, ScrollPage } from '@/components';
 import { CheckoutSheet } from '@/features/checkout';
 import { QueryPage, useRefresh } from '@/features/data';
 import { DocumentsSection } from '@/features/documents';
@@ -78,5 +78,9 @@ function LoadedSale({ sale }: { sale: Sale }): ReactElement {
 export function SaleDetail({ saleId }: { saleId: string }): ReactElement {
   const query = useSaleQuery(saleId);
   useRecordLocation(query.data?.locationId);
-  return <QueryPage query={query}>{(sale) => <LoadedSale key={sale.id} sale={sale} />}</QueryPage>;
+  return (
+    <QueryPage query={query} skeleton={<DetailSkeleton />}>
+      {(sale) => <LoadedSale key={sale.id} sale={sale} />}
+    </QueryPage>
+  );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 
 import { Sheet } from '@/components';
 
@@ -13,12 +13,16 @@ type CodeScannerSheetProps = {
 
 /** Reads one ticket or gift card code with the camera, then closes. */
 export function CodeScannerSheet(props: CodeScannerSheetProps): ReactElement {
+  // The camera goes on reporting the code while the sheet slides away.
+  const hasScannedRef = useRef(false);
   return (
     <Sheet title={props.title} onClose={props.onClose}>
       <CameraScanner
         barcodeTypes={['qr']}
         hint={props.hint}
         onScan={(code) => {
+          if (hasScannedRef.current) return;
+          hasScannedRef.current = true;
           props.onScan(code);
           props.onClose();
         }}

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ComponentType, ReactElement } from 'react';
 
+import { FormSkeleton } from '@/components';
 import { QueryPage, useReload } from '@/features/data';
 import { DetailScreen } from '@/features/shell';
 
@@ -18,7 +19,7 @@ export function SettingsScreen<Settings>(props: SettingsScreenProps<Settings>): 
   const { key, reload } = useReload();
   return (
     <DetailScreen title={title}>
-      <QueryPage query={query}>
+      <QueryPage query={query} skeleton={<FormSkeleton />}>
         {(settings) => <Form key={key} settings={settings} onReload={reload} />}
       </QueryPage>
     </DetailScreen>

@@ -8,7 +8,7 @@ import {
   type ReservationSummary,
   type SlotResponse,
 } from '@/api';
-import { Button, EmptyState, Footer, ListHeading, ScrollPage } from '@/components';
+import { Button, DetailSkeleton, EmptyState, Footer, ListHeading, ScrollPage } from '@/components';
 import { PagedList, QueryPage, usePagedQuery, useRefresh } from '@/features/data';
 import { CheckInSheet, isAdmissible, ReservationCard } from '@/features/reservations';
 import { hasEnded } from '@/features/slots';
@@ -104,7 +104,7 @@ export function SlotDetail(props: { slotId: string; isPane?: boolean }): ReactEl
   const query = useSlotQuery(slotId);
   useRecordLocation(query.data?.locationId);
   return (
-    <QueryPage query={query}>
+    <QueryPage query={query} skeleton={<DetailSkeleton />}>
       {(slot) => (
         <>
           {canViewReservations ? (

@@ -13,6 +13,7 @@ export const shell = {
   },
   openMenu: 'Open menu',
   restart: 'Restart',
+  screenCrashMessage: 'This screen could not be shown. Everything that was saved is safe.',
   roles: {
     owner: 'Owner',
     manager: 'Manager',

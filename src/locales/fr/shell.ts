@@ -13,6 +13,7 @@ export const shell = {
   },
   openMenu: 'Ouvrir le menu',
   restart: 'Redémarrer',
+  screenCrashMessage: 'Cet écran n’a pas pu s’afficher. Tout ce qui a été enregistré est conservé.',
   roles: {
     owner: 'Propriétaire',
     manager: 'Responsable',

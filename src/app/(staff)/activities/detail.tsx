@@ -14,6 +14,7 @@ import {
   Row,
   ScrollPage,
   Text,
+  DetailSkeleton,
 } from '@/components';
 import { radii } from '@/constants/theme';
 import { useRefresh } from '@/features/data';
@@ -125,7 +126,7 @@ export function ActivityPage({ route }: PageProps<'Activity'>): ReactElement {
   const { t } = useTranslation();
   return (
     <DetailScreen title={t('activities.steps.activity')}>
-      <ActivityQueryPage activityId={route.params.activityId}>
+      <ActivityQueryPage activityId={route.params.activityId} skeleton={<DetailSkeleton />}>
         {(activity) => <ActivityDetail activity={activity} />}
       </ActivityQueryPage>
     </DetailScreen>

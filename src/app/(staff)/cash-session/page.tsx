@@ -3,7 +3,18 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type CashReport, getCashReportOptions } from '@/api';
-import { Badge, Button, Card, Column, Footer, ListRow, Row, ScrollPage, Text } from '@/components';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  DetailSkeleton,
+  Footer,
+  ListRow,
+  Row,
+  ScrollPage,
+  Text,
+} from '@/components';
 import { buildReportSections, describeVariance, ReportCards } from '@/features/cash-report';
 import { QueryPage, useRefresh } from '@/features/data';
 import { DetailScreen } from '@/features/shell';
@@ -94,7 +105,7 @@ export function CashSessionPage({ route }: PageProps<'CashSession'>): ReactEleme
     : t('drawers.report.drawer');
   return (
     <DetailScreen title={title}>
-      <QueryPage query={query}>
+      <QueryPage query={query} skeleton={<DetailSkeleton />}>
         {(report) => (
           <>
             <ScrollPage onRefresh={refresh}>

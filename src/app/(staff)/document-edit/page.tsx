@@ -10,7 +10,7 @@ import {
   type DocumentDetail,
   updateDocumentMutation,
 } from '@/api';
-import { EmptyState, ScrollPage } from '@/components';
+import { EmptyState, FormSkeleton, ScrollPage } from '@/components';
 import { QueryPage, useWrite } from '@/features/data';
 import { getDocumentKey, useDocumentQuery } from '@/features/documents';
 import { DetailScreen, FormPage } from '@/features/shell';
@@ -118,7 +118,7 @@ function DraftForm(props: { draft: DocumentDetail; onReload(): void }): ReactEle
 function DraftEditor({ documentId }: { documentId: string }): ReactElement {
   const [reloadCount, setReloadCount] = useState(0);
   return (
-    <QueryPage query={useDocumentQuery(documentId)}>
+    <QueryPage query={useDocumentQuery(documentId)} skeleton={<FormSkeleton />}>
       {(draft) => (
         <DraftForm
           key={reloadCount}

@@ -10,6 +10,7 @@ import {
   FormDateField,
   FormSection,
   FormSelect,
+  FormSkeleton,
   FormTextField,
   FormTimeField,
   Notice,
@@ -111,7 +112,7 @@ export function NewSlotPage({ route }: PageProps<'NewSlot'>): ReactElement {
   const today = useToday();
   return (
     <DetailScreen title={t('openingHours.oneOff.title')}>
-      <QueryPage query={useActivitiesQuery()}>
+      <QueryPage query={useActivitiesQuery()} skeleton={<FormSkeleton />}>
         {(activities) => (
           <SlotForm
             activities={activities.filter(({ archived }) => !archived)}

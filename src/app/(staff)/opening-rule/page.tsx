@@ -7,6 +7,7 @@ import {
   FieldRow,
   FormDateField,
   FormSection,
+  FormSkeleton,
   FormTextField,
   FormToggle,
   ListRow,
@@ -90,7 +91,7 @@ export function OpeningRulePage({ route }: PageProps<'OpeningRule'>): ReactEleme
     <DetailScreen title={t('openingHours.title')}>
       <ActivityQueryPage activityId={activityId}>
         {(activity) => (
-          <QueryPage query={rulesQuery}>
+          <QueryPage query={rulesQuery} skeleton={<FormSkeleton />}>
             {(rules) => (
               <RuleForm
                 key={key}

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getProductOptions } from '@/api';
+import { FormSkeleton } from '@/components';
 import { QueryPage } from '@/features/data';
 import { DetailScreen } from '@/features/shell';
 import { useRecordLocation } from '@/features/workspace';
@@ -21,7 +22,7 @@ function ExistingProductForm({ productId }: { productId: string }): ReactElement
   }
 
   return (
-    <QueryPage query={query}>
+    <QueryPage query={query} skeleton={<FormSkeleton />}>
       {(product) => <ProductForm key={reloadCount} product={product} onReload={reloadProduct} />}
     </QueryPage>
   );

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getTillOptions } from '@/api';
+import { FormSkeleton } from '@/components';
 import { QueryPage } from '@/features/data';
 import { DetailScreen } from '@/features/shell';
 import { useRecordLocation } from '@/features/workspace';
@@ -15,7 +16,7 @@ function ExistingTillForm({ tillId }: { tillId: string }): ReactElement {
   const [reloadCount, setReloadCount] = useState(0);
   useRecordLocation(query.data?.locationId);
   return (
-    <QueryPage query={query}>
+    <QueryPage query={query} skeleton={<FormSkeleton />}>
       {(till) => (
         <TillForm key={reloadCount} till={till} onReload={() => setReloadCount(reloadCount + 1)} />
       )}

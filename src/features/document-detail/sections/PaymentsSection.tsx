@@ -18,10 +18,7 @@ export function PaymentsSection({ document }: SectionProps): ReactElement | null
     <Section title={t('reservations.payments')}>
       <PaymentRows totalCents={document.totalCents} payments={document.payments} />
       {creditedCents > 0 && (
-        <AmountRow
-          label={t('documents.lists.credit_note')}
-          value={`− ${formatMoney(creditedCents)}`}
-        />
+        <AmountRow label={t('documents.lists.credit_note')} value={formatMoney(-creditedCents)} />
       )}
       <TotalRow
         variant={balanceCents === 0 ? 'settled' : 'due'}

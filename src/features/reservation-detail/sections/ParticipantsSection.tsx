@@ -39,7 +39,7 @@ export function ParticipantsSection({ reservation, openSheet }: SectionProps): R
           {discountCents ? (
             <AmountRow
               label={joinDetails(t('discounts.title'), discountReason)}
-              value={`−${formatMoney(discountCents)}`}
+              value={formatMoney(-discountCents)}
               color="success"
             />
           ) : null}

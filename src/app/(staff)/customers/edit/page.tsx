@@ -3,7 +3,7 @@ import { type ReactElement, useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type CustomerResponse, getCustomerOptions } from '@/api';
-import { Column, FormSelect, Section, showToast } from '@/components';
+import { Column, FormSelect, FormSkeleton, Section, showToast } from '@/components';
 import {
   BillingFields,
   ContactFields,
@@ -67,7 +67,7 @@ function ExistingCustomerForm({ customerId }: { customerId: string }): ReactElem
   const query = useQuery(getCustomerOptions({ path: { customer_id: customerId } }));
   const [formKey, resetForm] = useReducer((key: number) => key + 1, 0);
   return (
-    <QueryPage query={query}>
+    <QueryPage query={query} skeleton={<FormSkeleton />}>
       {(customer) => <CustomerForm key={formKey} customer={customer} onReload={resetForm} />}
     </QueryPage>
   );

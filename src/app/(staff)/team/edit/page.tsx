@@ -3,6 +3,7 @@ import { type ReactElement, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getMemberOptions } from '@/api';
+import { FormSkeleton } from '@/components';
 import { QueryPage } from '@/features/data';
 import { DetailScreen } from '@/features/shell';
 import type { PageProps } from '@/lib/navigation';
@@ -13,7 +14,7 @@ function ExistingMemberForm({ memberId }: { memberId: string }): ReactElement {
   const query = useQuery(getMemberOptions({ path: { member_id: memberId } }));
   const [formKey, resetForm] = useReducer((key: number) => key + 1, 0);
   return (
-    <QueryPage query={query}>
+    <QueryPage query={query} skeleton={<FormSkeleton />}>
       {(member) => <MemberForm key={formKey} member={member} onReload={resetForm} />}
     </QueryPage>
   );

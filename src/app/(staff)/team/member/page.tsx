@@ -9,6 +9,7 @@ import {
   Card,
   Column,
   DetailLine,
+  DetailSkeleton,
   Footer,
   ListRow,
   Notice,
@@ -90,7 +91,9 @@ export function MemberPage({ route }: PageProps<'Member'>): ReactElement {
   const query = useQuery(getMemberOptions({ path: { member_id: route.params.memberId } }));
   return (
     <DetailScreen title={t('team.member')}>
-      <QueryPage query={query}>{(member) => <MemberDetail member={member} />}</QueryPage>
+      <QueryPage query={query} skeleton={<DetailSkeleton />}>
+        {(member) => <MemberDetail member={member} />}
+      </QueryPage>
     </DetailScreen>
   );
 }

@@ -10,7 +10,17 @@ import {
   updateMemberPermissionsMutation,
   updateRolePermissionsMutation,
 } from '@/api';
-import { Card, Column, Icon, Notice, ProgressBar, Row, ScrollPage, Text } from '@/components';
+import {
+  Card,
+  Column,
+  Icon,
+  Notice,
+  ProgressBar,
+  Row,
+  RowsSkeleton,
+  ScrollPage,
+  Text,
+} from '@/components';
 import { QueryPage, useRefresh, useWrite } from '@/features/data';
 import { DetailScreen } from '@/features/shell';
 import type { PageProps } from '@/lib/navigation';
@@ -59,7 +69,7 @@ export function RolesPage({ navigation }: PageProps<'Roles'>): ReactElement {
 
   return (
     <DetailScreen title={t('permissions.title')}>
-      <QueryPage query={useRolesQuery()}>
+      <QueryPage query={useRolesQuery()} skeleton={<RowsSkeleton />}>
         {(roles) => (
           <ScrollPage onRefresh={refresh}>
             {Object.values(roles).map((role) => renderRole(role, roles.owner.permissions.length))}
@@ -78,7 +88,7 @@ export function RolePermissionsPage({ route }: PageProps<'RolePermissions'>): Re
   const update = useWrite(updateRolePermissionsMutation(), { onReload: resetForm });
   return (
     <DetailScreen title={t('team.permissions')}>
-      <QueryPage query={useRolesQuery()}>
+      <QueryPage query={useRolesQuery()} skeleton={<RowsSkeleton />}>
         {(roles) => (
           <PermissionForm
             key={formKey}
@@ -106,9 +116,9 @@ export function MemberPermissionsPage({ route }: PageProps<'MemberPermissions'>)
   const update = useWrite(updateMemberPermissionsMutation(), { onReload: resetForm });
   return (
     <DetailScreen title={t('team.permissions')}>
-      <QueryPage query={memberQuery}>
+      <QueryPage query={memberQuery} skeleton={<RowsSkeleton />}>
         {(member) => (
-          <QueryPage query={rolesQuery}>
+          <QueryPage query={rolesQuery} skeleton={<RowsSkeleton />}>
             {(roles) => (
               <PermissionForm
                 key={formKey}

@@ -45,7 +45,7 @@ export function BasketSummary(props: PaymentAction & BasketActions): ReactElemen
               {discount ? describeDiscount(discount) : t('discounts.title')}
             </Text>
             <Text variant="metadataStrong" color="success" tabular>
-              {`−${formatMoney(discountCents)}`}
+              {formatMoney(-discountCents)}
             </Text>
           </Row>
         )}
