@@ -1,7 +1,12 @@
 import { expect } from '@playwright/test';
 
 import type { StackParams } from '../../src/constants/routes';
-import { DEMO_DATE, SCREENSHOT_DIRECTORY, test } from '../support/screenshots';
+import {
+  DEMO_DATE,
+  findSeriousViolations,
+  SCREENSHOT_DIRECTORY,
+  test,
+} from '../support/screenshots';
 
 /** `{collection}` stands for the id of the first record of that API collection. */
 const PATHS: Record<keyof StackParams, string> = {
@@ -69,8 +74,8 @@ async function resolvePath(app, template) {
   const collection = /{(.+)}/.exec(template)?.[1];
   if (!collection) return `/${template}`;
   const parameters = {
-    locationId: app.park.id,
-    ...(collection === 'slots' && { date: DEMO_DATE }),
+    locationId: collection === 'customers' ? undefined : app.park.id,
+    date: collection === 'slots' ? DEMO_DATE : undefined,
   };
   const { items } = await app.owner.get(`/${collection}`, parameters);
   return `/${template.replace(/{.+}/, items[0].id)}`;
@@ -84,6 +89,8 @@ for (const [name, template] of Object.entries(PATHS)) {
         path: `${SCREENSHOT_DIRECTORY}/phone/state-${state}-${name}.png`,
         animations: 'disabled',
       });
+      // The states are built from the same components on every route, so one route is audited.
+      if (name === 'Today') expect.soft(await findSeriousViolations(page), state).toEqual([]);
     }
     let failRequests;
     const failure = new Promise((resolve) => (failRequests = resolve));

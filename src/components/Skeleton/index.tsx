@@ -90,12 +90,12 @@ export function DetailSkeleton(): ReactElement {
 }
 
 /** A card of labelled fields. */
-export function FormSkeleton({ fieldCount = 4 }: { fieldCount?: number }): ReactElement {
+export function FormSkeleton(): ReactElement {
   return (
     <SkeletonGroup>
       <Card>
         <Column>
-          {repeatElement(fieldCount, (index) => (
+          {repeatElement(4, (index) => (
             <Column key={index} gap="none">
               <SkeletonBar width={index % 2 ? '40%' : '28%'} />
               <SkeletonBar width="100%" height={sizes.control} />
@@ -107,21 +107,34 @@ export function FormSkeleton({ fieldCount = 4 }: { fieldCount?: number }): React
   );
 }
 
-/** A card of `ListRow`s. */
-export function RowsSkeleton({ rowCount = 6 }: { rowCount?: number }): ReactElement {
+function renderListRow(index: number): ReactElement {
+  return (
+    <Row key={index} gap="md" style={styles.listRow}>
+      <SkeletonBar width={36} height={36} />
+      <Column gap="none" grow>
+        <SkeletonBar width={index % 2 ? '40%' : '55%'} height={14} />
+        <SkeletonBar width="70%" height={10} />
+      </Column>
+    </Row>
+  );
+}
+
+/** A list of cards that start with an avatar, an icon or a picture. */
+export function AvatarCardsSkeleton(): ReactElement {
   return (
     <SkeletonGroup>
-      <Card>
-        {repeatElement(rowCount, (index) => (
-          <Row key={index} gap="md" style={styles.listRow}>
-            <SkeletonBar width={36} height={36} />
-            <Column gap="none" grow>
-              <SkeletonBar width={index % 2 ? '40%' : '55%'} height={14} />
-              <SkeletonBar width="70%" height={10} />
-            </Column>
-          </Row>
-        ))}
-      </Card>
+      {repeatElement(6, (index) => (
+        <Card key={index}>{renderListRow(index)}</Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+/** A card of `ListRow`s. */
+export function RowsSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Card>{repeatElement(6, renderListRow)}</Card>
     </SkeletonGroup>
   );
 }

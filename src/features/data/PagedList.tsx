@@ -10,15 +10,16 @@ type PagedListProps<Item> = Pick<CardListProps<Item>, 'header' | 'hasFloatingBut
   query: PagedQuery<Item>;
   renderItem(item: Item, previousItem: Item | undefined): ReactNode;
   emptyState: ReactNode;
+  skeleton?: ReactNode;
 };
 
 /** An infinite list with its loading, empty and error states. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
-  const { query, renderItem, emptyState, ...listProps } = props;
+  const { query, renderItem, emptyState, skeleton, ...listProps } = props;
   const items = query.data?.pages.flatMap((page) => page.items) ?? [];
 
   function renderFooter(): ReactNode {
-    if (!query.data) return <QueryPlaceholder query={query} />;
+    if (!query.data) return <QueryPlaceholder query={query} skeleton={skeleton} />;
     if (query.isFetchNextPageError) {
       return <QueryPlaceholder query={{ ...query, refetch: query.fetchNextPage }} />;
     }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardList, EmptyState, FloatingButton } from '@/components';
+import { AvatarCardsSkeleton, CardList, EmptyState, FloatingButton } from '@/components';
 import { QueryPlaceholder, useRefresh } from '@/features/data';
 import { DetailScreen } from '@/features/shell';
 import { useActivitiesQuery } from '@/features/slots';
@@ -39,11 +39,17 @@ export function ActivitiesPage({ navigation }: PageProps<'Activities'>): ReactEl
             onPress={() => navigation.navigate('Activity', { activityId: activity.id })}
           />
         )}
-        footer={query.data ? emptyState : <QueryPlaceholder query={query} />}
+        footer={
+          query.data ? (
+            emptyState
+          ) : (
+            <QueryPlaceholder query={query} skeleton={<AvatarCardsSkeleton />} />
+          )
+        }
         hasFloatingButton
         onRefresh={useRefresh()}
       />
-      {addAction && activities.length > 0 && <FloatingButton {...addAction} />}
+      {addAction && activities.length > 0 && <FloatingButton {...addAction} requiresConnection />}
     </DetailScreen>
   );
 }

@@ -84,7 +84,7 @@ export function ClosuresPage({ navigation }: PageProps<'Closures'>): ReactElemen
         hasFloatingButton
         onRefresh={useRefresh()}
       />
-      {closures.length > 0 && <FloatingButton {...addAction} />}
+      {closures.length > 0 && <FloatingButton {...addAction} requiresConnection />}
       {removedClosure && (
         <ConfirmSheet
           title={t('openingHours.closures.removeTitle')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type CustomerResponse, listCustomersInfiniteOptions } from '@/api';
 import {
   Avatar,
+  AvatarCardsSkeleton,
   Card,
   Column,
   EmptyState,
@@ -89,6 +90,7 @@ export function CustomersPage({ navigation }: PageProps<'Customers'>): ReactElem
           />
         </PageHeader>
         <PagedList
+          skeleton={<AvatarCardsSkeleton />}
           query={query}
           emptyState={emptyState}
           hasFloatingButton={canEdit}

@@ -62,6 +62,7 @@ export function LocationsPage({ navigation }: PageProps<'Locations'>): ReactElem
       <FloatingButton
         label={t('settings.locations.add')}
         icon="plus"
+        requiresConnection
         onPress={() => navigation.navigate('LocationEditor')}
       />
       {restoredLocation && (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { listMembersOptions, type MemberResponse } from '@/api';
 import {
   Avatar,
+  AvatarCardsSkeleton,
   Card,
   CardList,
   Column,
@@ -106,7 +107,7 @@ export function TeamPage({ navigation }: PageProps<'Team'>): ReactElement {
       <PageHeader>
         <SearchField placeholder={t('team.search')} value={search} onChangeText={setSearch} />
       </PageHeader>
-      <QueryPage query={query}>
+      <QueryPage query={query} skeleton={<AvatarCardsSkeleton />}>
         {({ items }) => renderMembers(filterMembers(items, search))}
       </QueryPage>
       {canInvite && (

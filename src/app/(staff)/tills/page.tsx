@@ -65,6 +65,7 @@ export function TillsPage({ navigation }: PageProps<'Tills'>): ReactElement {
                 <Button
                   label={t('tills.add')}
                   icon="plus"
+                  requiresConnection
                   grow
                   onPress={() => navigation.navigate('TillEditor')}
                 />

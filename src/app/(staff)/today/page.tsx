@@ -21,6 +21,7 @@ import type { PageProps } from '@/lib/navigation';
 import { useBreakpoint } from '@/lib/useBreakpoint';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 
+import { DaySkeleton } from './components/DaySkeleton';
 import { DayTotals } from './components/DayTotals';
 import { EmptyDay, NoActivities } from './components/EmptyDay';
 import { PlanningButton } from './components/PlanningButton';
@@ -57,7 +58,7 @@ export function TodayPage({ navigation }: PageProps<'Today'>): ReactElement {
     : undefined;
 
   function renderFooter(): ReactElement | false {
-    if (!slotsQuery.data) return <QueryPlaceholder query={slotsQuery} />;
+    if (!slotsQuery.data) return <QueryPlaceholder query={slotsQuery} skeleton={<DaySkeleton />} />;
     if (!hasActivities) return <NoActivities />;
     if (slots.length === 0) return <EmptyDay date={date} onChangeDate={setChosenDate} />;
     return date === today && !nextSlot && <NowMarker now={now} />;

@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { listProductsInfiniteOptions } from '@/api';
 import { describeError } from '@/api/errors';
-import { type ButtonProps, EmptyState, FloatingButton, PageHeader, showToast } from '@/components';
+import {
+  AvatarCardsSkeleton,
+  type ButtonProps,
+  EmptyState,
+  FloatingButton,
+  PageHeader,
+  showToast,
+} from '@/components';
 import { PagedList, usePagedQuery } from '@/features/data';
 import {
   BarcodeSheet,
@@ -106,6 +113,7 @@ export function ProductsTab({ selectedId, onOpenProduct }: ProductsTabProps): Re
         </PageHeader>
       )}
       <PagedList
+        skeleton={<AvatarCardsSkeleton />}
         query={query}
         emptyState={emptyState}
         hasFloatingButton={canManage}

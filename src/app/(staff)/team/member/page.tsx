@@ -77,6 +77,7 @@ function MemberDetail({ member }: { member: MemberResponse }): ReactElement {
           <Button
             label={t('common.edit')}
             icon="edit-2"
+            requiresConnection
             grow
             onPress={() => navigation.navigate('MemberEdit', params)}
           />

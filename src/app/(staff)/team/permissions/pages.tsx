@@ -69,7 +69,7 @@ export function RolesPage({ navigation }: PageProps<'Roles'>): ReactElement {
 
   return (
     <DetailScreen title={t('permissions.title')}>
-      <QueryPage query={useRolesQuery()} skeleton={<RowsSkeleton />}>
+      <QueryPage query={useRolesQuery()}>
         {(roles) => (
           <ScrollPage onRefresh={refresh}>
             {Object.values(roles).map((role) => renderRole(role, roles.owner.permissions.length))}
