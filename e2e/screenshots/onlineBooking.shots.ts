@@ -161,7 +161,6 @@ test('gift card shop', async ({ app, page, locale }) => {
 
 test('payment link', async ({ app, page }) => {
   const venue = await createOnlineVenue();
-  const email = generateEmail();
   await createOnlineBooking(venue);
   const [{ id }] = (await venue.owner.get('/reservations', { locationId: venue.location.id }))
     .items;
@@ -170,20 +169,25 @@ test('payment link', async ({ app, page }) => {
   await getControl(page, /50/).click();
   await expect(getControl(page, app.t('paymentLink.share'))).toBeVisible();
   await app.capture('checkout-link');
+});
 
-  const [link] = (await venue.owner.get('/payment-links', { targetId: id })).items;
-  await venue.owner.post(`/payment-links/${link.id}/email`, { email });
-  await captureMail(app, page, email, /^Pay/, 'payment-link');
-  await page.getByRole('link').click();
-  await app.capture('pay-page');
-
-  const payment = await venue.owner.post('/payments/link', {
+test('pay page', async ({ app, page, locale }) => {
+  const venue = await createOnlineVenue();
+  const email = generateEmail();
+  const { version } = await venue.owner.get('/organization');
+  await venue.owner.patch('/organization', { version, language: locale.slice(0, 2) });
+  const link = await venue.owner.post('/payments/link', {
     targetType: 'reservation',
     targetId: (await createReservation(venue)).id,
   });
-  const submitOutcome = await openProviderPage(`${payment.url}/checkout`);
+  await venue.owner.post(`/payment-links/${link.id}/email`, { email });
+  await captureMail(app, page, email, /^Pay|à régler/, 'payment-link');
+  await page.getByRole('link').click();
+  await app.capture('pay-page');
+
+  const submitOutcome = await openProviderPage(`${link.url}/checkout`);
   await submitOutcome('decline');
-  await page.goto(payment.url);
+  await page.goto(link.url);
   await app.capture('pay-page-failed');
   await submitOutcome('approve');
   await page.reload();

@@ -108,6 +108,9 @@ test('activities', async ({ app, page }) => {
   await app.capture('activities');
   await pressRow(page, 'Treetop course');
   await app.capture('activity');
+  await app.press('activities.archive.label');
+  await app.capture('activity-archive');
+  await app.press('common.goBack');
   await pressRow(page, 'School rate');
   await app.capture('activity-price');
   await app.press('common.back');
@@ -132,6 +135,9 @@ test('planning', async ({ app, page }) => {
   await app.capture('planning-close-range');
   await page.goto('/closures');
   await app.capture('closures');
+  await pressRow(page, app.t('openingHours.closures.removeDates', { dates: '' }));
+  await app.capture('closure-remove');
+  await app.press('common.goBack');
   await app.press('openingHours.closures.add');
   await app.capture('closure-new');
 });

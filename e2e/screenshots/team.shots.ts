@@ -9,6 +9,9 @@ async function findMember(app, email) {
 test('team', async ({ app, page }) => {
   await app.openAs('owner', '/team');
   await app.capture('team');
+  await app.fill('team.search', 'zzz');
+  await app.capture('team-no-match');
+  await app.fill('team.search', '');
   await getControl(page, /Sofia Duarte/).click();
   await app.capture('team-member');
   await getControl(page, new RegExp(app.t('team.deactivate.action'))).click();

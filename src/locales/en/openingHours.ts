@@ -27,7 +27,7 @@ export const openingHours = {
   endDate: 'Last day',
   endInPast: 'This day has passed.',
   everyDay: 'Every day',
-  everyMinutes: 'every {{intervalMin}} min',
+  everyMinutes: 'every {{intervalMin}}\u00a0min',
   fromDate: 'From {{date}}',
   hasEndDate: 'Stop on a date',
   hint: 'Weekly hours and seasons, by activity',

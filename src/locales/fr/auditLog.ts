@@ -5,8 +5,8 @@ export const auditLog = {
   filters: {
     date: 'Jour',
     location: 'Site',
-    member: 'Qui',
-    subject: 'Quoi',
+    member: 'Auteur',
+    subject: 'Sujet',
   },
   granted: 'Autorisé : {{permissions}}',
   hint: 'Qui a modifié quoi, et quand',

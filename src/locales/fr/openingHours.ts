@@ -29,7 +29,7 @@ export const openingHours = {
   endDate: 'Dernier jour',
   endInPast: 'Ce jour est passé.',
   everyDay: 'Tous les jours',
-  everyMinutes: 'toutes les {{intervalMin}} min',
+  everyMinutes: 'toutes les {{intervalMin}}\u00a0min',
   fromDate: 'À partir du {{date}}',
   hasEndDate: 'Prévoir une date de fin',
   hint: 'Semaine type et saisons, par activité',

@@ -1,5 +1,5 @@
 import type { VNode } from 'preact';
-import { useState } from 'preact/hooks';
+import { useRef, useState } from 'preact/hooks';
 
 import { Calendar } from './Calendar';
 import type { PublicActivity, PublicDay, PublicSlot } from '../api/types';
@@ -70,6 +70,14 @@ export function DatePicker({ activity, initialDate, onSelect }: DatePickerProps)
     getPollIntervalMs: () => AVAILABILITY_POLL_INTERVAL_MS,
   });
 
+  const timesRef = useRef<HTMLDivElement>(null);
+
+  /** On a small phone, the times are below the viewport when a day is chosen. */
+  function selectDate(selectedDate: string): void {
+    setDate(selectedDate);
+    timesRef.current?.firstElementChild?.scrollIntoView({ block: 'nearest' });
+  }
+
   function renderTimes(): VNode {
     if (!days.data) return <ResourcePlaceholder resource={days} />;
     const { items } = days.data;
@@ -100,13 +108,13 @@ export function DatePicker({ activity, initialDate, onSelect }: DatePickerProps)
         monthStart={monthStart}
         days={days.data?.items}
         selectedDate={date}
-        onSelect={setDate}
+        onSelect={selectDate}
         onMonthChange={(nextMonthStart) => {
           setMonthStart(nextMonthStart);
           setDate(null);
         }}
       />
-      <div className="stack" aria-live="polite">
+      <div ref={timesRef} className="stack times" aria-live="polite">
         {renderTimes()}
       </div>
     </div>

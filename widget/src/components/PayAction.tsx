@@ -16,7 +16,7 @@ export function PayAction({ payment }: { payment: PublicPayment }): VNode {
   return (
     <>
       {payment.hasFailed && <Alert text={messages.paymentFailed} />}
-      <a className="button" href={payment.checkoutUrl} target="_blank" rel="noreferrer">
+      <a className="button pinned" href={payment.checkoutUrl} target="_blank" rel="noreferrer">
         <Icon name="lock" />
         {messages.pay(formatMoney(payment.amountCents))}
       </a>

@@ -289,9 +289,13 @@ input {
   color: var(--primaryText);
 }
 
+.pinned,
 .total-bar {
   position: sticky;
   bottom: 12px;
+}
+
+.total-bar {
   margin-top: 6px;
   padding: 10px 10px 10px 14px;
   border-radius: 16px;

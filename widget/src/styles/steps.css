@@ -301,3 +301,8 @@ details[open] summary .icon:last-child {
 .ticket.used img {
   opacity: 0.25;
 }
+
+/* Scrolling to the day's heading also reveals the first row of times. */
+.times > :first-child {
+  scroll-margin-bottom: 96px;
+}

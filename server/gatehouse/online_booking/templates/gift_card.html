@@ -11,7 +11,7 @@
 <div style="font-style:italic">{{ card.message }}</div>
 {% endif %}
 <div style="font-size:36px;font-weight:800;color:{{ theme.PRICE_TEXT }}">{{ card.amount_text }}</div>
-<div style="font-size:18px;font-weight:700;letter-spacing:1px;color:{{ theme.TEXT_HEADING }}">{{ code }}</div>
+<div style="font-size:17px;font-weight:700;white-space:nowrap;color:{{ theme.TEXT_HEADING }}">{{ code }}</div>
 <div style="font-size:13px">{{ card.validity_text }}</div>
 </div>
 <p style="margin:0 0 16px">{{ card.usage_text }}</p>

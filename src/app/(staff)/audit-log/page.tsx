@@ -48,7 +48,7 @@ export function AuditLogPage({ route }: PageProps<'AuditLog'>): ReactElement {
   );
 
   return (
-    <DetailScreen title={t('auditLog.title')}>
+    <DetailScreen isOrganizationWide title={t('auditLog.title')}>
       <PageHeader>
         <AuditFilterChips filters={filters} onChange={setFilters} />
       </PageHeader>

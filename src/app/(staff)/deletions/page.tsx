@@ -25,7 +25,7 @@ export function DeletionsPage(): ReactElement {
   const query = usePagedQuery(listDataRequestsInfiniteOptions({ query: { kind: 'deletion' } }));
 
   return (
-    <DetailScreen title={t('dataRequests.deletions.title')}>
+    <DetailScreen isOrganizationWide title={t('dataRequests.deletions.title')}>
       <PagedList
         query={query}
         header={

@@ -102,5 +102,12 @@ function SettingsForm(props: SettingsFormProps<DocumentSettingsResponse>): React
 export function DocumentSettingsPage(): ReactElement {
   const { t } = useTranslation();
   const query = useQuery(getDocumentSettingsOptions());
-  return <SettingsScreen title={t('documents.settings.title')} query={query} Form={SettingsForm} />;
+  return (
+    <SettingsScreen
+      isOrganizationWide
+      title={t('documents.settings.title')}
+      query={query}
+      Form={SettingsForm}
+    />
+  );
 }

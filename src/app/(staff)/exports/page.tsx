@@ -38,7 +38,7 @@ export function ExportsPage(): ReactElement {
     onSuccess: () => showToast('success', t('dataRequests.exports.requested')),
   });
   return (
-    <DetailScreen title={t('dataRequests.exports.title')}>
+    <DetailScreen isOrganizationWide title={t('dataRequests.exports.title')}>
       <PagedList
         query={query}
         header={

@@ -54,5 +54,12 @@ function SettingsForm({
 export function GiftCardSettingsPage(): ReactElement {
   const { t } = useTranslation();
   const query = useQuery(getGiftCardSettingsOptions());
-  return <SettingsScreen title={t('shell.sections.GiftCards')} query={query} Form={SettingsForm} />;
+  return (
+    <SettingsScreen
+      isOrganizationWide
+      title={t('shell.sections.GiftCards')}
+      query={query}
+      Form={SettingsForm}
+    />
+  );
 }

@@ -62,7 +62,7 @@ export function LocationEditorPage({ route }: PageProps<'LocationEditor'>): Reac
   const { key, reload } = useReload();
   const location = useWorkspace().locations.find(({ id }) => id === route.params?.locationId);
   return (
-    <DetailScreen title={t(location ? 'settings.locations.edit' : 'settings.locations.new')}>
+    <DetailScreen isOrganizationWide title={t(location ? 'settings.locations.edit' : 'settings.locations.new')}>
       <LocationForm key={key} location={location} onReload={reload} />
     </DetailScreen>
   );

@@ -42,7 +42,7 @@ export function LocationsPage({ navigation }: PageProps<'Locations'>): ReactElem
   const { t } = useTranslation();
   const [restoredLocation, setRestoredLocation] = useState<LocationResponse>();
   return (
-    <DetailScreen title={t('settings.locations.title')}>
+    <DetailScreen isOrganizationWide title={t('settings.locations.title')}>
       <CardList
         items={useWorkspace().locations}
         renderItem={({ id, name, address }) => (

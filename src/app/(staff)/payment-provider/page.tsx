@@ -124,5 +124,12 @@ function ProviderForm({
 export function PaymentProviderPage(): ReactElement {
   const { t } = useTranslation();
   const query = useQuery({ ...getPaymentProviderOptions(), gcTime: 0 });
-  return <SettingsScreen title={t('paymentProvider.title')} query={query} Form={ProviderForm} />;
+  return (
+    <SettingsScreen
+      isOrganizationWide
+      title={t('paymentProvider.title')}
+      query={query}
+      Form={ProviderForm}
+    />
+  );
 }

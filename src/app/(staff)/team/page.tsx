@@ -103,7 +103,7 @@ export function TeamPage({ navigation }: PageProps<'Team'>): ReactElement {
   }
 
   return (
-    <DetailScreen title={t('team.title')}>
+    <DetailScreen isOrganizationWide title={t('team.title')}>
       <PageHeader>
         <SearchField placeholder={t('team.search')} value={search} onChangeText={setSearch} />
       </PageHeader>

@@ -7,6 +7,8 @@ import { Chip, ChipRow, DatePicker, type IconName, type Option, OptionSheet } fr
 import { useFormatter, useToday, useWorkspace } from '@/features/workspace';
 import type { LocalDate } from '@/lib/dates';
 
+import { SUBJECT_ICONS } from '../subjectIcons';
+
 export type AuditFilters = {
   date?: LocalDate;
   memberId?: string;
@@ -42,7 +44,7 @@ function OptionChip({
       {isOpen && (
         <OptionSheet
           title={label}
-          options={options}
+          options={options.map((option) => ({ ...option, icon: option.icon ?? icon }))}
           value=""
           onSelect={onChange}
           onClose={() => setIsOpen(false)}
@@ -64,7 +66,11 @@ export function AuditFilterChips(props: {
   const { members = [], subjectTypes = [] } = useQuery(getAuditFiltersOptions()).data ?? {};
   const [isPickingDate, setIsPickingDate] = useState(false);
   const subjectOptions = subjectTypes
-    .map((value) => ({ value, label: t(`auditLog.subjects.${value}`, { defaultValue: '' }) }))
+    .map((value) => ({
+      value,
+      icon: SUBJECT_ICONS[value],
+      label: t(`auditLog.subjects.${value}`, { defaultValue: '' }),
+    }))
     .filter(({ label }) => label !== '')
     .sort((first, second) => first.label.localeCompare(second.label));
 

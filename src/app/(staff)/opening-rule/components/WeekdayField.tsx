@@ -9,13 +9,13 @@ import { formatWeekday, WEEKDAYS } from '@/features/opening-hours';
 import { capitalizeText } from '@/lib/text';
 import { useLanguage } from '@/lib/useLanguage';
 
-/** Below this window width, seven touch targets do not fit on one row of a card. */
+/** Below this window width, seven touch targets do not fit, so the weekend wraps. */
 const SINGLE_ROW_MIN_WIDTH = 390;
 
 export function WeekdayField(): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const sizeStyle = width / fontScale < SINGLE_ROW_MIN_WIDTH ? styles.quarter : styles.seventh;
+  const sizeStyle = width / fontScale < SINGLE_ROW_MIN_WIDTH ? styles.fifth : styles.seventh;
   const language = useLanguage();
   const [{ value: weekdays }, meta, helpers] = useField<number[]>('weekdays');
   const toggleWeekday = (toggled: number): void =>
@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   seventh: { flex: 1 },
-  quarter: { width: '23.7%' },
+  fifth: { width: '18.6%' },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
 });

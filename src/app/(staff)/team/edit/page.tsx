@@ -24,7 +24,7 @@ export function MemberEditPage({ route }: PageProps<'MemberEdit'>): ReactElement
   const { t } = useTranslation();
   const memberId = route.params?.memberId;
   return (
-    <DetailScreen title={t(memberId ? 'team.editTitle' : 'team.inviteTitle')}>
+    <DetailScreen isOrganizationWide title={t(memberId ? 'team.editTitle' : 'team.inviteTitle')}>
       {memberId ? <ExistingMemberForm memberId={memberId} /> : <MemberForm />}
     </DetailScreen>
   );

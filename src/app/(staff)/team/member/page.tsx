@@ -91,7 +91,7 @@ export function MemberPage({ route }: PageProps<'Member'>): ReactElement {
   const { t } = useTranslation();
   const query = useQuery(getMemberOptions({ path: { member_id: route.params.memberId } }));
   return (
-    <DetailScreen title={t('team.member')}>
+    <DetailScreen isOrganizationWide title={t('team.member')}>
       <QueryPage query={query} skeleton={<DetailSkeleton />}>
         {(member) => <MemberDetail member={member} />}
       </QueryPage>

@@ -68,7 +68,7 @@ export function RolesPage({ navigation }: PageProps<'Roles'>): ReactElement {
   }
 
   return (
-    <DetailScreen title={t('permissions.title')}>
+    <DetailScreen isOrganizationWide title={t('permissions.title')}>
       <QueryPage query={useRolesQuery()}>
         {(roles) => (
           <ScrollPage onRefresh={refresh}>
@@ -87,7 +87,7 @@ export function RolePermissionsPage({ route }: PageProps<'RolePermissions'>): Re
   const [formKey, resetForm] = useReducer((key: number) => key + 1, 0);
   const update = useWrite(updateRolePermissionsMutation(), { onReload: resetForm });
   return (
-    <DetailScreen title={t('team.permissions')}>
+    <DetailScreen isOrganizationWide title={t('team.permissions')}>
       <QueryPage query={useRolesQuery()} skeleton={<RowsSkeleton />}>
         {(roles) => (
           <PermissionForm
@@ -115,7 +115,7 @@ export function MemberPermissionsPage({ route }: PageProps<'MemberPermissions'>)
   const [formKey, resetForm] = useReducer((key: number) => key + 1, 0);
   const update = useWrite(updateMemberPermissionsMutation(), { onReload: resetForm });
   return (
-    <DetailScreen title={t('team.permissions')}>
+    <DetailScreen isOrganizationWide title={t('team.permissions')}>
       <QueryPage query={memberQuery} skeleton={<RowsSkeleton />}>
         {(member) => (
           <QueryPage query={rolesQuery} skeleton={<RowsSkeleton />}>

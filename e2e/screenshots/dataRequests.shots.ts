@@ -10,6 +10,8 @@ test('data requests', async ({ app, page }) => {
   await app.capture('exports');
   await page.goto('/settings/deletions');
   await app.capture('deletions-empty');
+  await app.press('dataRequests.deletions.forMyself');
+  await app.capture('deletions-request');
 
   const [customer] = (await app.owner.get('/customers', { search: 'École' })).items;
   await app.owner.post('/data-requests', { kind: 'deletion', customerId: customer.id });
