@@ -6,9 +6,7 @@ import { Card, ConfirmSheet, ListRow, showToast } from '@/components';
 import { useWrite } from '@/features/data';
 import { selectLocation, useWorkspace } from '@/features/workspace';
 
-type ArchiveCardProps = { location: LocationResponse; onArchived(): void };
-
-export function ArchiveCard({ location, onArchived }: ArchiveCardProps): ReactElement {
+export function ArchiveCard({ location }: { location: LocationResponse }): ReactElement {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const otherLocation = workspace.locations.find(({ id }) => id !== location.id);
@@ -18,7 +16,6 @@ export function ArchiveCard({ location, onArchived }: ArchiveCardProps): ReactEl
       if (otherLocation && workspace.location.id === location.id) selectLocation(otherLocation.id);
       setIsConfirming(false);
       showToast('success', t('settings.locations.archive.done'));
-      onArchived();
     },
     onError: () => {
       setIsConfirming(false);

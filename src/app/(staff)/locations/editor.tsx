@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createLocationMutation, type LocationResponse, updateLocationMutation } from '@/api';
@@ -9,15 +9,13 @@ import { showFieldErrors, useReload, useWrite } from '@/features/data';
 import { createLocationValues, LOCATION_SCHEMA, LocationFields } from '@/features/location-form';
 import { DetailScreen, FormPage } from '@/features/shell';
 import { useWorkspace } from '@/features/workspace';
-import { type PageProps, useStackNavigation } from '@/lib/navigation';
+import type { PageProps } from '@/lib/navigation';
 
 import { ArchiveCard } from './ArchiveCard';
 
 function LocationForm(props: { location?: LocationResponse; onReload(): void }): ReactElement {
   const { t } = useTranslation();
   const [location] = useState(props.location);
-  const navigation = useStackNavigation();
-  const [isArchived, setIsArchived] = useState(false);
   const { timezone } = useWorkspace().location;
   const form = useFormik({
     initialValues: location
@@ -43,27 +41,34 @@ function LocationForm(props: { location?: LocationResponse; onReload(): void }):
   });
   const write = location ? update : create;
   return (
-    <FormPage
-      form={form}
-      isPending={write.isPending}
-      isSaved={write.isSuccess || isArchived}
-      onSaved={isArchived ? navigation.goBack : undefined}
-    >
+    <FormPage form={form} isPending={write.isPending} isSaved={write.isSuccess}>
       <FormSection title={t('settings.locations.details')}>
         <LocationFields />
       </FormSection>
-      {location && <ArchiveCard location={location} onArchived={() => setIsArchived(true)} />}
+      {location && <ArchiveCard location={location} />}
     </FormPage>
   );
 }
 
-export function LocationEditorPage({ route }: PageProps<'LocationEditor'>): ReactElement {
+export function LocationEditorPage(props: PageProps<'LocationEditor'>): ReactElement {
+  const { navigation, route } = props;
   const { t } = useTranslation();
   const { key, reload } = useReload();
-  const location = useWorkspace().locations.find(({ id }) => id === route.params?.locationId);
+  const locationId = route.params?.locationId;
+  const location = useWorkspace().locations.find(({ id }) => id === locationId);
+
+  // An archived location leaves the workspace, whichever device archived it.
+  const isArchived = locationId !== undefined && !location;
+  useEffect(() => {
+    if (isArchived) navigation.goBack();
+  }, [isArchived, navigation]);
+
   return (
-    <DetailScreen isOrganizationWide title={t(location ? 'settings.locations.edit' : 'settings.locations.new')}>
-      <LocationForm key={key} location={location} onReload={reload} />
+    <DetailScreen
+      isOrganizationWide
+      title={t(locationId ? 'settings.locations.edit' : 'settings.locations.new')}
+    >
+      {!isArchived && <LocationForm key={key} location={location} onReload={reload} />}
     </DetailScreen>
   );
 }
