@@ -186,7 +186,7 @@ test('pay page', async ({ app, page, locale }) => {
   await app.capture('pay-page');
 
   const submitOutcome = await openProviderPage(`${link.url}/checkout`);
-  await submitOutcome('decline');
+  await submitOutcome('fail');
   await page.goto(link.url);
   await app.capture('pay-page-failed');
   await submitOutcome('approve');

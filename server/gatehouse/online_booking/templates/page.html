@@ -15,7 +15,7 @@ header img { max-width: 120px; height: 44px; object-fit: contain; }
 h1, h2 { margin: 0; color: {{ theme.TEXT_HEADING }}; font-size: 22px; font-weight: 800; line-height: 1.25; }
 .card { display: grid; gap: 14px; box-sizing: border-box; max-width: 440px; margin: 0 auto; padding: 28px 20px; border-radius: 20px; background: {{ theme.SURFACE }}; box-shadow: 0 2px 8px rgb(15 23 42 / 10%); text-align: center; }
 .card p { margin: 0; }
-.emblem { justify-self: center; width: 32px; height: 32px; padding: 20px; border-radius: 50%; background: {{ colors.accent_container }}; color: {{ colors.accent_text }}; fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; }
+.emblem { justify-self: center; overflow: visible; width: 32px; height: 32px; padding: 20px; border-radius: 50%; background: {{ colors.accent_container }}; color: {{ colors.accent_text }}; fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; }
 .emblem.paid { background: {{ theme.SUCCESS_CONTAINER }}; color: {{ theme.SUCCESS }}; }
 .emblem.failed { background: {{ theme.ERROR_CONTAINER }}; color: {{ theme.ERROR_TEXT }}; }
 .amount { color: {{ colors.accent_text }}; font-size: 36px; font-weight: 800; }
