@@ -135,7 +135,7 @@ test('planning', async ({ app, page }) => {
   await app.capture('planning-close-range');
   await page.goto('/closures');
   await app.capture('closures');
-  await pressRow(page, app.t('openingHours.closures.removeDates', { dates: '' }));
+  await pressRow(page, app.t('openingHours.closures.remove'));
   await app.capture('closure-remove');
   await app.press('common.goBack');
   await app.press('openingHours.closures.add');
