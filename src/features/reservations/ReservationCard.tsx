@@ -65,8 +65,8 @@ export function ReservationCard({
       <DetailLine icon="users" text={party} trailing={<BalanceLabel reservation={reservation} />} />
       {reservation.note ? (
         <Row>
-          <Icon name="message-square" size={16} color="primaryText" />
-          <Text variant="metadata" color="primaryText" numberOfLines={2} grow>
+          <Icon name="message-square" size={16} />
+          <Text variant="metadata" numberOfLines={2} grow>
             {reservation.note}
           </Text>
         </Row>

@@ -3,7 +3,7 @@ export const validation = {
   amountUpTo: 'Enter an amount up to {{amount}}.',
   email: 'Enter an e-mail address, such as name@example.org.',
   invalid: 'This value is not accepted. Please check it.',
-  phone: 'Enter a phone number, with digits only.',
+  phone: 'Enter a full phone number, in digits.',
   checkFields: 'Check the fields marked in red.',
   integer: 'Enter a whole number from {{min}} to {{max}}.',
   percentage: 'Enter a percentage, such as 5.5.',

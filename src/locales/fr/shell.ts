@@ -18,7 +18,7 @@ export const shell = {
     owner: 'Propriétaire',
     manager: 'Responsable',
     cashier: 'Caisse',
-    staff: 'Équipe',
+    staff: 'Personnel',
   },
   sections: {
     Settings: 'Réglages',

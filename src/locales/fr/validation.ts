@@ -3,7 +3,7 @@ export const validation = {
   amountUpTo: 'Saisissez un montant jusqu’à {{amount}}.',
   email: 'Saisissez une adresse e-mail, par exemple nom@example.org.',
   invalid: 'Cette valeur n’est pas acceptée. Vérifiez-la.',
-  phone: 'Saisissez un numéro de téléphone, en chiffres.',
+  phone: 'Saisissez un numéro complet, en chiffres.',
   checkFields: 'Vérifiez les champs signalés en rouge.',
   integer: 'Saisissez un nombre entier de {{min}} à {{max}}.',
   percentage: 'Saisissez un pourcentage, par exemple 5,5.',

@@ -31,9 +31,9 @@ function KeepAwake(): null {
 
 export function CheckInPage({ navigation }: PageProps<'CheckIn'>): ReactElement {
   const { t } = useTranslation();
-  const { isTablet } = useBreakpoint();
+  const { isTablet, isDesktop } = useBreakpoint();
   const isFocused = useIsFocused();
-  const isDrawerOpen = useDrawerStatus() === 'open';
+  const isUnderDrawer = useDrawerStatus() === 'open' && !isDesktop;
   const canSearch = useHasPermission('reservation.view');
   const canViewSlots = useHasPermission('slot.view');
   const [mode, setMode] = useState<(typeof MODES)[number]>('camera');
@@ -42,7 +42,7 @@ export function CheckInPage({ navigation }: PageProps<'CheckIn'>): ReactElement 
   const { outcome, recentScans, isPending, handleScannedCode, submitCode, clearOutcome } =
     useTicketScan();
   // A scan uses its ticket, so none is read while the verdict would be covered.
-  const isScanning = mode === 'camera' && isFocused && !isDrawerOpen && !sheet;
+  const isScanning = mode === 'camera' && isFocused && !isUnderDrawer && !sheet;
 
   function closeVerdict(): void {
     // An unknown code stays in the field, since it may only have a typo.

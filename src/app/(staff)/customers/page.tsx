@@ -18,7 +18,7 @@ import {
 } from '@/components';
 import { CustomerDetail } from '@/features/customer-detail';
 import { PagedList, usePagedQuery } from '@/features/data';
-import { SectionScreen, usePaneSelection } from '@/features/shell';
+import { PaneSkeleton, SectionScreen, usePaneSelection } from '@/features/shell';
 import { useHasPermission } from '@/features/workspace';
 import type { PageProps } from '@/lib/navigation';
 import { joinDetails } from '@/lib/text';
@@ -77,7 +77,11 @@ export function CustomersPage({ navigation }: PageProps<'Customers'>): ReactElem
       message={t('customers.emptyMessage')}
     />
   );
-  const detailPane = selectedId && <CustomerDetail key={selectedId} customerId={selectedId} />;
+  const detailPane = selectedId ? (
+    <CustomerDetail key={selectedId} customerId={selectedId} />
+  ) : (
+    query.isLoading && <PaneSkeleton />
+  );
 
   return (
     <SectionScreen title={t('shell.sections.Customers')}>

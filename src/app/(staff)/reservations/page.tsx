@@ -6,7 +6,7 @@ import { EmptyState, IconButton, PageHeader, SearchField, SplitView } from '@/co
 import { DayHeading, PagedList, usePagedQuery } from '@/features/data';
 import { ReservationDetail } from '@/features/reservation-detail';
 import { ReservationCard } from '@/features/reservations';
-import { SectionScreen, usePaneSelection } from '@/features/shell';
+import { PaneSkeleton, SectionScreen, usePaneSelection } from '@/features/shell';
 import { useHasPermission, useToday, useWorkspace } from '@/features/workspace';
 import type { PageProps } from '@/lib/navigation';
 import { useBreakpoint } from '@/lib/useBreakpoint';
@@ -56,6 +56,11 @@ export function ReservationsPage({ navigation }: PageProps<'Reservations'>): Rea
         }
       />
     );
+  const detailPane = selectedId ? (
+    <ReservationDetail reservationId={selectedId} />
+  ) : (
+    query.isLoading && <PaneSkeleton />
+  );
   const bookingButton = canBook && (
     <IconButton
       icon="plus"
@@ -68,9 +73,7 @@ export function ReservationsPage({ navigation }: PageProps<'Reservations'>): Rea
 
   return (
     <SectionScreen title={t('shell.sections.Reservations')} actions={bookingButton}>
-      <SplitView
-        detail={isTablet && selectedId && <ReservationDetail reservationId={selectedId} />}
-      >
+      <SplitView detail={isTablet && detailPane}>
         <PageHeader>
           <SearchField
             placeholder={t('reservations.search')}

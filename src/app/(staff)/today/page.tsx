@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, CardList, FloatingButton, SplitView, TextButton } from '@/components';
 import { QueryPlaceholder, useRefresh } from '@/features/data';
 import { RefundReminder } from '@/features/payment-link';
-import { SectionScreen } from '@/features/shell';
+import { PaneSkeleton, SectionScreen } from '@/features/shell';
 import { SlotDetail } from '@/features/slot-detail';
 import {
   ActivityFilter,
@@ -53,9 +53,12 @@ export function TodayPage({ navigation }: PageProps<'Today'>): ReactElement {
   const collapsesEnded =
     !showsEnded && currentSlots.length > 0 && endedCount > MAX_VISIBLE_ENDED_COUNT;
   const nextSlot = slots.find((slot) => !hasStarted(slot, now));
-  const paneSlot = isTablet
-    ? (slots.find(({ id }) => id === chosenSlotId) ?? currentSlots[0] ?? slots[0])
-    : undefined;
+  const paneSlot = slots.find(({ id }) => id === chosenSlotId) ?? currentSlots[0] ?? slots[0];
+  const detailPane = paneSlot ? (
+    <SlotDetail key={paneSlot.id} slotId={paneSlot.id} isPane />
+  ) : (
+    slotsQuery.isLoading && <PaneSkeleton />
+  );
 
   function renderFooter(): ReactElement | false {
     if (!slotsQuery.data) return <QueryPlaceholder query={slotsQuery} skeleton={<DaySkeleton />} />;
@@ -69,7 +72,7 @@ export function TodayPage({ navigation }: PageProps<'Today'>): ReactElement {
       title={t('shell.sections.Today')}
       actions={hasActivities && <PlanningButton date={date < today ? today : date} />}
     >
-      <SplitView detail={paneSlot && <SlotDetail key={paneSlot.id} slotId={paneSlot.id} isPane />}>
+      <SplitView detail={isTablet && detailPane}>
         <CardList
           items={collapsesEnded ? currentSlots : slots}
           header={
@@ -102,7 +105,7 @@ export function TodayPage({ navigation }: PageProps<'Today'>): ReactElement {
               <TimelineRow
                 slot={slot}
                 now={now}
-                isSelected={slot === paneSlot}
+                isSelected={isTablet && slot === paneSlot}
                 onPress={() =>
                   isTablet
                     ? setChosenSlotId(slot.id)
