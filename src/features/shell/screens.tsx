@@ -40,7 +40,7 @@ export function SectionScreen({
     <Screen
       title={title}
       subtitle={scope?.isNetwork ? t('dashboard.allLocations') : location.name}
-      subtitleAction={locations.length > 1 ? switchAction : undefined}
+      subtitleAction={scope || locations.length > 1 ? switchAction : undefined}
       leading={
         !isDesktop && (
           <IconButton
