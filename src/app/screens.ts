@@ -39,6 +39,7 @@ import { NewSlotPage } from './(staff)/new-slot/page';
 import { OnlineBookingPage } from './(staff)/online-booking/page';
 import { OpeningRulePage } from './(staff)/opening-rule/page';
 import { OrganizationPage } from './(staff)/organization/page';
+import { OverpaymentsPage } from './(staff)/overpayments/page';
 import { OwnPinPage } from './(staff)/own-pin/page';
 import { PaymentProviderPage } from './(staff)/payment-provider/page';
 import { ProductPage } from './(staff)/product/page';
@@ -202,6 +203,7 @@ export const DETAILS: { [Name in keyof DetailParams]: ScreenDefinition<Name> } =
     permissions: ['payment_provider.manage'],
   },
   LinkRefunds: { page: LinkRefundsPage, path: 'online-refunds', permissions: ['payment.refund'] },
+  Overpayments: { page: OverpaymentsPage, path: 'overpayments', permissions: ['payment.refund'] },
   Exports: { page: ExportsPage, path: 'settings/exports', permissions: ['data.export'] },
   Deletions: { page: DeletionsPage, path: 'settings/deletions' },
   OwnPin: { page: OwnPinPage, path: 'settings/pin' },

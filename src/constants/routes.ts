@@ -35,6 +35,7 @@ export type DetailParams = {
   OnlineBooking: undefined;
   PaymentProvider: undefined;
   LinkRefunds: undefined;
+  Overpayments: undefined;
   OwnPin: undefined;
   Exports: undefined;
   Deletions: undefined;

@@ -19,6 +19,7 @@ export * from './inventory';
 export * from './network';
 export * from './onlineBooking';
 export * from './openingHours';
+export * from './overpayments';
 export * from './permissions';
 export * from './pin';
 export * from './printing';

@@ -33,6 +33,7 @@ export const SETTINGS_ENTRIES: SettingsEntry[] = [
   { group: 'team', icon: 'list', title: 'auditLog.title', hint: 'auditLog.hint', permissions: ['audit.view'], route: 'AuditLog' },
   { group: 'sales', icon: 'globe', title: 'onlineBooking.title', hint: 'onlineBooking.settingsHint', permissions: ['online_booking.manage'], route: 'OnlineBooking' },
   { group: 'sales', icon: 'credit-card', title: 'paymentProvider.title', hint: 'paymentProvider.settingsHint', permissions: ['payment_provider.manage'], route: 'PaymentProvider' },
+  { group: 'sales', icon: 'corner-up-left', title: 'overpayments.title', hint: 'overpayments.settingsHint', permissions: ['payment.refund'], route: 'Overpayments' },
   { group: 'sales', icon: 'rotate-ccw', title: 'linkRefunds.title', hint: 'linkRefunds.settingsHint', permissions: ['payment.refund'], route: 'LinkRefunds' },
   { group: 'sales', icon: 'gift', title: 'shell.sections.GiftCards', hint: 'giftCards.settings.hint', permissions: ['catalog.manage'], route: 'GiftCardSettings' },
   { group: 'data', icon: 'download', title: 'dataRequests.exports.title', hint: 'dataRequests.exports.hint', permissions: ['data.export'], route: 'Exports' },

@@ -1,0 +1,18 @@
+import { expectText, pressControl, renderApp } from '../support/app';
+import { createReservation, createVenue } from '../support/venue';
+
+test('a manager finds a cancelled reservation’s cash and refunds it', async () => {
+  const venue = await createVenue();
+  const { id, version } = await createReservation(venue);
+  const target = { targetType: 'reservation', targetId: id };
+  await venue.owner.post('/payments', { ...target, method: 'cash', amountCents: 2000 });
+  await venue.owner.post(`/reservations/${id}/cancel`, { version });
+  await renderApp(venue.owner, { path: 'overpayments' });
+  await expectText('Camille Roux');
+
+  await pressControl('Refund');
+  await pressControl('Refund €20.00');
+
+  await expectText('€20.00 refunded');
+  expect((await venue.owner.get(`/reservations/${id}`)).balanceCents).toBe(0);
+});
