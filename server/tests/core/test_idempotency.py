@@ -1,4 +1,10 @@
-from tests.support.factories import build_reservation, create_member_client, get_slot, patch_slot
+from tests.support.factories import (
+    build_reservation,
+    create_member_client,
+    create_reservation,
+    get_slot,
+    patch_slot,
+)
 
 HEADERS = {"Idempotency-Key": "intent-1"}
 
@@ -37,6 +43,14 @@ async def test_key_is_scoped_to_the_auth_session(venue):
         await post_reservation(client, build_reservation(venue, 2))
 
     assert (await get_slot(venue))["bookedCount"] == 4
+
+
+async def test_key_is_scoped_to_the_path(venue):
+    for reservation in [await create_reservation(venue) for _ in range(2)]:
+        path = f"/reservations/{reservation['id']}/cancel"
+        await venue.owner.post(path, json={"version": 1}, headers=HEADERS)
+
+    assert (await get_slot(venue))["bookedCount"] == 0
 
 
 async def test_refusal_is_not_replayed(venue):

@@ -40,6 +40,14 @@ async def test_vat_on_net_prices_is_rounded_per_rate(venue):
     )
 
 
+async def test_vat_on_net_prices_rounds_half_up(venue):
+    draft = await create_draft(
+        venue, lines=[build_line(1005, vat_rate="10")], pricesIncludeVat=False
+    )
+
+    assert (draft["vatCents"], draft["totalCents"]) == (101, 1106)
+
+
 async def test_vat_is_totalled_by_rate(venue):
     lines = [build_line(1050, vat_rate="10"), build_line(380, qty=10, vat_rate="5.5")]
 
