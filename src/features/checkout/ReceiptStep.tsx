@@ -72,6 +72,7 @@ export function ReceiptStep(props: ReceiptStepProps): ReactElement {
           receiptIds={receiptIds}
           customerEmail={target.customer?.email}
           printsAtOnce={appliesDefaults && till?.printsByDefault}
+          onDone={props.onDone}
         />
       )}
       {canCheckIn && (
@@ -81,9 +82,11 @@ export function ReceiptStep(props: ReceiptStepProps): ReactElement {
           startsAtOnce={appliesDefaults && isSale && Boolean(till?.checksInByDefault)}
         />
       )}
-      <SheetFooter>
-        <Button label={t('common.done')} onPress={props.onDone} />
-      </SheetFooter>
+      {receiptIds.length === 0 && (
+        <SheetFooter>
+          <Button label={t('common.done')} onPress={props.onDone} />
+        </SheetFooter>
+      )}
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { emailReceiptsMutation, sdk } from '@/api';
-import { Button, FormTextField, Notice, Row } from '@/components';
+import { Button, FormTextField, Notice, Row, SheetFooter } from '@/components';
 import { showFieldErrors, useWrite } from '@/features/data';
 import { useCurrentTill } from '@/features/till/queries';
 import { requiredEmailSchema } from '@/lib/validation';
@@ -19,11 +19,13 @@ type ReceiptActionsProps = {
   receiptIds: string[];
   customerEmail?: string | null;
   printsAtOnce?: boolean;
+  /** Set in a sheet. Its footer then holds Done, and Send while an address is being typed. */
+  onDone?(): void;
 };
 
 /** Prints or e-mails receipts, with their tickets and gift cards. */
 export function ReceiptActions(props: ReceiptActionsProps): ReactElement {
-  const { receiptIds, customerEmail, printsAtOnce } = props;
+  const { receiptIds, customerEmail, printsAtOnce, onDone } = props;
   const { t } = useTranslation();
   const { generateId } = useServices();
   const till = useCurrentTill();
@@ -103,14 +105,30 @@ export function ReceiptActions(props: ReceiptActionsProps): ReactElement {
             enterKeyHint="send"
             onSubmitEditing={() => void form.submitForm()}
           />
-          <Button
-            label={t('printing.send')}
-            icon="send"
-            isBusy={mail.isPending}
-            requiresConnection
-            onPress={form.submitForm}
-          />
         </FormikProvider>
+      )}
+      {(onDone || isAskingAddress) && (
+        <SheetFooter>
+          <Row>
+            {onDone && (
+              <Button
+                label={t('common.done')}
+                variant={isAskingAddress ? 'secondary' : 'primary'}
+                grow={!isAskingAddress}
+                onPress={onDone}
+              />
+            )}
+            {isAskingAddress && (
+              <Button
+                label={t('printing.send')}
+                grow
+                isBusy={mail.isPending}
+                requiresConnection
+                onPress={form.submitForm}
+              />
+            )}
+          </Row>
+        </SheetFooter>
       )}
     </>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PaymentResponse, RefundResponse } from '@/api';
-import { Button, Message, Notice, SheetFooter } from '@/components';
+import { Message, Notice } from '@/components';
 import { GiftCardFace } from '@/features/gift-cards';
 import { ReceiptActions } from '@/features/printing';
 import { useFormatter } from '@/features/workspace';
@@ -43,10 +43,11 @@ export function RefundResult({ refund, customerEmail, onDone }: RefundResultProp
       {refund.giftCards.map((giftCard) => (
         <GiftCardFace key={giftCard.id} giftCard={giftCard} />
       ))}
-      <ReceiptActions receiptIds={[refund.receiptId]} customerEmail={customerEmail} />
-      <SheetFooter>
-        <Button label={t('common.done')} onPress={onDone} />
-      </SheetFooter>
+      <ReceiptActions
+        receiptIds={[refund.receiptId]}
+        customerEmail={customerEmail}
+        onDone={onDone}
+      />
     </>
   );
 }
