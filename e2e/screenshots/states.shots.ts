@@ -38,6 +38,7 @@ const PATHS: Record<keyof StackParams, string> = {
   OnlineBooking: 'settings/online-booking',
   PaymentProvider: 'settings/payment-provider',
   LinkRefunds: 'online-refunds',
+  Overpayments: 'overpayments',
   Exports: 'settings/exports',
   Deletions: 'settings/deletions',
   OwnPin: 'settings/pin',
