@@ -186,12 +186,15 @@ test('pay page', async ({ app, page, locale }) => {
   await app.capture('pay-page');
 
   const submitOutcome = await openProviderPage(`${link.url}/checkout`);
-  await submitOutcome('fail');
-  await page.goto(link.url);
-  await app.capture('pay-page-failed');
-  await submitOutcome('approve');
-  await page.reload();
-  await app.capture('pay-page-paid');
+  for (const [outcome, state] of Object.entries({ fail: 'failed', approve: 'paid' })) {
+    await submitOutcome(outcome);
+    // The provider's webhook arrives after its response.
+    await expect(async () => {
+      await page.reload();
+      expect(await page.locator(`.emblem.${state}`).count()).toBe(1);
+    }).toPass();
+    await app.capture(`pay-page-${state}`);
+  }
   await page.goto(`${process.env.TEST_API_URL}/pay/unknown`);
   await app.capture('page-not-found');
 });
