@@ -54,6 +54,8 @@ from gatehouse.opening_hours.generation import extend_generated_slots
 from gatehouse.opening_hours.router import router as opening_hours_router
 from gatehouse.receipts import mail as receipt_mail
 from gatehouse.receipts.router import router as receipts_router
+from gatehouse.reports.integrity import check_report_totals
+from gatehouse.reports.refresh import refresh_report_totals
 from gatehouse.reports.router import router as reports_router
 from gatehouse.reservations import holds
 from gatehouse.reservations import mail as reservation_mail
@@ -123,6 +125,7 @@ PERIODIC_TASKS: dict[Callable[[Transaction], Awaitable[None]], timedelta] = {
     schedule_sale_expiries: timedelta(minutes=1),
     delete_consumed_broker_messages: timedelta(minutes=10),
     extend_generated_slots: timedelta(minutes=1),
+    refresh_report_totals: timedelta(minutes=1),
     exports.delete_expired_exports: timedelta(minutes=10),
     delete_unattached_files: timedelta(minutes=10),
     delete_expired_idempotency_records: timedelta(minutes=10),
@@ -144,4 +147,5 @@ INTEGRITY_CHECKS: list[IntegrityCheck] = [
     check_gift_card_balances,
     check_document_numbers,
     check_credited_amounts,
+    check_report_totals,
 ]

@@ -1,4 +1,6 @@
-from sqlalchemy import case, func, select
+from typing import Any
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, func, select
 
 from gatehouse.billing.models import (
     Allocation,
@@ -9,65 +11,73 @@ from gatehouse.billing.models import (
     PaymentStatus,
 )
 from gatehouse.core.context import Context
+from gatehouse.core.integrity import find_first_row
 
-ALLOCATED_CENTS = func.coalesce(func.sum(Allocation.amount_cents), 0)
+
+def select_mismatches(
+    context: Context,
+    model: type[Bill | Line | Payment],
+    expected_cents: SQLColumnExpression[int],
+    parent_id: SQLColumnExpression[Any],
+    amount_cents: SQLColumnExpression[int],
+    *conditions: ColumnElement[bool],
+) -> Select[Any]:
+    """Select the records whose `expected_cents` is not the sum of their rows' `amount_cents`."""
+    sums = (
+        select(parent_id, func.sum(amount_cents)).where(*conditions).group_by(parent_id).subquery()
+    )
+    summed_cents = func.coalesce(sums.c[1], 0)
+    return (
+        select(model.id, expected_cents, summed_cents)
+        .outerjoin(sums, sums.c[0] == model.id)
+        .where(model.organization_id == context.actor.organization_id)
+        .where(summed_cents != expected_cents)
+    )
+
+
+def select_allocation_mismatches(
+    context: Context,
+    model: type[Bill | Line | Payment],
+    expected_cents: SQLColumnExpression[int],
+    parent_id: SQLColumnExpression[Any],
+    *conditions: ColumnElement[bool],
+) -> Select[Any]:
+    is_own = Allocation.organization_id == context.actor.organization_id
+    return select_mismatches(
+        context, model, expected_cents, parent_id, Allocation.amount_cents, is_own, *conditions
+    )
 
 
 async def check_line_amounts(context: Context) -> str | None:
-    result = await context.db_session.execute(
-        context.select_records(Line)
-        .add_columns(ALLOCATED_CENTS)
-        .outerjoin(Allocation, Allocation.line_id == Line.id)
-        .group_by(Line.id)
-        .having(Line.paid_cents != ALLOCATED_CENTS)
-        .limit(1)
-    )
-    for line, allocated_cents in result:
-        return f"line id={line.id} has paid_cents={line.paid_cents} but {allocated_cents=!s}"
+    lines = select_allocation_mismatches(context, Line, Line.paid_cents, Allocation.line_id)
+    if row := await find_first_row(context, lines):
+        line_id, paid_cents, allocated_cents = row
+        return f"line id={line_id} has {paid_cents=} but {allocated_cents=!s}"
     return None
 
 
 async def check_bill_amounts(context: Context) -> str | None:
-    allocated = (
-        select(ALLOCATED_CENTS)
-        .where(Allocation.bill_id == Bill.id)
-        .where(Allocation.category != AllocationCategory.VOUCHER_EXCESS)
-        .scalar_subquery()
+    is_on_bill = Allocation.category != AllocationCategory.VOUCHER_EXCESS
+    bills = select_allocation_mismatches(
+        context, Bill, Bill.paid_cents, Allocation.bill_id, is_on_bill
     )
-    owed = (
-        select(func.coalesce(func.sum(Line.total_cents), 0))
-        .where(Line.bill_id == Bill.id)
-        .scalar_subquery()
+    if row := await find_first_row(context, bills):
+        bill_id, paid_cents, allocated_cents = row
+        return f"bill id={bill_id} has {paid_cents=} but {allocated_cents=!s}"
+    is_own = Line.organization_id == context.actor.organization_id
+    bills = select_mismatches(
+        context, Bill, Bill.total_cents, Line.bill_id, Line.total_cents, is_own
     )
-    result = await context.db_session.execute(
-        context.select_records(Bill)
-        .add_columns(allocated, owed)
-        .where((Bill.paid_cents != allocated) | (Bill.total_cents != owed))
-        .limit(1)
-    )
-    for bill, allocated_cents, line_total_cents in result:
-        return (
-            f"bill id={bill.id} has paid_cents={bill.paid_cents} and "
-            f"total_cents={bill.total_cents} but {allocated_cents=!s} and {line_total_cents=!s}"
-        )
+    if row := await find_first_row(context, bills):
+        bill_id, total_cents, line_total_cents = row
+        return f"bill id={bill_id} has {total_cents=} but {line_total_cents=!s}"
     return None
 
 
 async def check_payment_amounts(context: Context) -> str | None:
-    expected_cents = case(
-        (Payment.status == PaymentStatus.SUCCEEDED, Payment.amount_cents), else_=0
-    )
-    result = await context.db_session.execute(
-        context.select_records(Payment)
-        .add_columns(ALLOCATED_CENTS)
-        .outerjoin(Allocation, Allocation.payment_id == Payment.id)
-        .group_by(Payment.id)
-        .having(expected_cents != ALLOCATED_CENTS)
-        .limit(1)
-    )
-    for payment, allocated_cents in result:
-        return (
-            f"payment id={payment.id} has status={payment.status} and "
-            f"amount_cents={payment.amount_cents} but {allocated_cents=!s}"
-        )
+    settled = case((Payment.status == PaymentStatus.SUCCEEDED, Payment.amount_cents), else_=0)
+    payments = select_allocation_mismatches(context, Payment, settled, Allocation.payment_id)
+    if row := await find_first_row(context, payments):
+        payment_id, settled_cents, allocated_cents = row
+        return f"payment id={payment_id} has {settled_cents=} but {allocated_cents=!s}"
     return None

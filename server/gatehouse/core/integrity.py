@@ -1,9 +1,10 @@
 """Runs the domains' checks of stored totals against the rows that they summarize."""
 
 from collections.abc import Awaitable, Callable, Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import text
+from sqlalchemy import Row, Select, select, text
 
 from gatehouse.core.context import Actor, Context, Transaction
 
@@ -20,6 +21,15 @@ async def start_snapshot(transaction: Transaction) -> None:
     await transaction.db_session.execute(
         text("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY")
     )
+
+
+async def find_first_row(context: Context, statement: Select[Any]) -> Row[Any] | None:
+    """Plan `statement` for reading everything, since a check normally finds nothing.
+
+    With a plain LIMIT, PostgreSQL expects an early match and may choose a quadratic join.
+    """
+    rows = statement.cte().prefix_with("MATERIALIZED")
+    return (await context.db_session.execute(select(rows).limit(1))).first()
 
 
 async def run_integrity_checks(

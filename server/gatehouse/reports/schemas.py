@@ -1,4 +1,4 @@
-from datetime import date, timedelta
+from datetime import date
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -23,11 +23,6 @@ class Period(RequestModel):
         if not 0 <= (end_date - start_date).days < MAX_DAY_COUNT:
             raise ValueError(f"must be 0 to {MAX_DAY_COUNT - 1} days after from={start_date}")
         return end_date
-
-    @property
-    def dates(self) -> list[date]:
-        day_count = (self.end_date - self.start_date).days + 1
-        return [self.start_date + timedelta(days=offset) for offset in range(day_count)]
 
 
 class DashboardQuery(Period):

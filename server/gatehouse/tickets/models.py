@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index, text
+from sqlalchemy import Index, literal_column, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from gatehouse.core.database import LocationRecord, create_foreign_key
@@ -33,3 +33,7 @@ class Ticket(LocationRecord):
     status: Mapped[TicketStatus]
     used_at: Mapped[datetime | None]
     used_by: Mapped[UUID | None] = create_foreign_key("members")
+
+
+# With a bound parameter, a prepared statement's generic plan could not use the partial index.
+IS_USED_TICKET = Ticket.status == literal_column(f"'{TicketStatus.USED}'")

@@ -23,6 +23,7 @@ from gatehouse.reports.schemas import (
     KeyFigures,
     TenderRevenue,
 )
+from gatehouse.reports.scope import ReportScope
 from gatehouse_dev.fake_api.front_desk import FakeStore
 
 router = APIRouter()
@@ -51,7 +52,7 @@ async def get_dashboard(query: Annotated[DashboardQuery, Query()], store: FakeSt
         previous=empty_figures,
         days=[
             DayFigures(business_date=day, revenue_cents=cents_by_date[day], visitor_count=0)
-            for day in query.dates
+            for day in ReportScope([], query.start_date, query.end_date).list_dates()
         ],
         tenders=[
             TenderRevenue(method=method, revenue_cents=cents)
