@@ -63,6 +63,8 @@ test('an accepted quote becomes an invoice, partially paid by 100.00 (acceptance
   await pressControl('Pay only a part');
   await typeText('Part to pay now', '100');
   await pressControl('Confirm €100.00 by transfer');
+  await pressControl('Leave the rest for later');
+  await pressControl('Done');
 
   await expectText('Partially paid');
   await expectText('Take payment · €200.00');
@@ -228,6 +230,7 @@ test('what was paid on a credited invoice is refunded', async () => {
 
   await pressControl('Refund · €100.00');
   await pressControl('Refund €100.00');
+  await pressControl('Done');
 
   await expectText('Invoice again');
   expect(await listDocuments('invoice')).toMatchObject([{ status: 'cancelled', balanceCents: 0 }]);

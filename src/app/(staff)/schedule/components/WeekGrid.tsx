@@ -55,17 +55,38 @@ function NameCell(props: { row: GridRow; label: string; height: number }): React
   );
 }
 
-type DayCellProps = { row: GridRow; date: LocalDate; dateLabel: string; tiles: Tile[] };
+type DayCellProps = {
+  row: GridRow;
+  date: LocalDate;
+  dateLabel: string;
+  tiles: Tile[];
+  onPressDay(): void;
+};
 
-function DayCell({ row, date, dateLabel, tiles }: DayCellProps): ReactNode {
+function DayCell({ row, date, dateLabel, tiles, onPressDay }: DayCellProps): ReactNode {
   const { t } = useTranslation();
   if (tiles.length > 0 || !row.onPressEmptyDay) {
-    return tiles.map((tile) => <GridTile key={tile.id} tile={tile} isStacked={tiles.length > 1} />);
+    return tiles.map((tile) => {
+      function handlePress(): void {
+        onPressDay();
+        tile.onPress();
+      }
+      return (
+        <GridTile
+          key={tile.id}
+          tile={{ ...tile, onPress: handlePress }}
+          isStacked={tiles.length > 1}
+        />
+      );
+    });
   }
   return (
     <Touchable
       aria-label={t('schedule.addShiftFor', { name: row.name, date: dateLabel })}
-      onPress={() => row.onPressEmptyDay?.(date)}
+      onPress={() => {
+        onPressDay();
+        row.onPressEmptyDay?.(date);
+      }}
       style={styles.emptyDay}
     >
       <Icon name="plus" size={14} color="inputBorder" />
@@ -108,15 +129,17 @@ export function WeekGrid({ startDate, rows, banner, footer }: WeekGridProps): Re
   const dayWidth = daysWidth / visibleDayCount;
 
   const daysRef = useRef<Animated.ScrollView>(null);
-  const hasScrolledToToday = useRef(false);
+  const [anchorDate, setAnchorDate] = useState(today);
+  const scrolledDayWidth = useRef(0);
   const scrollX = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
 
-  function scrollToToday(contentWidth: number): void {
+  /** Keeps today, or the day last pressed, in view whenever `dayWidth` changes. */
+  function scrollToAnchor(contentWidth: number): void {
     // Until `onLayout` has set `daysWidth`, the content is narrower than its viewport.
-    if (hasScrolledToToday.current || daysWidth === 0 || contentWidth <= daysWidth) return;
-    hasScrolledToToday.current = true;
-    const centeredIndex = dates.indexOf(today) - Math.floor((visibleDayCount - 1) / 2);
+    if (scrolledDayWidth.current === dayWidth || contentWidth <= daysWidth) return;
+    scrolledDayWidth.current = dayWidth;
+    const centeredIndex = dates.indexOf(anchorDate) - Math.floor((visibleDayCount - 1) / 2);
     const index = Math.min(Math.max(centeredIndex, 0), dates.length - visibleDayCount);
     daysRef.current?.scrollTo({ x: index * dayWidth, animated: false });
   }
@@ -147,7 +170,7 @@ export function WeekGrid({ startDate, rows, banner, footer }: WeekGridProps): Re
             scrollEventThrottle={16}
             onScroll={handleScroll}
             onLayout={({ nativeEvent }) => setDaysWidth(nativeEvent.layout.width)}
-            onContentSizeChange={scrollToToday}
+            onContentSizeChange={scrollToAnchor}
           >
             <View>
               {layouts.map(({ row, cells, height }) => (
@@ -157,7 +180,7 @@ export function WeekGrid({ startDate, rows, banner, footer }: WeekGridProps): Re
                       key={cell.date}
                       style={[styles.day, { width: dayWidth }, cell.date === today && styles.today]}
                     >
-                      <DayCell row={row} {...cell} />
+                      <DayCell row={row} {...cell} onPressDay={() => setAnchorDate(cell.date)} />
                     </View>
                   ))}
                 </View>
