@@ -134,6 +134,7 @@ class AuditEntry(OrganizationRecord):
         Index(None, "organization_id", "created_at", "id"),
         Index(None, "organization_id", "action", "created_at"),
         Index(None, "member_id", "created_at", "id"),
+        Index(None, "location_id", "created_at"),
     )
 
     location_id: Mapped[UUID | None] = create_foreign_key("locations")

@@ -16,6 +16,7 @@ from gatehouse.billing.models import (
     Payment,
     PaymentMethod,
     PaymentStatus,
+    match_bill_payments,
 )
 from gatehouse.billing.pricing import compute_units_amount
 from gatehouse.core.clock import to_business_date
@@ -272,7 +273,7 @@ async def load_ledger(
     )
     payments = await context.db_session.scalars(
         context.select_records(Payment)
-        .where(Payment.bill_ids.overlap(list(bill_ids)))
+        .where(match_bill_payments(bill_ids))
         .order_by(Payment.id)
         .execution_options(populate_existing=True)
     )

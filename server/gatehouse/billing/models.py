@@ -1,12 +1,13 @@
 """Lines say what is owed, payments what was received, and allocations tie the two."""
 
+from collections.abc import Collection
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, Numeric, Uuid
+from sqlalchemy import CheckConstraint, ColumnElement, Index, Numeric, Uuid, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
@@ -135,6 +136,7 @@ class Payment(LocationRecord):
             "location_id",
             postgresql_where="method = 'link' AND amount_cents < 0",
         ),
+        Index("ix_payments_refunds", "location_id", postgresql_where="kind = 'refund'"),
         Index(None, "location_id", "business_date"),
         # Without the pending list, a lookup never scans the latest inserts one by one.
         Index(None, "bill_ids", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
@@ -170,6 +172,16 @@ class Payment(LocationRecord):
     @property
     def change_cents(self) -> int:
         return 0 if self.tendered_cents is None else self.tendered_cents - self.amount_cents
+
+
+def match_bill_payments(bill_ids: Collection[UUID]) -> ColumnElement[bool]:
+    """Match the payments whose target had any of the bills.
+
+    The subquery hides the array's length. PostgreSQL assumes that each id matches 0.5% of the
+    payments, and would read them all instead of using the index.
+    """
+    hidden_ids = select(literal(list(bill_ids), ARRAY(Uuid))).scalar_subquery()
+    return Payment.bill_ids.bool_op("&&")(hidden_ids)
 
 
 class Allocation(LocationRecord):

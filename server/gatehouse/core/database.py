@@ -80,5 +80,6 @@ def create_engine(settings: Settings) -> AsyncEngine:
         max_overflow=0,
         # Bound parameters hold customer data and must not appear in logged exceptions.
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC -c jit=off"},
+        # The default random_page_cost suits spinning disks, and makes searches scan whole tables.
+        connect_args={"options": "-c timezone=UTC -c jit=off -c random_page_cost=1.1"},
     )

@@ -1,8 +1,10 @@
 import re
+from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, and_, false, func, literal, or_, tuple_
+from sqlalchemy import ColumnElement, Select, and_, false, func, literal, or_, select, true, tuple_
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry
@@ -26,6 +28,8 @@ from gatehouse.organizations.service import get_organization
 PHONE_SEARCH_PATTERN = re.compile(r"\+?[\d\s().-]{4,}")
 SUBSCRIBER_NUMBER_LENGTH = 9
 MAX_DUPLICATE_COUNT = 3
+# How many customers a search reads in name order before it turns to the search index.
+ORDERED_SCAN_SIZE = 1_000
 CURSOR_ADAPTER = TypeAdapter(tuple[Name, UUID])
 
 
@@ -34,11 +38,15 @@ def extract_subscriber_number(phone: str) -> str:
     return re.sub(r"\D", "", phone).lstrip("0")[-SUBSCRIBER_NUMBER_LENGTH:]
 
 
+def normalize_search(search: str) -> str:
+    """Reduce a phone number to the digits that match with or without its country code."""
+    is_phone = PHONE_SEARCH_PATTERN.fullmatch(search)
+    return (extract_subscriber_number(search) or search) if is_phone else search
+
+
 def match_customer(search: str) -> ColumnElement[bool]:
-    """Match name, company, e-mail or phone; a phone matches with or without its country code."""
-    if PHONE_SEARCH_PATTERN.fullmatch(search):
-        search = extract_subscriber_number(search) or search
-    return match_all_words(Customer.search_text, search)
+    """Match name, company, e-mail or phone."""
+    return match_all_words(Customer.search_text, normalize_search(search))
 
 
 async def create_customer(context: Context, request: CustomerCreate) -> Customer:
@@ -78,15 +86,38 @@ async def list_duplicates(context: Context, query: DuplicateQuery) -> list[Custo
     return list(customers)
 
 
+async def find_first_matches(
+    context: Context, candidates: Select[Any], search: str, row_count: int
+) -> Sequence[Customer]:
+    """Return the first of `candidates` by name that match `search`.
+
+    A common term fills the page from the first few names. Any other goes through the search index:
+    left to itself, PostgreSQL would read the names from A to find "Zoé".
+    """
+    candidates = candidates.with_only_columns(Customer.id, Customer.sort_name, Customer.search_text)
+    first = candidates.order_by(Customer.sort_name, Customer.id).limit(ORDERED_SCAN_SIZE).subquery()
+    indexed = candidates.where(match_customer(search)).cte().prefix_with("MATERIALIZED")
+    is_early_match = match_all_words(first.c.search_text, normalize_search(search))
+    for rows, condition in ((first, is_early_match), (indexed, true())):
+        ids = select(rows.c.id).where(condition).order_by(rows.c.sort_name, rows.c.id)
+        result = await context.db_session.scalars(
+            select(Customer)
+            .where(Customer.id.in_(ids.limit(row_count)))
+            .order_by(Customer.sort_name, Customer.id)
+        )
+        customers = result.all()
+        if len(customers) == row_count or not search:
+            break
+    return customers
+
+
 async def list_customers(context: Context, query: CustomerQuery) -> Page[CustomerResponse]:
-    statement = context.select_records(Customer).where(match_customer(query.search))
+    candidates = context.select_records(Customer)
     if query.cursor:
         name, customer_id = decode_cursor(query.cursor, CURSOR_ADAPTER)
         sort_key = tuple_(func.normalize_search_text(name), literal(customer_id))
-        statement = statement.where(tuple_(Customer.sort_name, Customer.id) > sort_key)
-    customers = await context.db_session.scalars(
-        statement.order_by(Customer.sort_name, Customer.id).limit(query.limit + 1)
-    )
+        candidates = candidates.where(tuple_(Customer.sort_name, Customer.id) > sort_key)
+    customers = await find_first_matches(context, candidates, query.search, query.limit + 1)
     items = [CustomerResponse.from_record(customer) for customer in customers]
     return create_page(items, query.limit, lambda item: (item.name, item.id))
 

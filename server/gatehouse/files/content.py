@@ -1,5 +1,6 @@
 """Validates uploaded bytes. The client's file name and media type are never trusted."""
 
+import math
 from io import BytesIO
 from typing import NamedTuple
 
@@ -24,6 +25,9 @@ def decode_image(data: bytes) -> Image.Image:
         # The header gives the size; a small file can decode to gigabytes.
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
             raise ImageTooLargeError(max_megapixels=MAX_MEGAPIXELS)
+        # A large JPEG is decoded at a half or less of its size, which saves most of the memory.
+        scale = max(image.width / MAX_IMAGE_SIZE[0], image.height / MAX_IMAGE_SIZE[1])
+        image.draft(None, (math.ceil(image.width / scale), math.ceil(image.height / scale)))
         image.load()
     except Image.DecompressionBombError as error:
         raise ImageTooLargeError(max_megapixels=MAX_MEGAPIXELS) from error
@@ -36,8 +40,10 @@ def normalize_image(data: bytes) -> FileContent:
     """Re-encode upright, within MAX_IMAGE_SIZE, and without metadata such as GPS coordinates."""
     source = decode_image(data)
     is_lossless = source.format == "PNG" or source.has_transparency_data
-    image = ImageOps.exif_transpose(source).convert("RGBA" if is_lossless else "RGB")
+    mode = "RGBA" if is_lossless else "RGB"
+    image = source if source.mode == mode else source.convert(mode)
     image.thumbnail(MAX_IMAGE_SIZE)
+    ImageOps.exif_transpose(image, in_place=True)
     image.info.clear()
     image_format = "png" if is_lossless else "jpeg"
     output = BytesIO()

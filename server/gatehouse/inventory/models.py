@@ -79,7 +79,11 @@ class Product(LocationRecord):
 
 class StockMovement(LocationRecord):
     __tablename__ = "stock_movements"
-    __table_args__ = (Index(None, "location_id", "id"), Index(None, "product_id", "id"))
+    __table_args__ = (
+        Index(None, "location_id", "id"),
+        Index(None, "product_id", "id"),
+        Index("ix_stock_movements_manual", "location_id", "id", postgresql_where="kind <> 'sale'"),
+    )
 
     product_id: Mapped[UUID] = create_foreign_key("products")
     kind: Mapped[MovementKind]

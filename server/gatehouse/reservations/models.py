@@ -31,6 +31,7 @@ class Reservation(LocationRecord):
     __table_args__ = (
         UniqueConstraint("organization_id", "ref"),
         Index(None, "location_id", "starts_at", "id"),
+        Index(None, "customer_id", "location_id", "starts_at"),
         Index(None, "location_id", "hold_expires_at", postgresql_where=text("status = 'pending'")),
     )
 
@@ -39,7 +40,7 @@ class Reservation(LocationRecord):
     # A copy of the slot's start, so that lists are ordered from one index.
     starts_at: Mapped[datetime]
     # None for an anonymous walk-in.
-    customer_id: Mapped[UUID | None] = create_foreign_key("customers", index=True)
+    customer_id: Mapped[UUID | None] = create_foreign_key("customers")
     bill_id: Mapped[UUID] = create_foreign_key("bills", index=True)
     # The till sale that created it, which shares its bill.
     sale_id: Mapped[UUID | None] = create_foreign_key("sales", index=True)

@@ -104,26 +104,26 @@ def build_summary(context: Context, row: ReservationRow, lines: list[Line]) -> R
     )
 
 
-def match_search(context: Context, search: str) -> ColumnElement[bool]:
+async def match_search(context: Context, search: str) -> ColumnElement[bool]:
     matches_customer = match_customer(search)
-    reference = normalize_code(search)
-    if len(reference) != REFERENCE_LENGTH:
+    reservation_ids = context.select_records(Reservation).with_only_columns(Reservation.id)
+    referenced_ids = reservation_ids.where(Reservation.ref == normalize_code(search))
+    # Many names have six letters too, and the union below must find every match before sorting.
+    is_reference = len(normalize_code(search)) == REFERENCE_LENGTH
+    if not is_reference or not await context.db_session.scalar(referenced_ids):
         return matches_customer
     # A union lets each branch use its own index, which an OR across two tables would not.
-    reservation_ids = context.select_records(Reservation).with_only_columns(Reservation.id)
     return Reservation.id.in_(
-        reservation_ids.where(Reservation.ref == reference).union(
-            reservation_ids.join(Customer).where(matches_customer)
-        )
+        referenced_ids.union(reservation_ids.join(Customer).where(matches_customer))
     )
 
 
-def build_filters(
+async def build_filters(
     context: Context, query: ReservationQuery, timezone: str
 ) -> list[ColumnElement[bool]]:
     filters = [Reservation.location_id == query.location_id]
     if query.search:
-        filters.append(match_search(context, query.search))
+        filters.append(await match_search(context, query.search))
     if query.slot_id:
         filters.append(Reservation.slot_id == query.slot_id)
     if query.customer_id:
@@ -145,7 +145,7 @@ async def list_reservations(context: Context, query: ReservationQuery) -> Page[R
     today = to_business_date(context.now, location.timezone)
     boundary = get_start_of_day(query.date or today, location.timezone)
     statement = select_reservation_rows(context).where(
-        *build_filters(context, query, location.timezone)
+        *await build_filters(context, query, location.timezone)
     )
     upcoming = statement.where(Reservation.starts_at >= boundary).order_by(
         Reservation.starts_at, Reservation.id

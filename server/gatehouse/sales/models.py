@@ -22,6 +22,9 @@ class Sale(LocationRecord):
     __tablename__ = "sales"
     __table_args__ = (
         Index(None, "location_id", "created_at", "id"),
+        Index(None, "till_id", "created_at"),
+        Index(None, "location_id", "total_cents", "created_at"),
+        Index("ix_sales_unpaid", "location_id", "created_at", postgresql_where="status <> 'paid'"),
         Index(None, "location_id", "expires_at", postgresql_where=text("status = 'open'")),
     )
 

@@ -1,23 +1,30 @@
 """Reads sales for lists and details."""
 
+from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from operator import attrgetter
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import Row, Select, select, tuple_
+from sqlalchemy import Select, select
 
-from gatehouse.billing.models import Bill, Line, Payment, PaymentKind, PaymentStatus, Receipt
+from gatehouse.billing.models import (
+    Bill,
+    Line,
+    Payment,
+    PaymentKind,
+    PaymentStatus,
+    Receipt,
+    match_bill_payments,
+)
 from gatehouse.billing.schemas import LineResponse
 from gatehouse.billing.service import describe_payments, get_full_labels
 from gatehouse.catalog.models import Activity
 from gatehouse.core.context import Context
 from gatehouse.core.errors import NotFoundError
-from gatehouse.core.pagination import Page, create_page, decode_cursor
+from gatehouse.core.pagination import Page, create_page
 from gatehouse.core.permissions import Permission
-from gatehouse.core.schemas import Instant
 from gatehouse.customers.models import Customer
 from gatehouse.inventory.models import Product
 from gatehouse.organizations.models import Member
@@ -32,8 +39,6 @@ from gatehouse.tickets.models import Ticket
 from gatehouse.tickets.schemas import TicketResponse
 from gatehouse.tills.models import Till
 
-CURSOR_ADAPTER = TypeAdapter(tuple[Instant, UUID])
-
 
 class SaleRow(NamedTuple):
     """The columns of `select_sale_rows`."""
@@ -47,7 +52,7 @@ class SaleRow(NamedTuple):
 
 @dataclass
 class BillingRows:
-    """The rows of all bills of one page of sales."""
+    """The rows of the bills of one sale."""
 
     bills: Sequence[Bill]
     lines: Sequence[Line]
@@ -71,30 +76,43 @@ def select_sale_rows(context: Context) -> Select[Any]:
     )
 
 
-async def load_billing_rows(context: Context, rows: Sequence[Row[Any]]) -> BillingRows:
-    bill_ids = [bill_id for row in rows for bill_id in row.Sale.bill_ids]
+async def load_billing_rows(context: Context, sales: Sequence[Sale]) -> dict[UUID, BillingRows]:
+    """Return the rows by sale id."""
+    sale_ids_by_bill = {bill_id: sale.id for sale in sales for bill_id in sale.bill_ids}
+    bill_ids = list(sale_ids_by_bill)
     db_session = context.db_session
     bills = await db_session.scalars(select(Bill).where(Bill.id.in_(bill_ids)))
     lines = await db_session.scalars(
         select(Line).where(Line.bill_id.in_(bill_ids)).order_by(Line.id)
     )
     payments = await db_session.scalars(
-        select(Payment).where(Payment.bill_ids.overlap(bill_ids)).order_by(Payment.id)
+        select(Payment).where(match_bill_payments(bill_ids)).order_by(Payment.id)
     )
     line_list = lines.all()
     labels = await get_full_labels(context, line_list)
-    return BillingRows(bills.all(), line_list, labels, payments.all())
+    bills_by_sale: defaultdict[UUID, list[Bill]] = defaultdict(list)
+    lines_by_sale: defaultdict[UUID, list[Line]] = defaultdict(list)
+    payments_by_sale: defaultdict[UUID, list[Payment]] = defaultdict(list)
+    for bill in bills:
+        bills_by_sale[sale_ids_by_bill[bill.id]].append(bill)
+    for line in line_list:
+        lines_by_sale[sale_ids_by_bill[line.bill_id]].append(line)
+    for payment in payments:
+        # An invoice's payment can cover other bills, and so several sales.
+        shared_bill_ids = sale_ids_by_bill.keys() & payment.bill_ids
+        for sale_id in {sale_ids_by_bill[bill_id] for bill_id in shared_bill_ids}:
+            payments_by_sale[sale_id].append(payment)
+    return {
+        sale.id: BillingRows(
+            bills_by_sale[sale.id], lines_by_sale[sale.id], labels, payments_by_sale[sale.id]
+        )
+        for sale in sales
+    }
 
 
 def build_summary(context: Context, row: SaleRow, billing_rows: BillingRows) -> SaleSummary:
-    sale = row.sale
-    bill_ids = set(sale.bill_ids)
-    bills = [bill for bill in billing_rows.bills if bill.id in bill_ids]
-    payments = [
-        payment
-        for payment in billing_rows.payments
-        if payment.status is PaymentStatus.SUCCEEDED and not bill_ids.isdisjoint(payment.bill_ids)
-    ]
+    sale, bills = row.sale, billing_rows.bills
+    payments = [row for row in billing_rows.payments if row.status is PaymentStatus.SUCCEEDED]
     reversed_ids = {row.original_payment_id for row in payments if row.kind is PaymentKind.REVERSAL}
     methods = [
         payment.method
@@ -118,7 +136,6 @@ def build_summary(context: Context, row: SaleRow, billing_rows: BillingRows) -> 
         lines=[
             LineResponse.from_record(line, label=billing_rows.labels[line.id])
             for line in billing_rows.lines
-            if line.bill_id in bill_ids
         ],
         methods=list(dict.fromkeys(methods)),
     )
@@ -127,15 +144,12 @@ def build_summary(context: Context, row: SaleRow, billing_rows: BillingRows) -> 
 async def list_sales(context: Context, query: SaleQuery) -> Page[SaleSummary]:
     location = await get_location(context, query.location_id)
     statement = select_sale_rows(context).where(*build_filters(context, query, location.timezone))
-    if query.cursor:
-        sort_key = decode_cursor(query.cursor, CURSOR_ADAPTER)
-        statement = statement.where(tuple_(Sale.created_at, Sale.id) < sort_key)
     result = await context.db_session.execute(
         statement.order_by(Sale.created_at.desc(), Sale.id.desc()).limit(query.limit + 1)
     )
     rows = result.all()
-    billing_rows = await load_billing_rows(context, rows)
-    items = [build_summary(context, SaleRow(*row), billing_rows) for row in rows]
+    billing_rows = await load_billing_rows(context, [row.Sale for row in rows])
+    items = [build_summary(context, SaleRow(*row), billing_rows[row.Sale.id]) for row in rows]
     return create_page(items, query.limit, lambda item: (item.created_at, item.id))
 
 
@@ -185,7 +199,7 @@ async def get_sale_detail(context: Context, sale_id: UUID) -> SaleDetail:
         raise NotFoundError(entity=Sale.__name__, id=sale_id)
     context.actor.check_location(row.Sale.location_id)
 
-    billing_rows = await load_billing_rows(context, [row])
+    billing_rows = (await load_billing_rows(context, [row.Sale]))[sale_id]
     line_ids = [line.id for line in billing_rows.lines]
     product_ids = {line.product_id for line in billing_rows.lines if line.product_id}
     return await build_detail(

@@ -3,13 +3,18 @@
 import re
 from datetime import timedelta
 from decimal import Decimal
+from typing import Any
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, exists, func, or_, select
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, Select, func, select, true, tuple_, union
 
 from gatehouse.billing.models import Line, Payment, PaymentKind, Receipt
 from gatehouse.core.clock import get_start_of_day
 from gatehouse.core.codes import REFERENCE_LENGTH, SECRET_CODE_LENGTH, normalize_code
 from gatehouse.core.context import Context
+from gatehouse.core.pagination import decode_cursor
+from gatehouse.core.schemas import Instant
 from gatehouse.core.search import match_all_words
 from gatehouse.customers.models import Customer
 from gatehouse.customers.service import match_customer
@@ -19,25 +24,42 @@ from gatehouse.sales.models import Sale, SaleStatus
 from gatehouse.sales.schemas import SaleQuery
 from gatehouse.tickets.models import Ticket
 
+CURSOR_ADAPTER = TypeAdapter(tuple[Instant, UUID])
 RECEIPT_NUMBER_PATTERN = re.compile(r"#?([0-9]{1,9})")
 AMOUNT_PATTERN = re.compile(r"[0-9]{1,8}[.,][0-9]{1,2}")
 # Labels have no index, so without a date they are searched in recent sales only.
 LABEL_SEARCH_PERIOD = timedelta(days=31)
 
 
-def match_code(code: str) -> ColumnElement[bool]:
-    """Match the sale of a ticket or of a gift card."""
+def select_sale_ids(bill_ids: Select[Any]) -> list[Select[Any]]:
+    """Select the sales that own the bills, themselves or through a reservation."""
+    return [
+        select(Sale.id).where(Sale.bill_id.in_(bill_ids)).correlate(None),
+        select(Reservation.sale_id).where(Reservation.bill_id.in_(bill_ids)),
+    ]
+
+
+def select_by_code(code: str) -> list[Select[Any]]:
+    """Select the sale of a ticket or of a gift card."""
     line_ids = select(Ticket.line_id).where(Ticket.code == code)
-    bill_ids = select(Line.bill_id).where(
-        Line.id.in_(line_ids.union(select(GiftCard.line_id).where(GiftCard.code == code)))
-    )
-    sale_ids = select(Sale.id).where(Sale.bill_id.in_(bill_ids)).correlate(None)
-    return Sale.id.in_(
-        sale_ids.union(select(Reservation.sale_id).where(Reservation.bill_id.in_(bill_ids)))
-    )
+    all_line_ids = line_ids.union(select(GiftCard.line_id).where(GiftCard.code == code))
+    return select_sale_ids(select(Line.bill_id).where(Line.id.in_(all_line_ids)))
 
 
-def match_search(context: Context, query: SaleQuery) -> ColumnElement[bool]:
+def select_by_label(search: str, filters: list[ColumnElement[bool]]) -> Select[Any]:
+    """Normalizing a label costs more than reading it, so each distinct one is compared once."""
+    sales = select(Sale.id, func.unnest(Sale.bill_ids).label("bill_id")).where(*filters).cte()
+    sales = sales.prefix_with("MATERIALIZED")
+    lines = select(sales.c.id, Line.label).join(Line, Line.bill_id == sales.c.bill_id).cte()
+    labels = select(lines.c.label).distinct().cte().prefix_with("MATERIALIZED")
+    is_match = match_all_words(func.normalize_search_text(labels.c.label), search)
+    return select(lines.c.id).where(lines.c.label.in_(select(labels).where(is_match)))
+
+
+def match_search(
+    context: Context, query: SaleQuery, filters: list[ColumnElement[bool]]
+) -> ColumnElement[bool]:
+    """`filters` are the query's other conditions on `Sale`."""
     search = query.search
     if number_match := RECEIPT_NUMBER_PATTERN.fullmatch(search):
         return Sale.receipt_id.in_(
@@ -48,27 +70,30 @@ def match_search(context: Context, query: SaleQuery) -> ColumnElement[bool]:
     if AMOUNT_PATTERN.fullmatch(search):
         return Sale.total_cents == int(Decimal(search.replace(",", ".")) * 100)
 
-    matches_label: ColumnElement[bool] = exists().where(
-        Line.bill_id == any_(Sale.bill_ids),
-        match_all_words(func.normalize_search_text(Line.label), search),
-    )
-    if query.date is None:
-        matches_label = (Sale.created_at > context.now - LABEL_SEARCH_PERIOD) & matches_label
+    is_recent = true() if query.date else Sale.created_at > context.now - LABEL_SEARCH_PERIOD
     customer_ids = context.select_records(Customer).with_only_columns(Customer.id)
-    conditions = [matches_label, Sale.customer_id.in_(customer_ids.where(match_customer(search)))]
+    by_customer = (
+        select(Sale.id)
+        .where(*filters, Sale.customer_id.in_(customer_ids.where(match_customer(search))))
+        .order_by(Sale.created_at.desc(), Sale.id.desc())
+        .limit(query.limit + 1)
+        .correlate(None)
+    )
+    # A union lets each branch use its own index, which an OR would not.
+    branches = [select_by_label(search, [*filters, is_recent]), by_customer]
     code = normalize_code(search)
     if len(code) == SECRET_CODE_LENGTH:
-        conditions.append(match_code(code))
+        branches += select_by_code(code)
     if len(code) == REFERENCE_LENGTH:
         sale_ids = context.select_records(Reservation).with_only_columns(Reservation.sale_id)
-        conditions.append(Sale.id.in_(sale_ids.where(Reservation.ref == code)))
-    return or_(*conditions)
+        branches.append(sale_ids.where(Reservation.ref == code))
+    return Sale.id.in_(union(*branches))
 
 
-def match_status(context: Context, status: SaleStatus | None) -> ColumnElement[bool]:
+def match_status(context: Context, query: SaleQuery) -> ColumnElement[bool]:
     is_open = Sale.status == SaleStatus.OPEN
     is_current = is_open & (Sale.expires_at.is_(None) | (Sale.expires_at > context.now))
-    match status:
+    match status := query.status:
         case None:
             # A basket that was dropped before any money moved is not part of the history.
             return Sale.receipt_id.is_not(None) | is_current
@@ -77,17 +102,16 @@ def match_status(context: Context, status: SaleStatus | None) -> ColumnElement[b
         case SaleStatus.EXPIRED:
             return (Sale.status == status) | (is_open & (Sale.expires_at <= context.now))
         case SaleStatus.REFUNDED:
-            return exists().where(
-                Payment.bill_ids.overlap(Sale.bill_ids), Payment.kind == PaymentKind.REFUND
+            bill_ids = select(func.unnest(Payment.bill_ids)).where(
+                Payment.location_id == query.location_id, Payment.kind == PaymentKind.REFUND
             )
+            return Sale.id.in_(union(*select_sale_ids(bill_ids)))
         case _:
             return Sale.status == status
 
 
 def build_filters(context: Context, query: SaleQuery, timezone: str) -> list[ColumnElement[bool]]:
-    filters = [Sale.location_id == query.location_id, match_status(context, query.status)]
-    if query.search:
-        filters.append(match_search(context, query))
+    filters = [Sale.location_id == query.location_id, match_status(context, query)]
     if query.till_id:
         filters.append(Sale.till_id == query.till_id)
     if query.customer_id:
@@ -95,4 +119,7 @@ def build_filters(context: Context, query: SaleQuery, timezone: str) -> list[Col
     if query.date:
         filters.append(Sale.created_at >= get_start_of_day(query.date, timezone))
         filters.append(Sale.created_at < get_start_of_day(query.date + timedelta(days=1), timezone))
-    return filters
+    if query.cursor:
+        sort_key = decode_cursor(query.cursor, CURSOR_ADAPTER)
+        filters.append(tuple_(Sale.created_at, Sale.id) < sort_key)
+    return [*filters, match_search(context, query, filters)] if query.search else filters

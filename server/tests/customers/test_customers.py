@@ -100,3 +100,14 @@ async def test_pages_are_ordered_regardless_of_case_and_accents(venue):
 
     names = [customer["name"] for customer in first_page["items"] + second_page["items"]]
     assert names == ["Camille Roux", "de Vries", "École", "Zoé"]
+
+
+async def test_search_finds_names_beyond_those_read_in_order(venue, monkeypatch):
+    monkeypatch.setattr("gatehouse.customers.service.ORDERED_SCAN_SIZE", 2)
+    for name in ("Zoé Petit", "Alice Petit", "Théo Petit"):
+        await create_customer(venue.owner, name=name)
+
+    page = await get_json(venue.owner, "/customers", search="petit", limit=2)
+
+    assert [customer["name"] for customer in page["items"]] == ["Alice Petit", "Théo Petit"]
+    assert page["nextCursor"]

@@ -59,6 +59,16 @@ async def test_cursor_continues_with_earlier_sales(shop):
     assert await list_receipt_numbers(shop, cursor=page["nextCursor"]) == [1]
 
 
+async def test_search_by_customer_continues_after_its_first_page(shop):
+    for _ in range(4):
+        lines = [build_product_line(shop.mug)]
+        await create_sale(shop, lines, build_tender("cash", 1200), customerId=shop.customer["id"])
+    search = {"search": "roux", "limit": 2}
+    page = await get_json(shop.owner, "/sales", locationId=shop.location["id"], **search)
+
+    assert await list_receipt_numbers(shop, **search, cursor=page["nextCursor"]) == [2, 1]
+
+
 async def test_refunded_filter_includes_partial_refunds(shop, sales):
     await refund_line(shop, sales[0], 1)
 
