@@ -4,6 +4,7 @@ import asyncio
 import json
 from argparse import ArgumentParser, Namespace
 
+from celery.signals import setup_logging
 from pydantic import ValidationError
 from sqlalchemy import select
 
@@ -11,6 +12,7 @@ from gatehouse.application import create_openapi_document
 from gatehouse.core.context import Transaction
 from gatehouse.core.database import create_engine
 from gatehouse.core.integrity import IntegrityViolationError, run_integrity_checks, start_snapshot
+from gatehouse.core.logs import configure_logging
 from gatehouse.core.schemas import Language
 from gatehouse.core.settings import Settings
 from gatehouse.organizations.models import Organization
@@ -30,6 +32,8 @@ async def run_operation(operation: Operation) -> None:
 
 def run_worker_command(_arguments: Namespace) -> None:
     settings = Settings()
+    # With a receiver for this signal, Celery leaves logging alone.
+    setup_logging.connect(lambda **_: configure_logging(settings.log_level), weak=False)
     run_worker(create_worker(settings, create_services(settings)))
 
 

@@ -8,13 +8,16 @@ from typing import Any
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from gatehouse.core.body_limit import BodyLimitMiddleware
 from gatehouse.core.changes import ChangePublisher
 from gatehouse.core.database import create_engine
 from gatehouse.core.problems import add_exception_handlers
+from gatehouse.core.request_log import REQUEST_ID_HEADER, RequestLogMiddleware
 from gatehouse.core.services import Services
 from gatehouse.core.settings import Settings
 from gatehouse.live.hub import LiveHub
 from gatehouse.live.schemas import LiveMessage
+from gatehouse.online_booking.throttle import PublicThrottleMiddleware
 from gatehouse.registry import ROUTERS
 
 DESCRIPTION = """\
@@ -51,9 +54,18 @@ def create_bare_app() -> FastAPI:
         # FastAPI's documentation pages load scripts from a CDN.
         docs=None,
     )
-    # Any origin is safe: requests authenticate with a bearer token, never with a cookie.
+    # The last one added runs first.
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(PublicThrottleMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     app.add_middleware(
-        CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"], max_age=7200
+        CORSMiddleware,
+        # Any origin is safe: requests authenticate with a bearer token, never with a cookie.
+        allow_origins=["*"],
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=[REQUEST_ID_HEADER, "Retry-After"],
+        max_age=7200,
     )
     add_exception_handlers(app)
     for router in ROUTERS:

@@ -1,6 +1,7 @@
 """Assembles the Celery worker and its beat schedule."""
 
 import asyncio
+import logging
 from collections.abc import Awaitable, Callable
 from functools import partial
 from threading import Thread
@@ -12,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from gatehouse.core.changes import notify_changes
 from gatehouse.core.context import Transaction, create_transaction
 from gatehouse.core.database import create_engine
+from gatehouse.core.logs import log_fields
 from gatehouse.core.services import Services
 from gatehouse.core.settings import Settings
 from gatehouse.jobs.queue import RUN_JOB_TASK, create_celery
@@ -21,6 +23,8 @@ from gatehouse.registry import JOB_HANDLERS, PERIODIC_TASKS
 THREAD_COUNT = 4
 
 Operation = Callable[[Transaction], Awaitable[None]]
+
+logger = logging.getLogger(__name__)
 
 
 async def run_in_transaction(
@@ -43,19 +47,23 @@ def create_worker(settings: Settings, services: Services) -> Celery:
     loop = asyncio.new_event_loop()
     Thread(target=loop.run_forever, daemon=True).start()
 
-    def run_operation(operation: Operation) -> None:
+    def run_operation(operation: Operation, **fields: str) -> None:
+        log_fields.set(fields)
         coroutine = run_in_transaction(engine, settings, services, operation)
-        asyncio.run_coroutine_threadsafe(coroutine, loop).result()
+        try:
+            asyncio.run_coroutine_threadsafe(coroutine, loop).result()
+        except Exception:
+            logger.exception("task failed; beat will start it again")
 
     @celery.task(name=RUN_JOB_TASK)
     def run_job_task(job_id: str) -> None:
-        run_operation(partial(run_job, handlers=JOB_HANDLERS, job_id=UUID(job_id)))
+        run_operation(partial(run_job, handlers=JOB_HANDLERS, job_id=UUID(job_id)), job_id=job_id)
 
     operations_by_name = {operation.__name__: operation for operation in PERIODIC_TASKS}
 
     @celery.task(name="run_periodic_task")
     def run_periodic_task(name: str) -> None:
-        run_operation(operations_by_name[name])
+        run_operation(operations_by_name[name], task=name)
 
     for name, operation in operations_by_name.items():
         interval_seconds = PERIODIC_TASKS[operation].total_seconds()
@@ -63,7 +71,7 @@ def create_worker(settings: Settings, services: Services) -> Celery:
     return celery
 
 
-def run_worker(celery: Celery, log_level: str = "INFO") -> None:
+def run_worker(celery: Celery) -> None:
     """Run the worker and beat until SIGINT or SIGTERM. Several can run at once."""
     celery.worker_main(
         [
@@ -74,6 +82,5 @@ def run_worker(celery: Celery, log_level: str = "INFO") -> None:
             "--scheduler=celery.beat:Scheduler",
             "--pool=threads",
             f"--concurrency={THREAD_COUNT}",
-            f"--loglevel={log_level}",
         ]
     )

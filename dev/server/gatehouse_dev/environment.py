@@ -18,6 +18,7 @@ def create_environment(database_url: str, public_url: str) -> dict[str, str]:
     return {
         "DATABASE_URL": database_url,
         "DATABASE_POOL_SIZE": "4",
+        "LOG_LEVEL": "WARNING",
         "SECRET_KEY": "development-only-secret-key-do-not-deploy",
         "PUBLIC_URL": public_url,
         "SMTP_URL": "smtp://localhost:1025",

@@ -6,4 +6,4 @@ from gatehouse_dev.environment import create_services
 
 if __name__ == "__main__":
     settings = Settings()
-    run_worker(create_worker(settings, create_services(settings)), log_level="WARNING")
+    run_worker(create_worker(settings, create_services(settings)))

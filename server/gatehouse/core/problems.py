@@ -13,6 +13,7 @@ from pydantic_core import CoreSchema
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from gatehouse.core.errors import ApiError, InvalidFieldError
 
@@ -29,6 +30,12 @@ class DatabaseUnavailableError(ApiError):
     code = "database_unavailable"
     template = "the database did not complete the transaction; the request can be retried"
     status = 503
+
+
+class InternalError(ApiError):
+    code = "internal_error"
+    template = "unexpected error; the X-Request-Id header identifies it in the server's log"
+    status = 500
 
 
 class FieldProblem(BaseModel):
@@ -72,7 +79,10 @@ def create_problem_response(
         values=error.values,
         errors=errors or [],
     )
-    return Response(problem.model_dump_json(), status, media_type="application/problem+json")
+    response = Response(problem.model_dump_json(), status, media_type="application/problem+json")
+    if retry_after_seconds := error.values.get("retryAfterSeconds"):
+        response.headers["Retry-After"] = str(retry_after_seconds)
+    return response
 
 
 def add_exception_handlers(app: FastAPI) -> None:
@@ -97,6 +107,10 @@ def add_exception_handlers(app: FastAPI) -> None:
         )
         response.headers.update(error.headers or {})
         return response
+
+    @app.exception_handler(ClientDisconnect)
+    async def handle_client_disconnect(_request: Request, _error: Exception) -> Response:
+        return create_problem_response(InvalidRequestError(message="the body is incomplete"))
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)

@@ -27,6 +27,8 @@ class TransactionalRoute(APIRoute):
                 await transaction.db_session.commit()
                 state.change_publisher.add_changes(transaction.changes)
                 transaction.services.job_queue.enqueue_jobs(transaction.job_ids)
+                if transaction.job_ids:
+                    request.state.log_fields = {"job_ids": transaction.job_ids}
 
             async with transaction.db_session:
                 try:

@@ -1,6 +1,6 @@
 """Configuration, read from environment variables."""
 
-from typing import Annotated
+from typing import Annotated, Literal
 from urllib.parse import urlsplit
 
 from pydantic import Field, HttpUrl, NameEmail, SecretStr, field_validator
@@ -29,6 +29,7 @@ class Settings(DatabaseSettings):
     mail_from: NameEmail
     broker_url: str | None = None
     database_pool_size: Annotated[int, Field(ge=1)] = 10
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
 
     @field_validator("smtp_url")
     @classmethod

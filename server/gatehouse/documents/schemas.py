@@ -115,6 +115,7 @@ class CreditNoteCreate(DocumentEdit):
         list[CreditedLine] | None,
         Field(
             min_length=1,
+            max_length=MAX_RESERVATION_COUNT * MAX_LINE_COUNT,
             description="Lowers what these lines owe. Without it the whole invoice is cancelled,"
             " and its reservations and sale are left as they are.",
         ),

@@ -1,12 +1,6 @@
 from gatehouse.core.errors import ApiError
 
 
-class FileTooLargeError(ApiError):
-    code = "file_too_large"
-    template = "file exceeds max_megabytes={max_megabytes}"
-    status = 413
-
-
 class ImageTooLargeError(ApiError):
     code = "image_too_large"
     template = "image exceeds max_megapixels={max_megapixels}"

@@ -7,16 +7,14 @@ from fastapi import Response
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import delete, select
 
+from gatehouse.core.body_limit import MAX_FILE_BYTES, MAX_FILE_MEGABYTES, FileTooLargeError
 from gatehouse.core.context import Context, Transaction
 from gatehouse.core.errors import NotFoundError
 from gatehouse.core.settings import Settings
 from gatehouse.core.signed_ids import build_public_url
 from gatehouse.files.content import normalize_image, validate_attachment
-from gatehouse.files.errors import FileTooLargeError
 from gatehouse.files.models import FileKind, StoredFile
 
-MAX_MEGABYTES = 10
-MAX_SIZE_BYTES = MAX_MEGABYTES * 1024 * 1024
 MAX_NAME_LENGTH = 200
 UNATTACHED_RETENTION = timedelta(days=1)
 CONTENT_VALIDATORS = {FileKind.IMAGE: normalize_image, FileKind.ATTACHMENT: validate_attachment}
@@ -28,8 +26,8 @@ def sanitize_file_name(name: str) -> str:
 
 
 async def store_file(context: Context, name: str, content: bytes, kind: FileKind) -> StoredFile:
-    if len(content) > MAX_SIZE_BYTES:
-        raise FileTooLargeError(max_megabytes=MAX_MEGABYTES)
+    if len(content) > MAX_FILE_BYTES:
+        raise FileTooLargeError(max_megabytes=MAX_FILE_MEGABYTES)
     data, media_type = await run_in_threadpool(CONTENT_VALIDATORS[kind], content)
     stored_file = context.add_record(
         StoredFile(

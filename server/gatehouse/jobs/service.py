@@ -55,6 +55,7 @@ async def run_job(
         record_failure(job, error, transaction.now)
     else:
         await transaction.db_session.delete(job)
+        logger.info("job completed", extra={"fields": {"kind": job.kind}})
 
 
 def record_failure(job: Job, error: Exception, now: datetime) -> None:
@@ -63,13 +64,9 @@ def record_failure(job: Job, error: Exception, now: datetime) -> None:
     delay = min(FIRST_RETRY_DELAY * 2 ** min(job.attempt_count, 10), MAX_RETRY_DELAY)
     job.attempt_count += 1
     job.run_at = now + delay if job.attempt_count < MAX_ATTEMPT_COUNT else None
-    logger.warning(
-        "job_id=%s of kind=%s failed with error=%s at attempt_count=%d",
-        job.id,
-        job.kind,
-        job.last_error,
-        job.attempt_count,
-    )
+    fields = {"kind": job.kind, "attempt_count": job.attempt_count, "retry_at": job.run_at}
+    level = logging.WARNING if job.run_at else logging.ERROR
+    logger.log(level, "job failed", exc_info=error, extra={"fields": fields})
 
 
 async def list_due_job_ids(transaction: Transaction) -> Sequence[UUID]:

@@ -22,16 +22,20 @@ CLIENT_RETENTION = timedelta(days=1)
 IPV6_PREFIX_LENGTH = 64
 
 
-def identify_client(location_id: UUID, client_address: str) -> str:
-    """Return the subject of the limits, which apply to each location separately."""
+def identify_subscriber(client_address: str) -> str:
     try:
         address = ip_address(client_address)
     except ValueError:
-        return f"{location_id}/{client_address}"
+        return client_address
     if isinstance(address, IPv6Address):
         network = ip_network((int(address), IPV6_PREFIX_LENGTH), strict=False)
-        return f"{location_id}/{address.ipv4_mapped or network}"
-    return f"{location_id}/{address}"
+        return str(address.ipv4_mapped or network)
+    return str(address)
+
+
+def identify_client(location_id: UUID, client_address: str) -> str:
+    """Return the subject of the limits, which apply to each location separately."""
+    return f"{location_id}/{identify_subscriber(client_address)}"
 
 
 def hash_client(context: Context, client: str) -> str:

@@ -25,22 +25,32 @@ def run_python(environment, *arguments, **options):
         process.wait()
 
 
+def create_listener():
+    listener = socket.create_server(("127.0.0.1", 0), backlog=1024)
+    # uvicorn takes an inherited socket for a Unix one, and would leave Nagle's delay on.
+    listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+    return listener
+
+
+def get_listener_url(listener):
+    return f"http://127.0.0.1:{listener.getsockname()[1]}"
+
+
+def run_api_process(environment, listener, **options):
+    """Requests sent during startup wait in the backlog of `listener`."""
+    descriptor = listener.fileno()
+    arguments = ["-m", "uvicorn", "gatehouse.main:app", f"--fd={descriptor}"]
+    return run_python(environment, *arguments, pass_fds=[descriptor], **options)
+
+
 @contextmanager
-def run_api_processes(environment, count):
-    """Yield the processes' URLs. Requests sent during startup wait in the listen backlog."""
+def run_api_processes(environment, count, **options):
+    """Yield the processes' URLs."""
     with ExitStack() as stack:
-        urls = []
-        for _ in range(count):
-            listener = stack.enter_context(socket.create_server(("127.0.0.1", 0), backlog=1024))
-            # uvicorn takes an inherited socket for a Unix one, and would leave Nagle's delay on.
-            listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
-            arguments = ["-m", "uvicorn", "gatehouse.main:app", "--log-level=warning"]
-            descriptor = listener.fileno()
-            stack.enter_context(
-                run_python(environment, *arguments, f"--fd={descriptor}", pass_fds=[descriptor])
-            )
-            urls.append(f"http://127.0.0.1:{listener.getsockname()[1]}")
-        yield urls
+        listeners = [stack.enter_context(create_listener()) for _ in range(count)]
+        for listener in listeners:
+            stack.enter_context(run_api_process(environment, listener, **options))
+        yield [get_listener_url(listener) for listener in listeners]
 
 
 async def post_concurrently(api_urls, client, path, bodies, headers=None):

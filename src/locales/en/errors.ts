@@ -23,6 +23,7 @@ export const errors = {
   document_empty: 'Add at least one line before sending.',
   document_status_conflict: 'This document’s status no longer allows that.',
   idempotency_key_reused: 'This was already sent with other details. Check it before trying again.',
+  internal_error: 'Something went wrong on the server. Try again in a moment.',
   invalid_request: 'The server did not understand. The app may need an update.',
   last_owner: 'The team needs at least one owner. Make someone else an owner first.',
   last_location: 'Your only location cannot be archived.',

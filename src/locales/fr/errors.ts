@@ -30,6 +30,7 @@ export const errors = {
   document_status_conflict: 'Le statut de ce document ne le permet plus.',
   idempotency_key_reused:
     'Cette demande a déjà été envoyée avec d’autres valeurs. Vérifiez avant de réessayer.',
+  internal_error: 'Le serveur a rencontré un problème. Réessayez dans un instant.',
   invalid_request:
     'Le serveur n’a pas compris la demande. L’application doit peut-être être mise à jour.',
   last_owner: 'L’équipe doit garder un propriétaire. Donnez d’abord ce rôle à quelqu’un d’autre.',
