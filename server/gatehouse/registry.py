@@ -52,6 +52,7 @@ from gatehouse.online_booking.public_router import router as public_router
 from gatehouse.online_booking.router import router as online_booking_router
 from gatehouse.opening_hours.generation import extend_generated_slots
 from gatehouse.opening_hours.router import router as opening_hours_router
+from gatehouse.pricing.router import router as pricing_router
 from gatehouse.receipts import mail as receipt_mail
 from gatehouse.receipts.router import router as receipts_router
 from gatehouse.reports.integrity import check_report_totals
@@ -87,6 +88,7 @@ ROUTERS = [
     customer_history_router,
     catalog_router,
     opening_hours_router,
+    pricing_router,
     inventory_router,
     daily_plan_router,
     tills_router,

@@ -117,6 +117,21 @@ class Ledger:
         line.discount_reason = None
         self._change_line_total(line, line.qty * unit_cents - line.total_cents)
 
+    def reprice_line(self, line: Line, unit_cents: int) -> None:
+        """Keep the amount that discounts and refunds took off; units made free stay free.
+
+        Call `rebalance_allocations` after the last change to the lines.
+        """
+        previous_reduction_cents = line.qty * line.unit_cents - line.total_cents
+        reduction_cents = line.repriced_qty * unit_cents
+        if not 0 < line.repriced_qty * line.unit_cents == previous_reduction_cents:
+            reduction_cents = min(reduction_cents, previous_reduction_cents)
+        if line.discount_cents:
+            delta_cents = reduction_cents - previous_reduction_cents
+            line.discount_cents = max(line.discount_cents + delta_cents, 0)
+        line.unit_cents = unit_cents
+        self._change_line_total(line, line.qty * unit_cents - reduction_cents - line.total_cents)
+
     def set_line_quantity(self, line: Line, qty: int) -> None:
         """Add units at the full price, or remove units with their share of any discount.
 

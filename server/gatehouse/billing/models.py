@@ -7,7 +7,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ColumnElement, Index, Numeric, Uuid, literal, select
+from sqlalchemy import CheckConstraint, ColumnElement, Index, Numeric, Uuid, false, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
@@ -111,6 +111,10 @@ class Line(LocationRecord):
     # Without the refunded units.
     qty: Mapped[int]
     unit_cents: Mapped[int]
+    # (min_party_size, unit_cents) pairs as they were at the sale. None for a single price.
+    price_tiers: Mapped[list[list[int]] | None] = mapped_column(JSONB(none_as_null=True))
+    # Agreed on a document, and so unaffected by a move or a change of party size.
+    has_negotiated_price: Mapped[bool] = mapped_column(default=False, server_default=false())
     vat_rate: Mapped[Decimal] = mapped_column(Numeric(6, 3))
     # What is owed, VAT included, after discounts and refunds.
     total_cents: Mapped[int]

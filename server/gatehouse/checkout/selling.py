@@ -21,7 +21,7 @@ from gatehouse.journal.service import append_journal_entry
 from gatehouse.organizations.service import get_location
 from gatehouse.reservations.booking import reserve_capacity
 from gatehouse.sales.building import build_sale
-from gatehouse.sales.errors import TotalChangedError
+from gatehouse.pricing.errors import check_expected_total
 from gatehouse.sales.models import SaleStatus
 from gatehouse.sales.new_sale import describe_new_sale, prepare_new_sale
 from gatehouse.sales.pricing import price_basket
@@ -61,10 +61,7 @@ async def create_sale(context: Context, request: SaleCreate) -> SaleDetail:
         )
         new_sale = await prepare_new_sale(aggregate, priced_lines, customer)
     sale = aggregate.sale
-    if request.expected_total_cents not in (None, sale.total_cents):
-        raise TotalChangedError(
-            expected_total_cents=request.expected_total_cents, total_cents=sale.total_cents
-        )
+    check_expected_total(request.expected_total_cents, sale.total_cents)
     if sale.discount_cents:
         record_audit_entry(
             context,

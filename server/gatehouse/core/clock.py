@@ -8,8 +8,12 @@ def get_current_time() -> datetime:
     return datetime.now(UTC)
 
 
+def to_local_time(instant: datetime, timezone: str) -> datetime:
+    return instant.astimezone(ZoneInfo(timezone))
+
+
 def to_business_date(instant: datetime, timezone: str) -> date:
-    return instant.astimezone(ZoneInfo(timezone)).date()
+    return to_local_time(instant, timezone).date()
 
 
 def get_start_of_day(business_date: date, timezone: str) -> datetime:

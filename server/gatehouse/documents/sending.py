@@ -43,6 +43,7 @@ def apply_negotiated_prices(aggregate: DocumentAggregate) -> None:
                 unit_cents = prices[str(line.id)]
                 total_cents = compute_negotiated_total(line, unit_cents)
                 aggregate.ledger.set_line_price(line, unit_cents)
+                line.has_negotiated_price, line.price_tiers = True, None
                 if line.total_cents != total_cents:
                     aggregate.ledger.set_line_total(line, total_cents)
             reservation.version += 1

@@ -7,7 +7,10 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, case, select
 
 from gatehouse.catalog.models import Activity, Admission, TicketType
-from gatehouse.core.clock import to_business_date
+from gatehouse.core.clock import to_business_date, to_local_time
+from gatehouse.online_booking.public_schemas import MAX_PARTICIPANT_COUNT
+from gatehouse.pricing.rules import Tariff, compute_ticket_price, find_lowest_price, list_upcoming_prices
+from gatehouse.pricing.tariffs import list_tariffs_by_activity
 from gatehouse.core.context import Context
 from gatehouse.daily_plan.service import select_available_count
 from gatehouse.files.service import build_image_url
@@ -45,15 +48,11 @@ def select_status(now: datetime, settings: WidgetSettings) -> ColumnElement[str]
 
 
 async def list_public_activities(
-    context: Context, settings: WidgetSettings
+    context: Context, settings: WidgetSettings, today: date
 ) -> list[PublicActivity]:
-    ticket_types_by_activity: defaultdict[UUID, list[TicketType]] = defaultdict(list)
-    for ticket_type in await context.db_session.scalars(
-        context.select_records(TicketType)
-        .where(TicketType.location_id == settings.location_id, IS_ONLINE_TICKET_TYPE)
-        .order_by(TicketType.id)
-    ):
-        ticket_types_by_activity[ticket_type.activity_id].append(ticket_type)
+    tariffs_by_activity = await list_tariffs_by_activity(
+        context, TicketType.location_id == settings.location_id, IS_ONLINE_TICKET_TYPE
+    )
     next_available_date = (
         select(Slot.business_date)
         .where(Slot.activity_id == Activity.id, Slot.starts_at > context.now - timedelta(days=1))
@@ -65,7 +64,7 @@ async def list_public_activities(
     rows = await context.db_session.execute(
         context.select_records(Activity)
         .add_columns(next_available_date)
-        .where(Activity.id.in_(ticket_types_by_activity), IS_ONLINE_ACTIVITY)
+        .where(Activity.id.in_(tariffs_by_activity), IS_ONLINE_ACTIVITY)
         .order_by(Activity.id)
     )
     return [
@@ -73,7 +72,15 @@ async def list_public_activities(
             activity,
             photo_url=build_image_url(context.settings, activity.photo_file_id),
             next_available_date=business_date,
-            ticket_types=ticket_types_by_activity[activity.id],
+            ticket_types=[tariff.ticket_type for tariff in tariffs_by_activity[activity.id]],
+            from_price_cents=find_lowest_price(
+                [
+                    price
+                    for tariff in tariffs_by_activity[activity.id]
+                    for price in list_upcoming_prices(tariff, today)
+                ],
+                min(activity.capacity, MAX_PARTICIPANT_COUNT),
+            ),
         )
         for activity, business_date in rows
     ]
@@ -84,19 +91,20 @@ async def describe_location(context: Context, location_id: UUID) -> PublicLocati
     location = await get_location(context, location_id)
     settings = await get_widget_settings(context, location_id)
     has_provider = await has_enabled_provider(context)
+    today = to_business_date(context.now, location.timezone)
     return PublicLocation(
         id=location.id,
         name=location.name,
         address=location.address,
         timezone=location.timezone,
-        today=to_business_date(context.now, location.timezone),
+        today=today,
         is_enabled=settings.enabled,
         theme=build_theme(settings.primary_color, settings.accent_color),
         terms_url=settings.terms_url,
         has_payment_provider=has_provider,
         pays_online=has_provider and settings.payment_mode is PaymentMode.ONLINE,
         gift_card_limits=GiftCardLimits() if has_provider and settings.sells_gift_cards else None,
-        activities=await list_public_activities(context, settings) if settings.enabled else [],
+        activities=await list_public_activities(context, settings, today) if settings.enabled else [],
     )
 
 
@@ -143,6 +151,14 @@ async def list_days(
     ]
 
 
+def find_slot_price(tariffs: list[Tariff], slot: Slot, timezone: str) -> int | None:
+    if not any(tariff.rules for tariff in tariffs):
+        return None
+    local_start = to_local_time(slot.starts_at, timezone)
+    prices = [compute_ticket_price(tariff, local_start) for tariff in tariffs]
+    return find_lowest_price(prices, min(slot.capacity, MAX_PARTICIPANT_COUNT))
+
+
 async def list_slots(
     context: Context, location_id: UUID, activity_id: UUID, business_date: date
 ) -> list[PublicSlot]:
@@ -155,9 +171,14 @@ async def list_slots(
         .where(Slot.business_date == business_date)
         .order_by(Slot.starts_at)
     )
+    timezone = (await get_location(context, location_id)).timezone
+    tariffs_by_activity = await list_tariffs_by_activity(
+        context, TicketType.activity_id == activity_id, IS_ONLINE_TICKET_TYPE
+    )
     return [
         PublicSlot.from_record(
             slot,
+            from_price_cents=find_slot_price(tariffs_by_activity[activity_id], slot, timezone),
             status=status,
             available_count=available_count if status == Availability.AVAILABLE else 0,
         )

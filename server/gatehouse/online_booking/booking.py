@@ -37,6 +37,7 @@ from gatehouse.online_booking.public_schemas import (
 )
 from gatehouse.online_booking.settings import get_enabled_settings
 from gatehouse.organizations.service import get_location
+from gatehouse.pricing.errors import check_expected_total
 from gatehouse.reservations.aggregate import list_reservation_tickets
 from gatehouse.reservations.attachments import get_reservation_localizer
 from gatehouse.reservations.booking import build_reservation, reserve_capacity
@@ -156,6 +157,7 @@ async def create_booking(
         source=ReservationSource.WIDGET,
         status=ReservationStatus.PENDING,
     )
+    check_expected_total(request.expected_total_cents, aggregate.bill.total_cents)
     reservation = aggregate.reservation
     reservation.language = request.buyer.language
     limits.record_booking_client(context, client_hash, reservation)

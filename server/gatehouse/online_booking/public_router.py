@@ -34,6 +34,9 @@ from gatehouse.online_booking.public_schemas import (
     PublicSlot,
 )
 from gatehouse.online_booking.qr_code import render_qr_code_svg
+from gatehouse.online_booking.prices import quote_public_booking
+from gatehouse.pricing.schemas import PriceQuote
+from gatehouse.reservations.schemas import PriceQuoteRequest
 from gatehouse.reservations import attachments
 from gatehouse.reservations.errors import ReservationStatusError
 from gatehouse.reservations.mail import STATUSES_WITHOUT_TICKETS
@@ -81,6 +84,12 @@ async def list_public_slots(
 ) -> Page[PublicSlot]:
     slots = await availability.list_slots(access.context, access.record.id, activity_id, date)
     return Page(items=slots)
+
+
+@router.post("/public/locations/{location_id}/price-quotes")
+async def create_public_price_quote(access: LocationAccess, body: PriceQuoteRequest) -> PriceQuote:
+    """Prices a booking, and writes nothing."""
+    return await quote_public_booking(access.context, access.record.id, body)
 
 
 @purchase_router.post("/public/locations/{location_id}/bookings", status_code=201)

@@ -17,6 +17,7 @@ from gatehouse.core.schemas import (
     ResponseModel,
     SingleLineText,
 )
+from gatehouse.pricing.schemas import ExpectedTotal
 from gatehouse.reservations.schemas import LineQuantity, Participants
 from gatehouse.tickets.models import TicketStatus
 
@@ -60,7 +61,7 @@ class Theme(ResponseModel):
 class PublicTicketType(ResponseModel):
     id: UUID
     label: str
-    price_cents: int
+    price_cents: Annotated[int, Field(description="The standard price, before any price rule.")]
 
 
 class PublicActivity(ResponseModel):
@@ -71,6 +72,7 @@ class PublicActivity(ResponseModel):
     duration_min: int
     admission: Admission
     next_available_date: date | None
+    from_price_cents: Annotated[int, Field(description="The lowest price that is not free, or 0.")]
     ticket_types: list[PublicTicketType]
 
 
@@ -107,6 +109,9 @@ class PublicSlot(ResponseModel):
     business_date: date
     status: Availability
     available_count: int
+    from_price_cents: Annotated[
+        int | None, Field(description="Null when the activity has no price rules.")
+    ]
 
 
 class PublicBuyer(RequestModel):
@@ -129,6 +134,7 @@ class BookingCreate(RequestModel):
     slot_id: UUID
     lines: Annotated[Participants, AfterValidator(validate_party_size)]
     buyer: PublicBuyer
+    expected_total_cents: ExpectedTotal = None
 
 
 class GiftCardRedemption(RequestModel):

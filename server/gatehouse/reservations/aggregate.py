@@ -14,6 +14,7 @@ from gatehouse.core.context import Context
 from gatehouse.core.errors import InvalidFieldError
 from gatehouse.reservations.errors import ReservationStatusError
 from gatehouse.reservations.models import Reservation, ReservationStatus
+from gatehouse.reservations.ticket_lines import update_ticket_lines
 from gatehouse.scheduling.models import Slot
 from gatehouse.tickets.models import Ticket
 from gatehouse.tickets.service import reconcile_tickets
@@ -46,20 +47,18 @@ class ReservationAggregate:
     def record_event(self, action: AuditAction, **details: object) -> None:
         record_reservation_event(self.context, self.reservation, action, **details)
 
-    async def set_quantities(self, quantities: Mapping[UUID, int]) -> None:
+    async def set_quantities(
+        self, quantities: Mapping[UUID, int], previous_slot: Slot | None = None
+    ) -> None:
         """Update lines, allocations and tickets. The caller changes the slot's booked count.
 
-        An existing line keeps its price; a new line takes the ticket type's current price.
+        `previous_slot` is given for a move that takes the new slot's price.
         """
-        ticket_types = await self._get_ticket_types(quantities)
-        lines_by_type = {line.ticket_type_id: line for line in self.lines}
-        for line in self.lines:
-            qty = quantities.get(line.ticket_type_id, 0) if line.ticket_type_id else line.qty
-            if qty != line.qty:
-                self.ledger.set_line_quantity(line, qty)
-        for ticket_type in ticket_types:
-            if ticket_type.id not in lines_by_type:
-                self._add_line(ticket_type, quantities[ticket_type.id])
+        quantities = {ticket_type_id: qty for ticket_type_id, qty in quantities.items() if qty}
+        for line in await update_ticket_lines(
+            self.ledger, self.lines, self.slot, quantities, previous_slot
+        ):
+            self.ledger.add_line(self.bill, line)
         self.ledger.rebalance_allocations()
         self.reservation.participant_count = sum(quantities.values())
         if self.reservation.status is not ReservationStatus.PENDING:
@@ -84,35 +83,6 @@ class ReservationAggregate:
                 reservation_id=self.reservation.id,
                 slot_id=self.slot.id,
             )
-
-    async def _get_ticket_types(self, quantities: Mapping[UUID, int]) -> list[TicketType]:
-        ticket_type_ids = {ticket_type_id for ticket_type_id, qty in quantities.items() if qty}
-        ticket_types = list((await self.context.get_records(TicketType, ticket_type_ids)).values())
-        for ticket_type in ticket_types:
-            if ticket_type.activity_id != self.slot.activity_id:
-                raise InvalidFieldError(
-                    field="lines",
-                    message=f"ticketTypeId={ticket_type.id} is not of the slot's activity",
-                )
-        return ticket_types
-
-    def _add_line(self, ticket_type: TicketType, qty: int) -> None:
-        if ticket_type.archived:
-            raise InvalidFieldError(
-                field="lines", message=f"ticketTypeId={ticket_type.id} is archived"
-            )
-        self.ledger.add_line(self.bill, create_ticket_line(ticket_type, qty))
-
-
-def create_ticket_line(ticket_type: TicketType, qty: int) -> Line:
-    return Line(
-        kind=LineKind.SERVICE,
-        ticket_type_id=ticket_type.id,
-        label=ticket_type.label,
-        qty=qty,
-        unit_cents=ticket_type.price_cents,
-        vat_rate=ticket_type.vat_rate,
-    )
 
 
 def record_reservation_event(

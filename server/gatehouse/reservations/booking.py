@@ -12,6 +12,7 @@ from gatehouse.core.context import Context
 from gatehouse.core.permissions import Permission
 from gatehouse.customers.models import Customer
 from gatehouse.organizations.service import get_location
+from gatehouse.pricing.errors import check_expected_total
 from gatehouse.reservations.aggregate import ReservationAggregate
 from gatehouse.reservations.holds import release_slot_holds
 from gatehouse.reservations.mail import schedule_tickets_mail
@@ -125,6 +126,7 @@ async def create_staff_reservation(
 ) -> ReservationDetail:
     customer = await context.get_record(Customer, request.customer_id)
     aggregate = await build_staff_reservation(context, request, customer)
+    check_expected_total(request.expected_total_cents, aggregate.bill.total_cents)
     # Built before the slot is locked, so that other bookings of this slot wait less.
     detail = await describe_new_reservation(aggregate, customer)
     await reserve_capacity(

@@ -8,6 +8,7 @@ from gatehouse.billing.tenders import check_no_pending_payment
 from gatehouse.core.context import Context
 from gatehouse.core.errors import InvalidFieldError, check_version
 from gatehouse.core.money import split_amount
+from gatehouse.pricing.errors import check_expected_total
 from gatehouse.reservations.aggregate import ReservationAggregate, lock_reservation
 from gatehouse.reservations.booking import reserve_capacity
 from gatehouse.reservations.errors import ReservationInOpenSaleError, SlotNotStartedError
@@ -71,18 +72,28 @@ async def change_booking(
     quantities: Mapping[UUID, int],
     *,
     override_capacity: bool = False,
+    keep_price: bool = True,
 ) -> None:
     """Put the reservation in `slot` with `quantities`, and adjust the capacity that it holds."""
     previous_slot_id = aggregate.slot.id
     previous_count = aggregate.reservation.participant_count
     previous_quantities = aggregate.quantities
+    previous_prices = {line: line.unit_cents for line in aggregate.lines}
+    previous_total_cents = aggregate.bill.total_cents
+    repriced_from_slot = None if keep_price else aggregate.slot
     if slot.id != previous_slot_id:
         assign_slot(aggregate, slot)
-    await aggregate.set_quantities(quantities)
+    await aggregate.set_quantities(quantities, repriced_from_slot)
     count = aggregate.reservation.participant_count
     if aggregate.quantities != previous_quantities:
         aggregate.record_event(
             AuditAction.RESERVATION_QUANTITIES_CHANGED, previous_count=previous_count, count=count
+        )
+    if any(line.qty and line.unit_cents != cents for line, cents in previous_prices.items()):
+        aggregate.record_event(
+            AuditAction.RESERVATION_REPRICED,
+            previous_total_cents=previous_total_cents,
+            total_cents=aggregate.bill.total_cents,
         )
 
     deltas = {previous_slot_id: -previous_count}
@@ -109,7 +120,9 @@ async def update_reservation(
             await context.get_record(Slot, request.slot_id) if request.slot_id else aggregate.slot,
             sum_quantities(request.lines) if request.lines else aggregate.quantities,
             override_capacity=request.override_capacity,
+            keep_price=request.keep_price,
         )
+    check_expected_total(request.expected_total_cents, aggregate.bill.total_cents)
     if (aggregate.slot.id, aggregate.quantities) != previous_booking:
         notify_customer(aggregate, MailKind.CHANGE)
     return aggregate

@@ -8,8 +8,13 @@ from gatehouse.core.context import Context
 from gatehouse.core.pagination import Page
 from gatehouse.core.permissions import Permission
 from gatehouse.core.routing import create_router
-from gatehouse.reservations import booking, check_in, editing, mail, queries, scanning
+from gatehouse.reservations import booking, check_in, editing, mail, queries, quotes, scanning
+from gatehouse.pricing.schemas import ChangeQuote, PriceQuote
+from gatehouse.scheduling.models import Slot
 from gatehouse.reservations.schemas import (
+    ChangeQuoteRequest,
+    PriceQuoteRequest,
+    sum_quantities,
     CheckInUndo,
     ReservationCreate,
     ReservationDetail,
@@ -42,6 +47,25 @@ async def create_reservation(
     context: Annotated[Context, require_permission(Permission.RESERVATION_CREATE)],
 ) -> ReservationDetail:
     return await booking.create_staff_reservation(context, body)
+
+
+@router.post("/price-quotes")
+async def create_price_quote(
+    body: PriceQuoteRequest,
+    context: Annotated[Context, require_permission(Permission.RESERVATION_CREATE)],
+) -> PriceQuote:
+    """Prices a booking as `POST /reservations` would, and writes nothing."""
+    slot = await context.get_record(Slot, body.slot_id)
+    return await quotes.quote_booking(context, slot, sum_quantities(body.lines))
+
+
+@router.post("/reservations/{reservation_id}/price-quote")
+async def create_change_quote(
+    reservation_id: UUID, body: ChangeQuoteRequest, context: EditorContext
+) -> ChangeQuote:
+    """Prices a change as `PATCH /reservations/{id}` would, and writes nothing."""
+    context.actor.check_permission(Permission.AMOUNT_VIEW)
+    return await quotes.quote_update(context, reservation_id, body)
 
 
 @router.get("/reservations/{reservation_id}")

@@ -24,6 +24,7 @@ from gatehouse.core.schemas import (
     Version,
 )
 from gatehouse.customers.schemas import CustomerResponse
+from gatehouse.pricing.schemas import ExpectedTotal
 from gatehouse.reservations.models import ReservationSource, ReservationStatus
 from gatehouse.tickets.schemas import TicketResponse
 
@@ -50,6 +51,10 @@ def validate_participant_count(lines: list[LineQuantity]) -> list[LineQuantity]:
 Participants = Annotated[
     list[LineQuantity], Field(max_length=MAX_LINE_COUNT), AfterValidator(validate_participant_count)
 ]
+QuotedLines = Annotated[list[LineQuantity], Field(min_length=1, max_length=MAX_LINE_COUNT)]
+KeepPrice = Annotated[
+    StrictBool, Field(description="False takes the new slot's price when it is another one.")
+]
 
 
 class ReservationCreate(RequestModel):
@@ -61,6 +66,7 @@ class ReservationCreate(RequestModel):
         StrictBool, Field(description="Keeps it pending until a quote that covers it is accepted.")
     ] = False
     override_capacity: StrictBool = False
+    expected_total_cents: ExpectedTotal = None
 
 
 class ReservationUpdate(RequestModel):
@@ -69,6 +75,19 @@ class ReservationUpdate(RequestModel):
     lines: Annotated[Participants | None, Field(description="Replaces all quantities.")] = None
     note: MultilineText | None = None
     override_capacity: StrictBool = False
+    keep_price: KeepPrice = True
+    expected_total_cents: ExpectedTotal = None
+
+
+class PriceQuoteRequest(RequestModel):
+    slot_id: UUID
+    lines: QuotedLines
+
+
+class ChangeQuoteRequest(RequestModel):
+    slot_id: UUID | None = None
+    lines: Annotated[QuotedLines | None, Field(description="Replaces all quantities.")] = None
+    keep_price: KeepPrice = True
 
 
 class ReservationCancel(RequestModel):

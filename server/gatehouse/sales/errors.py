@@ -11,8 +11,3 @@ class NoSlotAvailableError(ApiError):
     template = (
         "activity_name={activity_name} has no slot left today for requested_count={requested_count}"
     )
-
-
-class TotalChangedError(ApiError):
-    code = "total_changed"
-    template = "expected_total_cents={expected_total_cents} differs from total_cents={total_cents}"

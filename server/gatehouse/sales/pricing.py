@@ -10,7 +10,9 @@ from uuid import UUID
 from gatehouse.billing.models import LineKind
 from gatehouse.billing.pricing import compute_discount, compute_vat_totals, split_discount
 from gatehouse.catalog.models import Activity, Admission, TicketType
-from gatehouse.core.clock import to_business_date
+from gatehouse.core.clock import to_business_date, to_local_time
+from gatehouse.pricing.rules import Tariff, compute_ticket_price
+from gatehouse.pricing.tariffs import get_tariffs
 from gatehouse.core.context import Context
 from gatehouse.core.database import LocationRecord
 from gatehouse.core.errors import InvalidFieldError
@@ -42,6 +44,7 @@ class PricedLine:
     vat_rate: Decimal
     product: Product | None = None
     ticket_type_id: UUID | None = None
+    tariff: Tariff | None = None
     activity: Activity | None = None
     slot: Slot | None = None
     discount_cents: int = 0
@@ -52,19 +55,20 @@ class PricedLine:
         return self.qty * self.unit_cents - self.discount_cents
 
 
+def check_sellable(location: Location, record: LocationRecord) -> None:
+    description = f"{type(record).__name__} id={record.id}"
+    if record.location_id != location.id:
+        raise InvalidFieldError(field="lines", message=f"{description} is of another location")
+    if isinstance(record, Product | TicketType | Activity) and record.archived:
+        raise InvalidFieldError(field="lines", message=f"{description} is archived")
+
+
 async def get_records(
     context: Context, location: Location, model: type[RecordT], ids: Collection[UUID | None]
 ) -> dict[UUID, RecordT]:
     records = await context.get_records(model, {record_id for record_id in ids if record_id})
     for record in records.values():
-        if record.location_id != location.id:
-            raise InvalidFieldError(
-                field="lines", message=f"{model.__name__} id={record.id} is of another location"
-            )
-        if isinstance(record, Product | TicketType | Activity) and record.archived:
-            raise InvalidFieldError(
-                field="lines", message=f"{model.__name__} id={record.id} is archived"
-            )
+        check_sellable(location, record)
     return records
 
 
@@ -74,9 +78,11 @@ def price_product(product: Product, qty: int) -> PricedLine:
     )
 
 
-def price_ticket(
-    ticket_type: TicketType, activity: Activity, slot: Slot | None, qty: int
+def build_ticket_line(
+    tariff: Tariff, activity: Activity, slot: Slot | None, qty: int
 ) -> PricedLine:
+    """The line is priced by `price_tickets`, once its slot is known."""
+    ticket_type = tariff.ticket_type
     if slot and slot.activity_id != activity.id:
         raise InvalidFieldError(
             field="lines", message=f"ticketTypeId={ticket_type.id} is not of the slot's activity"
@@ -85,9 +91,10 @@ def price_ticket(
         LineKind.SERVICE,
         ticket_type.label,
         qty,
-        ticket_type.price_cents,
+        0,
         ticket_type.vat_rate,
         ticket_type_id=ticket_type.id,
+        tariff=tariff,
         activity=activity,
         slot=slot,
     )
@@ -98,11 +105,13 @@ async def price_lines(
 ) -> list[PricedLine]:
     products = await get_records(context, location, Product, [row.product_id for row in inputs])
     slots = await get_records(context, location, Slot, [row.slot_id for row in inputs])
-    ticket_types = await get_records(
-        context, location, TicketType, [row.ticket_type_id for row in inputs]
+    tariffs = await get_tariffs(
+        context, {row.ticket_type_id for row in inputs if row.ticket_type_id}
     )
+    for tariff in tariffs.values():
+        check_sellable(location, tariff.ticket_type)
     activities = await get_records(
-        context, location, Activity, [row.activity_id for row in ticket_types.values()]
+        context, location, Activity, [row.ticket_type.activity_id for row in tariffs.values()]
     )
     gift_card_label = ""
     if any(row.gift_card_amount_cents for row in inputs):
@@ -113,10 +122,10 @@ async def price_lines(
         if row.product_id:
             lines.append(price_product(products[row.product_id], row.qty))
         elif row.ticket_type_id:
-            ticket_type = ticket_types[row.ticket_type_id]
+            tariff = tariffs[row.ticket_type_id]
             slot = slots[row.slot_id] if row.slot_id else None
-            activity = activities[ticket_type.activity_id]
-            lines.append(price_ticket(ticket_type, activity, slot, row.qty))
+            activity = activities[tariff.ticket_type.activity_id]
+            lines.append(build_ticket_line(tariff, activity, slot, row.qty))
         elif amount_cents := row.gift_card_amount_cents:
             # VAT is due when the card is spent, not when it is sold.
             lines.append(
@@ -161,6 +170,18 @@ async def assign_slots(context: Context, location: Location, lines: Sequence[Pri
                 line.slot = slot
 
 
+def price_tickets(context: Context, location: Location, lines: Sequence[PricedLine]) -> None:
+    """A party is an activity's tickets for one slot. Without a slot, they are for today."""
+    party_sizes: Counter[tuple[Activity | None, Slot | None]] = Counter()
+    for line in lines:
+        party_sizes[line.activity, line.slot] += line.qty
+    for line in lines:
+        if line.tariff:
+            starts_at = line.slot.starts_at if line.slot else context.now
+            price = compute_ticket_price(line.tariff, to_local_time(starts_at, location.timezone))
+            line.unit_cents = price.get_unit_cents(party_sizes[line.activity, line.slot])
+
+
 def apply_discounts(basket: Basket, lines: Sequence[PricedLine]) -> None:
     for row, line in zip(basket.lines, lines, strict=True):
         if row.discount:
@@ -177,11 +198,12 @@ def apply_discounts(basket: Basket, lines: Sequence[PricedLine]) -> None:
 async def price_basket(context: Context, location: Location, basket: Basket) -> list[PricedLine]:
     """Return one line for each of `basket.lines`, in the same order."""
     lines = await price_lines(context, location, basket.lines)
+    await assign_slots(context, location, lines)
+    price_tickets(context, location, lines)
     if sum(line.total_cents for line in lines) > MAX_AMOUNT_CENTS:
         raise InvalidFieldError(
             field="lines", message=f"the total must not exceed {MAX_AMOUNT_CENTS} cents"
         )
-    await assign_slots(context, location, lines)
     apply_discounts(basket, lines)
     return lines
 

@@ -11,6 +11,7 @@ from gatehouse.core.money import compute_included_vat
 from tests.sales.simulation import Simulation
 from tests.support.factories import get_reservation, patch_slot
 from tests.support.inventory import create_product
+from tests.support.pricing import build_party_rule, set_rules
 from tests.support.sales import get_target, sell_gift_card
 from tests.support.tills import find_violations
 
@@ -21,6 +22,7 @@ ACTIONS_PER_CASH_SESSION = 20
 
 async def run_simulation(shop, seed):
     await patch_slot(shop, capacity=1000)
+    await set_rules(shop, build_party_rule(shop.adult, {3: 2133, 5: 1777}))
     products = [
         shop.mug,
         await create_product(shop, name="Postcard", priceCents=383, vatRate="5.5"),

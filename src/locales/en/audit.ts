@@ -2,6 +2,7 @@ export const audit = {
   activity: {
     archived: 'Activity archived',
     opening_hours_changed: 'Opening hours changed',
+    price_rules_changed: 'Price rules changed: {{ruleNames}}',
     updated: 'Activity changed',
     created: 'Activity created',
   },
@@ -82,6 +83,8 @@ export const audit = {
     credited_noAmount: 'Credit note issued',
     price_negotiated: 'Price negotiated, new total {{totalCents}}',
     price_negotiated_noAmount: 'Price negotiated',
+    repriced: 'Price changed, total from {{previousTotalCents}} to {{totalCents}}',
+    repriced_noAmount: 'Price changed',
     quote_accepted: 'Confirmed by its quote or invoice',
     cancelled: 'Cancelled',
     capacity_overridden: 'Booked above capacity ({{bookedCount}} for {{capacity}} places)',

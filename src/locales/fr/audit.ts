@@ -2,6 +2,7 @@ export const audit = {
   activity: {
     archived: 'Activité archivée',
     opening_hours_changed: 'Horaires modifiés',
+    price_rules_changed: 'Règles de prix modifiées : {{ruleNames}}',
     updated: 'Activité modifiée',
     created: 'Activité créée',
   },
@@ -82,6 +83,8 @@ export const audit = {
     credited_noAmount: 'Avoir émis',
     price_negotiated: 'Prix négocié, nouveau total {{totalCents}}',
     price_negotiated_noAmount: 'Prix négocié',
+    repriced: 'Tarif modifié, total passé de {{previousTotalCents}} à {{totalCents}}',
+    repriced_noAmount: 'Tarif modifié',
     quote_accepted: 'Confirmée par son devis ou sa facture',
     cancelled: 'Annulée',
     capacity_overridden: 'Capacité dépassée ({{bookedCount}} pour {{capacity}} places)',

@@ -1,0 +1,28 @@
+"""The prices that the widget shows."""
+
+from uuid import UUID
+
+from gatehouse.core.context import Context
+from gatehouse.core.errors import NotFoundError
+from gatehouse.online_booking.availability import check_online_activity, select_slots
+from gatehouse.online_booking.booking import check_ticket_types
+from gatehouse.online_booking.settings import get_enabled_settings
+from gatehouse.pricing.schemas import PriceQuote
+from gatehouse.reservations.quotes import quote_booking
+from gatehouse.reservations.schemas import PriceQuoteRequest, sum_quantities
+from gatehouse.scheduling.models import Slot
+
+
+async def quote_public_booking(
+    context: Context, location_id: UUID, request: PriceQuoteRequest
+) -> PriceQuote:
+    settings = await get_enabled_settings(context, location_id)
+    slot = await context.db_session.scalar(
+        select_slots(context, settings).where(Slot.id == request.slot_id)
+    )
+    if slot is None:
+        raise NotFoundError(entity=Slot.__name__, id=request.slot_id)
+    await check_online_activity(context, location_id, slot.activity_id)
+    quantities = sum_quantities(request.lines)
+    await check_ticket_types(context, slot, quantities)
+    return await quote_booking(context, slot, quantities)
