@@ -19,9 +19,9 @@ from gatehouse.gift_cards.service import lock_gift_cards
 from gatehouse.journal.models import JournalEntryKind
 from gatehouse.journal.service import append_journal_entry
 from gatehouse.organizations.service import get_location
+from gatehouse.pricing.errors import check_expected_total
 from gatehouse.reservations.booking import reserve_capacity
 from gatehouse.sales.building import build_sale
-from gatehouse.pricing.errors import check_expected_total
 from gatehouse.sales.models import SaleStatus
 from gatehouse.sales.new_sale import describe_new_sale, prepare_new_sale
 from gatehouse.sales.pricing import price_basket

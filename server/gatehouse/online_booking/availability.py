@@ -8,9 +8,6 @@ from sqlalchemy import ColumnElement, Select, case, select
 
 from gatehouse.catalog.models import Activity, Admission, TicketType
 from gatehouse.core.clock import to_business_date, to_local_time
-from gatehouse.online_booking.public_schemas import MAX_PARTICIPANT_COUNT
-from gatehouse.pricing.rules import Tariff, compute_ticket_price, find_lowest_price, list_upcoming_prices
-from gatehouse.pricing.tariffs import list_tariffs_by_activity
 from gatehouse.core.context import Context
 from gatehouse.daily_plan.service import select_available_count
 from gatehouse.files.service import build_image_url
@@ -19,6 +16,7 @@ from gatehouse.online_booking.errors import NotSoldOnlineError
 from gatehouse.online_booking.models import PaymentMode, WidgetSettings
 from gatehouse.online_booking.provider import has_enabled_provider
 from gatehouse.online_booking.public_schemas import (
+    MAX_PARTICIPANT_COUNT,
     Availability,
     GiftCardLimits,
     PublicActivity,
@@ -28,6 +26,13 @@ from gatehouse.online_booking.public_schemas import (
 )
 from gatehouse.online_booking.settings import get_enabled_settings, get_widget_settings
 from gatehouse.organizations.service import get_location
+from gatehouse.pricing.rules import (
+    Tariff,
+    compute_ticket_price,
+    find_lowest_price,
+    list_upcoming_prices,
+)
+from gatehouse.pricing.tariffs import list_tariffs_by_activity
 from gatehouse.scheduling.models import Slot, SlotStatus
 
 IS_ONLINE_ACTIVITY = Activity.online_sellable & ~Activity.archived
@@ -104,7 +109,9 @@ async def describe_location(context: Context, location_id: UUID) -> PublicLocati
         has_payment_provider=has_provider,
         pays_online=has_provider and settings.payment_mode is PaymentMode.ONLINE,
         gift_card_limits=GiftCardLimits() if has_provider and settings.sells_gift_cards else None,
-        activities=await list_public_activities(context, settings, today) if settings.enabled else [],
+        activities=await list_public_activities(context, settings, today)
+        if settings.enabled
+        else [],
     )
 
 

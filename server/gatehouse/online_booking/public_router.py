@@ -22,6 +22,7 @@ from gatehouse.online_booking.dependencies import (
     admit_request,
 )
 from gatehouse.online_booking.models import PaymentProvider
+from gatehouse.online_booking.prices import quote_public_booking
 from gatehouse.online_booking.public_schemas import (
     BookingCreate,
     GiftCardOrderCreate,
@@ -34,12 +35,11 @@ from gatehouse.online_booking.public_schemas import (
     PublicSlot,
 )
 from gatehouse.online_booking.qr_code import render_qr_code_svg
-from gatehouse.online_booking.prices import quote_public_booking
 from gatehouse.pricing.schemas import PriceQuote
-from gatehouse.reservations.schemas import PriceQuoteRequest
 from gatehouse.reservations import attachments
 from gatehouse.reservations.errors import ReservationStatusError
 from gatehouse.reservations.mail import STATUSES_WITHOUT_TICKETS
+from gatehouse.reservations.schemas import PriceQuoteRequest
 from gatehouse.tickets.models import Ticket
 
 MAX_WEBHOOK_BYTES = 64 * 1024

@@ -3,10 +3,9 @@ from uuid import UUID
 
 from sqlalchemy import UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
 from gatehouse.core.database import LocationRecord, create_foreign_key
-from sqlalchemy.orm import mapped_column
 
 
 class PriceList(LocationRecord):

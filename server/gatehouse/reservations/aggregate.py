@@ -7,11 +7,9 @@ from uuid import UUID
 from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry
 from gatehouse.billing.ledger import Ledger, load_ledger, lock_ledger
-from gatehouse.billing.models import Bill, Line, LineKind
-from gatehouse.catalog.models import TicketType
+from gatehouse.billing.models import Bill, Line
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
-from gatehouse.core.errors import InvalidFieldError
 from gatehouse.reservations.errors import ReservationStatusError
 from gatehouse.reservations.models import Reservation, ReservationStatus
 from gatehouse.reservations.ticket_lines import update_ticket_lines

@@ -8,14 +8,12 @@ from gatehouse.core.context import Context
 from gatehouse.core.pagination import Page
 from gatehouse.core.permissions import Permission
 from gatehouse.core.routing import create_router
-from gatehouse.reservations import booking, check_in, editing, mail, queries, quotes, scanning
 from gatehouse.pricing.schemas import ChangeQuote, PriceQuote
-from gatehouse.scheduling.models import Slot
+from gatehouse.reservations import booking, check_in, editing, mail, queries, quotes, scanning
 from gatehouse.reservations.schemas import (
     ChangeQuoteRequest,
-    PriceQuoteRequest,
-    sum_quantities,
     CheckInUndo,
+    PriceQuoteRequest,
     ReservationCreate,
     ReservationDetail,
     ReservationNoShow,
@@ -24,7 +22,9 @@ from gatehouse.reservations.schemas import (
     ScanRequest,
     ScanResponse,
     TicketsResend,
+    sum_quantities,
 )
+from gatehouse.scheduling.models import Slot
 
 router = create_router("reservations")
 

@@ -11,8 +11,6 @@ from gatehouse.billing.models import LineKind
 from gatehouse.billing.pricing import compute_discount, compute_vat_totals, split_discount
 from gatehouse.catalog.models import Activity, Admission, TicketType
 from gatehouse.core.clock import to_business_date, to_local_time
-from gatehouse.pricing.rules import Tariff, compute_ticket_price
-from gatehouse.pricing.tariffs import get_tariffs
 from gatehouse.core.context import Context
 from gatehouse.core.database import LocationRecord
 from gatehouse.core.errors import InvalidFieldError
@@ -21,6 +19,8 @@ from gatehouse.core.schemas import MAX_AMOUNT_CENTS
 from gatehouse.inventory.models import Product
 from gatehouse.organizations.models import Location
 from gatehouse.organizations.service import get_location, get_organization
+from gatehouse.pricing.rules import Tariff, compute_ticket_price
+from gatehouse.pricing.tariffs import get_tariffs
 from gatehouse.reservations.holds import select_overdue_count
 from gatehouse.sales.errors import NoSlotAvailableError
 from gatehouse.sales.schemas import (
