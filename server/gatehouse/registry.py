@@ -44,12 +44,13 @@ from gatehouse.jobs.service import JobHandler, enqueue_due_jobs
 from gatehouse.journal.integrity import check_journal_chains
 from gatehouse.live.router import router as live_router
 from gatehouse.location_archive.router import router as location_archive_router
-from gatehouse.online_booking import gift_card_orders, links
+from gatehouse.online_booking import gift_card_orders, links, reminders
 from gatehouse.online_booking.limits import delete_expired_booking_clients
 from gatehouse.online_booking.pages import router as pages_router
 from gatehouse.online_booking.public_router import purchase_router
 from gatehouse.online_booking.public_router import router as public_router
 from gatehouse.online_booking.router import router as online_booking_router
+from gatehouse.online_booking.self_service_router import router as self_service_router
 from gatehouse.opening_hours.generation import extend_generated_slots
 from gatehouse.opening_hours.router import router as opening_hours_router
 from gatehouse.pricing.router import router as pricing_router
@@ -104,6 +105,7 @@ ROUTERS = [
     online_booking_router,
     public_router,
     purchase_router,
+    self_service_router,
     pages_router,
 ]
 
@@ -119,6 +121,7 @@ JOB_HANDLERS: dict[str, JobHandler] = {
     reservation_mail.SEND_MAIL_JOB: reservation_mail.send_reservation_mail,
     holds.RELEASE_HOLDS_JOB: holds.run_release_job,
     links.SEND_LINK_JOB: links.send_link,
+    reminders.SEND_REMINDER_JOB: reminders.send_reminder,
     gift_card_orders.SEND_GIFT_CARD_JOB: gift_card_orders.send_gift_card,
 }
 
@@ -133,6 +136,8 @@ PERIODIC_TASKS: dict[Callable[[Transaction], Awaitable[None]], timedelta] = {
     delete_expired_idempotency_records: timedelta(minutes=10),
     delete_expired_rate_limit_counters: timedelta(minutes=10),
     delete_expired_booking_clients: timedelta(minutes=10),
+    reminders.schedule_reminders: timedelta(minutes=10),
+    reminders.delete_past_reminders: timedelta(minutes=10),
     delete_expired_approvals: timedelta(minutes=10),
     sign_in.delete_expired_credentials: timedelta(minutes=10),
 }

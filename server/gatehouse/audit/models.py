@@ -76,6 +76,8 @@ class AuditAction(StrEnum):
     RESERVATION_CHECK_IN_UNDONE = "reservation.check_in_undone"
     RESERVATION_CANCELLATION_MAILED = "reservation.cancellation_mailed"
     RESERVATION_CHANGE_MAILED = "reservation.change_mailed"
+    RESERVATION_CHANGE_REQUESTED = "reservation.change_requested"
+    RESERVATION_REMINDER_MAILED = "reservation.reminder_mailed"
     RESERVATION_HOLD_ABANDONED = "reservation.hold_abandoned"
     RESERVATION_HOLD_CONFIRMED = "reservation.hold_confirmed"
     RESERVATION_HOLD_EXPIRED = "reservation.hold_expired"

@@ -21,7 +21,7 @@ from gatehouse.core.context import Context
 from gatehouse.core.errors import ApiError
 from gatehouse.reservations.aggregate import ReservationAggregate, load_reservations
 from gatehouse.reservations.errors import ReservationInOpenSaleError
-from gatehouse.reservations.holds import confirm_hold, start_hold
+from gatehouse.reservations.holds import compute_hold_amount, confirm_hold, start_hold
 from gatehouse.reservations.models import Reservation, ReservationStatus
 from gatehouse.sales.aggregate import SaleAggregate, load_sale
 from gatehouse.sales.errors import SaleStatusError
@@ -148,7 +148,8 @@ class ReservationTarget(PaymentTarget):
         reservation = aggregate.reservation
         if not reservation.is_online_hold:
             return
-        is_decisive = self.balance_cents <= 0 or payment.method is not PaymentMethod.GIFT_CARD
+        is_covered = compute_hold_amount(aggregate) == 0
+        is_decisive = is_covered or payment.method is not PaymentMethod.GIFT_CARD
         if payment.status is PaymentStatus.SUCCEEDED and is_decisive:
             confirm_hold(aggregate)
         elif self.ledger.pending_cents:

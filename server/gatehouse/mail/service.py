@@ -27,6 +27,7 @@ async def send_mail(
     template_name: str,
     variables: Mapping[str, object],
     attachments: Sequence[Attachment] = (),
+    reply_to: str = "",
 ) -> None:
     """Send `<template_name>.txt` and `<template_name>.html` as alternative parts."""
     organization = await get_organization(context)
@@ -34,6 +35,8 @@ async def send_mail(
     message = EmailMessage()
     message["From"] = Address(organization.name, addr_spec=sender_email)
     message["To"] = recipient
+    if reply_to:
+        message["Reply-To"] = reply_to
     message["Subject"] = subject
     message["Date"] = format_datetime(context.now)
     message["Message-ID"] = make_msgid(domain=sender_email.rpartition("@")[2])

@@ -12,6 +12,7 @@ from gatehouse.core.context import Context
 from gatehouse.daily_plan.service import select_available_count
 from gatehouse.files.service import build_image_url
 from gatehouse.online_booking.colors import build_theme
+from gatehouse.online_booking.deposits import describe_deposit_rule
 from gatehouse.online_booking.errors import NotSoldOnlineError
 from gatehouse.online_booking.models import PaymentMode, WidgetSettings
 from gatehouse.online_booking.provider import has_enabled_provider
@@ -101,6 +102,8 @@ async def describe_location(context: Context, location_id: UUID) -> PublicLocati
         id=location.id,
         name=location.name,
         address=location.address,
+        phone=location.phone,
+        email=location.email,
         timezone=location.timezone,
         today=today,
         is_enabled=settings.enabled,
@@ -108,6 +111,9 @@ async def describe_location(context: Context, location_id: UUID) -> PublicLocati
         terms_url=settings.terms_url,
         has_payment_provider=has_provider,
         pays_online=has_provider and settings.payment_mode is PaymentMode.ONLINE,
+        deposit=describe_deposit_rule(settings),
+        move_cutoff_hours=settings.move_cutoff_hours,
+        cancel_cutoff_hours=settings.cancel_cutoff_hours,
         gift_card_limits=GiftCardLimits() if has_provider and settings.sells_gift_cards else None,
         activities=await list_public_activities(context, settings, today)
         if settings.enabled

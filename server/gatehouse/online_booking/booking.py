@@ -24,6 +24,7 @@ from gatehouse.online_booking.availability import (
     select_status,
 )
 from gatehouse.online_booking.buyers import resolve_buyer
+from gatehouse.online_booking.deposits import apply_deposit_rule
 from gatehouse.online_booking.errors import BookingTooLateError, NotSoldOnlineError
 from gatehouse.online_booking.models import PaymentMode, WidgetSettings
 from gatehouse.online_booking.provider import get_enabled_provider, has_enabled_provider
@@ -42,7 +43,12 @@ from gatehouse.reservations.aggregate import list_reservation_tickets
 from gatehouse.reservations.attachments import get_reservation_localizer
 from gatehouse.reservations.booking import build_reservation, reserve_capacity
 from gatehouse.reservations.errors import ReservationStatusError
-from gatehouse.reservations.holds import end_holds, release_overdue_holds, start_hold
+from gatehouse.reservations.holds import (
+    compute_hold_amount,
+    end_holds,
+    release_overdue_holds,
+    start_hold,
+)
 from gatehouse.reservations.mail import schedule_tickets_mail
 from gatehouse.reservations.models import Reservation, ReservationSource, ReservationStatus
 from gatehouse.reservations.private_page import create_booking_token
@@ -90,6 +96,8 @@ async def describe_booking(context: Context, reservation_id: UUID) -> PublicBook
         total_cents=bill.total_cents,
         paid_cents=bill.paid_cents,
         balance_cents=bill.balance_cents,
+        deposit_cents=reservation.deposit_cents,
+        keeps_deposit=reservation.keeps_deposit,
         payment=await links.find_visitor_payment(context, reservation_id) if is_held else None,
         tickets=[
             PublicTicket.from_record(ticket, label=labels[ticket.line_id])
@@ -166,8 +174,9 @@ async def create_booking(
         and settings.payment_mode is PaymentMode.ONLINE
         and await has_enabled_provider(context)
     ):
+        apply_deposit_rule(settings, aggregate)
         start_hold(aggregate)
-        await add_booking_link(context, reservation, aggregate.bill.total_cents)
+        await add_booking_link(context, reservation, compute_hold_amount(aggregate))
     else:
         aggregate.confirm()
         schedule_tickets_mail(context, reservation.id)
@@ -204,7 +213,8 @@ async def create_balance_link(context: Context, reservation_id: UUID) -> PublicP
     target = await lock_target(context, PaymentTargetType.RESERVATION, reservation_id)
     reservation = await context.get_record(Reservation, reservation_id)
     check_payable_online(reservation, context.now)
-    return await add_booking_link(context, reservation, links.resolve_amount(target, None))
+    hold_cents = compute_hold_amount(target.reservations[0]) if reservation.is_online_hold else None
+    return await add_booking_link(context, reservation, links.resolve_amount(target, hold_cents))
 
 
 async def redeem_gift_card(context: Context, reservation: Reservation, code: str) -> None:
@@ -228,7 +238,7 @@ async def redeem_gift_card(context: Context, reservation: Reservation, code: str
     await target.settle(await add_tender(batch, tender))
     await links.cancel_pending_links(context, reservation.id)
     if reservation.status is ReservationStatus.PENDING:
-        await add_booking_link(context, reservation, ledger.balance_cents)
+        await add_booking_link(context, reservation, compute_hold_amount(target.reservations[0]))
     await batch.close()
 
 

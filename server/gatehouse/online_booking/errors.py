@@ -16,6 +16,16 @@ class BookingTooLateError(ApiError):
     template = "slot_id={slot_id} is within lead_time_min={lead_time_min}"
 
 
+class SelfServiceClosedError(ApiError):
+    code = "self_service_closed"
+    template = "the customer cannot make this change to reservation_id={reservation_id}"
+
+
+class BookingAmountChangedError(ApiError):
+    code = "booking_amount_changed"
+    template = "amount_cents={amount_cents} differs from expected_cents={expected_cents}"
+
+
 class TooManyUnpaidBookingsError(ApiError):
     code = "too_many_unpaid_bookings"
     template = (

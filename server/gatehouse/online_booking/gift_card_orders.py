@@ -133,6 +133,7 @@ async def send_gift_card(context: Context, payload: dict[str, Any]) -> None:
         return
     localizer = Localizer(order.language)
     card = await build_printed_card(context, order, gift_card)
+    location = await get_location(context, order.location_id)
     # The buyer also sees the card after paying, and staff find it on the sale.
     with suppress(MailRejectedError):
         await send_mail(
@@ -141,13 +142,14 @@ async def send_gift_card(context: Context, payload: dict[str, Any]) -> None:
             subject=localizer.translate_text(
                 "online_booking.gift_card_subject", amount=card.amount_text
             ),
+            reply_to=location.email,
             localizer=localizer,
             template_name="online_booking/templates/gift_card",
             variables={
                 "card": card,
                 "code": format_code(card.code),
                 "customer_name": customer.name,
-                "location": await get_location(context, order.location_id),
+                "location": location,
             },
             attachments=[await render_gift_card_file(order, card)],
         )

@@ -199,6 +199,7 @@ async def deliver_link(context: Context, link: PaymentLink, recipient: str) -> N
         subject=localizer.translate_text(
             "online_booking.link_subject", amount=amount, location=location.name
         ),
+        reply_to=location.email,
         localizer=localizer,
         template_name="online_booking/templates/payment_link",
         variables={

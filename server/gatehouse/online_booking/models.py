@@ -1,8 +1,8 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from gatehouse.billing.models import PaymentStatus, PaymentTargetType
@@ -36,6 +36,14 @@ class WidgetSettings(LocationRecord):
     payment_mode: Mapped[PaymentMode]
     sells_gift_cards: Mapped[bool]
     terms_url: Mapped[str | None]
+    # At most one of the two is set. Without either, the total is paid online.
+    deposit_percent: Mapped[int | None]
+    deposit_cents: Mapped[int | None]
+    keeps_deposit: Mapped[bool] = mapped_column(server_default=false())
+    sends_reminders: Mapped[bool] = mapped_column(server_default=false())
+    # How long before its slot a customer can still move or cancel a booking; None is never.
+    move_cutoff_hours: Mapped[int | None]
+    cancel_cutoff_hours: Mapped[int | None]
     version: Mapped[int]
 
 
@@ -105,6 +113,16 @@ class BookingClient(LocationRecord):
     reservation_id: Mapped[UUID] = create_foreign_key("reservations")
     client_hash: Mapped[str]
     created_at: Mapped[datetime]
+
+
+class BookingReminder(OrganizationRecord):
+    """Claims the reminder of a reservation for one date, so that it is scheduled once."""
+
+    __tablename__ = "booking_reminders"
+    __table_args__ = (UniqueConstraint("reservation_id", "business_date"),)
+
+    reservation_id: Mapped[UUID] = create_foreign_key("reservations")
+    business_date: Mapped[date]
 
 
 class GiftCardOrder(LocationRecord):

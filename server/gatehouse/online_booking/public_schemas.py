@@ -9,6 +9,7 @@ from pydantic import AfterValidator, Field, StrictBool
 
 from gatehouse.catalog.models import Admission
 from gatehouse.core.schemas import (
+    Cents,
     Email,
     Language,
     Name,
@@ -81,10 +82,20 @@ class GiftCardLimits(ResponseModel):
     max_cents: int = MAX_GIFT_CARD_CENTS
 
 
+class DepositRule(ResponseModel):
+    """Has either `percent` or `amountCents`."""
+
+    percent: int | None
+    amount_cents: int | None
+    is_refundable: Annotated[bool, Field(description="When the customer cancels online.")]
+
+
 class PublicLocation(ResponseModel):
     id: UUID
     name: str
     address: str
+    phone: str
+    email: str
     timezone: str
     today: date
     is_enabled: bool
@@ -92,6 +103,9 @@ class PublicLocation(ResponseModel):
     terms_url: str | None
     has_payment_provider: bool
     pays_online: bool
+    deposit: Annotated[DepositRule | None, Field(description="Applies only with `paysOnline`.")]
+    move_cutoff_hours: int | None
+    cancel_cutoff_hours: int | None
     gift_card_limits: Annotated[GiftCardLimits | None, Field(description="Null if none are sold.")]
     max_participant_count: int = MAX_PARTICIPANT_COUNT
     activities: list[PublicActivity]
@@ -173,8 +187,42 @@ class PublicBooking(ResponseModel):
     total_cents: int
     paid_cents: int
     balance_cents: int
+    deposit_cents: int | None
+    keeps_deposit: bool
     payment: PublicPayment | None
     tickets: list[PublicTicket]
+
+
+class SelfServiceAction(ResponseModel):
+    deadline: datetime
+    is_open: bool
+
+
+class SelfServiceOptions(ResponseModel):
+    """`move` and `cancel` are null when the venue does not offer them for this booking."""
+
+    activity_id: UUID
+    slot_id: UUID
+    participant_count: int
+    move: SelfServiceAction | None
+    cancel: SelfServiceAction | None
+    kept_cents: Annotated[int, Field(description="What the venue keeps after a cancellation.")]
+    refund_cents: Annotated[int, Field(description="What it owes back after a cancellation.")]
+
+
+class PublicMovePreview(ResponseModel):
+    total_cents: int
+    difference_cents: int
+    balance_cents: Annotated[int, Field(description="Negative when the venue owes it back.")]
+
+
+class BookingMove(RequestModel):
+    slot_id: UUID
+    total_cents: Annotated[Cents, Field(description="The new total that the customer was shown.")]
+
+
+class BookingCancellation(RequestModel):
+    refund_cents: Annotated[Cents, Field(description="The refund that the customer was shown.")]
 
 
 class GiftCardOrderCreate(RequestModel):

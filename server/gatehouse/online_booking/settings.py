@@ -11,6 +11,7 @@ from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
 from gatehouse.core.errors import NotFoundError, check_version
 from gatehouse.core.signed_ids import build_public_url
+from gatehouse.online_booking.deposits import describe_deposit_rule, set_deposit_rule
 from gatehouse.online_booking.errors import OnlineBookingDisabledError
 from gatehouse.online_booking.models import PaymentMode, WidgetSettings
 from gatehouse.online_booking.schemas import WidgetSettingsResponse, WidgetSettingsUpdate
@@ -34,6 +35,8 @@ async def get_widget_settings(context: Context, location_id: UUID) -> WidgetSett
         payment_mode=PaymentMode.ONLINE,
         sells_gift_cards=True,
         terms_url=None,
+        keeps_deposit=False,
+        sends_reminders=False,
         version=1,
     )
 
@@ -58,8 +61,10 @@ async def describe_settings(context: Context, location_id: UUID) -> WidgetSettin
     await get_location(context, location_id)
     activities = await list_activities(context, location_id)
     script_url = build_public_url(context.settings, "/widget.js")
+    settings = await get_widget_settings(context, location_id)
     return WidgetSettingsResponse.from_record(
-        await get_widget_settings(context, location_id),
+        settings,
+        deposit=describe_deposit_rule(settings),
         activity_ids=[activity.id for activity in activities if activity.online_sellable],
         snippet=f'<script async src="{script_url}" data-location="{location_id}"></script>',
         page_url=build_public_url(context.settings, f"/book/{location_id}"),
@@ -78,6 +83,17 @@ async def set_online_activities(context: Context, location_id: UUID, ids: set[UU
             context.publish_change(Entity.ACTIVITY, activity.id, location_id)
 
 
+def set_optional_settings(settings: WidgetSettings, request: WidgetSettingsUpdate) -> None:
+    if "deposit" in request.model_fields_set:
+        set_deposit_rule(settings, request.deposit)
+    if "sends_reminders" in request.model_fields_set:
+        settings.sends_reminders = bool(request.sends_reminders)
+    if "move_cutoff_hours" in request.model_fields_set:
+        settings.move_cutoff_hours = request.move_cutoff_hours
+    if "cancel_cutoff_hours" in request.model_fields_set:
+        settings.cancel_cutoff_hours = request.cancel_cutoff_hours
+
+
 async def update_settings(
     context: Context, location_id: UUID, request: WidgetSettingsUpdate
 ) -> None:
@@ -94,6 +110,7 @@ async def update_settings(
     settings.payment_mode = request.payment_mode
     settings.sells_gift_cards = request.sells_gift_cards
     settings.terms_url = str(request.terms_url) if request.terms_url else None
+    set_optional_settings(settings, request)
     settings.version += 1
     context.add_record(settings)
     record_audit_entry(context, AuditAction.LOCATION_WIDGET_CHANGED, location_id, location_id)

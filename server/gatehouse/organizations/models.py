@@ -36,6 +36,9 @@ class Location(OrganizationRecord):
     name: Mapped[str]
     timezone: Mapped[str]
     address: Mapped[str]
+    # Where customers reach the venue; empty until entered.
+    phone: Mapped[str] = mapped_column(default="", server_default="")
+    email: Mapped[str] = mapped_column(default="", server_default="")
     archived: Mapped[bool] = mapped_column(default=False, server_default="false")
     version: Mapped[int] = mapped_column(default=1)
 

@@ -63,6 +63,13 @@ def start_hold(aggregate: ReservationAggregate) -> None:
     schedule_job(context, RELEASE_HOLDS_JOB, payload, run_at=reservation.hold_expires_at)
 
 
+def compute_hold_amount(aggregate: ReservationAggregate) -> int:
+    """Return what is still to be paid before the hold is confirmed."""
+    bill = aggregate.bill
+    required_cents = min(aggregate.reservation.deposit_cents or bill.total_cents, bill.total_cents)
+    return max(required_cents - bill.paid_cents, 0)
+
+
 def confirm_hold(aggregate: ReservationAggregate) -> None:
     """Issue and mail the tickets of a reservation that already occupies its capacity."""
     aggregate.confirm()

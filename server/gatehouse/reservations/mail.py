@@ -35,12 +35,14 @@ class MailKind(StrEnum):
     TICKETS = "tickets"
     CHANGE = "change"
     CANCELLATION = "cancellation"
+    REMINDER = "reminder"
 
 
 SENT_ACTIONS = {
     MailKind.TICKETS: AuditAction.RESERVATION_TICKETS_SENT,
     MailKind.CHANGE: AuditAction.RESERVATION_CHANGE_MAILED,
     MailKind.CANCELLATION: AuditAction.RESERVATION_CANCELLATION_MAILED,
+    MailKind.REMINDER: AuditAction.RESERVATION_REMINDER_MAILED,
 }
 
 
@@ -71,6 +73,12 @@ async def resend_tickets(context: Context, reservation_id: UUID, email: str | No
     schedule_tickets_mail(context, reservation_id)
 
 
+def get_balance_key(reservation: Reservation, balance_cents: int) -> str:
+    if balance_cents < 0:
+        return "reservations.refund_due"
+    return "reservations.due_on_site" if reservation.deposit_cents else "reservations.balance_due"
+
+
 async def deliver_mail(
     context: Context, reservation: Reservation, kind: MailKind, recipient: str
 ) -> None:
@@ -83,11 +91,14 @@ async def deliver_mail(
         subject=localizer.translate_text(
             f"reservations.{kind}_subject", activity=detail.slot.activity_name, ref=detail.ref
         ),
+        reply_to=view.location.email,
         localizer=localizer,
         template_name="reservations/templates/reservation",
         variables={
             "kind": kind,
             "has_tickets": has_tickets,
+            "balance_key": get_balance_key(reservation, detail.balance_cents or 0),
+            "kept_deposit_cents": reservation.deposit_cents if reservation.keeps_deposit else None,
             "reservation": detail,
             "location": view.location,
             "time_range": format_time_range(detail, view.location, localizer),

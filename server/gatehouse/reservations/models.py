@@ -2,8 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Index, UniqueConstraint, text
-from sqlalchemy.orm import Mapped
+from sqlalchemy import Index, UniqueConstraint, false, text
+from sqlalchemy.orm import Mapped, mapped_column
 
 from gatehouse.core.database import LocationRecord, create_foreign_key
 from gatehouse.core.schemas import Language
@@ -52,6 +52,10 @@ class Reservation(LocationRecord):
     hold_expires_at: Mapped[datetime | None]
     # The language in which it was booked online; None uses the customer's.
     language: Mapped[Language | None]
+    # What confirms the hold, as agreed when it was booked online; None asks for the total.
+    deposit_cents: Mapped[int | None]
+    # True if the venue keeps the deposit when the customer cancels.
+    keeps_deposit: Mapped[bool] = mapped_column(default=False, server_default=false())
     note: Mapped[str]
     version: Mapped[int]
     created_at: Mapped[datetime]

@@ -7,9 +7,11 @@ from pydantic import AfterValidator, ValidatorFunctionWrapHandler, WrapValidator
 
 from gatehouse.core.identifiers import Bic, Iban, Siren, VatNumber
 from gatehouse.core.schemas import (
+    Email,
     Language,
     MultilineText,
     Name,
+    Phone,
     RequestModel,
     ResponseModel,
     SingleLineText,
@@ -26,7 +28,7 @@ def validate_timezone(timezone: str) -> str:
 
 
 def accept_blank(value: object, validate_value: ValidatorFunctionWrapHandler) -> object:
-    """A blank identifier clears the field, and is exempt from the check digits."""
+    """A blank value clears the field, and is exempt from its format."""
     return "" if isinstance(value, str) and not value.strip() else validate_value(value)
 
 
@@ -38,6 +40,8 @@ class LocationCreate(RequestModel):
     name: Name
     timezone: Timezone
     address: MultilineText
+    phone: Annotated[Phone, BlankAsEmpty] = ""
+    email: Annotated[Email, BlankAsEmpty] = ""
 
 
 class LocationQuery(RequestModel):
@@ -49,6 +53,8 @@ class LocationResponse(ResponseModel):
     name: str
     timezone: str
     address: str
+    phone: str
+    email: str
     archived: bool
     version: int
 
@@ -57,6 +63,8 @@ class LocationUpdate(UpdateRequest):
     name: Name | None = None
     timezone: Timezone | None = None
     address: MultilineText | None = None
+    phone: Annotated[Phone | None, BlankAsEmpty] = None
+    email: Annotated[Email | None, BlankAsEmpty] = None
 
 
 class OrganizationUpdate(UpdateRequest):

@@ -2,16 +2,16 @@ from io import BytesIO
 
 from pypdf import PdfReader
 
-from gatehouse.core.codes import format_code
-from tests.support.factories import get_json, post_json, read_json
-from tests.support.online_booking import BUYER, get_booking, pay_online, put_settings
+from tests.support.factories import get_json, read_json
+from tests.support.online_booking import (
+    BUYER,
+    get_booking,
+    pay_online,
+    put_settings,
+    redeem_gift_card,
+)
 from tests.support.sales import create_gift_card, get_gift_card
 from tests.support.tills import find_violations
-
-
-async def redeem_gift_card(venue, booking, gift_card):
-    path = f"/public/bookings/{booking['token']}/gift-card"
-    return await post_json(venue.visitor, path, code=format_code(gift_card["code"]).lower())
 
 
 async def post_order(venue, **values):

@@ -6,6 +6,7 @@ from uuid import uuid4
 from httpx import URL, AsyncClient
 from standardwebhooks import Webhook
 
+from gatehouse.core.codes import format_code
 from gatehouse_dev.payment_provider import sign_event
 from tests.support.factories import Venue, build_lines, get_json, post_json, read_json
 from tests.support.sales import build_target
@@ -60,6 +61,11 @@ async def create_booking(venue, adult_count=2, **values):
 
 async def get_booking(venue, booking):
     return await get_json(venue.visitor, f"/public/bookings/{booking['token']}")
+
+
+async def redeem_gift_card(venue, booking, gift_card):
+    path = f"/public/bookings/{booking['token']}/gift-card"
+    return await post_json(venue.visitor, path, code=format_code(gift_card["code"]).lower())
 
 
 async def find_reservation(venue, booking):

@@ -91,6 +91,8 @@ export const audit = {
     check_in_undone: 'Check-in undone',
     checked_in: 'Checked in',
     created: 'Booked',
+    change_requested: 'Change made by the customer, online',
+    reminder_mailed: 'Reminder sent by e-mail',
     cancellation_mailed: 'Cancellation sent by e-mail',
     change_mailed: 'Change sent by e-mail',
     hold_abandoned: 'Given up by the visitor before paying',

@@ -91,6 +91,8 @@ export const audit = {
     check_in_undone: 'Entrée annulée',
     checked_in: 'Entrée enregistrée',
     created: 'Réservation créée',
+    change_requested: 'Changement fait en ligne par le client',
+    reminder_mailed: 'Rappel envoyé par e-mail',
     cancellation_mailed: 'Annulation envoyée par e-mail',
     change_mailed: 'Modification envoyée par e-mail',
     hold_abandoned: 'Abandonnée par le visiteur avant le paiement',

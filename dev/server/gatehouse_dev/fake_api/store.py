@@ -124,6 +124,8 @@ def build_till(location_id: UUID) -> TillResponse:
 
 def create_store() -> Store:
     location = LocationResponse(
+        phone="",
+        email="",
         id=generate_id(),
         name="Parc des Cimes",
         timezone=TIMEZONE,

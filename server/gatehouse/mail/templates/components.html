@@ -3,5 +3,5 @@
 {% endmacro %}
 
 {% macro render_address(location) %}
-<p style="margin:0;font-size:13px;white-space:pre-line;color:{{ theme.TEXT_SECONDARY }}">{{ location.name }}<br>{{ location.address }}</p>
+<p style="margin:0;font-size:13px;white-space:pre-line;color:{{ theme.TEXT_SECONDARY }}">{{ location.name }}<br>{{ location.address }}{% for contact in [location.phone, location.email] | select %}<br>{{ contact }}{% endfor %}</p>
 {% endmacro %}

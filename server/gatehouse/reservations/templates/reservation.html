@@ -21,10 +21,13 @@
 <tr><td>{{ t("reservations.cancellation_fee") }}</td><td align="right">{{ localizer.format_money(reservation.total_cents) }}</td></tr>
 {% endif %}
 {% if reservation.balance_cents %}
-<tr style="font-weight:700;color:{{ theme.PRICE_TEXT }}"><td>{{ t("reservations.balance_due" if reservation.balance_cents > 0 else "reservations.refund_due") }}</td><td align="right">{{ localizer.format_money(reservation.balance_cents | abs) }}</td></tr>
+<tr style="font-weight:700;color:{{ theme.PRICE_TEXT }}"><td>{{ t(balance_key) }}</td><td align="right">{{ localizer.format_money(reservation.balance_cents | abs) }}</td></tr>
 {% endif %}
 </table>
 {% if has_tickets %}
+{% if kept_deposit_cents %}
+<p style="margin:0 0 16px;font-size:13px;color:{{ theme.TEXT_SECONDARY }}">{{ t("reservations.kept_deposit", amount=localizer.format_money(kept_deposit_cents)) }}</p>
+{% endif %}
 {{ render_button(page_url, t("reservations.view_booking")) }}
 {% endif %}
 {{ render_address(location) }}

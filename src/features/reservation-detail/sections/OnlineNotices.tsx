@@ -10,6 +10,7 @@ const MAIL_ACTIONS: AuditAction[] = [
   'reservation.tickets_sent',
   'reservation.change_mailed',
   'reservation.cancellation_mailed',
+  'reservation.reminder_mailed',
 ];
 
 /** A running hold, and an e-mail that never reached the customer. */

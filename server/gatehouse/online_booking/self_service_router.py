@@ -1,0 +1,49 @@
+"""The routes through which a customer moves or cancels a booking from its private page."""
+
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Query, Request
+
+from gatehouse.core.routing import create_router
+from gatehouse.online_booking import booking, self_service
+from gatehouse.online_booking.dependencies import BookingAccess, admit_request
+from gatehouse.online_booking.public_schemas import (
+    BookingCancellation,
+    BookingMove,
+    PublicBooking,
+    PublicMovePreview,
+    SelfServiceOptions,
+)
+
+router = create_router("public")
+
+
+@router.get("/public/bookings/{token}/options")
+async def get_public_self_service(access: BookingAccess) -> SelfServiceOptions:
+    return await self_service.describe_options(access.context, access.record)
+
+
+@router.get("/public/bookings/{token}/move-preview")
+async def preview_public_move(
+    access: BookingAccess, slot_id: Annotated[UUID, Query(alias="slotId")]
+) -> PublicMovePreview:
+    return await self_service.preview_move(access.context, access.record, slot_id)
+
+
+@router.post("/public/bookings/{token}/move")
+async def move_public_booking(
+    request: Request, access: BookingAccess, body: BookingMove
+) -> PublicBooking:
+    await admit_request(request, access.context, access.record.location_id)
+    await self_service.move_booking(access.context, access.record.id, body)
+    return await booking.describe_booking(access.context, access.record.id)
+
+
+@router.post("/public/bookings/{token}/cancel")
+async def cancel_public_booking(
+    request: Request, access: BookingAccess, body: BookingCancellation
+) -> PublicBooking:
+    await admit_request(request, access.context, access.record.location_id)
+    await self_service.cancel_booking(access.context, access.record.id, body)
+    return await booking.describe_booking(access.context, access.record.id)
