@@ -66,6 +66,8 @@ from gatehouse.reservations.router import router as reservations_router
 from gatehouse.sales.aggregate import EXPIRE_SALE_JOB, expire_sale, schedule_sale_expiries
 from gatehouse.sales.router import router as sales_router
 from gatehouse.shifts.router import router as shifts_router
+from gatehouse.slot_cancellations import mail as cancellation_mail
+from gatehouse.slot_cancellations.router import router as slot_cancellations_router
 from gatehouse.team import invitations
 from gatehouse.team.router import router as team_router
 from gatehouse.tills.router import router as tills_router
@@ -102,6 +104,7 @@ ROUTERS = [
     reports_router,
     data_requests_router,
     checkout_reservation_router,
+    slot_cancellations_router,
     online_booking_router,
     public_router,
     purchase_router,
@@ -119,6 +122,7 @@ JOB_HANDLERS: dict[str, JobHandler] = {
     document_mail.SEND_DOCUMENT_JOB: document_mail.send_document_mail,
     invitations.SEND_INVITATION_JOB: invitations.send_invitation,
     reservation_mail.SEND_MAIL_JOB: reservation_mail.send_reservation_mail,
+    cancellation_mail.SEND_MAIL_JOB: cancellation_mail.send_cancellation_mail,
     holds.RELEASE_HOLDS_JOB: holds.run_release_job,
     links.SEND_LINK_JOB: links.send_link,
     reminders.SEND_REMINDER_JOB: reminders.send_reminder,

@@ -120,6 +120,7 @@ class AuditAction(StrEnum):
     DATA_REQUEST_DELETION_REQUESTED = "data_request.deletion_requested"
     DATA_REQUEST_EXPORT_REQUESTED = "data_request.export_requested"
 
+    SLOT_CANCELLED = "slot.cancelled"
     SLOT_CREATED = "slot.created"
     SLOT_CAPACITY_CHANGED = "slot.capacity_changed"
     SLOT_CLOSED = "slot.closed"

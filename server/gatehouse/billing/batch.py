@@ -34,9 +34,10 @@ class PaymentBatch:
     receipt_kind: ReceiptKind = ReceiptKind.PAYMENT
     # None puts all of the ledger's lines on the receipt.
     receipt_lines: list[ReceiptLine] | None = None
+    # The journals that are already locked. The batches of one transaction may share them.
+    journals: dict[CashSession | None, Journal] = field(default_factory=dict)
     _is_receipt_new: bool = field(default=False, init=False)
     _succeeded_payments: list[Payment] = field(default_factory=list, init=False)
-    _journals: dict[CashSession | None, Journal] = field(default_factory=dict, init=False)
 
     def create_payment(self, method: PaymentMethod, amount_cents: int, **values: object) -> Payment:
         """Build a pending payment, which `add_payment` then records."""
@@ -103,11 +104,11 @@ class PaymentBatch:
         return receipt
 
     async def _lock_journal(self, cash_session: CashSession | None) -> Journal:
-        if cash_session not in self._journals:
-            self._journals[cash_session] = await lock_journal(
+        if cash_session not in self.journals:
+            self.journals[cash_session] = await lock_journal(
                 self.ledger.context, self.ledger.location, cash_session
             )
-        return self._journals[cash_session]
+        return self.journals[cash_session]
 
     def _publish_change(self, payment: Payment) -> None:
         self.ledger.context.publish_change(Entity.PAYMENT, payment.id, payment.location_id)

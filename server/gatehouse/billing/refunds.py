@@ -23,7 +23,13 @@ from gatehouse.billing.schemas import ReceiptLine
 from gatehouse.billing.service import get_full_labels
 from gatehouse.billing.tenders import link_gift_card
 from gatehouse.core.money import split_amount
-from gatehouse.gift_cards.service import credit_gift_card, debit_gift_card, issue_gift_card
+from gatehouse.gift_cards.models import GiftCard, GiftCardEntryKind
+from gatehouse.gift_cards.service import (
+    append_entry,
+    credit_gift_card,
+    debit_gift_card,
+    issue_gift_card,
+)
 
 
 @dataclass(frozen=True)
@@ -119,8 +125,12 @@ async def give_back_shares(
     kind: PaymentKind,
     method: PaymentMethod,
     reason: str | None,
+    new_gift_card: GiftCard | None = None,
 ) -> Payment:
-    """Record one negative payment for `shares`, which all belong to the same original."""
+    """Record one negative payment for `shares`, which all belong to the same original.
+
+    `new_gift_card`, with method=giftcard, collects the refunds of several originals on one card.
+    """
     ledger, original = batch.ledger, shares[0].payment
     amount_cents = sum(share.amount_cents for share in shares)
     payment = batch.create_payment(
@@ -135,8 +145,12 @@ async def give_back_shares(
             if share.category is AllocationCategory.VOUCHER_EXCESS
         ),
     )
-    if method is PaymentMethod.GIFT_CARD:
-        context, location = ledger.context, ledger.location
+    context, location = ledger.context, ledger.location
+    if new_gift_card:
+        entry_kind = GiftCardEntryKind.ISSUE
+        append_entry(context, location, new_gift_card, entry_kind, amount_cents, payment.id)
+        link_gift_card(payment, new_gift_card)
+    elif method is PaymentMethod.GIFT_CARD:
         gift_card = await (
             credit_gift_card(context, location, original.gift_card_id, amount_cents, payment.id)
             if original.gift_card_id

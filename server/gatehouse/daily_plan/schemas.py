@@ -6,7 +6,7 @@ from pydantic import Field
 
 from gatehouse.catalog.models import Admission
 from gatehouse.core.schemas import LocalDate, RequestModel, ResponseModel
-from gatehouse.scheduling.models import SlotStatus
+from gatehouse.scheduling.models import CancellationReason, SlotStatus
 
 
 class SlotQuery(RequestModel):
@@ -24,6 +24,9 @@ class SlotResponse(ResponseModel):
     ends_at: datetime
     business_date: date
     status: SlotStatus
+    cancellation_reason: Annotated[
+        CancellationReason | None, Field(description="Set if staff cancelled the slot.")
+    ] = None
     is_generated: Annotated[bool, Field(description="False for a one-off slot.")] = False
     capacity: int
     booked_count: int

@@ -62,6 +62,22 @@ def append_entry(
     context.publish_change(Entity.GIFT_CARD, gift_card.id, None)
 
 
+def add_empty_gift_card(
+    context: Context, expires_on: date, initial_cents: int, line_id: UUID | None = None
+) -> GiftCard:
+    """The caller appends entries of kind ISSUE that sum to `initial_cents`."""
+    return context.add_record(
+        GiftCard(
+            code=generate_code(),
+            initial_cents=initial_cents,
+            balance_cents=0,
+            expires_on=expires_on,
+            line_id=line_id,
+            created_at=context.now,
+        )
+    )
+
+
 async def issue_gift_card(
     context: Context,
     location: Location,
@@ -70,15 +86,8 @@ async def issue_gift_card(
     line_id: UUID | None = None,
     payment_id: UUID | None = None,
 ) -> GiftCard:
-    gift_card = GiftCard(
-        code=generate_code(),
-        initial_cents=amount_cents,
-        balance_cents=0,
-        expires_on=await compute_expiry_date(context, location),
-        line_id=line_id,
-        created_at=context.now,
-    )
-    context.add_record(gift_card)
+    expires_on = await compute_expiry_date(context, location)
+    gift_card = add_empty_gift_card(context, expires_on, amount_cents, line_id)
     append_entry(context, location, gift_card, GiftCardEntryKind.ISSUE, amount_cents, payment_id)
     return gift_card
 

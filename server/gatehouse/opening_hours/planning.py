@@ -85,7 +85,7 @@ def plan_slots(
     }
     for slot in slots:
         occurrence = occurrences.pop(get_slot_key(activity, slot), None)
-        if slot.ends_at > now:
+        if slot.ends_at > now and slot.cancellation_reason is None:
             plan_slot(plan, slot, occurrence, timetable.is_closed(slot.business_date))
     plan.additions = [occurrence for occurrence in occurrences.values() if occurrence.ends_at > now]
     return plan

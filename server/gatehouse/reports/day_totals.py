@@ -189,7 +189,7 @@ def select_capacity_totals(match_days: DayFilter) -> list[Select[Any]]:
         )
         .join(Activity, Activity.id == Slot.activity_id)
         .where(match_days(Slot.location_id, Slot.business_date))
-        .where(Activity.admission == Admission.TIMED)
+        .where(Activity.admission == Admission.TIMED, Slot.status != SlotStatus.CANCELLED)
         .cte("timed_slots")
     )
     return [

@@ -128,8 +128,8 @@ async def update_reservation(
     return aggregate
 
 
-async def apply_cancellation(aggregate: ReservationAggregate, kept_cents: int = 0) -> None:
-    """Void the tickets, free the capacity and lower the total to `kept_cents`."""
+def void_reservation(aggregate: ReservationAggregate, kept_cents: int = 0) -> None:
+    """Void the tickets and lower the total to `kept_cents`. The caller frees the capacity."""
     paid_amounts = [line.paid_cents for line in aggregate.lines]
     if kept_cents > sum(paid_amounts):
         raise InvalidFieldError(
@@ -141,10 +141,14 @@ async def apply_cancellation(aggregate: ReservationAggregate, kept_cents: int = 
     aggregate.ledger.rebalance_allocations()
     for ticket in aggregate.tickets:
         ticket.status = TicketStatus.VOID
-    notify_customer(aggregate, MailKind.CANCELLATION)
     aggregate.reservation.status = ReservationStatus.CANCELLED
     aggregate.reservation.hold_expires_at = None
     aggregate.record_event(AuditAction.RESERVATION_CANCELLED, kept_cents=kept_cents)
+
+
+async def apply_cancellation(aggregate: ReservationAggregate, kept_cents: int = 0) -> None:
+    notify_customer(aggregate, MailKind.CANCELLATION)
+    void_reservation(aggregate, kept_cents)
     await reserve_capacity(aggregate, -aggregate.reservation.participant_count)
 
 

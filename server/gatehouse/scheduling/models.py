@@ -14,6 +14,13 @@ class SlotStatus(StrEnum):
     CANCELLED = "cancelled"
 
 
+class CancellationReason(StrEnum):
+    WEATHER = "weather"
+    BREAKDOWN = "breakdown"
+    STAFFING = "staffing"
+    OTHER = "other"
+
+
 class Slot(LocationRecord):
     __tablename__ = "slots"
     __table_args__ = (
@@ -31,6 +38,8 @@ class Slot(LocationRecord):
     # Written only by `scheduling.capacity.change_booked_count`.
     booked_count: Mapped[int] = mapped_column(default=0)
     status: Mapped[SlotStatus] = mapped_column(default=SlotStatus.OPEN)
+    # Set on a slot that staff cancelled, which opening rules then never change or reopen.
+    cancellation_reason: Mapped[CancellationReason | None]
     # False for a one-off slot.
     is_generated: Mapped[bool] = mapped_column(default=False, server_default=false())
     has_manual_capacity: Mapped[bool] = mapped_column(default=False, server_default=false())

@@ -46,6 +46,7 @@ async def create_slot(context: Context, request: SlotCreate) -> Slot:
         slot = context.add_record(Slot(location_id=location.id, activity_id=activity.id))
     elif slot.status is SlotStatus.CANCELLED:
         slot.status = SlotStatus.OPEN
+        slot.cancellation_reason = None
         slot.is_generated = False
         slot.version += 1
     else:
@@ -54,6 +55,9 @@ async def create_slot(context: Context, request: SlotCreate) -> Slot:
     slot.ends_at = starts_at + timedelta(minutes=request.duration_min or activity.duration_min)
     slot.business_date = business_date
     slot.capacity = activity.capacity if request.capacity is None else request.capacity
+    # A cancelled slot can still hold the reservations that its cancellation left unchanged.
+    if slot.booked_count and slot.capacity < slot.booked_count:
+        raise CapacityBelowBookedError(capacity=slot.capacity, booked_count=slot.booked_count)
     await context.db_session.flush()
     record_audit_entry(context, AuditAction.SLOT_CREATED, slot.id, location.id)
     context.publish_change(Entity.SLOT, slot.id, location.id)

@@ -145,6 +145,7 @@ export const audit = {
     week_copied: 'Shifts copied from the previous week ({{count}})',
   },
   slot: {
+    cancelled: 'Session cancelled (bookings moved: {{movedCount}}, cancelled: {{cancelledCount}})',
     removed: 'Session removed',
     capacity_changed: 'Capacity changed from {{previousCapacity}} to {{capacity}}',
     closed: 'Session closed',

@@ -67,6 +67,8 @@ export const errors = {
   rate_limited: 'Too many attempts. Try again in a few minutes.',
   reservation_status_conflict: 'This reservation’s status no longer allows that.',
   sign_in_code_invalid: 'This code is wrong or has expired. Try again, or ask for a new one.',
+  slot_bookings_changed: 'The bookings have just changed. Check them, then confirm again.',
+  slot_cancelled: 'This session is already cancelled.',
   slot_closed: 'This session is closed to new bookings.',
   slot_exists: 'This activity already has a session at that time.',
   slot_not_removable:

@@ -145,6 +145,8 @@ export const audit = {
     week_copied: 'Services copiés de la semaine précédente ({{count}})',
   },
   slot: {
+    cancelled:
+      'Séance annulée (réservations reportées : {{movedCount}}, annulées : {{cancelledCount}})',
     removed: 'Séance supprimée',
     capacity_changed: 'Capacité passée de {{previousCapacity}} à {{capacity}}',
     closed: 'Séance fermée',

@@ -76,6 +76,9 @@ export const errors = {
   rate_limited: 'Trop de tentatives. Réessayez dans quelques minutes.',
   reservation_status_conflict: 'Le statut de cette réservation ne le permet plus.',
   sign_in_code_invalid: 'Ce code est incorrect ou a expiré. Réessayez ou demandez-en un nouveau.',
+  slot_bookings_changed:
+    'Les réservations viennent de changer. Vérifiez-les, puis confirmez à nouveau.',
+  slot_cancelled: 'Cette séance est déjà annulée.',
   slot_closed: 'Cette séance est fermée aux nouvelles réservations.',
   slot_exists: 'Cette activité a déjà une séance à cette heure.',
   slot_not_removable: 'Cette séance a des réservations ou provient des horaires. Fermez-la plutôt.',
