@@ -1,9 +1,7 @@
 """Stores and verifies PINs, and counts the wrong ones."""
 
-import asyncio
 import math
 from collections.abc import Collection
-from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -23,6 +21,7 @@ from gatehouse.auth.errors import (
 from gatehouse.auth.models import PinAttemptCounter
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Actor, Context
+from gatehouse.core.executors import run_memory_intensive_call
 from gatehouse.core.permissions import Permission
 from gatehouse.core.signing import compute_signature
 from gatehouse.organizations.models import Member
@@ -34,8 +33,6 @@ PIN_MANAGER_PERMISSIONS = {Permission.MEMBER_MANAGE, Permission.TILL_MANAGE}
 
 # Argon2id with 19 MiB and two passes.
 password_hasher = PasswordHasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)
-# One thread, because each thread that has hashed keeps those 19 MiB allocated.
-hashing_executor = ThreadPoolExecutor(max_workers=1)
 
 
 def derive_password(context: Context, member: Member, pin: str) -> str:
@@ -72,9 +69,7 @@ async def set_pin(context: Context, member_id: UUID, pin: str) -> None:
     if not can_set_pin(context.actor, create_member_actor(await get_organization(context), member)):
         raise PinChangeDeniedError(member_id=member.id)
     password = derive_password(context, member, pin)
-    member.pin_hash = await asyncio.wrap_future(
-        hashing_executor.submit(password_hasher.hash, password)
-    )
+    member.pin_hash = await run_memory_intensive_call(password_hasher.hash, password)
     record_audit_entry(context, AuditAction.MEMBER_PIN_SET, member.id, None)
     context.publish_change(Entity.ACCESS, member.id, None)
 
@@ -142,9 +137,7 @@ async def verify_pin(context: Context, member: Member, pin: str, *, workstation_
         raise PinNotSetError(member_id=member.id)
     password = derive_password(context, member, pin)
     try:
-        await asyncio.wrap_future(
-            hashing_executor.submit(password_hasher.verify, member.pin_hash, password)
-        )
+        await run_memory_intensive_call(password_hasher.verify, member.pin_hash, password)
     except VerifyMismatchError as error:
         raise record_failed_attempt(context, member, counters) from error
     for counter in counters:

@@ -3,9 +3,10 @@
 import json
 from collections.abc import Callable
 from dataclasses import dataclass
+from functools import cache
 from typing import Any
 
-from sqlalchemy import Row, Select, func, select, true
+from sqlalchemy import Row, Select, Text, Uuid, cast, func, select, true
 from sqlalchemy.orm import aliased
 
 from gatehouse.billing.models import Allocation, Payment, Receipt
@@ -19,6 +20,12 @@ from gatehouse.organizations.models import Location
 from gatehouse.reports.scope import ReportScope
 from gatehouse.tills.models import Till
 
+# As text, UUIDs are not parsed only to be printed again.
+JOURNAL_COLUMNS = [
+    cast(column, Text).label(column.name) if isinstance(column.type, Uuid) else column
+    for column in JournalEntry.__table__.c
+]
+
 
 @dataclass(frozen=True)
 class ExportTable:
@@ -28,6 +35,7 @@ class ExportTable:
     build_cells: Callable[[Row[Any], Localizer], list[object]]
 
 
+@cache
 def translate_value(localizer: Localizer, group: str, value: str) -> str:
     return localizer.translate_text(f"data_requests.{group}_{value}")
 
@@ -134,7 +142,7 @@ def build_invoice_cells(row: Row[Any], localizer: Localizer) -> list[object]:
 def select_journal_entries(scope: ReportScope) -> Select[Any]:
     return (
         select(
-            JournalEntry.__table__,
+            *JOURNAL_COLUMNS,
             Location.name.label("location_name"),
             Till.name.label("till_name"),
         )

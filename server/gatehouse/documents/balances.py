@@ -67,6 +67,10 @@ OVERPAID_CENTS = func.greatest(
     sum_covered_bills(Bill.paid_cents - Bill.total_cents), 0, type_=BigInteger
 )
 
+# Holds for every invoice with a balance, since lowering an invoiced line credits it. It is much
+# cheaper than the balance, so filters test it first.
+HAS_UNPAID_BILL = sum_covered_bills(func.greatest(Bill.balance_cents, 0)) > 0
+
 CREDITED_CENTS = case((IS_SENT_INVOICE, Document.total_cents - UNCREDITED_CENTS), else_=0)
 # Negative when money is to be refunded.
 BALANCE_CENTS = case((IS_SENT_INVOICE, UNPAID_CENTS - OVERPAID_CENTS), else_=0)

@@ -22,6 +22,7 @@ from gatehouse.documents.balances import (
     BALANCE_CENTS,
     CREDITED_CENTS,
     EFFECTIVE_STATUS,
+    HAS_UNPAID_BILL,
     IS_SENT_INVOICE,
     sum_cents,
 )
@@ -104,6 +105,15 @@ def match_link(condition: ColumnElement[bool]) -> ColumnElement[bool]:
     )
 
 
+def match_status(status: DocumentStatus) -> ColumnElement[bool]:
+    has_status = EFFECTIVE_STATUS.in_([status])
+    if status in (DocumentStatus.PAID, DocumentStatus.CANCELLED):
+        return has_status
+    if status in (DocumentStatus.SENT, DocumentStatus.PARTIALLY_PAID):
+        return and_(or_(~IS_SENT_INVOICE, HAS_UNPAID_BILL), has_status)
+    return Document.status == status
+
+
 def build_filters(query: DocumentQuery, today: date) -> list[ColumnElement[bool]]:
     filters = [Document.location_id == query.location_id]
     if query.search:
@@ -113,9 +123,9 @@ def build_filters(query: DocumentQuery, today: date) -> list[ColumnElement[bool]
     if query.type:
         filters.append(Document.type == query.type)
     if query.status:
-        filters.append(EFFECTIVE_STATUS.in_([query.status]))
+        filters.append(match_status(query.status))
     if query.overdue:
-        filters.append(and_(Document.due_date < today, BALANCE_CENTS > 0))
+        filters.append(and_(Document.due_date < today, HAS_UNPAID_BILL, BALANCE_CENTS > 0))
     if query.customer_id:
         filters.append(Document.customer_id == query.customer_id)
     if query.reservation_id:
@@ -146,7 +156,7 @@ async def get_receivables(context: Context, location_id: UUID) -> Receivables:
     # Materialized, so that each invoice's balance is computed once.
     invoices = (
         select(Document.due_date, BALANCE_CENTS.label("balance_cents"))
-        .where(Document.location_id == location.id, IS_SENT_INVOICE)
+        .where(Document.location_id == location.id, IS_SENT_INVOICE, HAS_UNPAID_BILL)
         .cte()
         .prefix_with("MATERIALIZED")
     )

@@ -19,14 +19,14 @@ class FileContent(NamedTuple):
     media_type: str
 
 
-def decode_image(data: bytes) -> Image.Image:
+def decode_image(data: bytes, max_size: tuple[int, int]) -> Image.Image:
+    """To save memory, a JPEG is decoded no larger than a thumbnail of `max_size` needs."""
     try:
         image = Image.open(BytesIO(data), formats=IMAGE_FORMATS)
         # The header gives the size; a small file can decode to gigabytes.
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
             raise ImageTooLargeError(max_megapixels=MAX_MEGAPIXELS)
-        # A large JPEG is decoded at a half or less of its size, which saves most of the memory.
-        scale = max(image.width / MAX_IMAGE_SIZE[0], image.height / MAX_IMAGE_SIZE[1])
+        scale = max(image.width / max_size[0], image.height / max_size[1])
         image.draft(None, (math.ceil(image.width / scale), math.ceil(image.height / scale)))
         image.load()
     except Image.DecompressionBombError as error:
@@ -38,7 +38,7 @@ def decode_image(data: bytes) -> Image.Image:
 
 def normalize_image(data: bytes) -> FileContent:
     """Re-encode upright, within MAX_IMAGE_SIZE, and without metadata such as GPS coordinates."""
-    source = decode_image(data)
+    source = decode_image(data, MAX_IMAGE_SIZE)
     is_lossless = source.format == "PNG" or source.has_transparency_data
     mode = "RGBA" if is_lossless else "RGB"
     image = source if source.mode == mode else source.convert(mode)
@@ -56,7 +56,7 @@ def validate_attachment(data: bytes) -> FileContent:
     if data.startswith(PDF_SIGNATURE):
         return FileContent(data, "application/pdf")
     try:
-        image = decode_image(data)
+        image = decode_image(data, max_size=(1, 1))
     except ImageInvalidError as error:
         raise AttachmentInvalidError() from error
     # Pillow reports a camera's JPEG with embedded previews as MPO.

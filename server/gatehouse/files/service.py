@@ -4,12 +4,12 @@ from urllib.parse import quote
 from uuid import UUID
 
 from fastapi import Response
-from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import delete, select
 
 from gatehouse.core.body_limit import MAX_FILE_BYTES, MAX_FILE_MEGABYTES, FileTooLargeError
 from gatehouse.core.context import Context, Transaction
 from gatehouse.core.errors import NotFoundError
+from gatehouse.core.executors import run_memory_intensive_call
 from gatehouse.core.settings import Settings
 from gatehouse.core.signed_ids import build_public_url
 from gatehouse.files.content import normalize_image, validate_attachment
@@ -28,7 +28,7 @@ def sanitize_file_name(name: str) -> str:
 async def store_file(context: Context, name: str, content: bytes, kind: FileKind) -> StoredFile:
     if len(content) > MAX_FILE_BYTES:
         raise FileTooLargeError(max_megabytes=MAX_FILE_MEGABYTES)
-    data, media_type = await run_in_threadpool(CONTENT_VALIDATORS[kind], content)
+    data, media_type = await run_memory_intensive_call(CONTENT_VALIDATORS[kind], content)
     stored_file = context.add_record(
         StoredFile(
             kind=kind,

@@ -1,16 +1,16 @@
 """Adds up a period from stored months and days, and from the source rows of its stale days."""
 
 from collections import Counter, defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date
+from itertools import groupby
 from typing import Any
 
 from sqlalchemy import (
     BigInteger,
     ColumnElement,
     CompoundSelect,
-    Date,
     Row,
     Select,
     Text,
@@ -35,7 +35,13 @@ from gatehouse.reports.day_totals import (
 from gatehouse.reports.models import Measure, ReportTotal, Span, stale_report_days
 from gatehouse.reports.scope import ReportScope
 
+DateRange = tuple[Span, date, date]
+
 LOCATION_IDS = any_(bindparam("location_ids"))
+IS_REQUESTED = (ReportTotal.location_id == LOCATION_IDS) & (
+    ReportTotal.measure == any_(bindparam("measures", type_=ARRAY(Text)))
+)
+IS_STALE = match_listed_days(ReportTotal.location_id, ReportTotal.start_date)
 NAMES = union_all(
     *(
         select(cast(model.id, Text).label("key"), model.name).where(
@@ -62,34 +68,32 @@ def sum_by_name(statement: Select[Any] | CompoundSelect[Any], *other_columns: st
     )
 
 
-def select_stored_totals(span: Span, key: Any, *conditions: ColumnElement[bool]) -> Select[Any]:
+def select_stored_rows(span: Span, first_date: date, last_date: date) -> Select[Any]:
+    """Select the rows of a range of days or months, without those of stale days."""
     measure = cast(ReportTotal.measure, Text).label("measure")
-    return (
-        select(measure, key, sum_values(ReportTotal.value))
-        .where(ReportTotal.location_id == LOCATION_IDS, ReportTotal.span == span, *conditions)
-        .where(ReportTotal.measure == any_(bindparam("measures", type_=ARRAY(Text))))
-        .group_by(ReportTotal.measure, key)
+    statement = (
+        select(measure, ReportTotal.key, ReportTotal.start_date, ReportTotal.value)
+        .where(IS_REQUESTED, ReportTotal.span == span)
+        .where(ReportTotal.start_date.between(first_date, last_date))
     )
+    return statement.where(~IS_STALE) if span is Span.DAY else statement
 
 
-def match_start_dates(parameter_name: str) -> ColumnElement[bool]:
-    return ReportTotal.start_date == any_(bindparam(parameter_name, type_=ARRAY(Date)))
+def sum_stored_rows(ranges: Iterable[DateRange], column_name: str) -> Select[Any]:
+    rows = union_all(*(select_stored_rows(*date_range) for date_range in ranges)).subquery()
+    group_columns = [rows.c.measure, rows.c[column_name]]
+    return select(*group_columns, sum_values(rows.c.value)).group_by(*group_columns)
 
 
-IS_CURRENT = ~match_listed_days(ReportTotal.location_id, ReportTotal.start_date)
+def split_period(scope: ReportScope, stale_days: Sequence[LocationDay]) -> Iterator[DateRange]:
+    """Cover the period with whole months that have no stale day, and the rest with days."""
+    months = set(scope.list_whole_months()) - {day.replace(day=1) for _, day in stale_days}
+    for is_month, group in groupby(scope.list_dates(), lambda day: day.replace(day=1) in months):
+        dates = list(group)
+        yield Span.MONTH if is_month else Span.DAY, dates[0], dates[-1]
+
+
 SELECT_STALE_TOTALS = sum_by_name(select_day_totals(match_listed_days), "business_date")
-SELECT_TOTALS_BY_KEY = sum_by_name(
-    union_all(
-        select_stored_totals(Span.MONTH, ReportTotal.key, match_start_dates("months")),
-        select_stored_totals(Span.DAY, ReportTotal.key, match_start_dates("days"), IS_CURRENT),
-    )
-)
-SELECT_TOTALS_BY_DATE = select_stored_totals(
-    Span.DAY,
-    ReportTotal.start_date,
-    ReportTotal.start_date.between(bindparam("start_date"), bindparam("end_date")),
-    IS_CURRENT,
-)
 
 
 @dataclass(frozen=True)
@@ -133,12 +137,10 @@ async def sum_by_key(
     context: Context, scope: ReportScope, stale: StaleTotals, measures: Collection[Measure]
 ) -> defaultdict[str, Counter[str]]:
     """Return the period's value of each measure and key, with names in place of catalog ids."""
-    months = set(scope.list_whole_months()) - {day.replace(day=1) for _, day in stale.days}
-    days = [day for day in scope.list_dates() if day.replace(day=1) not in months]
-    dates = {"months": sorted(months), "days": days}
+    statement = sum_by_name(sum_stored_rows(split_period(scope, stale.days), "key"))
     totals: defaultdict[str, Counter[str]] = defaultdict(Counter)
     for measure, key, value in await context.db_session.execute(
-        SELECT_TOTALS_BY_KEY, build_parameters(scope, stale.days, measures) | dates
+        statement, build_parameters(scope, stale.days, measures)
     ):
         totals[measure][key] += value
     for row in stale.list_rows(scope, measures):
@@ -150,10 +152,10 @@ async def sum_by_date(
     context: Context, scope: ReportScope, stale: StaleTotals, measures: Collection[Measure]
 ) -> defaultdict[str, Counter[date]]:
     """Return the value of each measure on each day."""
-    period = {"start_date": scope.start_date, "end_date": scope.end_date}
+    statement = sum_stored_rows([(Span.DAY, scope.start_date, scope.end_date)], "start_date")
     totals: defaultdict[str, Counter[date]] = defaultdict(Counter)
     for measure, business_date, value in await context.db_session.execute(
-        SELECT_TOTALS_BY_DATE, build_parameters(scope, stale.days, measures) | period
+        statement, build_parameters(scope, stale.days, measures)
     ):
         totals[measure][business_date] += value
     for row in stale.list_rows(scope, measures):
