@@ -63,6 +63,8 @@ from gatehouse.reservations import holds
 from gatehouse.reservations import mail as reservation_mail
 from gatehouse.reservations.integrity import check_booked_counts
 from gatehouse.reservations.router import router as reservations_router
+from gatehouse.resources.integrity import check_resource_flags
+from gatehouse.resources.router import router as resources_router
 from gatehouse.sales.aggregate import EXPIRE_SALE_JOB, expire_sale, schedule_sale_expiries
 from gatehouse.sales.router import router as sales_router
 from gatehouse.shifts.router import router as shifts_router
@@ -87,6 +89,7 @@ ROUTERS = [
     team_router,
     audit_log_router,
     shifts_router,
+    resources_router,
     customers_router,
     customer_history_router,
     catalog_router,
@@ -151,6 +154,7 @@ INTEGRITY_CHECKS: list[IntegrityCheck] = [
     check_journaled_records,
     check_payments_journaled,
     check_booked_counts,
+    check_resource_flags,
     check_stock_quantities,
     check_line_amounts,
     check_bill_amounts,

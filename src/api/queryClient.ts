@@ -19,7 +19,7 @@ const TAGS_BY_ENTITY: Record<Entity, readonly string[]> = {
   payment_link: ['online_booking'],
   product: ['inventory'],
   reservation: ['documents', 'reservations', 'slots'],
-  resource: ['schedule'],
+  resource: ['schedule', 'slots'],
   shift: ['schedule'],
   slot: ['slots'],
   supplier: ['inventory'],

@@ -16,6 +16,9 @@ class AuditAction(StrEnum):
     ACTIVITY_ARCHIVED = "activity.archived"
     ACTIVITY_OPENING_HOURS_CHANGED = "activity.opening_hours_changed"
     ACTIVITY_PRICE_RULES_CHANGED = "activity.price_rules_changed"
+    ACTIVITY_RESOURCE_ADDED = "activity.resource_added"
+    ACTIVITY_RESOURCE_CHANGED = "activity.resource_changed"
+    ACTIVITY_RESOURCE_REMOVED = "activity.resource_removed"
     ACTIVITY_UPDATED = "activity.updated"
     ORGANIZATION_BANK_CHANGED = "organization.bank_changed"
     ORGANIZATION_UPDATED = "organization.updated"
@@ -72,6 +75,9 @@ class AuditAction(StrEnum):
     RESERVATION_CREATED = "reservation.created"
     RESERVATION_CANCELLED = "reservation.cancelled"
     RESERVATION_CAPACITY_OVERRIDDEN = "reservation.capacity_overridden"
+    RESERVATION_PARTY_SIZE_OVERRIDDEN = "reservation.party_size_overridden"
+    RESERVATION_PRIVATE_SLOT_OVERRIDDEN = "reservation.private_slot_overridden"
+    RESERVATION_RESOURCE_OVERRIDDEN = "reservation.resource_overridden"
     RESERVATION_CHECKED_IN = "reservation.checked_in"
     RESERVATION_CHECK_IN_UNDONE = "reservation.check_in_undone"
     RESERVATION_CANCELLATION_MAILED = "reservation.cancellation_mailed"
@@ -97,6 +103,7 @@ class AuditAction(StrEnum):
 
     RESOURCE_CREATED = "resource.created"
     RESOURCE_DELETED = "resource.deleted"
+    RESOURCE_OVERBOOKED = "resource.overbooked"
     RESOURCE_UPDATED = "resource.updated"
 
     ROLE_PERMISSIONS_CHANGED = "role.permissions_changed"

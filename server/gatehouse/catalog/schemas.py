@@ -9,6 +9,7 @@ from gatehouse.core.schemas import (
     Cents,
     MultilineText,
     Name,
+    Quantity,
     RequestModel,
     ResponseModel,
     VatRate,
@@ -25,6 +26,8 @@ class ActivityCreate(RequestModel):
     capacity: Capacity
     online_sellable: StrictBool
     admission: Admission = Admission.TIMED
+    is_private: StrictBool = False
+    min_party_size: Quantity = 1
     description: MultilineText = ""
     photo_file_id: UUID | None = None
 
@@ -35,6 +38,8 @@ class ActivityUpdate(UpdateRequest):
     capacity: Capacity | None = None
     online_sellable: StrictBool | None = None
     admission: Admission | None = None
+    is_private: StrictBool | None = None
+    min_party_size: Quantity | None = None
     description: MultilineText | None = None
     photo_file_id: UUID | None = None
     archived: StrictBool | None = None
@@ -78,6 +83,10 @@ class ActivityResponse(ResponseModel):
     duration_min: int
     capacity: int
     admission: Admission
+    is_private: Annotated[
+        bool, Field(description="One party per slot, of at most `capacity` people.")
+    ] = False
+    min_party_size: Annotated[int, Field(description="Applies only if `isPrivate`.")] = 1
     online_sellable: bool
     description: str
     photo_file_id: UUID | None

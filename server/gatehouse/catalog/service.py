@@ -3,7 +3,7 @@ from uuid import UUID
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry
-from gatehouse.catalog.models import Activity, TicketType
+from gatehouse.catalog.models import Activity, Admission, TicketType
 from gatehouse.catalog.schemas import (
     ActivityCreate,
     ActivityResponse,
@@ -12,10 +12,23 @@ from gatehouse.catalog.schemas import (
 )
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
+from gatehouse.core.errors import InvalidFieldError
 from gatehouse.core.updates import apply_update
 from gatehouse.files.models import FileKind
 from gatehouse.files.service import attach_file
 from gatehouse.organizations.service import get_location
+
+
+def check_activity_rules(activity: Activity) -> None:
+    # At the till, an open ticket takes no slot, so neither rule could be enforced there.
+    if activity.admission is Admission.OPEN and (activity.is_private or activity.uses_resources):
+        raise InvalidFieldError(
+            field="admission", message="must be timed for a private activity or one with resources"
+        )
+    if activity.is_private and activity.min_party_size > activity.capacity:
+        raise InvalidFieldError(
+            field="minPartySize", message=f"must not exceed capacity={activity.capacity}"
+        )
 
 
 async def create_activity(context: Context, request: ActivityCreate) -> Activity:
@@ -23,6 +36,7 @@ async def create_activity(context: Context, request: ActivityCreate) -> Activity
     if request.photo_file_id:
         await attach_file(context, request.photo_file_id, FileKind.IMAGE)
     activity = context.add_record(Activity(**request.model_dump()))
+    check_activity_rules(activity)
     record_audit_entry(context, AuditAction.ACTIVITY_CREATED, activity.id, location.id)
     context.publish_change(Entity.ACTIVITY, activity.id, location.id)
     await context.db_session.flush()

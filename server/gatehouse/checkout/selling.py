@@ -20,7 +20,8 @@ from gatehouse.journal.models import JournalEntryKind
 from gatehouse.journal.service import append_journal_entry
 from gatehouse.organizations.service import get_location
 from gatehouse.pricing.errors import check_expected_total
-from gatehouse.reservations.booking import reserve_capacity
+from gatehouse.reservations.booking import check_party_size, reserve_capacity
+from gatehouse.reservations.resources import lock_resources
 from gatehouse.sales.building import build_sale
 from gatehouse.sales.models import SaleStatus
 from gatehouse.sales.new_sale import describe_new_sale, prepare_new_sale
@@ -83,7 +84,10 @@ async def create_sale(context: Context, request: SaleCreate) -> SaleDetail:
     if sale.status is SaleStatus.PAID:
         # A sale with nothing to pay has no tender, and still gets a receipt.
         sale.receipt_id = batch.reserve_receipt_id()
+    if len(aggregate.reservations) > 1:
+        await lock_resources(aggregate.reservations)
     for reservation in aggregate.reservations:
+        check_party_size(reservation, override_capacity=request.override_capacity)
         await reserve_capacity(
             reservation,
             reservation.reservation.participant_count,

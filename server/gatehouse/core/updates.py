@@ -1,5 +1,6 @@
 """Partial updates of versioned records."""
 
+from collections.abc import Set
 from typing import Any, Protocol
 
 from gatehouse.core.errors import check_version
@@ -16,11 +17,13 @@ class UpdateRequest(RequestModel):
     version: Version
 
 
-def apply_update(record: VersionedRecord, request: UpdateRequest) -> dict[str, Any]:
+def apply_update(
+    record: VersionedRecord, request: UpdateRequest, exclude: Set[str] = frozenset()
+) -> dict[str, Any]:
     """Write `request` to the locked `record`. Returns the previous values of the changed fields."""
     check_version(record.version, request.version)
     previous_values = {}
-    for name in request.model_fields_set:
+    for name in request.model_fields_set - exclude:
         value = getattr(request, name)
         if (value is not None or name.endswith("_file_id")) and value != getattr(record, name):
             previous_values[name] = getattr(record, name)

@@ -12,6 +12,9 @@ from gatehouse.scheduling.models import CancellationReason, SlotStatus
 class SlotQuery(RequestModel):
     location_id: UUID
     date: LocalDate
+    reservation_id: Annotated[
+        UUID | None, Field(description="Counts what this reservation occupies as available.")
+    ] = None
 
 
 class SlotResponse(ResponseModel):
@@ -31,6 +34,13 @@ class SlotResponse(ResponseModel):
     capacity: int
     booked_count: int
     available_count: int
+    is_private: Annotated[
+        bool, Field(description="One party, of at most `capacity` people, takes the whole slot.")
+    ] = False
+    min_party_size: int = 1
+    limiting_resource_name: Annotated[
+        str | None, Field(description="The shared resource that lowers `availableCount`.")
+    ] = None
     checked_in_count: int
     due_cents: Annotated[int | None, Field(description="Null without `amount.view`.")]
     version: int

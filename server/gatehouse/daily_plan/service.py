@@ -1,6 +1,6 @@
 """Slots together with the figures that come from their reservations and tickets."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
@@ -10,7 +10,11 @@ from gatehouse.catalog.models import Activity
 from gatehouse.core.context import Context
 from gatehouse.daily_plan.schemas import DayQuery, DaySummary, SlotQuery, SlotResponse
 from gatehouse.organizations.service import get_location
-from gatehouse.reservations.holds import select_overdue_count
+from gatehouse.reservations.availability import (
+    select_available_count,
+    select_booked_count,
+    select_limiting_resource_name,
+)
 from gatehouse.reservations.models import Reservation
 from gatehouse.scheduling.models import Slot, SlotStatus
 from gatehouse.tickets.models import Ticket, TicketStatus
@@ -28,44 +32,46 @@ DUE_CENTS = (
 )
 
 
-def select_booked_count(now: datetime) -> ColumnElement[int]:
-    """Leaves out overdue holds, so that the figure is right while the worker is down."""
-    return Slot.booked_count - select_overdue_count(now)
-
-
-def select_available_count(now: datetime) -> ColumnElement[int]:
-    return func.greatest(Slot.capacity - select_booked_count(now), 0)
-
-
-async def fetch_slots(context: Context, *filters: ColumnElement[bool]) -> list[SlotResponse]:
+async def fetch_slots(
+    context: Context, *filters: ColumnElement[bool], except_reservation_id: UUID | None = None
+) -> list[SlotResponse]:
+    now = context.now
     rows = await context.db_session.execute(
         context.select_records(Slot)
         .add_columns(
-            Activity, select_booked_count(context.now), select_available_count(context.now)
+            Activity,
+            select_booked_count(now).label("booked_count"),
+            select_available_count(now, except_reservation_id).label("available_count"),
+            select_limiting_resource_name(now, except_reservation_id).label("resource_name"),
+            CHECKED_IN_COUNT.label("checked_in_count"),
+            DUE_CENTS.label("due_cents"),
         )
-        .add_columns(CHECKED_IN_COUNT, DUE_CENTS)
         .join(Activity, Activity.id == Slot.activity_id)
         .where(*filters)
         .order_by(Slot.starts_at, Activity.id)
     )
     return [
         SlotResponse.from_record(
-            slot,
-            activity_name=activity.name,
-            admission=activity.admission,
-            booked_count=booked_count,
-            available_count=available_count,
-            checked_in_count=checked_in_count,
-            due_cents=context.actor.filter_amount(due_cents),
+            row.Slot,
+            activity_name=row.Activity.name,
+            admission=row.Activity.admission,
+            booked_count=row.booked_count,
+            available_count=row.available_count,
+            limiting_resource_name=row.resource_name,
+            checked_in_count=row.checked_in_count,
+            due_cents=context.actor.filter_amount(row.due_cents),
         )
-        for slot, activity, booked_count, available_count, checked_in_count, due_cents in rows
+        for row in rows
     ]
 
 
 async def list_slots(context: Context, query: SlotQuery) -> list[SlotResponse]:
     await get_location(context, query.location_id)
+    if query.reservation_id:
+        await context.get_record(Reservation, query.reservation_id)
     return await fetch_slots(
-        context, Slot.location_id == query.location_id, Slot.business_date == query.date
+        context, Slot.location_id == query.location_id, Slot.business_date == query.date,
+        except_reservation_id=query.reservation_id,
     )
 
 

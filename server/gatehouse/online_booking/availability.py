@@ -9,7 +9,6 @@ from sqlalchemy import ColumnElement, Select, case, select
 from gatehouse.catalog.models import Activity, Admission, TicketType
 from gatehouse.core.clock import to_business_date, to_local_time
 from gatehouse.core.context import Context
-from gatehouse.daily_plan.service import select_available_count
 from gatehouse.files.service import build_image_url
 from gatehouse.online_booking.colors import build_theme
 from gatehouse.online_booking.deposits import describe_deposit_rule
@@ -34,6 +33,7 @@ from gatehouse.pricing.rules import (
     list_upcoming_prices,
 )
 from gatehouse.pricing.tariffs import list_tariffs_by_activity
+from gatehouse.reservations.availability import select_available_count
 from gatehouse.scheduling.models import Slot, SlotStatus
 
 IS_ONLINE_ACTIVITY = Activity.online_sellable & ~Activity.archived

@@ -14,7 +14,6 @@ from gatehouse.catalog.models import TicketType
 from gatehouse.checkout.target_types import lock_target
 from gatehouse.core.context import Context
 from gatehouse.core.errors import NotFoundError
-from gatehouse.daily_plan.service import select_available_count
 from gatehouse.gift_cards.service import look_up_gift_card
 from gatehouse.online_booking import limits, links
 from gatehouse.online_booking.availability import (
@@ -41,7 +40,8 @@ from gatehouse.organizations.service import get_location
 from gatehouse.pricing.errors import check_expected_total
 from gatehouse.reservations.aggregate import list_reservation_tickets
 from gatehouse.reservations.attachments import get_reservation_localizer
-from gatehouse.reservations.booking import build_reservation, reserve_capacity
+from gatehouse.reservations.availability import select_available_count
+from gatehouse.reservations.booking import build_reservation, check_party_size, reserve_capacity
 from gatehouse.reservations.errors import ReservationStatusError
 from gatehouse.reservations.holds import (
     compute_hold_amount,
@@ -167,6 +167,7 @@ async def create_booking(
     )
     check_expected_total(request.expected_total_cents, aggregate.bill.total_cents)
     reservation = aggregate.reservation
+    check_party_size(aggregate)
     reservation.language = request.buyer.language
     limits.record_booking_client(context, client_hash, reservation)
     if (

@@ -72,6 +72,7 @@ class PublicActivity(ResponseModel):
     photo_url: str | None
     duration_min: int
     admission: Admission
+    is_private: Annotated[bool, Field(description="A booking takes the whole slot.")]
     next_available_date: date | None
     from_price_cents: Annotated[int, Field(description="The lowest price that is not free, or 0.")]
     ticket_types: list[PublicTicketType]
@@ -126,6 +127,7 @@ class PublicSlot(ResponseModel):
     from_price_cents: Annotated[
         int | None, Field(description="Null when the activity has no price rules.")
     ]
+    min_party_size: int
 
 
 class PublicBuyer(RequestModel):

@@ -8,6 +8,7 @@ from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry
 from gatehouse.catalog.models import Activity, TicketType
 from gatehouse.catalog.schemas import ActivityUpdate
+from gatehouse.catalog.service import check_activity_rules
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
 from gatehouse.core.database import Base
@@ -21,6 +22,7 @@ from gatehouse.opening_hours.models import OpeningRule
 from gatehouse.opening_hours.planning import get_keep_reason, summarize_plans
 from gatehouse.opening_hours.schemas import UpdatedActivity
 from gatehouse.organizations.models import Location
+from gatehouse.scheduling.booking_rules import copy_booking_rules
 from gatehouse.scheduling.models import Slot
 from gatehouse.venues.schemas import LocationUpdate
 
@@ -43,6 +45,9 @@ async def update_activity(
     previous_values = apply_update(activity, request)
     if "admission" in previous_values:
         await check_admission_editable(context, activity.id)
+    check_activity_rules(activity)
+    if previous_values.keys() & {"is_private", "min_party_size"}:
+        await copy_booking_rules(context, activity)
     action = AuditAction.ACTIVITY_UPDATED
     if "archived" in previous_values and activity.archived:
         action = AuditAction.ACTIVITY_ARCHIVED

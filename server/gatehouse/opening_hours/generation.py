@@ -16,6 +16,7 @@ from gatehouse.opening_hours.models import Closure, OpeningRule
 from gatehouse.opening_hours.planning import SlotPlan, plan_slots
 from gatehouse.opening_hours.timetable import Occurrence, Timetable
 from gatehouse.organizations.service import get_location
+from gatehouse.scheduling.booking_rules import get_booking_rules
 from gatehouse.scheduling.models import Slot, SlotStatus
 from gatehouse.scheduling.service import cancel_slot
 
@@ -88,6 +89,7 @@ async def insert_slots(
         Slot.activity_id: literal(activity.id),
         Slot.capacity: literal(activity.capacity),
         Slot.is_generated: literal(True),
+        **{getattr(Slot, name): literal(rule) for name, rule in get_booking_rules(activity).items()},
     }
     await context.db_session.execute(
         insert(Slot).from_select(list(columns), select(*columns.values()))

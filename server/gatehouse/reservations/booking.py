@@ -9,6 +9,7 @@ from gatehouse.audit.models import AuditAction
 from gatehouse.billing.ledger import Ledger, create_ledger
 from gatehouse.core.codes import REFERENCE_LENGTH, generate_code
 from gatehouse.core.context import Context
+from gatehouse.core.errors import VersionConflictError
 from gatehouse.core.permissions import Permission
 from gatehouse.customers.models import Customer
 from gatehouse.organizations.service import get_location
@@ -18,8 +19,10 @@ from gatehouse.reservations.holds import release_slot_holds
 from gatehouse.reservations.mail import schedule_tickets_mail
 from gatehouse.reservations.models import Reservation, ReservationSource, ReservationStatus
 from gatehouse.reservations.queries import describe_new_reservation
+from gatehouse.reservations.resources import check_resources
 from gatehouse.reservations.schemas import ReservationCreate, ReservationDetail, sum_quantities
 from gatehouse.scheduling.capacity import change_booked_count
+from gatehouse.scheduling.errors import PartyTooSmallError
 from gatehouse.scheduling.models import Slot
 
 SELECT_IS_REFERENCE_USED = select(
@@ -77,19 +80,53 @@ async def build_reservation(
     return aggregate
 
 
+def check_party_size(aggregate: ReservationAggregate, *, override_capacity: bool = False) -> None:
+    """The minimum applies when a party's size is chosen, not when fewer people come."""
+    party_size = aggregate.reservation.participant_count
+    min_party_size = aggregate.slot.min_party_size
+    if party_size >= min_party_size:
+        return
+    if not override_capacity:
+        raise PartyTooSmallError(party_size=party_size, min_party_size=min_party_size)
+    aggregate.context.actor.check_permission(Permission.RESERVATION_OVERRIDE_CAPACITY)
+    aggregate.record_event(
+        AuditAction.RESERVATION_PARTY_SIZE_OVERRIDDEN,
+        party_size=party_size,
+        min_party_size=min_party_size,
+    )
+
+
 async def reserve_capacity(
     aggregate: ReservationAggregate, count: int, *, override_capacity: bool = False
 ) -> None:
-    """Take `count` more of the capacity of the reservation's slot; a negative count frees it."""
-    context = aggregate.context
+    """Take `count` more of the capacity of the reservation's slot; a negative count frees it.
+
+    A refusal writes nothing. A request that changes several slots first calls `lock_resources`.
+    """
+    context, slot = aggregate.context, aggregate.slot
     if override_capacity:
         context.actor.check_permission(Permission.RESERVATION_OVERRIDE_CAPACITY)
-    if count > 0:
-        await release_slot_holds(context, aggregate.slot.id, except_id=aggregate.reservation.id)
+    if count <= 0:
+        await change_booked_count(context, slot.id, count)
+        return
+
+    is_new_party = count == aggregate.reservation.participant_count
+    read_version, checks_resources = slot.version, slot.uses_resources
+    if checks_resources:
+        await check_resources(
+            aggregate, count, is_new_party=is_new_party, override_capacity=override_capacity
+        )
+    else:
+        await release_slot_holds(context, slot.id, except_id=aggregate.reservation.id)
     slot = await change_booked_count(
-        context, aggregate.slot.id, count, override_capacity=override_capacity
+        context, slot.id, count, is_new_party=is_new_party, override_capacity=override_capacity
     )
-    if count > 0 and slot.booked_count > slot.capacity:
+    if slot.uses_resources and not checks_resources:
+        # The activity got its first resource during this request, which must start again.
+        raise VersionConflictError(version=read_version, current_version=slot.version)
+    if is_new_party and slot.is_private and slot.booked_count > count:
+        aggregate.record_event(AuditAction.RESERVATION_PRIVATE_SLOT_OVERRIDDEN)
+    if slot.booked_count > slot.capacity:
         aggregate.record_event(
             AuditAction.RESERVATION_CAPACITY_OVERRIDDEN,
             capacity=slot.capacity,
@@ -116,6 +153,7 @@ async def build_staff_reservation(
         status=ReservationStatus.PENDING if request.awaits_quote else ReservationStatus.CONFIRMED,
         note=request.note,
     )
+    check_party_size(aggregate, override_capacity=request.override_capacity)
     if customer.email and not request.awaits_quote:
         schedule_tickets_mail(context, aggregate.reservation.id)
     return aggregate

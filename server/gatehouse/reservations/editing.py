@@ -10,10 +10,11 @@ from gatehouse.core.errors import InvalidFieldError, check_version
 from gatehouse.core.money import split_amount
 from gatehouse.pricing.errors import check_expected_total
 from gatehouse.reservations.aggregate import ReservationAggregate, lock_reservation
-from gatehouse.reservations.booking import reserve_capacity
+from gatehouse.reservations.booking import check_party_size, reserve_capacity
 from gatehouse.reservations.errors import ReservationInOpenSaleError, SlotNotStartedError
 from gatehouse.reservations.mail import MailKind, schedule_reservation_mail
 from gatehouse.reservations.models import ReservationStatus
+from gatehouse.reservations.resources import lock_resources
 from gatehouse.reservations.schemas import ReservationCancel, ReservationUpdate, sum_quantities
 from gatehouse.scheduling.capacity import change_booked_count
 from gatehouse.scheduling.models import Slot
@@ -98,8 +99,10 @@ async def change_booking(
 
     deltas = {previous_slot_id: -previous_count}
     deltas[slot.id] = deltas.get(slot.id, 0) + count
-    # Ascending ids keep two opposite moves from deadlocking.
-    for slot_id, delta in sorted(deltas.items()):
+    await lock_resources([aggregate], deltas)
+    # Ascending ids keep two opposite moves from deadlocking. With resources, both slots are
+    # locked already, and the previous one goes first so that the party can reuse its own units.
+    for slot_id, delta in deltas.items() if slot.uses_resources else sorted(deltas.items()):
         if slot_id == slot.id:
             await reserve_capacity(aggregate, delta, override_capacity=override_capacity)
         else:
@@ -123,6 +126,8 @@ async def update_reservation(
             keep_price=request.keep_price,
         )
     check_expected_total(request.expected_total_cents, aggregate.bill.total_cents)
+    if aggregate.quantities != previous_booking[1]:
+        check_party_size(aggregate, override_capacity=request.override_capacity)
     if (aggregate.slot.id, aggregate.quantities) != previous_booking:
         notify_customer(aggregate, MailKind.CHANGE)
     return aggregate

@@ -7,12 +7,9 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    BigInteger,
     ColumnElement,
-    ScalarSelect,
     bindparam,
     exists,
-    func,
     literal_column,
     select,
 )
@@ -44,16 +41,6 @@ SELECT_HAS_OVERDUE_HOLD = select(
         Reservation.slot_id == bindparam("slot_id"), match_overdue_hold(bindparam("now"))
     )
 )
-
-
-def select_overdue_count(now: datetime) -> ScalarSelect[int]:
-    """The part of the enclosing query's `Slot.booked_count` that overdue holds still occupy."""
-    return (
-        select(func.coalesce(func.sum(Reservation.participant_count), 0).cast(BigInteger))
-        .where(Reservation.slot_id == Slot.id, match_overdue_hold(now))
-        .correlate(Slot)
-        .scalar_subquery()
-    )
 
 
 def start_hold(aggregate: ReservationAggregate) -> None:

@@ -21,7 +21,7 @@ from gatehouse.organizations.models import Location
 from gatehouse.organizations.service import get_location, get_organization
 from gatehouse.pricing.rules import Tariff, compute_ticket_price
 from gatehouse.pricing.tariffs import get_tariffs
-from gatehouse.reservations.holds import select_overdue_count
+from gatehouse.reservations.availability import select_available_count
 from gatehouse.sales.errors import NoSlotAvailableError
 from gatehouse.sales.schemas import (
     Basket,
@@ -146,8 +146,7 @@ async def find_next_slot(
             Slot.activity_id == activity.id,
             Slot.status == SlotStatus.OPEN,
             Slot.ends_at > context.now,
-            Slot.booked_count - select_overdue_count(context.now) + requested_count
-            <= Slot.capacity,
+            select_available_count(context.now) >= requested_count,
         )
         .order_by(Slot.starts_at < context.now, Slot.starts_at)
         .limit(1)

@@ -7,13 +7,15 @@ from sqlalchemy import BigInteger, Boolean, bindparam, exists, select, update
 from gatehouse.catalog.models import Activity
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
+from gatehouse.core.errors import ApiError
 from gatehouse.scheduling.errors import CapacityExceededError, SlotClosedError
 from gatehouse.scheduling.models import Slot, SlotStatus
 
 IS_ARCHIVED = exists().where(Activity.id == Slot.activity_id, Activity.archived)
 DELTA = bindparam("delta", type_=BigInteger)
+IS_TAKEN = bindparam("is_new_party", type_=Boolean) & Slot.is_private & (Slot.booked_count > 0)
 HAS_ROOM = bindparam("override_capacity", type_=Boolean) | (
-    Slot.booked_count + DELTA <= Slot.capacity
+    (Slot.booked_count + DELTA <= Slot.capacity) & ~IS_TAKEN
 )
 UPDATE_BOOKED_COUNT = (
     update(Slot)
@@ -26,11 +28,31 @@ UPDATE_BOOKED_COUNT = (
 )
 
 
+def find_refusal(slot: Slot, delta: int, *, is_new_party: bool) -> ApiError | None:
+    """Explain why `UPDATE_BOOKED_COUNT` would refuse an increase without an override."""
+    if slot.status is not SlotStatus.OPEN:
+        return SlotClosedError(slot_id=slot.id)
+    values = {"requested_count": delta, "slot_id": slot.id}
+    if is_new_party and slot.is_private and slot.booked_count > 0:
+        return CapacityExceededError(**values, available_count=0, is_taken=True)
+    available_count = max(slot.capacity - slot.booked_count, 0)
+    if delta <= available_count:
+        return None
+    party_limit = {"max_party_size": slot.capacity} if slot.is_private else {}
+    return CapacityExceededError(**values, available_count=available_count, **party_limit)
+
+
 async def change_booked_count(
-    context: Context, slot_id: UUID, delta: int, *, override_capacity: bool = False
+    context: Context,
+    slot_id: UUID,
+    delta: int,
+    *,
+    is_new_party: bool = False,
+    override_capacity: bool = False,
 ) -> Slot:
     """Add `delta` to the slot's booked count. An increase needs an open slot with room.
 
+    A private slot has room for a new party only while it is empty.
     The check and the write are one UPDATE, so concurrent bookings cannot oversell. The row stays
     locked until the commit: call this last, and by ascending `slot_id` for several slots.
     """
@@ -40,6 +62,7 @@ async def change_booked_count(
             "slot_id": slot_id,
             "actor_organization_id": context.actor.organization_id,
             "delta": delta,
+            "is_new_party": is_new_party,
             "override_capacity": override_capacity,
         },
     )
@@ -53,9 +76,10 @@ async def change_booked_count(
         .where(Slot.id == slot_id, ~IS_ARCHIVED)
         .execution_options(populate_existing=True)
     )
-    if slot is None or slot.status is not SlotStatus.OPEN:
+    if slot is None:
         raise SlotClosedError(slot_id=slot_id)
-    raise CapacityExceededError(
+    # The default covers a cancellation that committed after the UPDATE.
+    raise find_refusal(slot, delta, is_new_party=is_new_party) or CapacityExceededError(
         requested_count=delta,
         available_count=max(slot.capacity - slot.booked_count, 0),
         slot_id=slot_id,

@@ -2,11 +2,21 @@ from gatehouse.core.errors import ApiError
 
 
 class CapacityExceededError(ApiError):
+    """Its values name the limit, unless that is the capacity of a shared slot.
+
+    They are `resource_name`, `is_taken` for another party's private slot, or `max_party_size`.
+    """
+
     code = "capacity_exceeded"
     template = (
         "requested_count={requested_count} exceeds available_count={available_count}"
         " for slot_id={slot_id}"
     )
+
+
+class PartyTooSmallError(ApiError):
+    code = "party_too_small"
+    template = "party_size={party_size} is below min_party_size={min_party_size}"
 
 
 class SlotClosedError(ApiError):

@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -6,6 +6,9 @@ from sqlalchemy import CheckConstraint, Index, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from gatehouse.core.database import LocationRecord, create_foreign_key
+
+# A whole local day, on the day when clocks go back. Overlap queries use it as an index bound.
+MAX_SLOT_DURATION = timedelta(hours=25)
 
 
 class SlotStatus(StrEnum):
@@ -40,6 +43,10 @@ class Slot(LocationRecord):
     status: Mapped[SlotStatus] = mapped_column(default=SlotStatus.OPEN)
     # Set on a slot that staff cancelled, which opening rules then never change or reopen.
     cancellation_reason: Mapped[CancellationReason | None]
+    # Copied from the activity by `scheduling.booking_rules`.
+    is_private: Mapped[bool] = mapped_column(default=False, server_default=false())
+    min_party_size: Mapped[int] = mapped_column(default=1, server_default="1")
+    uses_resources: Mapped[bool] = mapped_column(default=False, server_default=false())
     # False for a one-off slot.
     is_generated: Mapped[bool] = mapped_column(default=False, server_default=false())
     has_manual_capacity: Mapped[bool] = mapped_column(default=False, server_default=false())

@@ -10,6 +10,7 @@ from gatehouse.core.context import Context
 from gatehouse.core.errors import check_version
 from gatehouse.core.permissions import Permission
 from gatehouse.organizations.service import get_location
+from gatehouse.scheduling.booking_rules import get_booking_rules
 from gatehouse.scheduling.errors import (
     ActivityArchivedError,
     CapacityBelowBookedError,
@@ -58,6 +59,8 @@ async def create_slot(context: Context, request: SlotCreate) -> Slot:
     # A cancelled slot can still hold the reservations that its cancellation left unchanged.
     if slot.booked_count and slot.capacity < slot.booked_count:
         raise CapacityBelowBookedError(capacity=slot.capacity, booked_count=slot.booked_count)
+    for name, value in get_booking_rules(activity).items():
+        setattr(slot, name, value)
     await context.db_session.flush()
     record_audit_entry(context, AuditAction.SLOT_CREATED, slot.id, location.id)
     context.publish_change(Entity.SLOT, slot.id, location.id)

@@ -11,13 +11,15 @@ MAX_SHIFT_DURATION = timedelta(hours=25)
 
 
 class Resource(LocationRecord):
-    """A room, a boat or a post, which one shift uses at a time."""
+    """A room, a fleet of boats or a post. Shifts are assigned to it, and activities use it."""
 
     __tablename__ = "resources"
     __table_args__ = (Index(None, "location_id"),)
 
     name: Mapped[str]
     kind: Mapped[str]
+    # How many identical units there are.
+    quantity: Mapped[int] = mapped_column(server_default="1")
     version: Mapped[int] = mapped_column(default=1)
 
 

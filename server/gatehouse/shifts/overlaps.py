@@ -1,7 +1,7 @@
 """Interval arithmetic on shifts. An interval excludes its end, so touching ones do not overlap."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import timedelta
 from uuid import UUID
 
@@ -30,7 +30,17 @@ def count_scheduled_minutes(shifts: Iterable[ScheduledShift]) -> int:
     return sum(durations, timedelta()) // timedelta(minutes=1)
 
 
-def find_conflicts(shifts: Iterable[ScheduledShift]) -> list[ShiftConflict]:
+def count_simultaneous_shifts(shifts: Sequence[ScheduledShift]) -> int:
+    return max(
+        sum(other.starts_at <= shift.starts_at < other.ends_at for other in shifts)
+        for shift in shifts
+    )
+
+
+def find_conflicts(
+    shifts: Iterable[ScheduledShift], resource_quantities: Mapping[UUID, int]
+) -> list[ShiftConflict]:
+    """A member can work one shift at a time, and a resource serves one per unit."""
     shifts_by_subject: defaultdict[tuple[ConflictKind, UUID], list[ScheduledShift]]
     shifts_by_subject = defaultdict(list)
     for shift in shifts:
@@ -39,8 +49,8 @@ def find_conflicts(shifts: Iterable[ScheduledShift]) -> list[ShiftConflict]:
             shifts_by_subject[ConflictKind.RESOURCE, shift.resource_id].append(shift)
     conflicts = [
         ShiftConflict(kind=kind, shifts=run)
-        for (kind, _), subject_shifts in shifts_by_subject.items()
+        for (kind, subject_id), subject_shifts in shifts_by_subject.items()
         for run in group_overlapping_shifts(subject_shifts)
-        if len(run) > 1
+        if count_simultaneous_shifts(run) > resource_quantities.get(subject_id, 1)
     ]
     return sorted(conflicts, key=lambda conflict: conflict.shifts[1].starts_at)

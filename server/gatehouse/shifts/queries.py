@@ -118,6 +118,8 @@ async def get_week_schedule(context: Context, week: Week) -> WeekSchedule:
     shifts_by_member: defaultdict[UUID, list[ScheduledShift]] = defaultdict(list)
     for shift in shifts:
         shifts_by_member[shift.member_id].append(shift)
+    resources = await list_resources(context, location.id)
+    quantities = {resource.id: resource.quantity for resource in resources}
     return WeekSchedule(
         start_date=week.start_date,
         members=[
@@ -126,11 +128,11 @@ async def get_week_schedule(context: Context, week: Week) -> WeekSchedule:
             )
             for member in members
         ],
-        resources=await list_resources(context, location.id),
+        resources=resources,
         shifts=shifts,
         conflicts=[
             conflict
-            for conflict in find_conflicts(nearby_shifts)
+            for conflict in find_conflicts(nearby_shifts, quantities)
             if any(shift.id in local_shift_ids for shift in conflict.shifts)
         ],
     )

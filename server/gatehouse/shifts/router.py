@@ -8,13 +8,10 @@ from gatehouse.core.context import Context
 from gatehouse.core.pagination import Page
 from gatehouse.core.permissions import Permission
 from gatehouse.core.routing import create_router
-from gatehouse.shifts import copying, queries, resources, service
+from gatehouse.shifts import copying, queries, service
 from gatehouse.shifts.schemas import (
     ActivityDay,
     Guide,
-    ResourceCreate,
-    ResourceResponse,
-    ResourceUpdate,
     ShiftCreate,
     ShiftResponse,
     ShiftUpdate,
@@ -66,21 +63,3 @@ async def update_shift(shift_id: UUID, body: ShiftUpdate, context: PlannerContex
 @router.delete("/shifts/{shift_id}", status_code=204)
 async def delete_shift(shift_id: UUID, context: PlannerContext) -> None:
     await service.delete_shift(context, shift_id)
-
-
-@router.post("/resources", status_code=201)
-async def create_resource(body: ResourceCreate, context: PlannerContext) -> ResourceResponse:
-    return ResourceResponse.from_record(await resources.create_resource(context, body))
-
-
-@router.patch("/resources/{resource_id}")
-async def update_resource(
-    resource_id: UUID, body: ResourceUpdate, context: PlannerContext
-) -> ResourceResponse:
-    return ResourceResponse.from_record(await resources.update_resource(context, resource_id, body))
-
-
-@router.delete("/resources/{resource_id}", status_code=204)
-async def delete_resource(resource_id: UUID, context: PlannerContext) -> None:
-    """Its shifts are kept, without a resource."""
-    await resources.delete_resource(context, resource_id)

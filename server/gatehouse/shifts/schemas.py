@@ -8,7 +8,6 @@ from pydantic import Field
 from gatehouse.core.schemas import (
     Instant,
     LocalDate,
-    Name,
     RequestModel,
     ResponseModel,
     SingleLineText,
@@ -16,23 +15,12 @@ from gatehouse.core.schemas import (
 )
 
 
-class ResourceCreate(RequestModel):
-    location_id: UUID
-    name: Name
-    kind: SingleLineText = ""
-
-
-class ResourceUpdate(RequestModel):
-    version: Version
-    name: Name | None = None
-    kind: SingleLineText | None = None
-
-
 class ResourceResponse(ResponseModel):
     id: UUID
     location_id: UUID
     name: str
     kind: str
+    quantity: int
     version: int
 
 

@@ -3,6 +3,9 @@ export const audit = {
     archived: 'Activity archived',
     opening_hours_changed: 'Opening hours changed',
     price_rules_changed: 'Price rules changed: {{ruleNames}}',
+    resource_added: 'Now uses “{{resource}}”',
+    resource_changed: 'Use of “{{resource}}” changed',
+    resource_removed: 'No longer uses “{{resource}}”',
     updated: 'Activity changed',
     created: 'Activity created',
   },
@@ -87,6 +90,9 @@ export const audit = {
     repriced_noAmount: 'Price changed',
     quote_accepted: 'Confirmed by its quote or invoice',
     cancelled: 'Cancelled',
+    party_size_overridden: 'Booked for {{partySize}}, below the minimum of {{minPartySize}}',
+    private_slot_overridden: 'Added to another party’s private session',
+    resource_overridden: 'Booked although “{{resource}}” was not available',
     capacity_overridden: 'Booked above capacity ({{bookedCount}} for {{capacity}} places)',
     check_in_undone: 'Check-in undone',
     checked_in: 'Checked in',
@@ -114,6 +120,7 @@ export const audit = {
   resource: {
     created: 'Resource “{{name}}” added',
     deleted: 'Resource “{{name}}” deleted',
+    overbooked: '“{{name}}” saved despite a conflict ({{unitCount}} needed, {{quantity}} available)',
     updated: 'Resource “{{name}}” changed',
   },
   role: {

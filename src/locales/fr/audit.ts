@@ -1,6 +1,9 @@
 export const audit = {
   activity: {
     archived: 'Activité archivée',
+    resource_added: 'Utilise désormais « {{resource}} »',
+    resource_changed: 'Utilisation de « {{resource}} » modifiée',
+    resource_removed: 'N’utilise plus « {{resource}} »',
     opening_hours_changed: 'Horaires modifiés',
     price_rules_changed: 'Règles de prix modifiées : {{ruleNames}}',
     updated: 'Activité modifiée',
@@ -87,6 +90,9 @@ export const audit = {
     repriced_noAmount: 'Tarif modifié',
     quote_accepted: 'Confirmée par son devis ou sa facture',
     cancelled: 'Annulée',
+    party_size_overridden: 'Réservée pour {{partySize}}, sous le minimum de {{minPartySize}}',
+    private_slot_overridden: 'Ajoutée à la séance privée d’un autre groupe',
+    resource_overridden: 'Réservée alors que « {{resource}} » n’était pas disponible',
     capacity_overridden: 'Capacité dépassée ({{bookedCount}} pour {{capacity}} places)',
     check_in_undone: 'Entrée annulée',
     checked_in: 'Entrée enregistrée',
@@ -114,6 +120,7 @@ export const audit = {
   resource: {
     created: 'Ressource « {{name}} » ajoutée',
     deleted: 'Ressource « {{name}} » supprimée',
+    overbooked: '« {{name}} » enregistrée malgré un conflit (besoin : {{unitCount}}, quantité : {{quantity}})',
     updated: 'Ressource « {{name}} » modifiée',
   },
   role: {

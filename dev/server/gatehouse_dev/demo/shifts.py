@@ -3,8 +3,9 @@
 from typing import NamedTuple
 
 from gatehouse.core.permissions import Role
-from gatehouse.shifts.resources import create_resource
-from gatehouse.shifts.schemas import ResourceCreate, ShiftCreate
+from gatehouse.resources.schemas import ResourceCreate
+from gatehouse.resources.service import create_resource
+from gatehouse.shifts.schemas import ShiftCreate
 from gatehouse.shifts.service import create_shift
 from gatehouse.team.schemas import MemberCreate
 from gatehouse.team.service import create_member

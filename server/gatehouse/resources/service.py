@@ -1,15 +1,18 @@
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry
+from gatehouse.catalog.models import Activity, ResourceUse
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
-from gatehouse.core.errors import check_version
+from gatehouse.core.updates import apply_update
 from gatehouse.organizations.service import get_location
+from gatehouse.resources.errors import ResourceInUseError
+from gatehouse.resources.guards import guard_bookings, lock_resource
+from gatehouse.resources.schemas import ResourceCreate, ResourceUpdate
 from gatehouse.shifts.models import Resource, Shift
-from gatehouse.shifts.schemas import ResourceCreate, ResourceUpdate
 
 
 def record_resource_event(context: Context, resource: Resource, action: AuditAction) -> None:
@@ -25,17 +28,24 @@ async def create_resource(context: Context, request: ResourceCreate) -> Resource
 
 
 async def update_resource(context: Context, resource_id: UUID, request: ResourceUpdate) -> Resource:
-    resource = await context.get_record(Resource, resource_id, lock=True)
-    check_version(resource.version, request.version)
-    for name, value in request.model_dump(exclude_none=True, exclude={"version"}).items():
-        setattr(resource, name, value)
-    resource.version += 1
+    resource = await lock_resource(context, resource_id)
+    async with guard_bookings(context, resource, allow_conflicts=request.allow_conflicts):
+        apply_update(resource, request, exclude={"allow_conflicts"})
     record_resource_event(context, resource, AuditAction.RESOURCE_UPDATED)
     return resource
 
 
 async def delete_resource(context: Context, resource_id: UUID) -> None:
-    resource = await context.get_record(Resource, resource_id, lock=True)
+    resource = await lock_resource(context, resource_id)
+    activity_name = await context.db_session.scalar(
+        select(Activity.name)
+        .join(ResourceUse, ResourceUse.activity_id == Activity.id)
+        .where(ResourceUse.resource_id == resource.id)
+        .order_by(Activity.id)
+        .limit(1)
+    )
+    if activity_name is not None:
+        raise ResourceInUseError(resource_id=resource.id, activity_name=activity_name)
     await context.db_session.execute(
         update(Shift)
         .where(Shift.resource_id == resource.id)
