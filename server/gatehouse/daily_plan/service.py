@@ -70,7 +70,9 @@ async def list_slots(context: Context, query: SlotQuery) -> list[SlotResponse]:
     if query.reservation_id:
         await context.get_record(Reservation, query.reservation_id)
     return await fetch_slots(
-        context, Slot.location_id == query.location_id, Slot.business_date == query.date,
+        context,
+        Slot.location_id == query.location_id,
+        Slot.business_date == query.date,
         except_reservation_id=query.reservation_id,
     )
 

@@ -89,7 +89,9 @@ async def insert_slots(
         Slot.activity_id: literal(activity.id),
         Slot.capacity: literal(activity.capacity),
         Slot.is_generated: literal(True),
-        **{getattr(Slot, name): literal(rule) for name, rule in get_booking_rules(activity).items()},
+        **{
+            getattr(Slot, name): literal(rule) for name, rule in get_booking_rules(activity).items()
+        },
     }
     await context.db_session.execute(
         insert(Slot).from_select(list(columns), select(*columns.values()))

@@ -183,14 +183,15 @@ def select_visitor_totals(match_days: DayFilter) -> list[Select[Any]]:
 def select_capacity_totals(match_days: DayFilter) -> list[Select[Any]]:
     """Of timed slots. A booked private slot is full. A closed slot offers only its bookings."""
     booked_count = case(
-        (Slot.is_private & (Slot.booked_count > 0), func.greatest(Slot.capacity, Slot.booked_count)),
+        (
+            Slot.is_private & (Slot.booked_count > 0),
+            func.greatest(Slot.capacity, Slot.booked_count),
+        ),
         else_=Slot.booked_count,
     ).label("booked_count")
     offered_count = case((Slot.status == SlotStatus.OPEN, Slot.capacity), else_=booked_count)
     slots = (
-        select(
-            Slot.location_id, Slot.business_date, booked_count, offered_count.label("offered")
-        )
+        select(Slot.location_id, Slot.business_date, booked_count, offered_count.label("offered"))
         .join(Activity, Activity.id == Slot.activity_id)
         .where(match_days(Slot.location_id, Slot.business_date))
         .where(Activity.admission == Admission.TIMED, Slot.status != SlotStatus.CANCELLED)

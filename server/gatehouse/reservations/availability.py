@@ -95,7 +95,9 @@ def select_resource_limit(build_booked_count: BookedCountBuilder) -> Select[Any]
     There is no row if more people need no more of any resource.
     """
     is_per_person = ResourceUse.basis == UseBasis.PERSON
-    free_multiple = (Resource.quantity - select_peak_use(build_booked_count)) // ResourceUse.quantity
+    free_multiple = (
+        Resource.quantity - select_peak_use(build_booked_count)
+    ) // ResourceUse.quantity
     people_per_multiple = case((is_per_person, 1), else_=UNLIMITED_COUNT)
     available_count = (free_multiple * people_per_multiple).label("available_count")
     return (

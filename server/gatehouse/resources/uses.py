@@ -27,6 +27,7 @@ def record_use_event(
 
 
 async def update_uses_resources(context: Context, activity: Activity) -> None:
+    await context.db_session.flush()
     has_use = select(exists().where(ResourceUse.activity_id == activity.id))
     uses_resources = bool(await context.db_session.scalar(has_use))
     if uses_resources != activity.uses_resources:

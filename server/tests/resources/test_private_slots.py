@@ -2,19 +2,22 @@ import pytest
 
 from tests.support.factories import (
     build_lines,
-    build_reservation,
     cancel_reservation,
     create_reservation,
     get_json,
     get_reservation,
     patch_reservation,
-    post_json,
 )
 from tests.support.online_booking import create_booking, get_public_slot, post_booking
 from tests.support.opening_hours import create_rule
 from tests.support.reports import get_dashboard
-from tests.support.resources import add_slot, get_available_count, make_private, open_till
-from tests.support.resources import post_reservation
+from tests.support.resources import (
+    add_slot,
+    get_available_count,
+    make_private,
+    open_till,
+    post_reservation,
+)
 from tests.support.sales import build_ticket_line, create_sale, post_sale
 
 
@@ -142,7 +145,8 @@ async def test_generated_slots_are_private(room):
 
 
 @pytest.mark.parametrize(
-    ("values", "field"), [({"minPartySize": 7}, "minPartySize"), ({"admission": "open"}, "admission")]
+    ("values", "field"),
+    [({"minPartySize": 7}, "minPartySize"), ({"admission": "open"}, "admission")],
 )
 async def test_contradictory_settings_are_refused(venue, values, field):
     body = {"name": "Vault", "durationMin": 60, "capacity": 6, "onlineSellable": True}

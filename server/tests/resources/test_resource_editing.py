@@ -4,6 +4,7 @@ from sqlalchemy import update
 
 from gatehouse.scheduling.models import Slot
 from tests.support.factories import create_location, create_reservation, post_json
+from tests.support.opening_hours import patch_record
 from tests.support.resources import (
     add_activity,
     add_slot,
@@ -11,10 +12,8 @@ from tests.support.resources import (
     create_use,
     get_available_count,
     list_resource_days,
-    open_till,
     post_use,
 )
-from tests.support.opening_hours import patch_record
 from tests.support.tills import find_violations
 
 

@@ -12,7 +12,6 @@ from tests.support.online_booking import (
     create_booking,
     get_booking,
     get_public_slot,
-    pay_online,
     open_checkout,
     post_booking,
     send_webhook,
@@ -25,8 +24,8 @@ from tests.support.resources import (
     get_available_count,
     list_resource_days,
     open_till,
+    post_reservation,
 )
-from tests.support.resources import post_reservation
 from tests.support.sales import build_ticket_line, create_sale, post_sale
 
 

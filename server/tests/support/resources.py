@@ -2,7 +2,6 @@
 
 from dataclasses import replace
 from types import SimpleNamespace
-from tests.support.tills import create_open_till
 
 from tests.support.factories import (
     build_reservation,
@@ -14,6 +13,7 @@ from tests.support.factories import (
     post_json,
     read_json,
 )
+from tests.support.tills import create_open_till
 
 
 async def make_private(venue, **values):

@@ -120,7 +120,8 @@ export const audit = {
   resource: {
     created: 'Resource “{{name}}” added',
     deleted: 'Resource “{{name}}” deleted',
-    overbooked: '“{{name}}” saved despite a conflict ({{unitCount}} needed, {{quantity}} available)',
+    overbooked:
+      '“{{name}}” saved despite a conflict ({{unitCount}} needed, {{quantity}} available)',
     updated: 'Resource “{{name}}” changed',
   },
   role: {

@@ -120,7 +120,8 @@ export const audit = {
   resource: {
     created: 'Ressource « {{name}} » ajoutée',
     deleted: 'Ressource « {{name}} » supprimée',
-    overbooked: '« {{name}} » enregistrée malgré un conflit (besoin : {{unitCount}}, quantité : {{quantity}})',
+    overbooked:
+      '« {{name}} » enregistrée malgré un conflit (besoin : {{unitCount}}, quantité : {{quantity}})',
     updated: 'Ressource « {{name}} » modifiée',
   },
   role: {

@@ -12,8 +12,10 @@ export const errors = {
   resource_short_zero: '{{resourceName}} : indisponible à cette heure.',
   resource_short_one: '{{resourceName}} : il en reste pour {{count}} personne à cette heure.',
   resource_short_other: '{{resourceName}} : il en reste pour {{count}} personnes à cette heure.',
-  resource_in_use: '{{activityName}} utilise cette ressource. Retirez-la d’abord de cette activité.',
-  resource_overbooked: 'Les réservations existantes demandent {{unitCount}} « {{resourceName}} » à la fois.',
+  resource_in_use:
+    '{{activityName}} utilise cette ressource. Retirez-la d’abord de cette activité.',
+  resource_overbooked:
+    'Les réservations existantes demandent {{unitCount}} « {{resourceName}} » à la fois.',
   resource_use_exists: 'Cette activité utilise déjà cette ressource.',
   capacity_exceeded_zero: 'Cette séance est complète.',
   capacity_exceeded_one: 'Il reste seulement {{count}} place pour cette séance.',
