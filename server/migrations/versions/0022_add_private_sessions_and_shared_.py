@@ -3,8 +3,8 @@
 import sqlalchemy as sa
 from alembic import op
 
-revision = "0020"
-down_revision = "0019"
+revision = "0022"
+down_revision = "0021"
 
 TRIGGER = """
 CREATE TRIGGER mark_private_report_days AFTER UPDATE OF is_private ON slots
