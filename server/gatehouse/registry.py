@@ -54,6 +54,7 @@ from gatehouse.online_booking.self_service_router import router as self_service_
 from gatehouse.opening_hours.generation import extend_generated_slots
 from gatehouse.opening_hours.router import router as opening_hours_router
 from gatehouse.pricing.router import router as pricing_router
+from gatehouse.promotions.router import router as promotions_router
 from gatehouse.receipts import mail as receipt_mail
 from gatehouse.receipts.router import router as receipts_router
 from gatehouse.reports.integrity import check_report_totals
@@ -78,6 +79,7 @@ from gatehouse.venues.router import router as venues_router
 # A request is matched against the routers in turn, so the busiest come first.
 ROUTERS = [
     reservations_router,
+    checkout_reservation_router,
     checkout_sale_router,
     checkout_router,
     health_router,
@@ -106,8 +108,8 @@ ROUTERS = [
     receipts_router,
     reports_router,
     data_requests_router,
-    checkout_reservation_router,
     slot_cancellations_router,
+    promotions_router,
     online_booking_router,
     public_router,
     purchase_router,

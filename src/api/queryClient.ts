@@ -18,6 +18,7 @@ const TAGS_BY_ENTITY: Record<Entity, readonly string[]> = {
   online_booking: ['online_booking'],
   payment_link: ['online_booking'],
   product: ['inventory'],
+  promo_code: ['promo_codes'],
   reservation: ['documents', 'reservations', 'slots'],
   resource: ['schedule', 'slots'],
   shift: ['schedule'],

@@ -69,6 +69,10 @@ class AuditAction(StrEnum):
     PRODUCT_CREATED = "product.created"
     PRODUCT_PRICE_CHANGED = "product.price_changed"
 
+    PROMO_CODE_ARCHIVED = "promo_code.archived"
+    PROMO_CODE_CREATED = "promo_code.created"
+    PROMO_CODE_UPDATED = "promo_code.updated"
+
     PAYMENT_RECEIPT_MAILED = "payment.receipt_mailed"
     PAYMENT_RECEIPT_MAIL_FAILED = "payment.receipt_mail_failed"
 

@@ -17,6 +17,7 @@ from gatehouse.customers.models import Customer
 from gatehouse.documents.models import Document
 from gatehouse.inventory.models import Product
 from gatehouse.organizations.models import Location, Member
+from gatehouse.promo_codes.models import PromoCode
 from gatehouse.reservations.models import Reservation
 from gatehouse.sales.models import Sale
 from gatehouse.scheduling.models import Slot
@@ -35,6 +36,7 @@ STATEMENTS_BY_SUBJECT_TYPE: dict[str, Select[Any]] = {
     "location": select(Location.id, Location.name),
     "member": SELECT_MEMBER,
     "product": select(Product.id, Product.name),
+    "promo_code": select(PromoCode.id, PromoCode.code.label("name")),
     "reservation": select(Reservation.id, Reservation.ref.label("name")),
     "sale": select(Sale.id, Receipt.number.cast(Text).label("name")).join(
         Receipt, Receipt.id == Sale.receipt_id

@@ -113,8 +113,8 @@ class Ledger:
     def set_line_price(self, line: Line, unit_cents: int) -> None:
         """Replace any discount. Call `rebalance_allocations` after the last change to the lines."""
         line.unit_cents = unit_cents
-        line.repriced_qty = line.discount_cents = 0
-        line.discount_reason = None
+        line.repriced_qty = line.discount_cents = line.promo_cents = 0
+        line.discount_reason = line.promo_code_id = line.promo_code = None
         self._change_line_total(line, line.qty * unit_cents - line.total_cents)
 
     def reprice_line(self, line: Line, unit_cents: int) -> None:
@@ -146,6 +146,9 @@ class Ledger:
                 -(-line.discount_cents * qty // line.repriced_qty),
                 max(qty * line.unit_cents - line.total_cents, 0),
             )
+            line.promo_cents = min(
+                -(-line.promo_cents * qty // line.repriced_qty), line.discount_cents
+            )
             line.repriced_qty = qty
         line.qty = qty
 
@@ -155,10 +158,27 @@ class Ledger:
         self._change_line_total(line, total_cents - line.total_cents)
 
     def set_line_discount(self, line: Line, discount_cents: int, reason: str | None) -> None:
-        """Call `rebalance_allocations` after the last change to the lines."""
+        """`discount_cents` includes the line's `promo_cents`; `reason` is for the rest.
+
+        Call `rebalance_allocations` after the last change to the lines.
+        """
         self.set_line_total(line, line.total_cents + line.discount_cents - discount_cents)
         line.discount_cents = discount_cents
-        line.discount_reason = reason if discount_cents else None
+        line.discount_reason = reason if discount_cents > line.promo_cents else None
+
+    def set_line_promo(self, line: Line, promo_cents: int, promo_code_id: UUID, code: str) -> None:
+        """Replace the promo code's part of the discount, and keep as much of the rest as fits.
+
+        Call `rebalance_allocations` after the last change to the lines.
+        """
+        if promo_cents == line.promo_cents:
+            return
+        max_cents = line.total_cents + line.discount_cents
+        discount_cents = min(line.discount_cents - line.promo_cents + promo_cents, max_cents)
+        line.promo_cents = min(promo_cents, max_cents)
+        line.promo_code_id = promo_code_id if line.promo_cents else None
+        line.promo_code = code if line.promo_cents else None
+        self.set_line_discount(line, discount_cents, line.discount_reason)
 
     def list_shares(self) -> list[Share]:
         """Return what is left of each payment after its refunds, oldest payment first."""

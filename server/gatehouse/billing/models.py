@@ -101,7 +101,10 @@ class Line(LocationRecord):
     """A thing sold. Its label, price and VAT rate are copies, unaffected by catalog edits."""
 
     __tablename__ = "lines"
-    __table_args__ = (CheckConstraint("paid_cents >= 0 AND qty >= 0", name="amounts_not_negative"),)
+    __table_args__ = (
+        CheckConstraint("paid_cents >= 0 AND qty >= 0", name="amounts_not_negative"),
+        Index(None, "promo_code_id", postgresql_where="promo_code_id IS NOT NULL"),
+    )
 
     bill_id: Mapped[UUID] = create_foreign_key("bills", index=True)
     kind: Mapped[LineKind]
@@ -125,6 +128,10 @@ class Line(LocationRecord):
     # The discount on the remaining units.
     discount_cents: Mapped[int] = mapped_column(server_default="0")
     discount_reason: Mapped[str | None]
+    # The part of `discount_cents` that a promo code gave. `promo_code` is a copy of its text.
+    promo_cents: Mapped[int] = mapped_column(server_default="0")
+    promo_code_id: Mapped[UUID | None] = create_foreign_key("promo_codes")
+    promo_code: Mapped[str | None]
     refunded_qty: Mapped[int] = mapped_column(server_default="0")
     refunded_cents: Mapped[int] = mapped_column(server_default="0")
 

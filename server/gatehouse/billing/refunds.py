@@ -185,6 +185,8 @@ async def apply_refund(
                 label=labels[line.id],
                 qty=reduction.qty,
                 discount_cents=0,
+                promo_code=None,
+                promo_cents=0,
                 total_cents=-refunded_cents,
             )
         )

@@ -89,6 +89,8 @@ class LineResponse(ResponseModel):
     unit_cents: int
     discount_cents: int
     discount_reason: str | None
+    promo_code: str | None
+    promo_cents: Annotated[int, Field(description="The part of discountCents from promoCode.")]
     total_cents: int
     paid_cents: int
     vat_rate: VatRate
@@ -111,6 +113,9 @@ class ReceiptLine(ResponseModel):
     qty: int
     unit_cents: int
     discount_cents: int
+    # Stored receipts may lack these two.
+    promo_code: str | None = None
+    promo_cents: int = 0
     total_cents: int
     vat_rate: VatRate
 

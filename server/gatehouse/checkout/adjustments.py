@@ -30,10 +30,11 @@ async def discount_reservation(
     lines = [line for line in aggregate.lines if line.qty and request.line_id in (None, line.id)]
     if not lines:
         raise InvalidFieldError(field="lineId", message="is not a line of the reservation")
-    totals = [line.total_cents + line.discount_cents for line in lines]
+    totals = [line.total_cents + line.discount_cents - line.promo_cents for line in lines]
     shares = split_discount(discount, totals) if discount else [0] * len(lines)
     for line, share_cents in zip(lines, shares, strict=True):
-        ledger.set_line_discount(line, share_cents, discount.reason if discount else None)
+        reason = discount.reason if discount else None
+        ledger.set_line_discount(line, line.promo_cents + share_cents, reason)
     ledger.rebalance_allocations()
     aggregate.record_event(AuditAction.RESERVATION_DISCOUNTED, discount_cents=sum(shares))
     await complete_adjustment(ledger)

@@ -4,7 +4,7 @@ from typing import Annotated
 from uuid import UUID
 
 from gatehouse.auth.dependencies import require_permission
-from gatehouse.checkout import adjustments
+from gatehouse.checkout import adjustments, booking
 from gatehouse.checkout.schemas import ReservationDiscount
 from gatehouse.core.context import Context
 from gatehouse.core.permissions import Permission
@@ -14,11 +14,20 @@ from gatehouse.reservations.queries import get_reservation_detail
 from gatehouse.reservations.schemas import (
     ReservationCancel,
     ReservationCheckIn,
+    ReservationCreate,
     ReservationDetail,
     ReservationUpdate,
 )
 
 router = create_router("reservations")
+
+
+@router.post("/reservations", status_code=201)
+async def create_reservation(
+    body: ReservationCreate,
+    context: Annotated[Context, require_permission(Permission.RESERVATION_CREATE)],
+) -> ReservationDetail:
+    return await booking.create_reservation(context, body)
 
 
 @router.patch("/reservations/{reservation_id}")

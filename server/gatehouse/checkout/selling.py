@@ -26,6 +26,7 @@ from gatehouse.sales.building import build_sale
 from gatehouse.sales.models import SaleStatus
 from gatehouse.sales.new_sale import describe_new_sale, prepare_new_sale
 from gatehouse.sales.pricing import price_basket
+from gatehouse.sales.promo_uses import claim_promo_code
 from gatehouse.sales.schemas import SaleCancel, SaleCreate, SaleDetail
 from gatehouse.tills.cash_sessions import (
     lock_open_cash_session,
@@ -50,7 +51,8 @@ async def create_sale(context: Context, request: SaleCreate) -> SaleDetail:
     customer = None
     if request.customer_id:
         customer = await context.get_record(Customer, request.customer_id)
-    priced_lines = await price_basket(context, location, request)
+    promo_code = await claim_promo_code(context, location, request.promo_code)
+    priced_lines = await price_basket(context, location, request, promo_code)
     # Without autoflush, each row is inserted once, after the tenders have changed it.
     with context.db_session.no_autoflush:
         aggregate = await build_sale(
@@ -63,13 +65,13 @@ async def create_sale(context: Context, request: SaleCreate) -> SaleDetail:
         new_sale = await prepare_new_sale(aggregate, priced_lines, customer)
     sale = aggregate.sale
     check_expected_total(request.expected_total_cents, sale.total_cents)
-    if sale.discount_cents:
+    if manual_cents := sale.discount_cents - sum(line.promo_cents for line in priced_lines):
         record_audit_entry(
             context,
             AuditAction.SALE_DISCOUNTED,
             sale.id,
             location.id,
-            discount_cents=sale.discount_cents,
+            discount_cents=manual_cents,
         )
 
     codes = [normalize_code(row.gift_card_code) for row in request.payments if row.gift_card_code]

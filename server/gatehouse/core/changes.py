@@ -37,6 +37,7 @@ class Entity(StrEnum):
     PAYMENT_LINK = "payment_link"
     ORGANIZATION = "organization"
     PRODUCT = "product"
+    PROMO_CODE = "promo_code"
     RESERVATION = "reservation"
     RESOURCE = "resource"
     SHIFT = "shift"

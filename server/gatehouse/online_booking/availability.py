@@ -34,6 +34,7 @@ from gatehouse.pricing.rules import (
 )
 from gatehouse.pricing.tariffs import list_tariffs_by_activity
 from gatehouse.reservations.availability import select_available_count
+from gatehouse.promotions.service import has_live_promo_code
 from gatehouse.scheduling.models import Slot, SlotStatus
 
 IS_ONLINE_ACTIVITY = Activity.online_sellable & ~Activity.archived
@@ -114,6 +115,7 @@ async def describe_location(context: Context, location_id: UUID) -> PublicLocati
         deposit=describe_deposit_rule(settings),
         move_cutoff_hours=settings.move_cutoff_hours,
         cancel_cutoff_hours=settings.cancel_cutoff_hours,
+        has_live_promo_code=settings.enabled and await has_live_promo_code(context, location),
         gift_card_limits=GiftCardLimits() if has_provider and settings.sells_gift_cards else None,
         activities=await list_public_activities(context, settings, today)
         if settings.enabled

@@ -54,6 +54,7 @@ from gatehouse.reservations.models import Reservation, ReservationSource, Reserv
 from gatehouse.reservations.private_page import create_booking_token
 from gatehouse.reservations.queries import get_lines_by_bill, select_reservation_rows
 from gatehouse.reservations.schemas import sum_quantities
+from gatehouse.sales.promo_uses import claim_promo_code
 from gatehouse.scheduling.errors import CapacityExceededError, SlotClosedError
 from gatehouse.scheduling.models import Slot
 from gatehouse.tickets.models import TicketStatus
@@ -157,13 +158,16 @@ async def create_booking(
     await limits.check_unpaid_bookings(context, client_hash, participant_count)
     customer = await resolve_buyer(context, settings, request.buyer)
 
+    location = await get_location(context, location_id)
+    promo_code = await claim_promo_code(context, location, request.promo_code)
     aggregate = await build_reservation(
-        create_ledger(context, await get_location(context, location_id)),
+        create_ledger(context, location),
         slot,
         quantities,
         customer_id=customer.id,
         source=ReservationSource.WIDGET,
         status=ReservationStatus.PENDING,
+        promo_code=promo_code,
     )
     check_expected_total(request.expected_total_cents, aggregate.bill.total_cents)
     reservation = aggregate.reservation

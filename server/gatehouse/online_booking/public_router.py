@@ -23,6 +23,7 @@ from gatehouse.online_booking.dependencies import (
 )
 from gatehouse.online_booking.models import PaymentProvider
 from gatehouse.online_booking.prices import quote_public_booking
+from gatehouse.online_booking.promo_codes import quote_public_promo_code
 from gatehouse.online_booking.public_schemas import (
     BookingCreate,
     GiftCardOrderCreate,
@@ -36,6 +37,7 @@ from gatehouse.online_booking.public_schemas import (
 )
 from gatehouse.online_booking.qr_code import render_qr_code_svg
 from gatehouse.pricing.schemas import PriceQuote
+from gatehouse.promotions.schemas import PromoQuote, PromoQuoteRequest
 from gatehouse.reservations import attachments
 from gatehouse.reservations.errors import ReservationStatusError
 from gatehouse.reservations.mail import STATUSES_WITHOUT_TICKETS
@@ -99,6 +101,15 @@ async def create_public_booking(
     """Holds the places for 30 minutes, or confirms at once when nothing is paid online."""
     client = await admit_request(request, access.context, access.record.id)
     return await booking.create_booking(access.context, access.record.id, body, client)
+
+
+@purchase_router.post("/public/locations/{location_id}/promo-quotes")
+async def create_public_promo_quote(
+    request: Request, access: LocationAccess, body: PromoQuoteRequest
+) -> PromoQuote:
+    """Applies a code as a booking would. Refused codes count towards the rate limit too."""
+    await admit_request(request, access.context, access.record.id)
+    return await quote_public_promo_code(access.context, access.record, body)
 
 
 @router.get("/public/bookings/{token}")

@@ -107,6 +107,7 @@ class PublicLocation(ResponseModel):
     deposit: Annotated[DepositRule | None, Field(description="Applies only with `paysOnline`.")]
     move_cutoff_hours: int | None
     cancel_cutoff_hours: int | None
+    has_live_promo_code: bool
     gift_card_limits: Annotated[GiftCardLimits | None, Field(description="Null if none are sold.")]
     max_participant_count: int = MAX_PARTICIPANT_COUNT
     activities: list[PublicActivity]
@@ -151,6 +152,7 @@ class BookingCreate(RequestModel):
     lines: Annotated[Participants, AfterValidator(validate_party_size)]
     buyer: PublicBuyer
     expected_total_cents: ExpectedTotal = None
+    promo_code: Name | None = None
 
 
 class GiftCardRedemption(RequestModel):
@@ -166,6 +168,8 @@ class PublicPayment(ResponseModel):
 class PublicLine(ResponseModel):
     label: str
     qty: int
+    promo_code: str | None
+    promo_cents: Annotated[int, Field(description="Already taken off totalCents.")]
     total_cents: int
 
 

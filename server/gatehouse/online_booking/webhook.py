@@ -14,10 +14,13 @@ from gatehouse.online_booking.gift_card_orders import schedule_gift_card_mail
 from gatehouse.online_booking.links import publish_link_change
 from gatehouse.online_booking.models import PaymentAttempt, PaymentLink, PaymentLinkStatus
 from gatehouse.online_booking.schemas import WebhookEvent
+from gatehouse.promo_codes.errors import PromoCodeUsedUpError
 from gatehouse.reservations.aggregate import ReservationAggregate
 from gatehouse.reservations.booking import reserve_capacity
 from gatehouse.reservations.holds import confirm_hold, end_holds
 from gatehouse.reservations.models import Reservation, ReservationStatus
+from gatehouse.reservations.promo_discount import find_promo_discount
+from gatehouse.sales.promo_uses import claim_use
 from gatehouse.scheduling.errors import CapacityExceededError, SlotClosedError
 from gatehouse.scheduling.models import Slot, SlotStatus
 
@@ -70,14 +73,16 @@ async def release_unusable_hold(context: Context, link: PaymentLink) -> None:
 
 
 async def restore_expired_hold(aggregate: ReservationAggregate) -> None:
-    """Confirm a released hold if its slot can still take it; otherwise leave it cancelled."""
+    """Confirm a released hold if its slot and its promo code, if any, can still take it."""
     reservation = aggregate.reservation
     is_expired = reservation.status is ReservationStatus.CANCELLED and reservation.hold_expires_at
     if not is_expired or not can_restore_into(aggregate.context, aggregate.slot):
         return
     try:
+        if discount := await find_promo_discount(aggregate):
+            await claim_use(aggregate.context, discount.promo_code)
         await reserve_capacity(aggregate, reservation.participant_count)
-    except (CapacityExceededError, SlotClosedError):
+    except (PromoCodeUsedUpError, CapacityExceededError, SlotClosedError):
         return
     for line in aggregate.lines:
         aggregate.ledger.set_line_total(line, line.qty * line.unit_cents - line.discount_cents)

@@ -89,8 +89,11 @@ class ReceiptLayout:
                 price = self.localizer.format_money(line.unit_cents)
                 details.insert(0, self._translate("unit_price", price=price))
             yield TextBlock(text=f"  {', '.join(details)}")
-        if discount_cents:
-            yield self._create_row(f"  {self._translate('discount')}", -discount_cents)
+        if line.promo_cents:
+            label = self._translate("promo_code", code=line.promo_code)
+            yield self._create_row(f"  {label}", -line.promo_cents)
+        if manual_cents := discount_cents - line.promo_cents:
+            yield self._create_row(f"  {self._translate('discount')}", -manual_cents)
 
     def _build_lines(self, receipt: ReceiptDetail) -> Iterator[PrintBlock]:
         if not receipt.lines:

@@ -14,10 +14,12 @@ from gatehouse.core.permissions import Permission
 from gatehouse.customers.models import Customer
 from gatehouse.organizations.service import get_location
 from gatehouse.pricing.errors import check_expected_total
+from gatehouse.promo_codes.models import PromoCode
 from gatehouse.reservations.aggregate import ReservationAggregate
 from gatehouse.reservations.holds import release_slot_holds
 from gatehouse.reservations.mail import schedule_tickets_mail
 from gatehouse.reservations.models import Reservation, ReservationSource, ReservationStatus
+from gatehouse.reservations.promo_discount import apply_promo_code
 from gatehouse.reservations.queries import describe_new_reservation
 from gatehouse.reservations.resources import check_resources
 from gatehouse.reservations.schemas import ReservationCreate, ReservationDetail, sum_quantities
@@ -54,6 +56,7 @@ async def build_reservation(
     source: ReservationSource,
     status: ReservationStatus,
     note: str = "",
+    promo_code: PromoCode | None = None,
 ) -> ReservationAggregate:
     """Write a reservation on a new bill of `ledger`. The caller must then `reserve_capacity`."""
     context = ledger.context
@@ -76,6 +79,8 @@ async def build_reservation(
         context.add_record(reservation)
         aggregate = ReservationAggregate(context, reservation, slot, ledger, tickets=[])
         await aggregate.set_quantities(quantities)
+        if promo_code:
+            apply_promo_code(aggregate, promo_code)
     aggregate.record_event(AuditAction.RESERVATION_CREATED, source=source)
     return aggregate
 
@@ -135,7 +140,7 @@ async def reserve_capacity(
 
 
 async def build_staff_reservation(
-    context: Context, request: ReservationCreate, customer: Customer
+    context: Context, request: ReservationCreate, customer: Customer, promo_code: PromoCode | None
 ) -> ReservationAggregate:
     """Write a reservation, with its tickets unless it awaits a quote.
 
@@ -152,6 +157,7 @@ async def build_staff_reservation(
         source=ReservationSource.STAFF,
         status=ReservationStatus.PENDING if request.awaits_quote else ReservationStatus.CONFIRMED,
         note=request.note,
+        promo_code=promo_code,
     )
     check_party_size(aggregate, override_capacity=request.override_capacity)
     if customer.email and not request.awaits_quote:
@@ -160,10 +166,11 @@ async def build_staff_reservation(
 
 
 async def create_staff_reservation(
-    context: Context, request: ReservationCreate
+    context: Context, request: ReservationCreate, promo_code: PromoCode | None = None
 ) -> ReservationDetail:
+    """`promo_code` is the record of `request.promo_code`, whose use the caller has claimed."""
     customer = await context.get_record(Customer, request.customer_id)
-    aggregate = await build_staff_reservation(context, request, customer)
+    aggregate = await build_staff_reservation(context, request, customer, promo_code)
     check_expected_total(request.expected_total_cents, aggregate.bill.total_cents)
     # Built before the slot is locked, so that other bookings of this slot wait less.
     detail = await describe_new_reservation(aggregate, customer)

@@ -15,6 +15,7 @@ from gatehouse.reservations.errors import ReservationInOpenSaleError, SlotNotSta
 from gatehouse.reservations.mail import MailKind, schedule_reservation_mail
 from gatehouse.reservations.models import ReservationStatus
 from gatehouse.reservations.resources import lock_resources
+from gatehouse.reservations.promo_discount import find_promo_discount
 from gatehouse.reservations.schemas import ReservationCancel, ReservationUpdate, sum_quantities
 from gatehouse.scheduling.capacity import change_booked_count
 from gatehouse.scheduling.models import Slot
@@ -82,9 +83,14 @@ async def change_booking(
     previous_prices = {line: line.unit_cents for line in aggregate.lines}
     previous_total_cents = aggregate.bill.total_cents
     repriced_from_slot = None if keep_price else aggregate.slot
+    if promo_discount := await find_promo_discount(aggregate):
+        promo_discount.remove_from_lines(aggregate.ledger, aggregate.lines)
     if slot.id != previous_slot_id:
         assign_slot(aggregate, slot)
     await aggregate.set_quantities(quantities, repriced_from_slot)
+    if promo_discount:
+        promo_discount.apply_to_lines(aggregate.ledger, aggregate.lines, slot.activity_id)
+        aggregate.ledger.rebalance_allocations()
     count = aggregate.reservation.participant_count
     if aggregate.quantities != previous_quantities:
         aggregate.record_event(

@@ -93,6 +93,7 @@ def build_summary(context: Context, row: ReservationRow, lines: list[Line]) -> R
                 line,
                 unit_cents=filter_amount(line.unit_cents),
                 discount_cents=filter_amount(line.discount_cents),
+                promo_cents=filter_amount(line.promo_cents),
                 total_cents=filter_amount(line.total_cents),
             )
             for line in lines

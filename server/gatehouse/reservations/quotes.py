@@ -11,6 +11,7 @@ from gatehouse.organizations.service import get_location
 from gatehouse.pricing.schemas import ChangeQuote, PriceQuote, QuoteLine
 from gatehouse.reservations.aggregate import ReservationAggregate, load_reservations
 from gatehouse.reservations.models import Reservation
+from gatehouse.reservations.promo_discount import find_promo_discount
 from gatehouse.reservations.schemas import ChangeQuoteRequest, sum_quantities
 from gatehouse.reservations.ticket_lines import update_ticket_lines
 from gatehouse.scheduling.models import Slot
@@ -40,7 +41,14 @@ async def quote_change(
     ledger.bills[aggregate.bill.id] = copy_record(aggregate.bill)
     lines = [copy_record(line) for line in aggregate.lines]
     previous_slot = None if keep_price else aggregate.slot
-    lines += await update_ticket_lines(ledger, lines, slot, quantities, previous_slot)
+    if promo_discount := await find_promo_discount(aggregate):
+        promo_discount.remove_from_lines(ledger, lines)
+    for line in await update_ticket_lines(ledger, lines, slot, quantities, previous_slot):
+        line.bill_id = aggregate.bill.id
+        line.discount_cents = line.promo_cents = 0
+        lines.append(line)
+    if promo_discount:
+        promo_discount.apply_to_lines(ledger, lines, slot.activity_id)
     return ChangeQuote(
         lines=[QuoteLine.from_record(line) for line in lines],
         total_cents=sum(line.total_cents for line in lines),

@@ -9,12 +9,11 @@ from gatehouse.core.pagination import Page
 from gatehouse.core.permissions import Permission
 from gatehouse.core.routing import create_router
 from gatehouse.pricing.schemas import ChangeQuote, PriceQuote
-from gatehouse.reservations import booking, check_in, editing, mail, queries, quotes, scanning
+from gatehouse.reservations import check_in, editing, mail, queries, quotes, scanning
 from gatehouse.reservations.schemas import (
     ChangeQuoteRequest,
     CheckInUndo,
     PriceQuoteRequest,
-    ReservationCreate,
     ReservationDetail,
     ReservationNoShow,
     ReservationQuery,
@@ -39,14 +38,6 @@ async def list_reservations(
 ) -> Page[ReservationSummary]:
     """Today's and later reservations, soonest first, then earlier ones, latest first."""
     return await queries.list_reservations(context, query)
-
-
-@router.post("/reservations", status_code=201)
-async def create_reservation(
-    body: ReservationCreate,
-    context: Annotated[Context, require_permission(Permission.RESERVATION_CREATE)],
-) -> ReservationDetail:
-    return await booking.create_staff_reservation(context, body)
 
 
 @router.post("/price-quotes")

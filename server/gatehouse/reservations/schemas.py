@@ -62,6 +62,7 @@ class ReservationCreate(RequestModel):
     customer_id: UUID
     lines: Participants
     note: MultilineText = ""
+    promo_code: Name | None = None
     awaits_quote: Annotated[
         StrictBool, Field(description="Keeps it pending until a quote that covers it is accepted.")
     ] = False
@@ -136,6 +137,10 @@ class ReservationLine(ResponseModel):
     unit_cents: int | None
     discount_cents: int | None
     discount_reason: str | None
+    promo_code: str | None
+    promo_cents: Annotated[
+        int | None, Field(description="The part of discountCents from promoCode.")
+    ]
     total_cents: int | None
 
 

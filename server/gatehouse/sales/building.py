@@ -19,8 +19,11 @@ from gatehouse.scheduling.models import Slot
 
 
 def add_discount(ledger: Ledger, line: Line, priced_line: PricedLine) -> None:
-    if priced_line.discount_cents:
-        discount_cents = line.discount_cents + priced_line.discount_cents
+    if promo_code := priced_line.promo_code:
+        promo_cents = line.promo_cents + priced_line.promo_cents
+        ledger.set_line_promo(line, promo_cents, promo_code.id, promo_code.code)
+    if manual_cents := priced_line.discount_cents - priced_line.promo_cents:
+        discount_cents = line.discount_cents + manual_cents
         ledger.set_line_discount(line, discount_cents, priced_line.discount_reason)
 
 

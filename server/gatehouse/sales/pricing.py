@@ -22,7 +22,10 @@ from gatehouse.organizations.service import get_location, get_organization
 from gatehouse.pricing.rules import Tariff, compute_ticket_price
 from gatehouse.pricing.tariffs import get_tariffs
 from gatehouse.reservations.availability import select_available_count
+from gatehouse.promo_codes.discounts import compute_promo_shares
+from gatehouse.promo_codes.models import PromoCode
 from gatehouse.sales.errors import NoSlotAvailableError
+from gatehouse.sales.promo_uses import get_live_promo_code
 from gatehouse.sales.schemas import (
     Basket,
     SaleLineInput,
@@ -49,6 +52,9 @@ class PricedLine:
     slot: Slot | None = None
     discount_cents: int = 0
     discount_reason: str | None = None
+    promo_code: PromoCode | None = None
+    # The part of `discount_cents` that `promo_code` gave.
+    promo_cents: int = 0
 
     @property
     def total_cents(self) -> int:
@@ -181,10 +187,17 @@ def price_tickets(context: Context, location: Location, lines: Sequence[PricedLi
             line.unit_cents = price.get_unit_cents(party_sizes[line.activity, line.slot])
 
 
+def apply_promo_code(promo_code: PromoCode, lines: Sequence[PricedLine]) -> None:
+    amounts = [(line.activity.id if line.activity else None, line.total_cents) for line in lines]
+    for line, share_cents in zip(lines, compute_promo_shares(promo_code, amounts), strict=True):
+        line.promo_code = promo_code
+        line.discount_cents = line.promo_cents = share_cents
+
+
 def apply_discounts(basket: Basket, lines: Sequence[PricedLine]) -> None:
     for row, line in zip(basket.lines, lines, strict=True):
         if row.discount:
-            line.discount_cents = compute_discount(row.discount, line.total_cents)
+            line.discount_cents += compute_discount(row.discount, line.total_cents)
             line.discount_reason = row.discount.reason
     if basket.discount:
         totals = [0 if line.kind is LineKind.GIFT_CARD else line.total_cents for line in lines]
@@ -194,7 +207,9 @@ def apply_discounts(basket: Basket, lines: Sequence[PricedLine]) -> None:
                 line.discount_reason = line.discount_reason or basket.discount.reason
 
 
-async def price_basket(context: Context, location: Location, basket: Basket) -> list[PricedLine]:
+async def price_basket(
+    context: Context, location: Location, basket: Basket, promo_code: PromoCode | None = None
+) -> list[PricedLine]:
     """Return one line for each of `basket.lines`, in the same order."""
     lines = await price_lines(context, location, basket.lines)
     await assign_slots(context, location, lines)
@@ -203,12 +218,18 @@ async def price_basket(context: Context, location: Location, basket: Basket) -> 
         raise InvalidFieldError(
             field="lines", message=f"the total must not exceed {MAX_AMOUNT_CENTS} cents"
         )
+    if promo_code:
+        apply_promo_code(promo_code, lines)
     apply_discounts(basket, lines)
     return lines
 
 
 async def preview_sale(context: Context, request: SalePreviewRequest) -> SalePreview:
-    lines = await price_basket(context, await get_location(context, request.location_id), request)
+    location = await get_location(context, request.location_id)
+    promo_code = None
+    if request.promo_code:
+        promo_code = await get_live_promo_code(context, location, request.promo_code)
+    lines = await price_basket(context, location, request, promo_code)
     return SalePreview(
         lines=[
             SalePreviewLine.from_record(
@@ -220,6 +241,8 @@ async def preview_sale(context: Context, request: SalePreviewRequest) -> SalePre
         ],
         subtotal_cents=sum(line.qty * line.unit_cents for line in lines),
         discount_cents=sum(line.discount_cents for line in lines),
+        promo_code=promo_code.code if promo_code else None,
+        promo_cents=sum(line.promo_cents for line in lines),
         total_cents=sum(line.total_cents for line in lines),
         vat=compute_vat_totals(
             (line.vat_rate, line.total_cents)

@@ -12,6 +12,7 @@ from gatehouse.core.schemas import (
     MAX_QUANTITY,
     Cents,
     LocalDate,
+    Name,
     PositiveCents,
     Quantity,
     RequestModel,
@@ -70,11 +71,15 @@ class Basket(RequestModel):
 
 class SalePreviewRequest(Basket):
     location_id: UUID
+    promo_code: Name | None = None
 
 
 class SaleCreate(Basket):
     till_id: UUID
     customer_id: UUID | None = None
+    promo_code: Annotated[
+        Name | None, Field(description="Applies to tickets, before any other discount.")
+    ] = None
     payments: list[Tender] = Field(default=[], max_length=MAX_TENDER_COUNT)
     expected_total_cents: Annotated[
         Cents | None, Field(description="Refuses the sale if prices have changed since.")
@@ -106,6 +111,7 @@ class SalePreviewLine(ResponseModel):
     qty: int
     unit_cents: int
     discount_cents: int
+    promo_cents: int
     total_cents: int
     vat_rate: VatRate
     slot_id: UUID | None
@@ -116,6 +122,8 @@ class SalePreview(ResponseModel):
     lines: list[SalePreviewLine]
     subtotal_cents: int
     discount_cents: int
+    promo_code: str | None
+    promo_cents: Annotated[int, Field(description="The part of discountCents from promoCode.")]
     total_cents: int
     vat: list[VatTotal]
 

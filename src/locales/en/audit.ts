@@ -81,6 +81,11 @@ export const audit = {
     price_changed: 'Price or VAT changed ({{previousPriceCents}} → {{priceCents}})',
     price_changed_noAmount: 'Price or VAT changed',
   },
+  promo_code: {
+    archived: 'Promo code archived',
+    created: 'Promo code created',
+    updated: 'Promo code changed',
+  },
   reservation: {
     credited: 'Credit note of {{amountCents}}',
     credited_noAmount: 'Credit note issued',

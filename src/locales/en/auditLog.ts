@@ -27,6 +27,7 @@ export const auditLog = {
     organization: 'Organization',
     payment: 'Payments',
     product: 'Products',
+    promo_code: 'Promo codes',
     reservation: 'Reservations',
     resource: 'Resources',
     role: 'Roles',

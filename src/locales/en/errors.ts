@@ -96,6 +96,12 @@ export const errors = {
   payment_status_conflict: 'This payment can no longer be changed.',
   refund_exceeds_paid: 'Only {{refundableCents}} can be refunded.',
   refund_exceeds_quantity: 'That is more than is left to refund ({{refundableQty}}).',
+  promo_code_ended: 'The code {{promoCode}} is no longer valid.',
+  promo_code_not_applicable: 'The code {{promoCode}} does not apply to this selection.',
+  promo_code_not_started: 'The code {{promoCode}} is not valid yet.',
+  promo_code_taken: 'The code {{promoCode}} already exists.',
+  promo_code_unknown: 'This code does not exist. Check the spelling.',
+  promo_code_used_up: 'The code {{promoCode}} has no uses left.',
   reservation_in_open_sale:
     'This booking is part of an unfinished sale. Finish or cancel it first.',
   sale_status_conflict: 'This sale’s status no longer allows that.',

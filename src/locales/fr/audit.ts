@@ -81,6 +81,11 @@ export const audit = {
     price_changed: 'Prix ou TVA modifiés ({{previousPriceCents}} → {{priceCents}})',
     price_changed_noAmount: 'Prix ou TVA modifiés',
   },
+  promo_code: {
+    archived: 'Code promo archivé',
+    created: 'Code promo créé',
+    updated: 'Code promo modifié',
+  },
   reservation: {
     credited: 'Avoir de {{amountCents}}',
     credited_noAmount: 'Avoir émis',

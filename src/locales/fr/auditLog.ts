@@ -27,6 +27,7 @@ export const auditLog = {
     organization: 'Organisation',
     payment: 'Paiements',
     product: 'Produits',
+    promo_code: 'Codes promo',
     reservation: 'Réservations',
     resource: 'Ressources',
     role: 'Rôles',

@@ -107,6 +107,12 @@ export const errors = {
   payment_status_conflict: 'Ce paiement ne peut plus être modifié.',
   refund_exceeds_paid: 'Le remboursement ne peut pas dépasser {{refundableCents}}.',
   refund_exceeds_quantity: 'C’est plus que la quantité encore remboursable ({{refundableQty}}).',
+  promo_code_ended: 'Le code {{promoCode}} n’est plus valable.',
+  promo_code_not_applicable: 'Le code {{promoCode}} ne s’applique pas à cette sélection.',
+  promo_code_not_started: 'Le code {{promoCode}} n’est pas encore valable.',
+  promo_code_taken: 'Le code {{promoCode}} existe déjà.',
+  promo_code_unknown: 'Ce code n’existe pas. Vérifiez l’orthographe.',
+  promo_code_used_up: 'Le code {{promoCode}} a atteint sa limite d’utilisation.',
   reservation_in_open_sale:
     'Cette réservation fait partie d’une vente en cours. Terminez-la ou annulez-la d’abord.',
   sale_status_conflict: 'Le statut de cette vente ne le permet plus.',

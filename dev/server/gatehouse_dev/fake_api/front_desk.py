@@ -131,6 +131,8 @@ async def create_reservation(body: ReservationCreate, store: FakeStore) -> Reser
             unit_cents=ticket_type.price_cents,
             discount_cents=0,
             discount_reason=None,
+            promo_code=None,
+            promo_cents=0,
             total_cents=qty * ticket_type.price_cents,
         )
         for ticket_type in store.activity.ticket_types

@@ -12,6 +12,7 @@ from gatehouse.checkout.schemas import PaymentCreate
 from gatehouse.core.clock import get_current_time, to_business_date
 from gatehouse.core.database import generate_id
 from gatehouse.core.pagination import Page
+from gatehouse.promotions.schemas import PromoCodeAvailability
 from gatehouse.sales.models import SaleStatus
 from gatehouse.sales.schemas import (
     SaleCreate,
@@ -53,6 +54,8 @@ def build_line(store: Store, line: SaleLineInput) -> LineResponse:
         total_cents=unit_cents * line.qty,
         discount_cents=0,
         discount_reason=None,
+        promo_code=None,
+        promo_cents=0,
         paid_cents=0,
         refunded_qty=0,
         refunded_cents=0,
@@ -72,8 +75,19 @@ async def preview_sale(body: SalePreviewRequest, store: FakeStore) -> SalePrevie
     ]
     total_cents = sum(line.total_cents for line in lines)
     return SalePreview(
-        lines=lines, subtotal_cents=total_cents, discount_cents=0, total_cents=total_cents, vat=[]
+        lines=lines,
+        subtotal_cents=total_cents,
+        discount_cents=0,
+        promo_code=None,
+        promo_cents=0,
+        total_cents=total_cents,
+        vat=[],
     )
+
+
+@router.get("/promo-code-availability")
+async def get_promo_code_availability() -> PromoCodeAvailability:
+    return PromoCodeAvailability(has_live_code=False)
 
 
 @router.post("/sales", status_code=201)

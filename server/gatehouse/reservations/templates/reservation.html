@@ -11,7 +11,10 @@
 <table role="presentation" width="100%" cellpadding="4" cellspacing="0" style="margin:0 0 16px">
 {% if has_tickets %}
 {% for line in reservation.lines %}
-<tr><td>{{ line.qty }} × {{ line.label }}</td><td align="right">{{ localizer.format_money(line.total_cents) }}</td></tr>
+<tr><td>{{ line.qty }} × {{ line.label }}</td><td align="right">{{ localizer.format_money(line.total_cents + line.promo_cents) }}</td></tr>
+{% endfor %}
+{% for code, lines in reservation.lines | selectattr("promo_cents") | groupby("promo_code") %}
+<tr style="color:{{ theme.SUCCESS }}"><td>{{ t("reservations.promo_code", code=code) }}</td><td align="right">{{ localizer.format_money(-(lines | sum("promo_cents"))) }}</td></tr>
 {% endfor %}
 <tr style="font-weight:700;color:{{ theme.TEXT_HEADING }}"><td style="border-top:1px solid {{ theme.DIVIDER }}">{{ t("reservations.total") }}</td><td align="right" style="border-top:1px solid {{ theme.DIVIDER }}">{{ localizer.format_money(reservation.total_cents) }}</td></tr>
 {% if reservation.paid_cents > 0 %}

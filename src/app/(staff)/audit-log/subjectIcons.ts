@@ -12,6 +12,7 @@ export const SUBJECT_ICONS: Partial<Record<string, IconName>> = {
   organization: 'briefcase',
   payment: 'credit-card',
   product: 'package',
+  promo_code: 'percent',
   reservation: 'bookmark',
   resource: 'box',
   role: 'shield',
