@@ -33,8 +33,8 @@ from gatehouse.pricing.rules import (
     list_upcoming_prices,
 )
 from gatehouse.pricing.tariffs import list_tariffs_by_activity
-from gatehouse.reservations.availability import select_available_count
 from gatehouse.promotions.service import has_live_promo_code
+from gatehouse.reservations.availability import select_available_count
 from gatehouse.scheduling.models import Slot, SlotStatus
 
 IS_ONLINE_ACTIVITY = Activity.online_sellable & ~Activity.archived

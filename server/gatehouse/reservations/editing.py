@@ -14,8 +14,8 @@ from gatehouse.reservations.booking import check_party_size, reserve_capacity
 from gatehouse.reservations.errors import ReservationInOpenSaleError, SlotNotStartedError
 from gatehouse.reservations.mail import MailKind, schedule_reservation_mail
 from gatehouse.reservations.models import ReservationStatus
-from gatehouse.reservations.resources import lock_resources
 from gatehouse.reservations.promo_discount import find_promo_discount
+from gatehouse.reservations.resources import lock_resources
 from gatehouse.reservations.schemas import ReservationCancel, ReservationUpdate, sum_quantities
 from gatehouse.scheduling.capacity import change_booked_count
 from gatehouse.scheduling.models import Slot

@@ -21,9 +21,9 @@ from gatehouse.organizations.models import Location
 from gatehouse.organizations.service import get_location, get_organization
 from gatehouse.pricing.rules import Tariff, compute_ticket_price
 from gatehouse.pricing.tariffs import get_tariffs
-from gatehouse.reservations.availability import select_available_count
 from gatehouse.promo_codes.discounts import compute_promo_shares
 from gatehouse.promo_codes.models import PromoCode
+from gatehouse.reservations.availability import select_available_count
 from gatehouse.sales.errors import NoSlotAvailableError
 from gatehouse.sales.promo_uses import get_live_promo_code
 from gatehouse.sales.schemas import (
