@@ -124,6 +124,16 @@ test('on a tablet, the pane follows the first result of a search', async () => {
   expect(await screen.findByRole('heading', { name: 'Hélène Lebœuf' })).toBeOnTheScreen();
 });
 
+test('on a tablet, the pane closes when a search matches nothing', async () => {
+  await renderApp(venue.owner, { path: 'reservations', width: 1000 });
+  await screen.findByRole('heading', { name: 'Camille Roux' });
+
+  await typeText('Name, reference or phone', 'nobody');
+
+  await expectText('Nothing matches');
+  expect(screen.queryByRole('heading', { name: 'Camille Roux' })).toBeNull();
+});
+
 test('a party that did not come is marked as a no-show', async () => {
   reservation = await createReservation(venue, { slot: await createLaterSlot(venue, -5) });
   await openReservation();
@@ -174,5 +184,6 @@ test('a failed e-mail is reported until the tickets are sent again', async () =>
   await typeText('E-mail', generateEmail());
   await pressControl('Send tickets');
 
+  await expectText('The tickets are on their way');
   await expectNoText(/^The last e-mail could not be delivered/);
 });

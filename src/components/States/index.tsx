@@ -55,6 +55,22 @@ export function EmptyState(props: MessageProps): ReactElement {
   );
 }
 
+type NoMatchProps = { message?: string; isSearchOnly?: boolean; onClear(): void };
+
+/** The empty result of a search or of filters. */
+export function NoMatchState({ message, isSearchOnly, onClear }: NoMatchProps): ReactElement {
+  const { t } = useTranslation();
+  const label = t(isSearchOnly ? 'common.clearSearch' : 'common.clearFilters');
+  return (
+    <EmptyState
+      icon="search"
+      title={t('common.nothingMatches')}
+      message={message}
+      action={{ label, variant: 'secondary', onPress: onClear }}
+    />
+  );
+}
+
 export function ErrorState(props: { message: string; onRetry(): void }): ReactElement {
   const { t } = useTranslation();
   return (

@@ -3,15 +3,15 @@ import { useState } from 'react';
 import type { PagedQuery } from '@/features/data';
 
 /**
- * The id of the record shown beside a list. It moves to the first result when the results for a new
- * `filterKey` arrive. A live update never moves it, since a sheet may be open on that record.
+ * The id of the record shown beside a list. It moves to the first result, if any, when the results
+ * for a new `filterKey` arrive. A live update never moves it, since a sheet may be open on that record.
  */
 export function usePaneSelection(
   query: PagedQuery<{ id: string }>,
   filterKey: string,
-): [selectedId: string | undefined, selectId: (id: string) => void] {
-  const [selection, setSelection] = useState<{ id: string; filterKey: string } | null>(null);
-  const firstId = query.isPlaceholderData ? undefined : query.data?.pages[0]?.items[0]?.id;
-  if (firstId && selection?.filterKey !== filterKey) setSelection({ id: firstId, filterKey });
-  return [selection?.id, (id) => setSelection({ id, filterKey })];
+): [selectedId: string | undefined, selectId: (id?: string) => void] {
+  const [selection, setSelection] = useState<{ id?: string; filterKey?: string }>({});
+  const items = query.isPlaceholderData ? undefined : query.data?.pages[0]?.items;
+  if (items && selection.filterKey !== filterKey) setSelection({ id: items[0]?.id, filterKey });
+  return [selection.id, (id) => setSelection({ id, filterKey })];
 }

@@ -50,8 +50,6 @@ export const documents = {
   emptyTitle: 'No quotes or invoices yet',
   emptyMessage: 'Start one here, or in one tap from a group’s reservation.',
   noMatchMessage: 'Try another name or number, or fewer filters.',
-  selectTitle: 'Select a document',
-  selectMessage: 'Its lines, payments and history appear here.',
   dueOn: 'Due {{date}}',
   until: 'Until {{date}}',
   dates: {

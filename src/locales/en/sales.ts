@@ -23,8 +23,6 @@ export const sales = {
   scan: 'Scan a ticket',
   scanHint: 'Point at a ticket or a gift card',
   search: 'Receipt, amount or name',
-  selectMessage: 'Its items, payments and receipt appear here.',
-  selectTitle: 'Choose a sale',
   status: {
     cancelled: 'Cancelled',
     expired: 'Expired',

@@ -50,8 +50,6 @@ export const documents = {
   emptyTitle: 'Aucun devis ni facture',
   emptyMessage: 'Créez-en un ici, ou d’un geste depuis la réservation d’un groupe.',
   noMatchMessage: 'Essayez un autre nom, un autre numéro ou moins de filtres.',
-  selectTitle: 'Choisissez un document',
-  selectMessage: 'Ses lignes, ses paiements et son historique s’affichent ici.',
   dueOn: 'Éch. {{date}}',
   until: 'Jusqu’au {{date}}',
   dates: {

@@ -24,8 +24,6 @@ export const sales = {
   scan: 'Scanner un billet',
   scanHint: 'Visez un billet ou une carte cadeau',
   search: 'Reçu, montant ou nom',
-  selectMessage: 'Ses articles, ses paiements et son reçu s’affichent ici.',
-  selectTitle: 'Choisissez une vente',
   status: {
     cancelled: 'Annulée',
     expired: 'Expirée',

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listAuditEntriesInfiniteOptions } from '@/api';
-import { EmptyState, ListHeading, PageHeader } from '@/components';
+import { EmptyState, ListHeading, NoMatchState, PageHeader } from '@/components';
 import { PagedList, usePagedQuery } from '@/features/data';
 import { DetailScreen } from '@/features/shell';
 import { useFormatter, useWorkspace } from '@/features/workspace';
@@ -33,16 +33,7 @@ export function AuditLogPage({ route }: PageProps<'AuditLog'>): ReactElement {
   );
 
   const emptyState = Object.values(filters).some(Boolean) ? (
-    <EmptyState
-      icon="search"
-      title={t('common.nothingMatches')}
-      message={t('auditLog.noMatchMessage')}
-      action={{
-        label: t('common.clearFilters'),
-        variant: 'secondary',
-        onPress: () => setFilters({}),
-      }}
-    />
+    <NoMatchState message={t('auditLog.noMatchMessage')} onClear={() => setFilters({})} />
   ) : (
     <EmptyState icon="list" title={t('auditLog.emptyTitle')} message={t('auditLog.hint')} />
   );

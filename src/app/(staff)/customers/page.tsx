@@ -10,6 +10,7 @@ import {
   EmptyState,
   FloatingButton,
   Icon,
+  NoMatchState,
   PageHeader,
   Row,
   SearchField,
@@ -60,15 +61,10 @@ export function CustomersPage({ navigation }: PageProps<'Customers'>): ReactElem
   const [selectedId, selectId] = usePaneSelection(query, search);
 
   const emptyState = search ? (
-    <EmptyState
-      icon="search"
-      title={t('common.nothingMatches')}
+    <NoMatchState
       message={t('booking.noCustomerMatches')}
-      action={{
-        label: t('common.clearSearch'),
-        variant: 'secondary',
-        onPress: () => setSearchText(''),
-      }}
+      isSearchOnly
+      onClear={() => setSearchText('')}
     />
   ) : (
     <EmptyState

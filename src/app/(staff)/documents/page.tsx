@@ -6,15 +6,15 @@ import {
   type ButtonProps,
   EmptyState,
   FloatingButton,
+  NoMatchState,
   PageHeader,
-  ScrollPage,
   SearchField,
   SplitView,
 } from '@/components';
 import { PagedList, usePagedQuery } from '@/features/data';
 import { DocumentDetail } from '@/features/document-detail';
 import { DocumentCard } from '@/features/documents';
-import { SectionScreen } from '@/features/shell';
+import { PaneSkeleton, SectionScreen, usePaneSelection } from '@/features/shell';
 import { useWorkspace } from '@/features/workspace';
 import type { PageProps } from '@/lib/navigation';
 import { useBreakpoint } from '@/lib/useBreakpoint';
@@ -30,7 +30,6 @@ export function DocumentsPage({ navigation }: PageProps<'Documents'>): ReactElem
   const locationId = useWorkspace().location.id;
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState<Filters>({});
-  const [selectedId, setSelectedId] = useState<string | null>(null);
   const [isCreating, setIsCreating] = useState(false);
   const search = useDebouncedValue(searchText.trim());
   const { type, status } = filters;
@@ -38,6 +37,7 @@ export function DocumentsPage({ navigation }: PageProps<'Documents'>): ReactElem
   const query = usePagedQuery(
     listDocumentsInfiniteOptions({ query: { locationId, search, type, ...statusQuery } }),
   );
+  const [selectedId, selectId] = usePaneSelection(query, JSON.stringify({ search, ...filters }));
   const isFiltered = Boolean(search || type || status);
   const isEmpty =
     !isFiltered &&
@@ -51,18 +51,17 @@ export function DocumentsPage({ navigation }: PageProps<'Documents'>): ReactElem
     onPress: () => setIsCreating(true),
   };
 
+  function findOtherId(documentId: string): string | undefined {
+    return query.data?.pages[0]?.items.find(({ id }) => id !== documentId)?.id;
+  }
+
   function clearFilters(): void {
     setSearchText('');
     setFilters({});
   }
 
   const emptyState = isFiltered ? (
-    <EmptyState
-      icon="search"
-      title={t('common.nothingMatches')}
-      message={t('documents.noMatchMessage')}
-      action={{ label: t('common.clearFilters'), variant: 'secondary', onPress: clearFilters }}
-    />
+    <NoMatchState message={t('documents.noMatchMessage')} onClear={clearFilters} />
   ) : (
     <EmptyState
       icon="file-text"
@@ -72,15 +71,9 @@ export function DocumentsPage({ navigation }: PageProps<'Documents'>): ReactElem
     />
   );
   const detailPane = selectedId ? (
-    <DocumentDetail documentId={selectedId} onDeleted={() => setSelectedId(null)} />
+    <DocumentDetail documentId={selectedId} onDeleted={() => selectId(findOtherId(selectedId))} />
   ) : (
-    <ScrollPage>
-      <EmptyState
-        icon="file-text"
-        title={t('documents.selectTitle')}
-        message={t('documents.selectMessage')}
-      />
-    </ScrollPage>
+    query.isLoading && <PaneSkeleton />
   );
 
   return (
@@ -107,7 +100,7 @@ export function DocumentsPage({ navigation }: PageProps<'Documents'>): ReactElem
               isSelected={isTablet && document.id === selectedId}
               onPress={() =>
                 isTablet
-                  ? setSelectedId(document.id)
+                  ? selectId(document.id)
                   : navigation.navigate('Document', { documentId: document.id })
               }
             />

@@ -2,7 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listReservationsInfiniteOptions } from '@/api';
-import { EmptyState, IconButton, PageHeader, SearchField, SplitView } from '@/components';
+import {
+  EmptyState,
+  IconButton,
+  NoMatchState,
+  PageHeader,
+  SearchField,
+  SplitView,
+} from '@/components';
 import { DayHeading, PagedList, usePagedQuery } from '@/features/data';
 import { ReservationDetail } from '@/features/reservation-detail';
 import { ReservationCard } from '@/features/reservations';
@@ -35,12 +42,7 @@ export function ReservationsPage({ navigation }: PageProps<'Reservations'>): Rea
 
   const emptyState =
     search || hasFilters(filters) ? (
-      <EmptyState
-        icon="search"
-        title={t('common.nothingMatches')}
-        message={t('reservations.noMatchMessage')}
-        action={{ label: t('common.clearFilters'), variant: 'secondary', onPress: clearFilters }}
-      />
+      <NoMatchState message={t('reservations.noMatchMessage')} onClear={clearFilters} />
     ) : (
       <EmptyState
         icon="bookmark"

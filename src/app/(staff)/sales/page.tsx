@@ -5,15 +5,15 @@ import { listSalesInfiniteOptions, type SaleSummary } from '@/api';
 import {
   EmptyState,
   IconButton,
+  NoMatchState,
   PageHeader,
-  ScrollPage,
   SearchField,
   SplitView,
 } from '@/components';
 import { DayHeading, PagedList, usePagedQuery } from '@/features/data';
 import { SaleDetail } from '@/features/sale-detail';
 import { CodeScannerSheet } from '@/features/scanner';
-import { SectionScreen } from '@/features/shell';
+import { PaneSkeleton, SectionScreen, usePaneSelection } from '@/features/shell';
 import { useHasPermission, useToday, useWorkspace } from '@/features/workspace';
 import { type LocalDate, toBusinessDate } from '@/lib/dates';
 import type { PageProps } from '@/lib/navigation';
@@ -31,12 +31,12 @@ export function SalesPage({ navigation }: PageProps<'Sales'>): ReactElement {
   const { id: locationId, timezone } = useWorkspace().location;
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState<Filters>({});
-  const [selectedId, setSelectedId] = useState<string | null>(null);
   const [isScanning, setIsScanning] = useState(false);
   const search = useDebouncedValue(searchText.trim());
   const query = usePagedQuery(
     listSalesInfiniteOptions({ query: { locationId, search, ...filters } }),
   );
+  const [selectedId, selectId] = usePaneSelection(query, JSON.stringify({ search, ...filters }));
 
   function getDate(sale: SaleSummary): LocalDate {
     return toBusinessDate(sale.createdAt, timezone);
@@ -49,12 +49,7 @@ export function SalesPage({ navigation }: PageProps<'Sales'>): ReactElement {
 
   const emptyState =
     search || hasFilters(filters) ? (
-      <EmptyState
-        icon="search"
-        title={t('common.nothingMatches')}
-        message={t('sales.noMatchMessage')}
-        action={{ label: t('common.clearFilters'), variant: 'secondary', onPress: clearFilters }}
-      />
+      <NoMatchState message={t('sales.noMatchMessage')} onClear={clearFilters} />
     ) : (
       <EmptyState
         icon="file-text"
@@ -72,15 +67,7 @@ export function SalesPage({ navigation }: PageProps<'Sales'>): ReactElement {
   const detailPane = selectedId ? (
     <SaleDetail saleId={selectedId} />
   ) : (
-    <ScrollPage>
-      {Boolean(query.data?.pages[0]?.items.length) && (
-        <EmptyState
-          icon="file-text"
-          title={t('sales.selectTitle')}
-          message={t('sales.selectMessage')}
-        />
-      )}
-    </ScrollPage>
+    query.isLoading && <PaneSkeleton />
   );
 
   return (
@@ -115,9 +102,7 @@ export function SalesPage({ navigation }: PageProps<'Sales'>): ReactElement {
                 sale={sale}
                 isSelected={isTablet && sale.id === selectedId}
                 onPress={() =>
-                  isTablet
-                    ? setSelectedId(sale.id)
-                    : navigation.navigate('Sale', { saleId: sale.id })
+                  isTablet ? selectId(sale.id) : navigation.navigate('Sale', { saleId: sale.id })
                 }
               />
             </>

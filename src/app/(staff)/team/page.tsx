@@ -13,6 +13,7 @@ import {
   FloatingButton,
   Icon,
   ListHeading,
+  NoMatchState,
   PageHeader,
   Row,
   SearchField,
@@ -79,15 +80,7 @@ export function TeamPage({ navigation }: PageProps<'Team'>): ReactElement {
         )}
         footer={
           members.length === 0 ? (
-            <EmptyState
-              icon="search"
-              title={t('common.nothingMatches')}
-              action={{
-                label: t('common.clearSearch'),
-                variant: 'secondary',
-                onPress: () => setSearch(''),
-              }}
-            />
+            <NoMatchState isSearchOnly onClear={() => setSearch('')} />
           ) : (
             query.data?.items.length === 1 && (
               <EmptyState

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listStockMovementsInfiniteOptions, type MovementKind } from '@/api';
-import { Chip, ChipRow, EmptyState, PageHeader } from '@/components';
+import { Chip, ChipRow, EmptyState, NoMatchState, PageHeader } from '@/components';
 import { PagedList, usePagedQuery } from '@/features/data';
 import { MovementCard } from '@/features/product-detail';
 import { useWorkspace } from '@/features/workspace';
@@ -15,15 +15,7 @@ export function MovementsTab(props: { onOpenProduct(productId: string): void }):
   const [kind, setKind] = useState<MovementKind>();
   const query = usePagedQuery(listStockMovementsInfiniteOptions({ query: { locationId, kind } }));
   const emptyState = kind ? (
-    <EmptyState
-      icon="search"
-      title={t('common.nothingMatches')}
-      action={{
-        label: t('common.clearFilters'),
-        variant: 'secondary',
-        onPress: () => setKind(undefined),
-      }}
-    />
+    <NoMatchState onClear={() => setKind(undefined)} />
   ) : (
     <EmptyState
       icon="repeat"

@@ -9,6 +9,7 @@ import {
   type ButtonProps,
   EmptyState,
   FloatingButton,
+  NoMatchState,
   PageHeader,
   showToast,
 } from '@/components';
@@ -91,11 +92,9 @@ export function ProductsTab({ selectedId, onOpenProduct }: ProductsTabProps): Re
       action={canManage && addButton}
     />
   ) : (
-    <EmptyState
-      icon="search"
-      title={t('common.nothingMatches')}
+    <NoMatchState
       message={t(filter.lowStock && !search ? 'inventory.noLowStock' : 'inventory.noMatch')}
-      action={{ label: t('common.clearFilters'), variant: 'secondary', onPress: clearFilters }}
+      onClear={clearFilters}
     />
   );
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { setFavoriteMutation } from '@/api';
-import { Button, Chip, ChipRow, Column, EmptyState, Notice, Row } from '@/components';
+import { Button, Chip, ChipRow, Column, NoMatchState, Notice, Row } from '@/components';
 import { radii, spacing } from '@/constants/theme';
 import { useWrite } from '@/features/data';
 import { ProductSearchField } from '@/features/products';
@@ -71,15 +71,10 @@ export function CatalogPane(props: CatalogPaneProps): ReactElement {
     if (isSearching) {
       return (
         visibleItems.length === 0 && (
-          <EmptyState
-            icon="search"
-            title={t('common.nothingMatches')}
+          <NoMatchState
             message={t('inventory.noMatch')}
-            action={{
-              label: t('common.clearSearch'),
-              variant: 'secondary',
-              onPress: () => setSearch(''),
-            }}
+            isSearchOnly
+            onClear={() => setSearch('')}
           />
         )
       );
