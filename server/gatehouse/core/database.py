@@ -5,7 +5,7 @@ from enum import StrEnum
 from typing import Any, ClassVar
 from uuid import UUID
 
-from sqlalchemy import BigInteger, DateTime, Enum, ForeignKey, MetaData, Text
+from sqlalchemy import CTE, BigInteger, DateTime, Enum, ForeignKey, MetaData, Select, Text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, MappedColumn, mapped_column
@@ -71,6 +71,15 @@ class LocationRecord(OrganizationRecord):
     __abstract__ = True
 
     location_id: Mapped[UUID] = create_foreign_key("locations")
+
+
+def materialize_rows(statement: Select[Any], name: str) -> CTE:
+    """Make PostgreSQL plan and run `statement` by itself, whatever the enclosing query needs.
+
+    `name` is required: an anonymous CTE is named after its object's id, which `prefix_with` frees
+    for another CTE of the same statement to reuse.
+    """
+    return statement.cte(name).prefix_with("MATERIALIZED")
 
 
 def create_engine(settings: Settings) -> AsyncEngine:

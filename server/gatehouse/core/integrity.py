@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import Row, Select, select, text
 
 from gatehouse.core.context import Actor, Context, Transaction
+from gatehouse.core.database import materialize_rows
 
 # Describes the first bad record of the context's organization, or returns None.
 IntegrityCheck = Callable[[Context], Awaitable[str | None]]
@@ -28,7 +29,7 @@ async def find_first_row(context: Context, statement: Select[Any]) -> Row[Any] |
 
     With a plain LIMIT, PostgreSQL expects an early match and may choose a quadratic join.
     """
-    rows = statement.cte().prefix_with("MATERIALIZED")
+    rows = materialize_rows(statement, "all_rows")
     return (await context.db_session.execute(select(rows).limit(1))).first()
 
 

@@ -10,6 +10,7 @@ from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
+from gatehouse.core.database import materialize_rows
 from gatehouse.core.errors import check_version
 from gatehouse.core.localization import Localizer
 from gatehouse.core.pagination import Page, create_page, decode_cursor
@@ -96,7 +97,7 @@ async def find_first_matches(
     """
     candidates = candidates.with_only_columns(Customer.id, Customer.sort_name, Customer.search_text)
     first = candidates.order_by(Customer.sort_name, Customer.id).limit(ORDERED_SCAN_SIZE).subquery()
-    indexed = candidates.where(match_customer(search)).cte().prefix_with("MATERIALIZED")
+    indexed = materialize_rows(candidates.where(match_customer(search)), "matches")
     is_early_match = match_all_words(first.c.search_text, normalize_search(search))
     for rows, condition in ((first, is_early_match), (indexed, true())):
         ids = select(rows.c.id).where(condition).order_by(rows.c.sort_name, rows.c.id)

@@ -157,7 +157,7 @@ async def get_receivables(context: Context, location_id: UUID) -> Receivables:
     invoices = (
         select(Document.due_date, BALANCE_CENTS.label("balance_cents"))
         .where(Document.location_id == location.id, IS_SENT_INVOICE, HAS_UNPAID_BILL)
-        .cte()
+        .cte("invoices")
         .prefix_with("MATERIALIZED")
     )
     balance_cents = invoices.c.balance_cents

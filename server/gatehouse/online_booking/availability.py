@@ -1,10 +1,9 @@
 """What a location offers online, and when."""
 
-from collections import defaultdict
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, case, select
+from sqlalchemy import ColumnElement, Select, case, func, select, true
 
 from gatehouse.catalog.models import Activity, Admission, TicketType
 from gatehouse.core.clock import to_business_date, to_local_time
@@ -43,13 +42,21 @@ IS_ONLINE_TICKET_TYPE = ~TicketType.staff_only & ~TicketType.archived
 LAST_ENTRY_AT = case((Activity.admission == Admission.OPEN, Slot.ends_at), else_=Slot.starts_at)
 
 
-def select_status(now: datetime, settings: WidgetSettings) -> ColumnElement[str]:
-    """The availability of the enclosing query's `Slot` of its `Activity`."""
+def select_status(
+    now: datetime, settings: WidgetSettings, is_full: ColumnElement[bool] | None = None
+) -> ColumnElement[str]:
+    """The availability of the enclosing query's `Slot` of its `Activity`.
+
+    `is_full` replaces the count of its available places.
+    """
     earliest_entry_at = now + timedelta(minutes=settings.lead_time_min)
     return case(
         (Slot.status != SlotStatus.OPEN, Availability.CLOSED.value),
         (earliest_entry_at > LAST_ENTRY_AT, Availability.TOO_LATE.value),
-        (select_available_count(now) == 0, Availability.SOLD_OUT.value),
+        (
+            select_available_count(now) == 0 if is_full is None else is_full,
+            Availability.SOLD_OUT.value,
+        ),
         else_=Availability.AVAILABLE.value,
     )
 
@@ -147,22 +154,37 @@ async def list_days(
     await check_online_activity(context, location_id, activity_id)
     start_date = month.replace(day=1)
     end_date = (start_date + timedelta(days=31)).replace(day=1)
-    rows = await context.db_session.execute(
-        select_slots(context, settings)
-        .with_only_columns(Slot.business_date, select_status(context.now, settings))
-        .where(Slot.activity_id == activity_id, Slot.status != SlotStatus.CANCELLED)
-        .where(Slot.business_date >= start_date, Slot.business_date < end_date)
-        .distinct()
+    slots = select_slots(context, settings).where(
+        Slot.activity_id == activity_id, Slot.status != SlotStatus.CANCELLED
     )
-    statuses_by_date: defaultdict[date, set[str]] = defaultdict(set)
-    for business_date, status in rows:
-        statuses_by_date[business_date].add(status)
+    # Counting places is the costly part, so each day stops at its first available slot.
+    status_if_full = select_status(context.now, settings, is_full=true())
+    days = (
+        slots.with_only_columns(
+            Slot.business_date, func.array_agg(status_if_full.distinct()).label("statuses")
+        )
+        .where(Slot.business_date >= start_date, Slot.business_date < end_date)
+        .group_by(Slot.business_date)
+        .subquery()
+    )
+    is_available = select_status(context.now, settings) == Availability.AVAILABLE.value
+    available_id = (
+        slots.with_only_columns(Slot.id)
+        .where(Slot.business_date == days.c.business_date, is_available)
+        .limit(1)
+        .scalar_subquery()
+    )
+    rows = await context.db_session.execute(
+        select(days, available_id.is_not(None)).order_by(days.c.business_date)
+    )
     return [
         PublicDay(
             business_date=business_date,
-            status=next(status for status in Availability if status in statuses),
+            status=Availability.AVAILABLE
+            if has_place
+            else next(status for status in Availability if status in statuses),
         )
-        for business_date, statuses in sorted(statuses_by_date.items())
+        for business_date, statuses, has_place in rows
     ]
 
 

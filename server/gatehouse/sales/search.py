@@ -13,6 +13,7 @@ from gatehouse.billing.models import Line, Payment, PaymentKind, Receipt
 from gatehouse.core.clock import get_start_of_day
 from gatehouse.core.codes import REFERENCE_LENGTH, SECRET_CODE_LENGTH, normalize_code
 from gatehouse.core.context import Context
+from gatehouse.core.database import materialize_rows
 from gatehouse.core.pagination import decode_cursor
 from gatehouse.core.schemas import Instant
 from gatehouse.core.search import match_all_words
@@ -48,10 +49,12 @@ def select_by_code(code: str) -> list[Select[Any]]:
 
 def select_by_label(search: str, filters: list[ColumnElement[bool]]) -> Select[Any]:
     """Normalizing a label costs more than reading it, so each distinct one is compared once."""
-    sales = select(Sale.id, func.unnest(Sale.bill_ids).label("bill_id")).where(*filters).cte()
-    sales = sales.prefix_with("MATERIALIZED")
-    lines = select(sales.c.id, Line.label).join(Line, Line.bill_id == sales.c.bill_id).cte()
-    labels = select(lines.c.label).distinct().cte().prefix_with("MATERIALIZED")
+    bills = select(Sale.id, func.unnest(Sale.bill_ids).label("bill_id")).where(*filters)
+    sales = materialize_rows(bills, "sale_bills")
+    lines = (
+        select(sales.c.id, Line.label).join(Line, Line.bill_id == sales.c.bill_id).cte("sale_lines")
+    )
+    labels = materialize_rows(select(lines.c.label).distinct(), "labels")
     is_match = match_all_words(func.normalize_search_text(labels.c.label), search)
     return select(lines.c.id).where(lines.c.label.in_(select(labels).where(is_match)))
 
