@@ -50,6 +50,28 @@ describe('settings', () => {
     });
   });
 
+  test('a manager sets a deposit, reminders and a cut-off', async () => {
+    await enableOnlineBooking(venue);
+    await renderApp(venue.owner, { path: 'settings/online-booking' });
+
+    await pressControl(/^Deposit/);
+    await pressControl('A fixed amount', 'radio');
+    await typeText('Amount per booking', '12,50');
+    await pressControl('Refundable deposit', 'switch');
+    await pressControl('E-mail a reminder', 'switch');
+    await pressControl(/Customers can move until/);
+    await pressControl('2 days before', 'radio');
+    await pressControl('Save');
+
+    await expectText('Saved');
+    expect(await venue.owner.get(`/locations/${venue.location.id}/online-booking`)).toMatchObject({
+      deposit: { percent: null, amountCents: 1250, isRefundable: false },
+      sendsReminders: true,
+      moveCutoffHours: 48,
+      cancelCutoffHours: null,
+    });
+  });
+
   test('an activity that is turned off leaves the shop', async () => {
     await enableOnlineBooking(venue);
     await renderApp(venue.owner, { path: 'settings/online-booking' });

@@ -34,3 +34,19 @@ export async function openProviderPage(checkoutUrl) {
   return (outcome = 'approve') =>
     axios.post(headers.location, `outcome=${outcome}`, REQUEST_OPTIONS);
 }
+
+/** Books and pays what is asked online, and returns the confirmed booking with its page's address. */
+export async function createPaidBooking(venue, adultCount = 2) {
+  const { token, payment } = await createOnlineBooking(venue, adultCount);
+  await (
+    await openProviderPage(payment.checkoutUrl)
+  )();
+  // The provider's webhook arrives after its response.
+  for (let attempt = 0; attempt < 100; attempt += 1) {
+    const booking = await createApiClient().get(`/public/bookings/${token}`);
+    if (booking.status === 'confirmed')
+      return { ...booking, pageUrl: `${process.env.TEST_API_URL}/booking/${token}` };
+    await new Promise((resolve) => setTimeout(resolve, 100));
+  }
+  throw new Error(`no payment confirmed the booking with token=${token}`);
+}

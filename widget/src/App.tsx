@@ -7,6 +7,7 @@ import { BookingFlow } from './booking/BookingFlow';
 import { BookingStatus } from './booking/BookingStatus';
 import { type Contact, EMPTY_CONTACT } from './components/ContactFields';
 import { Message, ResourcePlaceholder } from './components/feedback';
+import { VenueContact } from './components/VenueContact';
 import { EnvironmentContext, LocationContext, useMessages } from './context';
 import { GiftCardFlow } from './gift-card/GiftCardFlow';
 import { OrderStatus } from './gift-card/OrderStatus';
@@ -61,7 +62,10 @@ function Content(props: AppProps & { language: string }): VNode {
       style={themeProperties}
     >
       {location ? (
-        <LocationContext.Provider value={location}>{renderView(location)}</LocationContext.Provider>
+        <LocationContext.Provider value={location}>
+          {renderView(location)}
+          <VenueContact />
+        </LocationContext.Provider>
       ) : (
         <ResourcePlaceholder resource={resource} />
       )}

@@ -10,7 +10,6 @@ from gatehouse.core.clock import to_business_date, to_local_time
 from gatehouse.core.context import Context
 from gatehouse.files.service import build_image_url
 from gatehouse.online_booking.colors import build_theme
-from gatehouse.online_booking.deposits import describe_deposit_rule
 from gatehouse.online_booking.errors import NotSoldOnlineError
 from gatehouse.online_booking.models import PaymentMode, WidgetSettings
 from gatehouse.online_booking.provider import has_enabled_provider
@@ -43,7 +42,11 @@ LAST_ENTRY_AT = case((Activity.admission == Admission.OPEN, Slot.ends_at), else_
 
 
 def select_status(
-    now: datetime, settings: WidgetSettings, is_full: ColumnElement[bool] | None = None
+    now: datetime,
+    settings: WidgetSettings,
+    except_reservation_id: UUID | None = None,
+    *,
+    is_full: ColumnElement[bool] | None = None,
 ) -> ColumnElement[str]:
     """The availability of the enclosing query's `Slot` of its `Activity`.
 
@@ -54,7 +57,7 @@ def select_status(
         (Slot.status != SlotStatus.OPEN, Availability.CLOSED.value),
         (earliest_entry_at > LAST_ENTRY_AT, Availability.TOO_LATE.value),
         (
-            select_available_count(now) == 0 if is_full is None else is_full,
+            select_available_count(now, except_reservation_id) == 0 if is_full is None else is_full,
             Availability.SOLD_OUT.value,
         ),
         else_=Availability.AVAILABLE.value,
@@ -119,7 +122,6 @@ async def describe_location(context: Context, location_id: UUID) -> PublicLocati
         terms_url=settings.terms_url,
         has_payment_provider=has_provider,
         pays_online=has_provider and settings.payment_mode is PaymentMode.ONLINE,
-        deposit=describe_deposit_rule(settings),
         move_cutoff_hours=settings.move_cutoff_hours,
         cancel_cutoff_hours=settings.cancel_cutoff_hours,
         has_live_promo_code=settings.enabled and await has_live_promo_code(context, location),
@@ -148,7 +150,11 @@ def select_slots(context: Context, settings: WidgetSettings) -> Select[tuple[Slo
 
 
 async def list_days(
-    context: Context, location_id: UUID, activity_id: UUID, month: date
+    context: Context,
+    location_id: UUID,
+    activity_id: UUID,
+    month: date,
+    except_reservation_id: UUID | None = None,
 ) -> list[PublicDay]:
     settings = await get_enabled_settings(context, location_id)
     await check_online_activity(context, location_id, activity_id)
@@ -167,7 +173,8 @@ async def list_days(
         .group_by(Slot.business_date)
         .subquery()
     )
-    is_available = select_status(context.now, settings) == Availability.AVAILABLE.value
+    status = select_status(context.now, settings, except_reservation_id)
+    is_available = status == Availability.AVAILABLE.value
     available_id = (
         slots.with_only_columns(Slot.id)
         .where(Slot.business_date == days.c.business_date, is_available)
@@ -197,13 +204,18 @@ def find_slot_price(tariffs: list[Tariff], slot: Slot, timezone: str) -> int | N
 
 
 async def list_slots(
-    context: Context, location_id: UUID, activity_id: UUID, business_date: date
+    context: Context,
+    location_id: UUID,
+    activity_id: UUID,
+    business_date: date,
+    except_reservation_id: UUID | None = None,
 ) -> list[PublicSlot]:
     settings = await get_enabled_settings(context, location_id)
     await check_online_activity(context, location_id, activity_id)
     rows = await context.db_session.execute(
         select_slots(context, settings)
-        .add_columns(select_status(context.now, settings), select_available_count(context.now))
+        .add_columns(select_status(context.now, settings, except_reservation_id))
+        .add_columns(select_available_count(context.now, except_reservation_id))
         .where(Slot.activity_id == activity_id, Slot.status != SlotStatus.CANCELLED)
         .where(Slot.business_date == business_date)
         .order_by(Slot.starts_at)

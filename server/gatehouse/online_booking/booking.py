@@ -109,13 +109,19 @@ async def describe_booking(context: Context, reservation_id: UUID) -> PublicBook
 
 
 async def get_bookable_slot(
-    context: Context, settings: WidgetSettings, slot_id: UUID, requested_count: int
+    context: Context,
+    settings: WidgetSettings,
+    slot_id: UUID,
+    requested_count: int,
+    except_reservation_id: UUID | None = None,
 ) -> Slot:
     """Refuses early what `reserve_capacity` would refuse last; only that check is atomic."""
     result = await context.db_session.execute(
         select_slots(context, settings)
-        .add_columns(select_status(context.now, settings).label("status"))
-        .add_columns(select_available_count(context.now).label("available_count"))
+        .add_columns(select_status(context.now, settings, except_reservation_id).label("status"))
+        .add_columns(
+            select_available_count(context.now, except_reservation_id).label("available_count")
+        )
         .add_columns(IS_ONLINE_ACTIVITY.label("is_sold_online"))
         .where(Slot.id == slot_id)
     )
@@ -146,6 +152,14 @@ async def check_ticket_types(context: Context, slot: Slot, quantities: Mapping[U
         raise NotSoldOnlineError(entity=TicketType.__name__, id=min(refused_ids))
 
 
+async def is_paid_online(context: Context, settings: WidgetSettings, total_cents: int) -> bool:
+    return (
+        total_cents > 0
+        and settings.payment_mode is PaymentMode.ONLINE
+        and await has_enabled_provider(context)
+    )
+
+
 async def create_booking(
     context: Context, location_id: UUID, request: BookingCreate, client: str
 ) -> PublicBooking:
@@ -174,11 +188,7 @@ async def create_booking(
     check_party_size(aggregate)
     reservation.language = request.buyer.language
     limits.record_booking_client(context, client_hash, reservation)
-    if (
-        aggregate.bill.total_cents > 0
-        and settings.payment_mode is PaymentMode.ONLINE
-        and await has_enabled_provider(context)
-    ):
+    if await is_paid_online(context, settings, aggregate.bill.total_cents):
         apply_deposit_rule(settings, aggregate)
         start_hold(aggregate)
         await add_booking_link(context, reservation, compute_hold_amount(aggregate))

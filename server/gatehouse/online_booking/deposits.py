@@ -1,8 +1,7 @@
 """Deposits: the part of a booking's total that is paid online to confirm it."""
 
 from gatehouse.online_booking.models import WidgetSettings
-from gatehouse.online_booking.public_schemas import DepositRule
-from gatehouse.online_booking.schemas import DepositRuleUpdate
+from gatehouse.online_booking.schemas import DepositRule, DepositRuleUpdate
 from gatehouse.reservations.aggregate import ReservationAggregate
 
 

@@ -21,9 +21,9 @@ class SelfServiceClosedError(ApiError):
     template = "the customer cannot make this change to reservation_id={reservation_id}"
 
 
-class BookingAmountChangedError(ApiError):
-    code = "booking_amount_changed"
-    template = "amount_cents={amount_cents} differs from expected_cents={expected_cents}"
+class RefundAmountChangedError(ApiError):
+    code = "refund_amount_changed"
+    template = "expected_refund_cents={expected_cents} differs from refund_cents={refund_cents}"
 
 
 class TooManyUnpaidBookingsError(ApiError):

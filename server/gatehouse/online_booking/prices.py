@@ -5,9 +5,10 @@ from uuid import UUID
 from gatehouse.core.context import Context
 from gatehouse.core.errors import NotFoundError
 from gatehouse.online_booking.availability import check_online_activity, select_slots
-from gatehouse.online_booking.booking import check_ticket_types
+from gatehouse.online_booking.booking import check_ticket_types, is_paid_online
+from gatehouse.online_booking.deposits import compute_deposit
+from gatehouse.online_booking.public_schemas import PublicPriceQuote
 from gatehouse.online_booking.settings import get_enabled_settings
-from gatehouse.pricing.schemas import PriceQuote
 from gatehouse.reservations.quotes import quote_booking
 from gatehouse.reservations.schemas import PriceQuoteRequest, sum_quantities
 from gatehouse.scheduling.models import Slot
@@ -15,7 +16,7 @@ from gatehouse.scheduling.models import Slot
 
 async def quote_public_booking(
     context: Context, location_id: UUID, request: PriceQuoteRequest
-) -> PriceQuote:
+) -> PublicPriceQuote:
     settings = await get_enabled_settings(context, location_id)
     slot = await context.db_session.scalar(
         select_slots(context, settings).where(Slot.id == request.slot_id)
@@ -25,4 +26,10 @@ async def quote_public_booking(
     await check_online_activity(context, location_id, slot.activity_id)
     quantities = sum_quantities(request.lines)
     await check_ticket_types(context, slot, quantities)
-    return await quote_booking(context, slot, quantities)
+    quote = await quote_booking(context, slot, quantities)
+    deposit_cents = compute_deposit(settings, quote.total_cents)
+    if deposit_cents and not await is_paid_online(context, settings, quote.total_cents):
+        deposit_cents = None
+    return PublicPriceQuote.from_record(
+        quote, deposit_cents=deposit_cents or None, keeps_deposit=settings.keeps_deposit
+    )

@@ -33,10 +33,10 @@ from gatehouse.online_booking.public_schemas import (
     PublicGiftCardOrder,
     PublicLocation,
     PublicPayment,
+    PublicPriceQuote,
     PublicSlot,
 )
 from gatehouse.online_booking.qr_code import render_qr_code_svg
-from gatehouse.pricing.schemas import PriceQuote
 from gatehouse.promotions.schemas import PromoQuote, PromoQuoteRequest
 from gatehouse.reservations import attachments
 from gatehouse.reservations.errors import ReservationStatusError
@@ -89,7 +89,9 @@ async def list_public_slots(
 
 
 @router.post("/public/locations/{location_id}/price-quotes")
-async def create_public_price_quote(access: LocationAccess, body: PriceQuoteRequest) -> PriceQuote:
+async def create_public_price_quote(
+    access: LocationAccess, body: PriceQuoteRequest
+) -> PublicPriceQuote:
     """Prices a booking, and writes nothing."""
     return await quote_public_booking(access.context, access.record.id, body)
 

@@ -18,7 +18,7 @@ from gatehouse.core.schemas import (
     ResponseModel,
     SingleLineText,
 )
-from gatehouse.pricing.schemas import ExpectedTotal
+from gatehouse.pricing.schemas import ExpectedTotal, PriceQuote
 from gatehouse.reservations.schemas import LineQuantity, Participants
 from gatehouse.tickets.models import TicketStatus
 
@@ -83,14 +83,6 @@ class GiftCardLimits(ResponseModel):
     max_cents: int = MAX_GIFT_CARD_CENTS
 
 
-class DepositRule(ResponseModel):
-    """Has either `percent` or `amountCents`."""
-
-    percent: int | None
-    amount_cents: int | None
-    is_refundable: Annotated[bool, Field(description="When the customer cancels online.")]
-
-
 class PublicLocation(ResponseModel):
     id: UUID
     name: str
@@ -104,7 +96,6 @@ class PublicLocation(ResponseModel):
     terms_url: str | None
     has_payment_provider: bool
     pays_online: bool
-    deposit: Annotated[DepositRule | None, Field(description="Applies only with `paysOnline`.")]
     move_cutoff_hours: int | None
     cancel_cutoff_hours: int | None
     has_live_promo_code: bool
@@ -153,6 +144,11 @@ class BookingCreate(RequestModel):
     buyer: PublicBuyer
     expected_total_cents: ExpectedTotal = None
     promo_code: Name | None = None
+
+
+class PublicPriceQuote(PriceQuote):
+    deposit_cents: Annotated[int | None, Field(description="Null if no deposit is asked.")]
+    keeps_deposit: bool
 
 
 class GiftCardRedemption(RequestModel):
@@ -224,11 +220,15 @@ class PublicMovePreview(ResponseModel):
 
 class BookingMove(RequestModel):
     slot_id: UUID
-    total_cents: Annotated[Cents, Field(description="The new total that the customer was shown.")]
+    expected_total_cents: Annotated[
+        Cents, Field(description="The new total that the customer was shown.")
+    ]
 
 
 class BookingCancellation(RequestModel):
-    refund_cents: Annotated[Cents, Field(description="The refund that the customer was shown.")]
+    expected_refund_cents: Annotated[
+        Cents, Field(description="The refund that the customer was shown.")
+    ]
 
 
 class GiftCardOrderCreate(RequestModel):

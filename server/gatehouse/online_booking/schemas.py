@@ -10,7 +10,6 @@ from pydantic import ConfigDict, Field, HttpUrl, StrictBool, StringConstraints, 
 from gatehouse.billing.models import PaymentTargetType
 from gatehouse.core.schemas import Email, Name, PositiveCents, RequestModel, ResponseModel, Version
 from gatehouse.online_booking.models import PaymentLinkStatus, PaymentMode
-from gatehouse.online_booking.public_schemas import DepositRule
 
 MAX_LEAD_TIME_MIN = 30 * 24 * 60
 MAX_CUTOFF_HOURS = 90 * 24
@@ -18,6 +17,14 @@ MAX_CUTOFF_HOURS = 90 * 24
 Color = Annotated[str, StringConstraints(pattern=r"^#[0-9A-Fa-f]{6}$", to_upper=True)]
 
 CutoffHours = Annotated[int, Field(strict=True, ge=0, le=MAX_CUTOFF_HOURS)]
+
+
+class DepositRule(ResponseModel):
+    """Has either `percent` or `amountCents`."""
+
+    percent: int | None
+    amount_cents: int | None
+    is_refundable: Annotated[bool, Field(description="When the customer cancels online.")]
 
 
 class DepositRuleUpdate(RequestModel):

@@ -14,7 +14,7 @@ from gatehouse.core.errors import InvalidFieldError
 from gatehouse.documents.models import DocumentLine
 from gatehouse.online_booking.availability import IS_ONLINE_ACTIVITY, LAST_ENTRY_AT
 from gatehouse.online_booking.booking import get_bookable_slot
-from gatehouse.online_booking.errors import BookingAmountChangedError, SelfServiceClosedError
+from gatehouse.online_booking.errors import RefundAmountChangedError, SelfServiceClosedError
 from gatehouse.online_booking.models import WidgetSettings
 from gatehouse.online_booking.public_schemas import (
     MAX_PARTICIPANT_COUNT,
@@ -25,11 +25,8 @@ from gatehouse.online_booking.public_schemas import (
     SelfServiceOptions,
 )
 from gatehouse.online_booking.settings import get_widget_settings
-from gatehouse.reservations.aggregate import (
-    ReservationAggregate,
-    load_reservations,
-    lock_reservation,
-)
+from gatehouse.pricing.errors import check_expected_total
+from gatehouse.reservations.aggregate import ReservationAggregate, lock_reservation
 from gatehouse.reservations.editing import (
     apply_cancellation,
     change_booking,
@@ -38,21 +35,13 @@ from gatehouse.reservations.editing import (
 )
 from gatehouse.reservations.mail import MailKind
 from gatehouse.reservations.models import Reservation, ReservationStatus
+from gatehouse.reservations.quotes import quote_change, read_reservation
 from gatehouse.scheduling.models import Slot
 
 
-async def read_reservation(context: Context, reservation: Reservation) -> ReservationAggregate:
-    _, [aggregate] = await load_reservations(
-        context, reservation.location_id, [reservation.id], [], lock=False
-    )
-    return aggregate
-
-
 def compute_kept_amount(aggregate: ReservationAggregate) -> int:
-    reservation = aggregate.reservation
-    if not reservation.keeps_deposit:
-        return 0
-    return min(reservation.deposit_cents or 0, sum(line.paid_cents for line in aggregate.lines))
+    paid_cents = sum(line.paid_cents for line in aggregate.lines)
+    return min(aggregate.reservation.kept_deposit_cents, paid_cents)
 
 
 async def build_options(
@@ -95,18 +84,13 @@ async def build_options(
 
 async def describe_options(context: Context, reservation: Reservation) -> SelfServiceOptions:
     settings = await get_widget_settings(context, reservation.location_id)
-    return await build_options(await read_reservation(context, reservation), settings)
+    return await build_options(await read_reservation(context, reservation.id), settings)
 
 
 def check_action_open(aggregate: ReservationAggregate, action: SelfServiceAction | None) -> None:
     if action is None or not action.is_open:
         raise SelfServiceClosedError(reservation_id=aggregate.reservation.id)
     check_no_pending_payment(aggregate.ledger)
-
-
-def check_shown_amount(amount_cents: int, expected_cents: int) -> None:
-    if amount_cents != expected_cents:
-        raise BookingAmountChangedError(amount_cents=amount_cents, expected_cents=expected_cents)
 
 
 async def get_destination_slot(aggregate: ReservationAggregate, slot_id: UUID) -> Slot:
@@ -116,7 +100,9 @@ async def get_destination_slot(aggregate: ReservationAggregate, slot_id: UUID) -
     check_action_open(aggregate, (await build_options(aggregate, settings)).move)
     if slot_id == reservation.slot_id:
         raise InvalidFieldError(field="slotId", message="must differ from the booking's slot")
-    slot = await get_bookable_slot(context, settings, slot_id, reservation.participant_count)
+    slot = await get_bookable_slot(
+        context, settings, slot_id, reservation.participant_count, reservation.id
+    )
     if slot.activity_id != aggregate.slot.activity_id:
         raise InvalidFieldError(field="slotId", message="must be of the booking's activity")
     return slot
@@ -125,12 +111,13 @@ async def get_destination_slot(aggregate: ReservationAggregate, slot_id: UUID) -
 async def preview_move(
     context: Context, reservation: Reservation, slot_id: UUID
 ) -> PublicMovePreview:
-    aggregate = await read_reservation(context, reservation)
-    await get_destination_slot(aggregate, slot_id)
-    total_cents = aggregate.bill.total_cents
+    aggregate = await read_reservation(context, reservation.id)
+    slot = await get_destination_slot(aggregate, slot_id)
+    quote = await quote_change(aggregate, slot, aggregate.quantities, keep_price=False)
+    total_cents = quote.total_cents
     return PublicMovePreview(
         total_cents=total_cents,
-        difference_cents=total_cents - aggregate.bill.total_cents,
+        difference_cents=total_cents - quote.previous_total_cents,
         balance_cents=total_cents - aggregate.bill.paid_cents,
     )
 
@@ -145,8 +132,8 @@ async def move_booking(context: Context, reservation_id: UUID, request: BookingM
     aggregate = await lock_reservation(context, reservation_id)
     slot = await get_destination_slot(aggregate, request.slot_id)
     start_customer_edit(aggregate)
-    await change_booking(aggregate, slot, aggregate.quantities)
-    check_shown_amount(request.total_cents, aggregate.bill.total_cents)
+    await change_booking(aggregate, slot, aggregate.quantities, keep_price=False)
+    check_expected_total(request.expected_total_cents, aggregate.bill.total_cents)
     notify_customer(aggregate, MailKind.CHANGE)
     await complete_adjustment(aggregate.ledger)
 
@@ -159,7 +146,10 @@ async def cancel_booking(
     settings = await get_widget_settings(context, aggregate.reservation.location_id)
     options = await build_options(aggregate, settings)
     check_action_open(aggregate, options.cancel)
-    check_shown_amount(request.refund_cents, options.refund_cents)
+    if request.expected_refund_cents != options.refund_cents:
+        raise RefundAmountChangedError(
+            expected_cents=request.expected_refund_cents, refund_cents=options.refund_cents
+        )
     start_customer_edit(aggregate)
     await apply_cancellation(aggregate, options.kept_cents)
     await complete_adjustment(aggregate.ledger)

@@ -98,7 +98,7 @@ async def deliver_mail(
             "kind": kind,
             "has_tickets": has_tickets,
             "balance_key": get_balance_key(reservation, detail.balance_cents or 0),
-            "kept_deposit_cents": reservation.deposit_cents if reservation.keeps_deposit else None,
+            "kept_deposit_cents": reservation.kept_deposit_cents,
             "reservation": detail,
             "location": view.location,
             "time_range": format_time_range(detail, view.location, localizer),

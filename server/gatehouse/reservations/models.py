@@ -65,6 +65,10 @@ class Reservation(LocationRecord):
         return self.participant_count >= MIN_GROUP_SIZE
 
     @property
+    def kept_deposit_cents(self) -> int:
+        return (self.deposit_cents or 0) if self.keeps_deposit else 0
+
+    @property
     def is_online_hold(self) -> bool:
         """Its `hold_expires_at` is None while a card payment is pending."""
         return self.status is ReservationStatus.PENDING and self.source is ReservationSource.WIDGET

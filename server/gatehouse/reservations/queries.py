@@ -208,6 +208,7 @@ async def build_detail(
         tickets=[
             TicketResponse.from_record(ticket, label=labels[ticket.line_id]) for ticket in tickets
         ],
+        kept_deposit_cents=context.actor.filter_amount(row.reservation.kept_deposit_cents),
         payments=payments,
         history=await list_history(context, row.reservation.id),
     )

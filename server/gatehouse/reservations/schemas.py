@@ -188,6 +188,7 @@ class HistoryEntry(ResponseModel):
 
 class ReservationDetail(ReservationSummary):
     customer: CustomerResponse | None
+    kept_deposit_cents: Annotated[int | None, Field(description="A non-refundable deposit.")]
     tickets: list[TicketResponse]
     payments: list[PaymentResponse]
     history: list[HistoryEntry]

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.factories import get_json, post_json, read_json, scan_ticket
+from tests.support.factories import build_lines, get_json, post_json, read_json, scan_ticket
 from tests.support.online_booking import (
     create_booking,
     get_booking,
@@ -31,6 +31,16 @@ async def test_hold_asks_for_the_deposit(online, deposit, expected_cents):
     held = await create_booking(online, lines=[{"ticketTypeId": online.child["id"], "qty": 1}])
 
     assert held["payment"]["amountCents"] == expected_cents
+
+
+@pytest.mark.parametrize(("payment_mode", "expected_cents"), [("online", 1500), ("on_site", None)])
+async def test_quote_gives_the_deposit_that_will_be_asked(online, payment_mode, expected_cents):
+    await put_settings(online, deposit={"percent": 30}, paymentMode=payment_mode)
+    body = {"slotId": online.slot["id"], "lines": build_lines(online, 2)}
+
+    quote = await post_json(online.visitor, f"{online.public_path}/price-quotes", **body)
+
+    assert quote["depositCents"] == expected_cents
 
 
 async def test_deposit_confirms_the_booking_and_check_in_shows_the_balance(online, booking):

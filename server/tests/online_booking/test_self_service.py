@@ -19,6 +19,8 @@ from tests.support.online_booking import (
     pay_online,
     put_settings,
 )
+from tests.support.pricing import build_rule, set_rules
+from tests.support.resources import add_slot, create_resource, create_use
 from tests.support.tills import find_violations
 
 POLICY = {"moveCutoffHours": 2, "cancelCutoffHours": 3}
@@ -52,13 +54,13 @@ async def get_move_preview(online, booking, slot):
 
 
 async def post_move(online, booking, slot, total_cents=5000):
-    body = {"slotId": slot["id"], "totalCents": total_cents}
+    body = {"slotId": slot["id"], "expectedTotalCents": total_cents}
     return await online.visitor.post(f"/public/bookings/{booking['token']}/move", json=body)
 
 
 async def post_cancellation(online, booking, refund_cents=5000):
     path = f"/public/bookings/{booking['token']}/cancel"
-    return await online.visitor.post(path, json={"refundCents": refund_cents})
+    return await online.visitor.post(path, json={"expectedRefundCents": refund_cents})
 
 
 async def list_overpaid_amounts(online):
@@ -98,6 +100,34 @@ async def test_move_is_mailed(online, booking, later_slot, server, mailer):
     assert "has changed" in mailer.messages[-1]["Subject"]
 
 
+@pytest.mark.parametrize(
+    ("price_cents", "expected_difference_cents", "expected_overpayments"),
+    [(3000, 1000, []), (2000, -1000, [1000])],
+)
+async def test_price_difference_becomes_a_balance_or_an_overpayment(
+    online, booking, later_slot, price_cents, expected_difference_cents, expected_overpayments
+):
+    await set_rules(online, build_rule(online.adult, price_cents, weekdays=[7]))
+    preview = await get_move_preview(online, booking, later_slot)
+
+    moved = read_json(await post_move(online, booking, later_slot, preview["totalCents"]))
+
+    assert preview["differenceCents"] == moved["balanceCents"] == expected_difference_cents
+    assert await list_overpaid_amounts(online) == expected_overpayments
+
+
+async def test_booking_can_move_to_a_slot_that_only_its_own_resource_blocks(online):
+    await create_use(online, await create_resource(online), "slot")
+    slot = (await add_slot(online, "14:30")).slot
+    booking = await create_paid_booking(online)
+
+    path = f"/public/bookings/{booking['token']}/slots"
+    slots = await get_json(online.visitor, path, date="2027-07-10")
+
+    assert slots["items"][1]["status"] == "available"
+    assert (await post_move(online, booking, slot)).status_code == 200
+
+
 async def test_move_never_overrides_capacity(online, booking, later_slot):
     await create_reservation(online, 9, slotId=later_slot["id"])
 
@@ -120,11 +150,12 @@ async def test_move_stays_in_its_activity(online, booking):
 async def test_move_at_another_total_than_shown_changes_nothing(online, booking, later_slot):
     response = await post_move(online, booking, later_slot, total_cents=4000)
 
-    assert response.json()["code"] == "booking_amount_changed"
+    assert response.json()["code"] == "total_changed"
     assert await get_booking(online, booking) == booking
 
 
 async def test_reading_the_options_and_a_preview_changes_nothing(online, booking, later_slot):
+    await set_rules(online, build_rule(online.adult, 3000, weekdays=[7]))
     reservation = await find_reservation(online, booking)
 
     await get_options(online, booking)
@@ -155,7 +186,7 @@ async def test_deposit_follows_the_terms_at_booking(online, is_refundable, expec
 async def test_cancellation_with_another_refund_than_shown_is_refused(online, booking):
     response = await post_cancellation(online, booking, refund_cents=0)
 
-    assert response.json()["code"] == "booking_amount_changed"
+    assert response.json()["code"] == "refund_amount_changed"
 
 
 async def test_simultaneous_cancellations_free_the_capacity_once(online, booking):

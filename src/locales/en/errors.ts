@@ -44,7 +44,7 @@ export const errors = {
   member_not_at_location: 'This person no longer works at this location.',
   not_found: 'This no longer exists.',
   booking_too_late: 'It is too late to book this session online.',
-  booking_amount_changed: 'The amount has changed. Check it again.',
+  refund_amount_changed: 'The amount has changed. Check it again.',
   self_service_closed: 'This booking can no longer be changed online.',
   link_refund_changed: 'This refund has changed, or is already marked. Check the list again.',
   not_sold_online: 'This is not sold online.',

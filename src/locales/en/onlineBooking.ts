@@ -1,6 +1,23 @@
 export const onlineBooking = {
   accentColor: 'Prices and highlights',
   activities: 'Activities sold online',
+  afterBooking: 'After booking',
+  cancelCutoffHours: 'Customers can cancel until',
+  contactMissing:
+    'Customers have no phone or e-mail to reach you. Add them in Settings, under Locations.',
+  cutoffNever: 'Not allowed',
+  deposit: 'Deposit',
+  depositAmount: 'Amount per booking',
+  depositHint: 'It confirms the booking. The rest shows at check-in.',
+  depositKinds: { none: 'None: the full price', percent: 'A percentage', amount: 'A fixed amount' },
+  depositPercent: 'Share of the price',
+  depositRefundable: 'Refundable deposit',
+  depositRefundableHint: 'If off, you keep it when the customer cancels.',
+  moveCutoffHours: 'Customers can move until',
+  selfServiceHint:
+    'They do it from the link in their confirmation. Any refund that you owe shows on Today.',
+  sendsReminders: 'E-mail a reminder',
+  sendsRemindersHint: 'The day before at 10:00, for desk bookings too',
   colorInvalid: 'Enter a colour code, such as #0073E6.',
   colorNames: {
     blue: 'Blue',
@@ -16,6 +33,7 @@ export const onlineBooking = {
   enabled: 'Take bookings online',
   enabledHint: 'On your website and on your booking page',
   holdNotice: 'Waiting for the online payment. The places are held until {{time}}.',
+  keptDeposit: 'The customer agreed that {{amount}} is kept if they cancel.',
   leadTime: 'Booking closes',
   leadTimeDays_one: '{{count}} day before',
   leadTimeDays_other: '{{count}} days before',

@@ -6,4 +6,6 @@ export const overpayments = {
   since: 'Since {{date}}',
   targets: { invoice: 'Invoice', reservation: 'Reservation', sale: 'Sale' },
   title: 'Overpayments',
+  waiting_one: '{{count}} overpayment to refund',
+  waiting_other: '{{count}} overpayments to refund',
 };

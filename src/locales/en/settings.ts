@@ -9,6 +9,10 @@ export const settings = {
   locations: {
     add: 'Add a location',
     address: 'Address',
+    contact: 'Contact for customers',
+    contactHint: 'Shown on your booking pages and in e-mails. Replies go to this address.',
+    email: 'E-mail',
+    phone: 'Phone',
     archive: {
       done: 'Location archived',
       label: 'Archive this location',

@@ -54,7 +54,7 @@ export const errors = {
   member_not_at_location: 'Cette personne ne travaille plus sur ce site.',
   not_found: 'Cet élément n’existe plus.',
   booking_too_late: 'Il est trop tard pour réserver cette séance en ligne.',
-  booking_amount_changed: 'Le montant a changé. Vérifiez-le.',
+  refund_amount_changed: 'Le montant a changé. Vérifiez-le.',
   self_service_closed: 'Cette réservation n’est plus modifiable en ligne.',
   link_refund_changed: 'Ce remboursement a changé ou est déjà noté. Vérifiez la liste.',
   not_sold_online: 'Cette offre n’est pas vendue en ligne.',

@@ -1,6 +1,27 @@
 export const onlineBooking = {
   accentColor: 'Prix et mises en avant',
   activities: 'Activités vendues en ligne',
+  afterBooking: 'Après la réservation',
+  cancelCutoffHours: 'Annulation par le client jusqu’à',
+  contactMissing:
+    'Vos clients n’ont ni téléphone ni e-mail pour vous joindre. Ajoutez-les dans les réglages du site.',
+  cutoffNever: 'Non autorisé',
+  deposit: 'Acompte',
+  depositAmount: 'Montant par réservation',
+  depositHint: 'Il confirme la réservation. Le solde s’affiche à l’arrivée.',
+  depositKinds: {
+    none: 'Aucun\u00a0: la totalité',
+    percent: 'Un pourcentage',
+    amount: 'Un montant fixe',
+  },
+  depositPercent: 'Part du prix',
+  depositRefundable: 'Acompte remboursable',
+  depositRefundableHint: 'Sinon, vous le gardez si le client annule.',
+  moveCutoffHours: 'Déplacement par le client jusqu’à',
+  selfServiceHint:
+    'Le client utilise le lien de sa confirmation. Les remboursements dus s’affichent dans Aujourd’hui.',
+  sendsReminders: 'Rappel par e-mail',
+  sendsRemindersHint: 'La veille à 10\u00a0h, pour toutes les réservations',
   colorInvalid: 'Saisissez un code couleur, par exemple #0073E6.',
   colorNames: {
     blue: 'Bleu',
@@ -16,6 +37,7 @@ export const onlineBooking = {
   enabled: 'Accepter les réservations en ligne',
   enabledHint: 'Sur votre site web et votre page de réservation',
   holdNotice: 'En attente du paiement en ligne. Les places sont gardées jusqu’à {{time}}.',
+  keptDeposit: 'Acompte de {{amount}}, non remboursable si le client annule.',
   leadTime: 'Clôture des réservations',
   leadTimeDays_one: '{{count}} jour avant',
   leadTimeDays_other: '{{count}} jours avant',

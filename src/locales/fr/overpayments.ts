@@ -10,4 +10,6 @@ export const overpayments = {
   since: 'Depuis le {{date}}',
   targets: { invoice: 'Facture', reservation: 'Réservation', sale: 'Vente' },
   title: 'Trop-perçus',
+  waiting_one: '{{count}} trop-perçu à rembourser',
+  waiting_other: '{{count}} trop-perçus à rembourser',
 };

@@ -9,6 +9,11 @@ export const settings = {
   locations: {
     add: 'Ajouter un site',
     address: 'Adresse',
+    contact: 'Contact pour les clients',
+    contactHint:
+      'Affichés sur vos pages de réservation et dans vos e-mails. Les réponses arrivent à cette adresse.',
+    email: 'E-mail',
+    phone: 'Téléphone',
     archive: {
       done: 'Site archivé',
       label: 'Archiver ce site',

@@ -20,6 +20,7 @@ import { ErrorAlert, Notice } from '../components/feedback';
 import { Form, SubmitButton } from '../components/Form';
 import { Step, type StepName, TotalBar } from '../components/Step';
 import { useFormatter, useLanguage, useLocation, useMessages } from '../context';
+import { BookingTerms } from '../self-service/BookingTerms';
 
 type BookingFlowProps = ContactProps & { initialActivityId?: string; onBuyGiftCard(): void };
 
@@ -174,6 +175,7 @@ export function BookingFlow(props: BookingFlowProps): VNode {
               <div className="stack">
                 <BookingSummary booking={selection} />
                 {hasAmountDue && !location.paysOnline && <Notice text={messages.payOnSite} />}
+                <BookingTerms />
               </div>
             </div>
             <TotalBar

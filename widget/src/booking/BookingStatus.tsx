@@ -1,7 +1,7 @@
 import type { VNode } from 'preact';
 
 import { AmountRow, BookingSummary } from './BookingSummary';
-import { Confirmation, PayBalanceButton } from './Confirmation';
+import { PayBalanceButton } from './Confirmation';
 import { GiftCardForm } from './GiftCardForm';
 import type { PublicBooking } from '../api/types';
 import { useResource } from '../api/useResource';
@@ -14,6 +14,7 @@ import {
 } from '../components/PayAction';
 import { Step, type StepName } from '../components/Step';
 import { useMessages } from '../context';
+import { ConfirmedBooking } from '../self-service/ConfirmedBooking';
 
 type BookingStatusProps = {
   token: string;
@@ -72,7 +73,7 @@ export function BookingStatus({ token, flow }: BookingStatusProps): VNode {
       );
     case 'confirmed':
       return (
-        <Confirmation
+        <ConfirmedBooking
           booking={booking}
           email={flow?.email}
           onChange={resource.setData}

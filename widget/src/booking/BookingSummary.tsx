@@ -7,7 +7,7 @@ export type Summary = Pick<
   PublicBooking,
   'activityName' | 'businessDate' | 'startsAt' | 'endsAt' | 'lines' | 'totalCents'
 > &
-  Partial<Pick<PublicBooking, 'ref' | 'paidCents' | 'balanceCents'>>;
+  Partial<Pick<PublicBooking, 'ref' | 'status' | 'paidCents' | 'depositCents' | 'keepsDeposit'>>;
 
 export function AmountRow(props: { label: string; amountCents: number; tone?: string }): VNode {
   const { formatMoney } = useFormatter();
@@ -19,29 +19,61 @@ export function AmountRow(props: { label: string; amountCents: number; tone?: st
   );
 }
 
-export function BookingSummary({ booking }: { booking: Summary }): VNode {
-  const { paidCents = 0, balanceCents = 0 } = booking;
+export function BookingHeading({ booking }: { booking: Summary }): VNode {
   const messages = useMessages();
   const { formatDate, formatTimeRange } = useFormatter();
   return (
-    <div className="panel summary">
+    <>
       <h3>{booking.activityName}</h3>
       <p className="sentence">
         {formatDate(booking.businessDate, 'full')} · {formatTimeRange(booking)}
       </p>
       {booking.ref && <p className="muted">{messages.reference(booking.ref)}</p>}
+    </>
+  );
+}
+
+/** What is still owed: with a deposit, the part to pay now and the part to pay on site. */
+function BalanceRows({ booking }: { booking: Summary }): VNode | null {
+  const { totalCents, paidCents = 0, depositCents, status } = booking;
+  const messages = useMessages();
+  const balanceCents = totalCents - paidCents;
+  if (depositCents && depositCents < totalCents && status !== 'confirmed') {
+    return (
+      <>
+        <AmountRow label={messages.depositDue} amountCents={depositCents - paidCents} tone="due" />
+        <AmountRow label={messages.dueOnSite} amountCents={totalCents - depositCents} />
+      </>
+    );
+  }
+  if (!status || balanceCents === 0) return null;
+  const dueLabel =
+    depositCents && status === 'confirmed' ? messages.dueOnSite : messages.balanceDue;
+  return (
+    <AmountRow
+      label={balanceCents > 0 ? dueLabel : messages.refundDue}
+      amountCents={Math.abs(balanceCents)}
+      tone="due"
+    />
+  );
+}
+
+export function BookingSummary({ booking }: { booking: Summary }): VNode {
+  const { paidCents = 0, depositCents, keepsDeposit } = booking;
+  const messages = useMessages();
+  const { formatMoney } = useFormatter();
+  return (
+    <div className="panel summary">
+      <BookingHeading booking={booking} />
       <hr />
       {booking.lines.map(({ label, qty, totalCents }, index) => (
         <AmountRow key={index} label={`${qty} × ${label}`} amountCents={totalCents} />
       ))}
       <AmountRow label={messages.total} amountCents={booking.totalCents} tone="total" />
       {paidCents > 0 && <AmountRow label={messages.paid} amountCents={paidCents} tone="paid" />}
-      {balanceCents !== 0 && (
-        <AmountRow
-          label={balanceCents > 0 ? messages.balanceDue : messages.refundDue}
-          amountCents={Math.abs(balanceCents)}
-          tone="due"
-        />
+      <BalanceRows booking={booking} />
+      {keepsDeposit && depositCents && (
+        <p className="muted">{messages.keepsDeposit(formatMoney(depositCents))}</p>
       )}
     </div>
   );

@@ -1,4 +1,4 @@
-import type { VNode } from 'preact';
+import type { ComponentChildren, VNode } from 'preact';
 
 import { BookingSummary } from './BookingSummary';
 import { GiftCardForm } from './GiftCardForm';
@@ -9,7 +9,7 @@ import { Icon } from '../components/Icon';
 import { useLocation, useMessages, usePublicUrl } from '../context';
 import { formatCode } from '../lib/formatter';
 
-type ConfirmationProps = {
+export type ConfirmationProps = {
   booking: PublicBooking;
   email?: string;
   onChange(booking: PublicBooking): void;
@@ -37,7 +37,10 @@ export function PayBalanceButton({ token }: { token: string }): VNode {
   );
 }
 
-export function Confirmation({ booking, email, onChange, onRestart }: ConfirmationProps): VNode {
+export function Confirmation(
+  props: ConfirmationProps & { title?: string; children: ComponentChildren },
+): VNode {
+  const { booking, email, onChange, onRestart } = props;
   const messages = useMessages();
   const location = useLocation();
   const bookingUrl = usePublicUrl()(`bookings/${booking.token}`);
@@ -46,7 +49,7 @@ export function Confirmation({ booking, email, onChange, onRestart }: Confirmati
       <Message
         icon="check"
         tone="success"
-        title={messages.confirmedTitle}
+        title={props.title ?? messages.confirmedTitle}
         text={[messages.confirmedText, email && messages.ticketsMailed(email)].join(' ')}
       />
       <div className="columns">
@@ -66,6 +69,7 @@ export function Confirmation({ booking, email, onChange, onRestart }: Confirmati
             <Icon name="calendar" />
             {messages.addToCalendar}
           </a>
+          {props.children}
         </div>
         <ul className="stack">
           {booking.tickets.map(({ id, code, label, status }) => (

@@ -14,10 +14,12 @@ const LOW_AVAILABILITY_COUNT = 10;
 type SlotListProps = {
   activity: PublicActivity;
   path: string;
+  /** Returns the reason why this visitor cannot choose a slot that is otherwise on sale. */
+  getBlockedLabel?(slot: PublicSlot): string | undefined;
   onSelect(slot: PublicSlot): void;
 };
 
-function SlotList({ activity, path, onSelect }: SlotListProps): VNode {
+function SlotList({ activity, path, getBlockedLabel, onSelect }: SlotListProps): VNode {
   const messages = useMessages();
   const { timezone } = useLocation();
   const { formatTime, formatTimeRange } = useFormatter();
@@ -34,11 +36,13 @@ function SlotList({ activity, path, onSelect }: SlotListProps): VNode {
             key={slot.id}
             type="button"
             className={`choice ${slot.status}`}
-            disabled={slot.status !== 'available'}
+            disabled={slot.status !== 'available' || Boolean(getBlockedLabel?.(slot))}
             onClick={() => onSelect(slot)}
           >
             <strong>{isOpenAdmission ? formatTimeRange(slot) : formatTime(slot.startsAt)}</strong>{' '}
-            {slot.status === 'available' && slot.availableCount <= LOW_AVAILABILITY_COUNT ? (
+            {getBlockedLabel?.(slot) ? (
+              <span>{getBlockedLabel(slot)}</span>
+            ) : slot.status === 'available' && slot.availableCount <= LOW_AVAILABILITY_COUNT ? (
               <span className="low">{messages.placesLeft(slot.availableCount)}</span>
             ) : (
               <span>{messages.availability[slot.status]}</span>
@@ -53,19 +57,20 @@ function SlotList({ activity, path, onSelect }: SlotListProps): VNode {
   );
 }
 
-type DatePickerProps = {
-  activity: PublicActivity;
+type DatePickerProps = Omit<SlotListProps, 'path'> & {
   initialDate: string | null;
-  onSelect(slot: PublicSlot): void;
+  /** The parent path of `days` and `slots`. Defaults to the activity's. */
+  calendarPath?: string;
 };
 
-export function DatePicker({ activity, initialDate, onSelect }: DatePickerProps): VNode {
+export function DatePicker(props: DatePickerProps): VNode {
+  const { activity, initialDate, getBlockedLabel, onSelect } = props;
   const messages = useMessages();
   const location = useLocation();
   const { formatDate } = useFormatter();
   const [date, setDate] = useState(initialDate);
   const [monthStart, setMonthStart] = useState(getMonthStart(initialDate ?? location.today));
-  const activityPath = `locations/${location.id}/activities/${activity.id}`;
+  const activityPath = props.calendarPath ?? `locations/${location.id}/activities/${activity.id}`;
   const days = useResource<{ items: PublicDay[] }>(`${activityPath}/days?month=${monthStart}`, {
     getPollIntervalMs: () => AVAILABILITY_POLL_INTERVAL_MS,
   });
@@ -95,6 +100,7 @@ export function DatePicker({ activity, initialDate, onSelect }: DatePickerProps)
           <SlotList
             activity={activity}
             path={`${activityPath}/slots?date=${date}`}
+            getBlockedLabel={getBlockedLabel}
             onSelect={onSelect}
           />
         )}

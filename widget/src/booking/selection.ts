@@ -22,7 +22,9 @@ export function summarizeSelection(
     })
     .filter(({ qty }) => qty > 0);
   return {
-    ...slot,
+    businessDate: slot.businessDate,
+    startsAt: slot.startsAt,
+    endsAt: slot.endsAt,
     activityName: activity.name,
     lines,
     participantCount: lines.reduce((sum, line) => sum + line.qty, 0),

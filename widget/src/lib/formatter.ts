@@ -10,6 +10,7 @@ export type Formatter = {
   formatMoney(amountCents: number): string;
   formatDate(date: string, style: keyof typeof DATE_STYLES): string;
   formatTime(instant: string): string;
+  formatDateTime(instant: string): string;
   formatTimeRange(range: { startsAt: string; endsAt: string }): string;
 };
 
@@ -22,6 +23,8 @@ export function createFormatter(locale: string, timeZone: string): Formatter {
     formatDate: (date, style) =>
       new Date(date).toLocaleDateString(locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
     formatTime,
+    formatDateTime: (instant) =>
+      `${new Date(instant).toLocaleDateString(locale, { ...DATE_STYLES.short, timeZone })}, ${formatTime(instant)}`,
     formatTimeRange: ({ startsAt, endsAt }) =>
       `${formatTime(startsAt)}\u00a0–\u2060\u00a0${formatTime(endsAt)}`,
   };

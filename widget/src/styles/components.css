@@ -316,3 +316,58 @@ input {
   margin-left: auto;
   padding-inline: 10px;
 }
+
+.button.danger {
+  background: var(--errorText);
+  color: var(--surface);
+}
+
+.panel.actions {
+  padding-block: 0;
+}
+
+.action {
+  width: 100%;
+  min-height: 64px;
+  padding-block: 8px;
+  color: var(--primaryText);
+  text-align: left;
+}
+
+.action + .action {
+  border-top: 1px solid var(--divider);
+}
+
+.action strong {
+  display: block;
+  color: inherit;
+}
+
+.action:disabled {
+  color: var(--textSecondary);
+}
+
+.contact {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  gap: 0 20px;
+  margin-top: 20px;
+  padding-top: 12px;
+  border-top: 1px solid var(--divider);
+  font-style: normal;
+}
+
+.contact p {
+  width: 100%;
+  text-align: center;
+}
+
+.contact a {
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  min-height: 44px;
+  font-weight: 600;
+  text-decoration: none;
+}

@@ -10,6 +10,7 @@ from gatehouse.core.signed_ids import build_public_url, parse_signed_id
 from gatehouse.online_booking import booking, links, provider, settings, webhook
 from gatehouse.online_booking.public_schemas import BookingCreate, PublicBuyer
 from gatehouse.online_booking.schemas import (
+    DepositRuleUpdate,
     PaymentProviderUpdate,
     WebhookData,
     WebhookEvent,
@@ -19,6 +20,7 @@ from gatehouse.reservations.private_page import BOOKING_TOKEN_PURPOSE
 from gatehouse.reservations.schemas import LineQuantity
 from gatehouse.scheduling.models import Slot, SlotStatus
 from gatehouse_dev.demo.scenario import Scenario
+from gatehouse_dev.demo.venues import CASTLE
 from gatehouse_dev.payment_provider import CHECKOUT_PATH
 
 BUYER_NAMES = ["Emma Schmitt", "Tom Whitaker", "Anouk de Vries", "Paul Mercier", "Lucia Ferrer"]
@@ -43,6 +45,10 @@ async def enable_online_booking(scenario: Scenario) -> None:
             sells_gift_cards=True,
             terms_url="https://example.org/terms",
             activity_ids=current.activity_ids,
+            deposit=DepositRuleUpdate(percent=30) if location.name == CASTLE else None,
+            sends_reminders=True,
+            move_cutoff_hours=24,
+            cancel_cutoff_hours=48,
         )
         await settings.update_settings(context, location.id, request)
 

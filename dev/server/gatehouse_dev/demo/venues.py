@@ -21,6 +21,10 @@ ADDRESSES = {
     PARK: "12 route des Grands Pins\n24200 Sarlat-la-Canéda",
     CASTLE: "1 allée du Château\n24220 Beynac-et-Cazenac",
 }
+CONTACT_DETAILS = {
+    PARK: {"phone": "05 36 49 12 34", "email": "parc@example.org"},
+    CASTLE: {"phone": "05 36 49 56 78", "email": "chateau@example.org"},
+}
 MEMBERS = [
     ("Claire Vasseur", "owner@example.org", Role.OWNER),
     ("Léa Morvan", "manager@example.org", Role.MANAGER),
@@ -86,7 +90,8 @@ async def seed_team(scenario: Scenario) -> None:
     context = scenario.create_context(Role.OWNER, scenario.get_instant(-60, "09:00"))
     for name, address in ADDRESSES.items():
         scenario.locations[name] = await create_location(
-            context, LocationCreate(name=name, timezone=TIMEZONE, address=address)
+            context,
+            LocationCreate(name=name, timezone=TIMEZONE, address=address, **CONTACT_DETAILS[name]),
         )
     location_ids = [location.id for location in scenario.locations.values()]
     for name, email, role in employees:

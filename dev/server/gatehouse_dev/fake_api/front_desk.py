@@ -153,6 +153,7 @@ async def create_reservation(body: ReservationCreate, store: FakeStore) -> Reser
     ]
     total_cents = sum(line.total_cents or 0 for line in lines)
     reservation = ReservationDetail(
+        kept_deposit_cents=0,
         id=generate_id(),
         ref=generate_code(REFERENCE_LENGTH),
         location_id=slot.location_id,

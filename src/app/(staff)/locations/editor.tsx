@@ -4,24 +4,31 @@ import { useTranslation } from 'react-i18next';
 
 import { createLocationMutation, type LocationResponse, updateLocationMutation } from '@/api';
 import { describeError, getProblem } from '@/api/errors';
-import { FormSection } from '@/components';
+import { FormSection, FormTextField } from '@/components';
 import { showFieldErrors, useReload, useWrite } from '@/features/data';
 import { createLocationValues, LOCATION_SCHEMA, LocationFields } from '@/features/location-form';
 import { DetailScreen, FormPage } from '@/features/shell';
 import { useWorkspace } from '@/features/workspace';
 import type { PageProps } from '@/lib/navigation';
+import { emailSchema, phoneSchema } from '@/lib/validation';
 
 import { ArchiveCard } from './ArchiveCard';
+
+const SCHEMA = LOCATION_SCHEMA.shape({ phone: phoneSchema, email: emailSchema });
 
 function LocationForm(props: { location?: LocationResponse; onReload(): void }): ReactElement {
   const { t } = useTranslation();
   const [location] = useState(props.location);
   const { timezone } = useWorkspace().location;
   const form = useFormik({
-    initialValues: location
-      ? { name: location.name, address: location.address, timezone: location.timezone }
-      : createLocationValues(timezone),
-    validationSchema: LOCATION_SCHEMA,
+    initialValues: {
+      ...(location
+        ? { name: location.name, address: location.address, timezone: location.timezone }
+        : createLocationValues(timezone)),
+      phone: location?.phone ?? '',
+      email: location?.email ?? '',
+    },
+    validationSchema: SCHEMA,
     onSubmit: async (body) => {
       if (!location) return create.submit({ body });
       const path = { location_id: location.id };
@@ -44,6 +51,15 @@ function LocationForm(props: { location?: LocationResponse; onReload(): void }):
     <FormPage form={form} isPending={write.isPending} isSaved={write.isSuccess}>
       <FormSection title={t('settings.locations.details')}>
         <LocationFields />
+      </FormSection>
+      <FormSection title={t('settings.locations.contact')}>
+        <FormTextField name="phone" kind="phone" label={t('settings.locations.phone')} />
+        <FormTextField
+          name="email"
+          kind="email"
+          label={t('settings.locations.email')}
+          hint={t('settings.locations.contactHint')}
+        />
       </FormSection>
       {location && <ArchiveCard location={location} />}
     </FormPage>

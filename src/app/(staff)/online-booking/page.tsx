@@ -1,9 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useFormik } from 'formik';
-import { t } from 'i18next';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { object, string } from 'yup';
 
 import {
   getWidgetSettingsOptions,
@@ -16,33 +14,20 @@ import { showFieldErrors, useWrite } from '@/features/data';
 import { type SettingsFormProps, SettingsScreen } from '@/features/settings-form';
 import { FormPage } from '@/features/shell';
 import { useWorkspace } from '@/features/workspace';
-import { HEX_COLOR_PATTERN } from '@/lib/colors';
-import { webAddressSchema } from '@/lib/validation';
+import { useLanguage } from '@/lib/useLanguage';
 
+import { AfterBookingSection } from './components/AfterBookingSection';
 import { AllowedActivities } from './components/AllowedActivities';
 import { ColorField } from './components/ColorField';
 import { ColorPreview } from './components/ColorPreview';
+import { DepositFields } from './components/DepositFields';
 import { ProviderNotice } from './components/ProviderNotice';
 import { PublishingFields, PublishingPage } from './components/Publishing';
+import { buildUpdate, createFormValues, SCHEMA } from './formValues';
+import { describeLeadTime, listChoices } from './leadTimes';
 
 const LEAD_TIMES_MIN = [0, 15, 30, 60, 120, 240, 720, 1440, 2880, 10_080];
 const PAYMENT_MODES = ['online', 'on_site'] as const;
-
-const colorSchema = string()
-  .required(() => t('validation.required'))
-  .matches(HEX_COLOR_PATTERN, () => t('onlineBooking.colorInvalid'));
-const SCHEMA = object({
-  primaryColor: colorSchema,
-  accentColor: colorSchema,
-  termsUrl: webAddressSchema,
-});
-
-function describeLeadTime(minutes: number): string {
-  if (minutes === 0) return t('onlineBooking.leadTimeNone');
-  if (minutes % 1440 === 0) return t('onlineBooking.leadTimeDays', { count: minutes / 1440 });
-  if (minutes % 60 === 0) return t('onlineBooking.leadTimeHours', { count: minutes / 60 });
-  return t('onlineBooking.leadTimeMinutes', { minutes });
-}
 
 function SettingsForm({
   settings,
@@ -50,26 +35,20 @@ function SettingsForm({
 }: SettingsFormProps<WidgetSettingsResponse>): ReactElement {
   const { t } = useTranslation();
   const path = { location_id: useWorkspace().location.id };
-  const [{ snippet, pageUrl, ...saved }] = useState(settings);
+  const language = useLanguage();
+  const [saved] = useState(settings);
+  const { snippet, pageUrl } = saved;
   const form = useFormik({
-    initialValues: {
-      ...saved,
-      leadTimeMin: String(saved.leadTimeMin),
-      termsUrl: saved.termsUrl ?? '',
-    },
+    initialValues: createFormValues(saved, language),
     validationSchema: SCHEMA,
-    onSubmit: async ({ leadTimeMin, termsUrl, ...values }) =>
-      write.submit({
-        path,
-        body: { ...values, leadTimeMin: Number(leadTimeMin), termsUrl: termsUrl.trim() || null },
-      }),
+    onSubmit: async (values) => write.submit({ path, body: buildUpdate(values) }),
   });
   const write = useWrite(updateWidgetSettingsMutation(), {
     updatedQueryKey: getWidgetSettingsQueryKey({ path }),
     onReload,
     onError: (error): boolean => showFieldErrors(form, error),
   });
-  const leadTimes = [...new Set([...LEAD_TIMES_MIN, saved.leadTimeMin])].sort((a, b) => a - b);
+  const leadTimes = listChoices(LEAD_TIMES_MIN, saved.leadTimeMin);
 
   if (write.isSuccess && form.values.enabled && !saved.enabled) {
     return <PublishingPage pageUrl={pageUrl} snippet={snippet} />;
@@ -107,6 +86,7 @@ function SettingsForm({
             hint: t(`onlineBooking.paymentModeHints.${value}`),
           }))}
         />
+        {form.values.paymentMode === 'online' && <DepositFields />}
         <FormToggle name="sellsGiftCards" label={t('onlineBooking.sellsGiftCards')} />
         <ProviderNotice />
         <FormTextField
@@ -116,6 +96,7 @@ function SettingsForm({
           hint={t('onlineBooking.termsUrlHint')}
         />
       </FormSection>
+      <AfterBookingSection saved={saved} />
       <FormSection title={t('onlineBooking.colors')}>
         <ColorField name="primaryColor" label={t('onlineBooking.primaryColor')} />
         <ColorField name="accentColor" label={t('onlineBooking.accentColor')} />

@@ -2,7 +2,16 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { cancelReservationMutation } from '@/api';
-import { Button, Sheet, SheetFooter, showToast, Text, TextField, TotalRow } from '@/components';
+import {
+  Button,
+  Notice,
+  Sheet,
+  SheetFooter,
+  showToast,
+  Text,
+  TextField,
+  TotalRow,
+} from '@/components';
 import { useWrite } from '@/features/data';
 import { getCustomerName, getReservationKey } from '@/features/reservations';
 import { useFormatter } from '@/features/workspace';
@@ -24,6 +33,7 @@ function CancelForm({ reservation, onClose }: SheetProps): ReactElement {
     },
   });
   const paidCents = reservation.paidCents ?? 0;
+  const keptDepositCents = reservation.keptDepositCents ?? 0;
   const maxKeptCents = Math.min(paidCents, reservation.totalCents ?? 0);
   const keptCents = parseMoney(keptText || '0');
   const isValid = keptCents !== null && keptCents <= maxKeptCents;
@@ -36,6 +46,11 @@ function CancelForm({ reservation, onClose }: SheetProps): ReactElement {
           count: reservation.participantCount,
         })}
       </Text>
+      {paidCents > 0 && keptDepositCents > 0 && (
+        <Notice
+          message={t('onlineBooking.keptDeposit', { amount: formatMoney(keptDepositCents) })}
+        />
+      )}
       {paidCents > 0 && (
         <TextField
           label={t('reservations.cancel.kept')}

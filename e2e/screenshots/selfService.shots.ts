@@ -1,0 +1,127 @@
+import {
+  createPaidBooking,
+  enableOnlineBooking,
+  enableTestProvider,
+} from '../../test/support/onlineBooking';
+import {
+  createReservation,
+  createVenue,
+  generateEmail,
+  waitForMail,
+} from '../../test/support/venue';
+import { CATALOGUES } from '../../widget/src/locales';
+import { getControl } from '../support/device';
+import { test } from '../support/screenshots';
+import { payAtProvider } from '../support/website';
+
+const SETTINGS = {
+  deposit: { percent: 30, isRefundable: false },
+  sendsReminders: true,
+  moveCutoffHours: 24,
+  cancelCutoffHours: 72,
+};
+
+/** Three slots on 20 July, of which the second has one place left. */
+async function createDepositVenue(settings = {}) {
+  const venue = await createVenue();
+  const slots = [];
+  for (const hour of ['10', '11', '12']) {
+    const startsAt = `2027-07-20T${hour}:00:00Z`;
+    slots.push(await venue.owner.post('/slots', { activityId: venue.activity.id, startsAt }));
+  }
+  await createReservation(venue, { slot: slots[1], adultCount: 9 });
+  const contact = { phone: '05 36 49 12 34', email: 'parc@example.org' };
+  await venue.owner.patch(`/locations/${venue.location.id}`, { version: 1, ...contact });
+  await enableTestProvider(venue);
+  const { pageUrl } = await enableOnlineBooking(venue, { ...SETTINGS, ...settings });
+  return { ...venue, slot: slots[0], pageUrl };
+}
+
+function scrollToCenter(locator) {
+  return locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+test('deposit, move and cancellation', async ({ app, page, locale }) => {
+  const messages = CATALOGUES[locale.slice(0, 2)];
+  const venue = await createDepositVenue();
+  const email = generateEmail();
+  const getTimes = () => page.getByRole('button', { name: /^\d\d:\d\d/ });
+  await page.goto(venue.pageUrl);
+  await getControl(page, /Treetop course/).click();
+  await getTimes().first().click();
+  await getControl(page, messages.increase('Adult')).click({ clickCount: 2 });
+  await getControl(page, messages.continue).click();
+  await page.getByLabel(messages.name).fill('Hélène Lebœuf');
+  await page.getByLabel(messages.email, { exact: true }).fill(email);
+  await scrollToCenter(page.getByText(messages.contactUs));
+  await app.capture('deposit-details');
+  await getControl(page, messages.continue).click();
+  await page.getByRole('link', { name: /^Pay/ }).waitFor();
+  await app.capture('deposit-payment');
+  await payAtProvider(page);
+  await page.getByText(messages.confirmedTitle).waitFor();
+
+  const { id } = await waitForMail(email, /tickets|billets/);
+  await page.goto(`${process.env.TEST_API_URL}/dev/mailbox/${id}`);
+  await scrollToCenter(page.getByRole('link'));
+  await app.capture('deposit-mail');
+  await page.getByRole('link').click();
+  await app.capture('deposit-private-page');
+  await scrollToCenter(page.getByText(messages.moveBooking));
+  await app.capture('self-service-options');
+  await page.getByText(messages.moveBooking).click();
+  await scrollToCenter(page.getByText(messages.currentSlot, { exact: true }));
+  await app.capture('self-service-move-date');
+  await getTimes().last().click();
+  await app.capture('self-service-move-confirm');
+  await getControl(page, messages.confirmMove).click();
+  await page.getByText(messages.movedTitle).waitFor();
+  await app.capture('self-service-moved');
+  await page.getByText(messages.cancelBooking).click();
+  await app.capture('self-service-cancel-kept');
+  await getControl(page, messages.confirmCancel).click();
+  await page.getByText(messages.cancelledTitle).waitFor();
+  await app.capture('self-service-cancelled');
+});
+
+test('cut-off and refund', async ({ app, page }) => {
+  const messages = CATALOGUES.en;
+  const venue = await createDepositVenue({ moveCutoffHours: 336, deposit: null });
+  await page.goto((await createPaidBooking(venue)).pageUrl);
+  await scrollToCenter(page.getByText(messages.pastCutoff));
+  await app.capture('self-service-past-cutoff');
+  await page.getByText(messages.cancelBooking).click();
+  await app.capture('self-service-cancel-refund');
+  await getControl(page, messages.confirmCancel).click();
+  await page.getByText(messages.cancelledTitle).waitFor();
+  await app.capture('self-service-cancelled-refund');
+
+  const { id, version } = await createReservation(venue);
+  const target = { targetType: 'reservation', targetId: id };
+  await venue.owner.post('/payments', { ...target, method: 'cash', amountCents: 2000 });
+  await venue.owner.post(`/reservations/${id}/cancel`, { version });
+  await app.openAs(venue.owner, '/', venue.location.id);
+  await page.getByText(app.t('overpayments.waiting', { count: 1 })).waitFor();
+  await app.capture('self-service-today');
+});
+
+test('deposit settings', async ({ app, page }) => {
+  const venue = await createDepositVenue();
+  const { ref } = await createPaidBooking(venue);
+  await app.openAs(venue.owner, '/settings/online-booking', venue.location.id);
+  await app.fill('onlineBooking.depositPercent', '130');
+  await app.press('common.save');
+  await scrollToCenter(page.getByText(app.t('onlineBooking.depositPercent')));
+  await app.capture('deposit-settings');
+  await scrollToCenter(page.getByText(app.t('onlineBooking.moveCutoffHours')));
+  await app.capture('self-service-settings');
+  await page.goto('/settings/locations');
+  await page.getByText(venue.location.name).last().click();
+  await scrollToCenter(page.getByText(app.t('settings.locations.contactHint')));
+  await app.capture('self-service-contact');
+  const query = { locationId: venue.location.id, search: ref };
+  await page.goto(`/reservations/${(await venue.owner.get('/reservations', query)).items[0].id}`);
+  await app.press('reservations.actions');
+  await app.press('reservations.cancel.action');
+  await app.capture('deposit-staff-cancel');
+});
