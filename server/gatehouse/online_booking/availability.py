@@ -173,8 +173,8 @@ async def list_days(
         .group_by(Slot.business_date)
         .subquery()
     )
-    status = select_status(context.now, settings, except_reservation_id)
-    is_available = status == Availability.AVAILABLE.value
+    slot_status = select_status(context.now, settings, except_reservation_id)
+    is_available = slot_status == Availability.AVAILABLE.value
     available_id = (
         slots.with_only_columns(Slot.id)
         .where(Slot.business_date == days.c.business_date, is_available)

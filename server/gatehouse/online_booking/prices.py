@@ -7,11 +7,18 @@ from gatehouse.core.errors import NotFoundError
 from gatehouse.online_booking.availability import check_online_activity, select_slots
 from gatehouse.online_booking.booking import check_ticket_types, is_paid_online
 from gatehouse.online_booking.deposits import compute_deposit
+from gatehouse.online_booking.models import WidgetSettings
 from gatehouse.online_booking.public_schemas import PublicPriceQuote
 from gatehouse.online_booking.settings import get_enabled_settings
 from gatehouse.reservations.quotes import quote_booking
 from gatehouse.reservations.schemas import PriceQuoteRequest, sum_quantities
 from gatehouse.scheduling.models import Slot
+
+
+async def quote_deposit(context: Context, settings: WidgetSettings, total_cents: int) -> int | None:
+    deposit_cents = compute_deposit(settings, total_cents)
+    is_asked = deposit_cents is not None and await is_paid_online(context, settings, total_cents)
+    return deposit_cents if is_asked else None
 
 
 async def quote_public_booking(
@@ -27,9 +34,7 @@ async def quote_public_booking(
     quantities = sum_quantities(request.lines)
     await check_ticket_types(context, slot, quantities)
     quote = await quote_booking(context, slot, quantities)
-    deposit_cents = compute_deposit(settings, quote.total_cents)
-    if deposit_cents and not await is_paid_online(context, settings, quote.total_cents):
-        deposit_cents = None
+    deposit_cents = await quote_deposit(context, settings, quote.total_cents)
     return PublicPriceQuote.from_record(
-        quote, deposit_cents=deposit_cents or None, keeps_deposit=settings.keeps_deposit
+        quote, deposit_cents=deposit_cents, keeps_deposit=settings.keeps_deposit
     )

@@ -34,10 +34,11 @@ from gatehouse.online_booking.public_schemas import (
     PublicLocation,
     PublicPayment,
     PublicPriceQuote,
+    PublicPromoQuote,
     PublicSlot,
 )
 from gatehouse.online_booking.qr_code import render_qr_code_svg
-from gatehouse.promotions.schemas import PromoQuote, PromoQuoteRequest
+from gatehouse.promotions.schemas import PromoQuoteRequest
 from gatehouse.reservations import attachments
 from gatehouse.reservations.errors import ReservationStatusError
 from gatehouse.reservations.mail import STATUSES_WITHOUT_TICKETS
@@ -108,7 +109,7 @@ async def create_public_booking(
 @purchase_router.post("/public/locations/{location_id}/promo-quotes")
 async def create_public_promo_quote(
     request: Request, access: LocationAccess, body: PromoQuoteRequest
-) -> PromoQuote:
+) -> PublicPromoQuote:
     """Applies a code as a booking would. Refused codes count towards the rate limit too."""
     await admit_request(request, access.context, access.record.id)
     return await quote_public_promo_code(access.context, access.record, body)

@@ -19,6 +19,7 @@ from gatehouse.core.schemas import (
     SingleLineText,
 )
 from gatehouse.pricing.schemas import ExpectedTotal, PriceQuote
+from gatehouse.promotions.schemas import PromoQuote
 from gatehouse.reservations.schemas import LineQuantity, Participants
 from gatehouse.tickets.models import TicketStatus
 
@@ -149,6 +150,10 @@ class BookingCreate(RequestModel):
 class PublicPriceQuote(PriceQuote):
     deposit_cents: Annotated[int | None, Field(description="Null if no deposit is asked.")]
     keeps_deposit: bool
+
+
+class PublicPromoQuote(PromoQuote):
+    deposit_cents: Annotated[int | None, Field(description="On the total after the discount.")]
 
 
 class GiftCardRedemption(RequestModel):
