@@ -44,6 +44,8 @@ import { OwnPinPage } from './(staff)/own-pin/page';
 import { PaymentProviderPage } from './(staff)/payment-provider/page';
 import { ProductPage } from './(staff)/product/page';
 import { ProductEditPage } from './(staff)/product-edit/page';
+import { PromoCodeEditorPage } from './(staff)/promo-codes/editor';
+import { PromoCodesPage } from './(staff)/promo-codes/page';
 import { ReservationPage } from './(staff)/reservation/page';
 import { ReservationsPage } from './(staff)/reservations/page';
 import { SalePage } from './(staff)/sale/page';
@@ -240,6 +242,8 @@ export const DETAILS: { [Name in keyof DetailParams]: ScreenDefinition<Name> } =
     path: 'activities/:activityId/hours',
     permissions: ['slot.manage'],
   },
+  PromoCodes: { page: PromoCodesPage, path: 'settings/promo-codes', permissions: ['catalog.manage'] },
+  PromoCodeEditor: { page: PromoCodeEditorPage, path: 'settings/promo-code', permissions: ['catalog.manage'] },
   Closures: { page: ClosuresPage, path: 'closures', permissions: ['slot.close'] },
   NewClosure: { page: NewClosurePage, path: 'new-closure', permissions: ['slot.close'] },
   SlotRange: { page: SlotRangePage, path: 'close-sessions', permissions: ['slot.close'] },

@@ -48,6 +48,8 @@ export type DetailParams = {
   ActivityEditor: { activityId?: string } | undefined;
   TicketType: { activityId: string; ticketTypeId?: string };
   OpeningRule: { activityId: string; ruleId?: string };
+  PromoCodes: undefined;
+  PromoCodeEditor: { promoCodeId?: string } | undefined;
   Closures: undefined;
   NewClosure: undefined;
   SlotRange: { date?: string } | undefined;

@@ -23,6 +23,7 @@ export * from './overpayments';
 export * from './permissions';
 export * from './pin';
 export * from './printing';
+export * from './promoCodes';
 export * from './refunds';
 export * from './reservations';
 export * from './sales';

@@ -17,6 +17,7 @@ from gatehouse_dev.demo.inventory import seed_inventory
 from gatehouse_dev.demo.online_booking import seed_online_booking
 from gatehouse_dev.demo.opening_hours import seed_opening_hours
 from gatehouse_dev.demo.presentation import seed_presentation
+from gatehouse_dev.demo.promo_codes import seed_promo_codes
 from gatehouse_dev.demo.sales import seed_sales
 from gatehouse_dev.demo.scenario import Scenario
 from gatehouse_dev.demo.shifts import seed_shifts
@@ -37,6 +38,7 @@ STEPS = [
     seed_online_booking,
     seed_sales,
     seed_documents,
+    seed_promo_codes,
 ]
 
 

@@ -32,6 +32,7 @@ export const SETTINGS_ENTRIES: SettingsEntry[] = [
   { group: 'team', icon: 'shield', title: 'permissions.title', hint: 'permissions.hint', permissions: ['permission.manage'], route: 'Roles' },
   { group: 'team', icon: 'list', title: 'auditLog.title', hint: 'auditLog.hint', permissions: ['audit.view'], route: 'AuditLog' },
   { group: 'sales', icon: 'globe', title: 'onlineBooking.title', hint: 'onlineBooking.settingsHint', permissions: ['online_booking.manage'], route: 'OnlineBooking' },
+  { group: 'sales', icon: 'tag', title: 'promoCodes.title', hint: 'promoCodes.settingsHint', permissions: ['catalog.manage'], route: 'PromoCodes' },
   { group: 'sales', icon: 'credit-card', title: 'paymentProvider.title', hint: 'paymentProvider.settingsHint', permissions: ['payment_provider.manage'], route: 'PaymentProvider' },
   { group: 'sales', icon: 'corner-up-left', title: 'overpayments.title', hint: 'overpayments.settingsHint', permissions: ['payment.refund'], route: 'Overpayments' },
   { group: 'sales', icon: 'rotate-ccw', title: 'linkRefunds.title', hint: 'linkRefunds.settingsHint', permissions: ['payment.refund'], route: 'LinkRefunds' },

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountRow, Row, Section, TextButton } from '@/components';
 import { useFormatter, useHasPermission } from '@/features/workspace';
+import { PromoCodeRow } from '@/features/promo-codes';
+import { getManualDiscount } from '@/lib/discounts';
 import { joinDetails } from '@/lib/text';
 
 import type { SectionProps } from '../types';
@@ -30,21 +32,26 @@ export function ParticipantsSection({ reservation, openSheet }: SectionProps): R
   );
   return (
     <Section title={t('booking.steps.participants')} action={actions}>
-      {reservation.lines.map(({ id, qty, label, totalCents, discountCents, discountReason }) => (
-        <Fragment key={id}>
-          <AmountRow
-            label={`${qty} × ${label}`}
-            value={totalCents === null ? '' : formatMoney(totalCents + (discountCents ?? 0))}
-          />
-          {discountCents ? (
+      {reservation.lines.map((line) => {
+        const { id, qty, label, totalCents, discountCents } = line;
+        const manualCents = getManualDiscount(line);
+        return (
+          <Fragment key={id}>
             <AmountRow
-              label={joinDetails(t('discounts.title'), discountReason)}
-              value={formatMoney(-discountCents)}
-              color="success"
+              label={`${qty} × ${label}`}
+              value={totalCents === null ? '' : formatMoney(totalCents + (discountCents ?? 0))}
             />
-          ) : null}
-        </Fragment>
-      ))}
+            {manualCents > 0 && (
+              <AmountRow
+                label={joinDetails(t('discounts.title'), line.discountReason)}
+                value={formatMoney(-manualCents)}
+                color="success"
+              />
+            )}
+          </Fragment>
+        );
+      })}
+      <PromoCodeRow lines={reservation.lines} />
     </Section>
   );
 }

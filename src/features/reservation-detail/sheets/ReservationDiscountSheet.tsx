@@ -7,12 +7,13 @@ import { useWrite } from '@/features/data';
 import { DiscountSheet, type DiscountTarget } from '@/features/discounts';
 import { getReservationKey } from '@/features/reservations';
 import { toApprovalHeaders, useApproval } from '@/features/till';
+import { getManualDiscount } from '@/lib/discounts';
 
 import type { SheetProps } from '../types';
 
-/** A new discount replaces the current one, so it applies to the amount before any discount. */
+/** A new discount replaces the manual one, so it applies to the amount after a promo code only. */
 function sumLines(lines: ReservationLine[]): Pick<DiscountTarget, 'totalCents' | 'discount'> {
-  const amountCents = lines.reduce((total, line) => total + (line.discountCents ?? 0), 0);
+  const amountCents = lines.reduce((total, line) => total + getManualDiscount(line), 0);
   const reason = lines.find((line) => line.discountReason)?.discountReason ?? '';
   return {
     totalCents: lines.reduce((total, line) => total + (line.totalCents ?? 0), amountCents),

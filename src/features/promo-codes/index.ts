@@ -1,0 +1,3 @@
+export * from './PromoCodeField';
+export * from './PromoCodeRow';
+export * from './PromoCodeSheet';
