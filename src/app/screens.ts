@@ -242,8 +242,16 @@ export const DETAILS: { [Name in keyof DetailParams]: ScreenDefinition<Name> } =
     path: 'activities/:activityId/hours',
     permissions: ['slot.manage'],
   },
-  PromoCodes: { page: PromoCodesPage, path: 'settings/promo-codes', permissions: ['catalog.manage'] },
-  PromoCodeEditor: { page: PromoCodeEditorPage, path: 'settings/promo-code', permissions: ['catalog.manage'] },
+  PromoCodes: {
+    page: PromoCodesPage,
+    path: 'settings/promo-codes',
+    permissions: ['catalog.manage'],
+  },
+  PromoCodeEditor: {
+    page: PromoCodeEditorPage,
+    path: 'settings/promo-code',
+    permissions: ['catalog.manage'],
+  },
   Closures: { page: ClosuresPage, path: 'closures', permissions: ['slot.close'] },
   NewClosure: { page: NewClosurePage, path: 'new-closure', permissions: ['slot.close'] },
   SlotRange: { page: SlotRangePage, path: 'close-sessions', permissions: ['slot.close'] },

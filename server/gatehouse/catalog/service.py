@@ -16,7 +16,7 @@ from gatehouse.core.errors import InvalidFieldError
 from gatehouse.core.updates import apply_update
 from gatehouse.files.models import FileKind
 from gatehouse.files.service import attach_file
-from gatehouse.organizations.service import get_location
+from gatehouse.organizations.service import get_location, lock_active_location
 
 
 def check_activity_rules(activity: Activity) -> None:
@@ -32,7 +32,7 @@ def check_activity_rules(activity: Activity) -> None:
 
 
 async def create_activity(context: Context, request: ActivityCreate) -> Activity:
-    location = await get_location(context, request.location_id)
+    location = await lock_active_location(context, request.location_id)
     if request.photo_file_id:
         await attach_file(context, request.photo_file_id, FileKind.IMAGE)
     activity = context.add_record(Activity(**request.model_dump()))

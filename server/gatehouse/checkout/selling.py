@@ -18,7 +18,7 @@ from gatehouse.gift_cards.models import GiftCard
 from gatehouse.gift_cards.service import lock_gift_cards
 from gatehouse.journal.models import JournalEntryKind
 from gatehouse.journal.service import append_journal_entry
-from gatehouse.organizations.service import get_location
+from gatehouse.organizations.service import check_location_active, get_location
 from gatehouse.pricing.errors import check_expected_total
 from gatehouse.reservations.booking import check_party_size, reserve_capacity
 from gatehouse.reservations.resources import lock_resources
@@ -48,6 +48,7 @@ async def create_sale(context: Context, request: SaleCreate) -> SaleDetail:
     check_sale_permissions(context, request)
     cash_session = await lock_open_cash_session(context, request.till_id)
     location = await get_location(context, cash_session.location_id)
+    check_location_active(location)
     customer = None
     if request.customer_id:
         customer = await context.get_record(Customer, request.customer_id)

@@ -5,13 +5,18 @@ from enum import StrEnum
 from typing import Any, ClassVar
 from uuid import UUID
 
+from psycopg.errors import UniqueViolation
 from sqlalchemy import CTE, BigInteger, DateTime, Enum, ForeignKey, MetaData, Select, Text
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, MappedColumn, mapped_column
 from uuid_utils.compat import uuid7
 
 from gatehouse.core.settings import Settings
+
+# The `info` of a constraint on a random value, which a retry of the request draws again.
+RETRYABLE = {"is_retryable": True}
 
 
 def create_foreign_key(
@@ -80,6 +85,15 @@ def materialize_rows(statement: Select[Any], name: str) -> CTE:
     for another CTE of the same statement to reuse.
     """
     return statement.cte(name).prefix_with("MATERIALIZED")
+
+
+def is_retryable_violation(error: IntegrityError) -> bool:
+    name = error.orig.diag.constraint_name if isinstance(error.orig, UniqueViolation) else None
+    return any(
+        constraint.name == name and constraint.info == RETRYABLE
+        for table in Base.metadata.tables.values()
+        for constraint in table.constraints
+    )
 
 
 def create_engine(settings: Settings) -> AsyncEngine:

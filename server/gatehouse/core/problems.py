@@ -10,11 +10,12 @@ from fastapi.responses import Response
 from pydantic import BaseModel, Field, GetJsonSchemaHandler
 from pydantic.json_schema import JsonSchemaValue
 from pydantic_core import CoreSchema
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 
+from gatehouse.core.database import is_retryable_violation
 from gatehouse.core.errors import ApiError, InvalidFieldError
 
 logger = logging.getLogger(__name__)
@@ -111,6 +112,12 @@ def add_exception_handlers(app: FastAPI) -> None:
     @app.exception_handler(ClientDisconnect)
     async def handle_client_disconnect(_request: Request, _error: Exception) -> Response:
         return create_problem_response(InvalidRequestError(message="the body is incomplete"))
+
+    @app.exception_handler(IntegrityError)
+    async def handle_integrity_error(_request: Request, error: IntegrityError) -> Response:
+        if not is_retryable_violation(error):
+            raise error
+        return create_problem_response(DatabaseUnavailableError())
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)

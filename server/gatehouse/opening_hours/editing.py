@@ -22,6 +22,7 @@ from gatehouse.opening_hours.models import OpeningRule
 from gatehouse.opening_hours.planning import get_keep_reason, summarize_plans
 from gatehouse.opening_hours.schemas import UpdatedActivity
 from gatehouse.organizations.models import Location
+from gatehouse.organizations.service import lock_active_location
 from gatehouse.scheduling.booking_rules import copy_booking_rules
 from gatehouse.scheduling.models import Slot
 from gatehouse.venues.schemas import LocationUpdate
@@ -39,6 +40,10 @@ async def check_admission_editable(context: Context, activity_id: UUID) -> None:
 async def update_activity(
     context: Context, activity_id: UUID, request: ActivityUpdate
 ) -> UpdatedActivity:
+    if request.archived is False:
+        # Archiving a location locks it before its activities.
+        location_id = (await context.get_record(Activity, activity_id)).location_id
+        await lock_active_location(context, location_id)
     activity = await context.get_record(Activity, activity_id, lock=True)
     if request.photo_file_id:
         await attach_file(context, request.photo_file_id, FileKind.IMAGE)

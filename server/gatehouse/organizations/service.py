@@ -3,6 +3,7 @@ from uuid import UUID
 
 from gatehouse.core.context import Actor, Context, Transaction
 from gatehouse.core.permissions import Role, resolve_permissions
+from gatehouse.organizations.errors import LocationArchivedError
 from gatehouse.organizations.models import Location, Member, Organization
 from gatehouse.organizations.schemas import OrganizationCreate
 
@@ -36,6 +37,19 @@ async def get_organization(context: Context) -> Organization:
 async def get_location(context: Context, location_id: UUID) -> Location:
     location = await context.get_record(Location, location_id)
     context.actor.check_location(location.id)
+    return location
+
+
+def check_location_active(location: Location) -> None:
+    if location.archived:
+        raise LocationArchivedError(location_id=location.id)
+
+
+async def lock_active_location(context: Context, location_id: UUID) -> Location:
+    """Refuse an archived location. The shared lock makes a concurrent archiving wait."""
+    location = await get_location(context, location_id)
+    await context.db_session.refresh(location, with_for_update={"read": True})
+    check_location_active(location)
     return location
 
 

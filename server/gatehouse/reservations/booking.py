@@ -12,7 +12,7 @@ from gatehouse.core.context import Context
 from gatehouse.core.errors import VersionConflictError
 from gatehouse.core.permissions import Permission
 from gatehouse.customers.models import Customer
-from gatehouse.organizations.service import get_location
+from gatehouse.organizations.service import check_location_active, get_location
 from gatehouse.pricing.errors import check_expected_total
 from gatehouse.promo_codes.models import PromoCode
 from gatehouse.reservations.aggregate import ReservationAggregate
@@ -38,7 +38,7 @@ SELECT_IS_REFERENCE_USED = select(
 async def generate_reference(context: Context) -> str:
     """Draw references until one is unused in the organization.
 
-    Two uncommitted bookings draw the same one once in 244 million; a constraint refuses the second.
+    Two uncommitted bookings draw the same one once in 244 million; the second answers 503.
     """
     while True:
         reference = generate_code(REFERENCE_LENGTH)
@@ -60,6 +60,7 @@ async def build_reservation(
 ) -> ReservationAggregate:
     """Write a reservation on a new bill of `ledger`. The caller must then `reserve_capacity`."""
     context = ledger.context
+    check_location_active(ledger.location)
     # Without autoflush, each row is inserted once, with its final values.
     with context.db_session.no_autoflush:
         reservation = Reservation(

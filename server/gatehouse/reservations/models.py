@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import Index, UniqueConstraint, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from gatehouse.core.database import LocationRecord, create_foreign_key
+from gatehouse.core.database import RETRYABLE, LocationRecord, create_foreign_key
 from gatehouse.core.schemas import Language
 
 MIN_GROUP_SIZE = 10
@@ -29,7 +29,7 @@ class ReservationSource(StrEnum):
 class Reservation(LocationRecord):
     __tablename__ = "reservations"
     __table_args__ = (
-        UniqueConstraint("organization_id", "ref"),
+        UniqueConstraint("organization_id", "ref", info=RETRYABLE),
         Index(None, "location_id", "starts_at", "id"),
         Index(None, "customer_id", "location_id", "starts_at"),
         Index(None, "location_id", "hold_expires_at", postgresql_where=text("status = 'pending'")),

@@ -11,7 +11,7 @@ from gatehouse.core.context import Context
 from gatehouse.core.errors import InvalidFieldError
 from gatehouse.journal.models import JournalEntryKind
 from gatehouse.journal.service import append_journal_entry
-from gatehouse.organizations.service import get_location
+from gatehouse.organizations.service import get_location, lock_active_location
 from gatehouse.tills.errors import (
     CashSessionOpenError,
     CashSessionRequiredError,
@@ -40,6 +40,7 @@ async def open_cash_session(
     till = await context.get_record(Till, till_id, lock=True)
     if not till.active:
         raise TillArchivedError(till_id=till.id)
+    await lock_active_location(context, till.location_id)
     previous_session = await context.db_session.scalar(
         context.select_records(CashSession)
         .where(CashSession.till_id == till.id)

@@ -1,5 +1,7 @@
 import pytest
+from sqlalchemy import update
 
+from gatehouse.organizations.models import Location
 from tests.support.factories import (
     build_reservation,
     create_location,
@@ -9,7 +11,8 @@ from tests.support.factories import (
     read_json,
 )
 from tests.support.online_booking import put_settings
-from tests.support.tills import create_open_till
+from tests.support.sales import build_product_line, create_shop, post_sale
+from tests.support.tills import create_open_till, create_till
 
 
 @pytest.fixture
@@ -39,7 +42,50 @@ async def test_archived_location_takes_no_booking(network):
 
     response = await network.owner.post("/reservations", json=build_reservation(network))
 
-    assert response.json()["code"] == "slot_closed"
+    assert response.json()["code"] == "location_archived"
+
+
+async def test_archived_location_takes_no_new_activity(network):
+    read_json(await post_action(network, "archive"))
+    body = {"name": "Maze", "durationMin": 60, "capacity": 10, "onlineSellable": False}
+
+    response = await network.owner.post(
+        "/activities", json=body | {"locationId": network.location["id"]}
+    )
+
+    assert response.json()["code"] == "location_archived"
+
+
+async def test_activity_of_an_archived_location_is_not_restored(network):
+    read_json(await post_action(network, "archive"))
+
+    response = await network.owner.patch(
+        f"/activities/{network.activity['id']}", json={"version": 2, "archived": False}
+    )
+
+    assert response.json()["code"] == "location_archived"
+
+
+async def test_archived_location_opens_no_cash_session(network):
+    till = await create_till(network)
+    read_json(await post_action(network, "archive"))
+
+    response = await network.owner.post(
+        f"/tills/{till['id']}/cash-sessions", json={"openingFloatCents": 0}
+    )
+
+    assert response.json()["code"] == "location_archived"
+
+
+async def test_cash_session_left_open_at_an_archived_location_takes_no_sale(venue, server):
+    shop = await create_shop(venue)
+    await server.execute_sql(
+        update(Location).where(Location.id == venue.location["id"]).values(archived=True)
+    )
+
+    response = await post_sale(shop, [build_product_line(shop.mug)])
+
+    assert response.json()["code"] == "location_archived"
 
 
 async def test_archiving_turns_online_booking_off(network):

@@ -34,7 +34,9 @@ class PromoSimulation(Simulation):
         return await self.add_purchase(await post_sale(self.shop, lines, **values))
 
     async def book_reservation(self):
-        body = build_reservation(self.shop, 2, self.random.randint(0, 3), promoCode=self.draw_code())
+        body = build_reservation(
+            self.shop, 2, self.random.randint(0, 3), promoCode=self.draw_code()
+        )
         return await self.add_purchase(await self.shop.owner.post("/reservations", json=body))
 
 
@@ -50,6 +52,8 @@ async def test_random_trading_keeps_discounts_and_uses_consistent(shop):
     for record in simulation.records:
         for line in (await get_target(shop, record))["lines"]:
             assert 0 <= line["promoCents"] <= line["discountCents"]
-            assert 0 <= line["totalCents"] <= line["qty"] * line["unitCents"] - line["discountCents"]
+            assert (
+                0 <= line["totalCents"] <= line["qty"] * line["unitCents"] - line["discountCents"]
+            )
     for row in await list_promo_codes(shop):
         assert row["useCount"] <= (row["maxUseCount"] or len(simulation.records))

@@ -30,9 +30,7 @@ export function ItemsSection({ sale }: { sale: SaleDetail }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const lines = sale.lines.filter((line) => line.qty + line.refundedQty > 0);
-  const discountReasons = new Set(
-    lines.flatMap((line) => [line.promoCode, line.discountReason]),
-  );
+  const discountReasons = new Set(lines.flatMap((line) => [line.promoCode, line.discountReason]));
   // The lines follow later edits of the sale's reservations; its total stays as it was sold.
   const subtotalCents = lines.reduce(
     (sum, line) => sum + (line.qty + line.refundedQty) * line.unitCents,

@@ -36,6 +36,7 @@ export const errors = {
   invalid_request: 'The server did not understand. The app may need an update.',
   last_owner: 'The team needs at least one owner. Make someone else an owner first.',
   last_location: 'Your only location cannot be archived.',
+  location_archived: 'This location is archived. Restore it first.',
   location_has_bookings: 'This location has upcoming bookings. Cancel them or let them pass first.',
   location_has_open_till: 'A cash drawer is still open at this location. Close it first.',
   location_denied: 'You do not have access to this location.',

@@ -46,6 +46,7 @@ export const errors = {
     'Le serveur n’a pas compris la demande. L’application doit peut-être être mise à jour.',
   last_owner: 'L’équipe doit garder un propriétaire. Donnez d’abord ce rôle à quelqu’un d’autre.',
   last_location: 'Votre seul site ne peut pas être archivé.',
+  location_archived: 'Ce site est archivé. Restaurez-le d’abord.',
   location_has_bookings: 'Ce site a des réservations à venir. Annulez-les ou attendez leur date.',
   location_has_open_till: 'Une caisse est encore ouverte sur ce site. Clôturez-la d’abord.',
   location_denied: 'Vous n’avez pas accès à ce site.',

@@ -19,7 +19,8 @@ export const promoCodes = {
     hasLimit: 'Nombre d’utilisations limité',
     hasStart: 'Date de début',
     invalidCode: 'Utilisez 3 à 24 lettres, chiffres ou tirets.',
-    invalidPercent: 'Saisissez un pourcentage supérieur à 0, jusqu’à 100, à deux décimales au plus.',
+    invalidPercent:
+      'Saisissez un pourcentage supérieur à 0, jusqu’à 100, à deux décimales au plus.',
     limits: 'Limites',
     maxUseCount: 'Utilisations au maximum',
     maxUseCountHint: 'Une par réservation ou vente. Une annulation la restitue.',

@@ -28,7 +28,9 @@ async def seed_promo_codes(scenario: Scenario) -> None:
         await create_promo_code(context, PromoCodeCreate.model_validate(values))
 
     adult = scenario.ticket_types[ACTIVITY_NAME][0]
-    empty_slots = [slot for slot in reversed(scenario.slots[ACTIVITY_NAME]) if not slot.booked_count]
+    empty_slots = [
+        slot for slot in reversed(scenario.slots[ACTIVITY_NAME]) if not slot.booked_count
+    ]
     for code, slot, customer in zip(USED_CODES, empty_slots, scenario.families, strict=False):
         request = ReservationCreate(
             slot_id=slot.id,

@@ -89,7 +89,11 @@ function ExistingPromoCodeForm({ promoCodeId }: { promoCodeId: string }): ReactE
           <ConditionsForm key={key} promoCode={promoCode} onReload={reload} />
         ) : (
           <ScrollPage>
-            <EmptyState icon="tag" title={t('common.nothingMatches')} message={t('errors.not_found')} />
+            <EmptyState
+              icon="tag"
+              title={t('common.nothingMatches')}
+              message={t('errors.not_found')}
+            />
           </ScrollPage>
         );
       }}

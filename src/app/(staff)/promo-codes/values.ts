@@ -48,14 +48,17 @@ export const NEW_CODE_SCHEMA = CONDITIONS_SCHEMA.shape({
   code: string().test(
     'code',
     () => t('promoCodes.form.invalidCode'),
-    (text = '') => /^[a-z\d-]{3,24}$/i.test(text.normalize('NFD').replace(/[\s\u0300-\u036f]/g, '')),
+    (text = '') =>
+      /^[a-z\d-]{3,24}$/i.test(text.normalize('NFD').replace(/[\s\u0300-\u036f]/g, '')),
   ),
   size: string().when('unit', ([unit], schema) =>
     unit === 'percent'
       ? schema.test(
           'percent',
           () => t('promoCodes.form.invalidPercent'),
-          (text = '') => /^\d+(\.\d{1,2})?$/.test(parsePercentage(text) ?? '') && Number(parsePercentage(text)) > 0,
+          (text = '') =>
+            /^\d+(\.\d{1,2})?$/.test(parsePercentage(text) ?? '') &&
+            Number(parsePercentage(text)) > 0,
         )
       : schema.test(
           'amount',

@@ -2,8 +2,8 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountRow, Row, Section, TextButton } from '@/components';
-import { useFormatter, useHasPermission } from '@/features/workspace';
 import { PromoCodeRow } from '@/features/promo-codes';
+import { useFormatter, useHasPermission } from '@/features/workspace';
 import { getManualDiscount } from '@/lib/discounts';
 import { joinDetails } from '@/lib/text';
 
