@@ -32,8 +32,9 @@ async def run_operation(operation: Operation) -> None:
 
 def run_worker_command(_arguments: Namespace) -> None:
     settings = Settings()
+    configure_logging(settings.log_level)
     # With a receiver for this signal, Celery leaves logging alone.
-    setup_logging.connect(lambda **_: configure_logging(settings.log_level), weak=False)
+    setup_logging.connect(lambda **_: None, weak=False)
     run_worker(create_worker(settings, create_services(settings)))
 
 

@@ -80,6 +80,9 @@ def run_worker(celery: Celery) -> None:
             "--beat",
             # The in-memory scheduler: every periodic task can safely run late or twice.
             "--scheduler=celery.beat:Scheduler",
+            # Workers share nothing but the queue, so they need no distinct node names.
+            "--without-gossip",
+            "--without-mingle",
             "--pool=threads",
             f"--concurrency={THREAD_COUNT}",
         ]

@@ -49,18 +49,18 @@ def create_alembic_config(database_url: str) -> Config:
     return config
 
 
-def prepare_database(database_url: str) -> None:
+def prepare_database(database_url: str, revision: str = "head") -> None:
     create_database_if_missing(database_url)
-    command.upgrade(create_alembic_config(database_url), "head")
+    command.upgrade(create_alembic_config(database_url), revision)
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yield the URL of a new, migrated database, and drop it afterwards."""
+def create_temporary_database(revision: str = "head") -> Iterator[str]:
+    """Yield the URL of a new database, migrated to `revision`, and drop it afterwards."""
     name = f"gatehouse_test_{secrets.token_hex(4)}"
     database_url = replace_database_name(get_database_url(), name)
     try:
-        prepare_database(database_url)
+        prepare_database(database_url, revision)
         yield database_url
     finally:
         with connect_to_server(database_url) as connection:

@@ -1,5 +1,6 @@
 """The declarative base, column helpers and the engine."""
 
+import secrets
 from datetime import datetime
 from enum import StrEnum
 from typing import Any, ClassVar
@@ -17,6 +18,16 @@ from gatehouse.core.settings import Settings
 
 # The `info` of a constraint on a random value, which a retry of the request draws again.
 RETRYABLE = {"is_retryable": True}
+# With a random suffix, it tells one process's connections from another's.
+APPLICATION_NAME_PREFIX = "gatehouse:"
+# By default, TCP takes from 15 minutes to 2 hours to give up on a host that went silent.
+NETWORK_TIMEOUTS: dict[str, Any] = {
+    "connect_timeout": 10,
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "keepalives_count": 4,
+    "tcp_user_timeout": 30_000,
+}
 
 
 def create_foreign_key(
@@ -103,6 +114,10 @@ def create_engine(settings: Settings) -> AsyncEngine:
         max_overflow=0,
         # Bound parameters hold customer data and must not appear in logged exceptions.
         hide_parameters=True,
-        # The default random_page_cost suits spinning disks, and makes searches scan whole tables.
-        connect_args={"options": "-c timezone=UTC -c jit=off -c random_page_cost=1.1"},
+        connect_args={
+            # The default random_page_cost suits spinning disks: searches would scan whole tables.
+            "options": "-c timezone=UTC -c jit=off -c random_page_cost=1.1",
+            "application_name": APPLICATION_NAME_PREFIX + secrets.token_hex(4),
+            **NETWORK_TIMEOUTS,
+        },
     )

@@ -13,6 +13,7 @@ from traceback import walk_tb
 from typing import Any
 
 import psycopg
+from aiosmtplib import SMTPResponseException
 from pydantic_core import to_json
 
 # Written on every line that the current request or job logs.
@@ -29,6 +30,8 @@ def describe_exception(error: BaseException) -> dict[str, Any]:
     }
     if isinstance(error, psycopg.Error):
         description |= {"sqlstate": error.sqlstate, "constraint": error.diag.constraint_name}
+    if isinstance(error, SMTPResponseException):
+        description["reply_code"] = error.code
     return description
 
 

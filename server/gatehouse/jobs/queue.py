@@ -9,16 +9,25 @@ from celery import Celery
 from sqlalchemy import text
 
 from gatehouse.core.context import Transaction
+from gatehouse.core.database import NETWORK_TIMEOUTS
 from gatehouse.core.settings import Settings
 
 RUN_JOB_TASK = "run_job"
+# kombu sets none, and would wait forever on a server that went silent.
+REDIS_TIMEOUTS = {"socket_connect_timeout": 10, "socket_timeout": 30}
 
 logger = logging.getLogger(__name__)
 
 
 def create_celery(settings: Settings) -> Celery:
     celery = Celery("gatehouse", broker=settings.broker_url or f"sqla+{settings.sqlalchemy_url}")
-    celery.conf.update(task_ignore_result=True, broker_connection_max_retries=None)
+    celery.conf.update(
+        task_ignore_result=True,
+        broker_connection_max_retries=None,
+        broker_transport_options=(
+            REDIS_TIMEOUTS if settings.broker_url else {"connect_args": NETWORK_TIMEOUTS}
+        ),
+    )
     return celery
 
 

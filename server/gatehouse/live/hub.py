@@ -11,9 +11,14 @@ from uuid import UUID
 import psycopg
 
 from gatehouse.core.changes import CHANGES_ADAPTER, CHANNEL, Change
+from gatehouse.core.database import APPLICATION_NAME_PREFIX, NETWORK_TIMEOUTS
 
 RECONNECT_SECONDS = 1
-PING_SECONDS = 10
+POLL_SECONDS = 2
+SELECT_PROCESS_NAMES = (
+    "SELECT DISTINCT application_name FROM pg_stat_activity"
+    " WHERE datname = current_database() AND starts_with(application_name, %s)"
+)
 
 logger = logging.getLogger(__name__)
 
@@ -25,6 +30,12 @@ class Subscription:
     changes: set[Change] = field(default_factory=set)
     needs_refetch: bool = True
     has_update: asyncio.Event = field(default_factory=asyncio.Event)
+
+
+async def list_process_names(connection: psycopg.AsyncConnection) -> set[str]:
+    """Name the API processes and workers that are connected to the database."""
+    cursor = await connection.execute(SELECT_PROCESS_NAMES, [APPLICATION_NAME_PREFIX])
+    return {name for (name,) in await cursor.fetchall()}
 
 
 class LiveHub:
@@ -52,17 +63,23 @@ class LiveHub:
 
     async def _listen_for_changes(self) -> None:
         connection = await psycopg.AsyncConnection.connect(
-            self._database_url, autocommit=True, application_name="gatehouse_listener"
+            self._database_url,
+            autocommit=True,
+            application_name="gatehouse_listener",
+            **NETWORK_TIMEOUTS,
         )
         async with connection:
             await connection.execute(f"LISTEN {CHANNEL}")
+            process_names = await list_process_names(connection)
             self._request_refetch()
             while True:
-                async for notification in connection.notifies(timeout=PING_SECONDS):
+                async for notification in connection.notifies(timeout=POLL_SECONDS):
                     for change in CHANGES_ADAPTER.validate_json(notification.payload):
                         self._distribute_change(change)
-                # A connection that died silently only fails when it is written to.
-                await connection.execute("SELECT 1")
+                previous_names, process_names = process_names, await list_process_names(connection)
+                # A process that ended may have committed changes that it never announced.
+                if previous_names - process_names:
+                    self._request_refetch()
 
     def _distribute_change(self, change: Change) -> None:
         for subscription in self._subscriptions.get(change.organization_id, ()):

@@ -3,8 +3,10 @@
 import asyncio
 from contextlib import suppress
 
-from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from gatehouse.auth.errors import TillLockedError
 from gatehouse.auth.sessions import resolve_token
@@ -81,3 +83,5 @@ async def handle_live_socket(websocket: WebSocket) -> None:
             await websocket.close(UNAUTHENTICATED_CLOSE_CODE)
         except TillLockedError:
             await websocket.close(TILL_LOCKED_CLOSE_CODE)
+        except (OperationalError, PoolTimeoutError):
+            await websocket.close(status.WS_1013_TRY_AGAIN_LATER)

@@ -16,6 +16,8 @@ from gatehouse.mail.smtp import SmtpMailer
 from tests.support.factories import create_owner_client, generate_email
 from tests.support.processes import find_free_port, run_python, wait_until
 
+MAX_MESSAGE_BYTES = 100_000
+
 
 class RecordingHandler:
     def __init__(self):
@@ -35,23 +37,49 @@ class RecordingHandler:
 
 @pytest.fixture
 def smtp_server():
-    controller = Controller(RecordingHandler(), hostname="127.0.0.1", port=find_free_port())
+    controller = Controller(
+        RecordingHandler(),
+        hostname="127.0.0.1",
+        port=find_free_port(),
+        data_size_limit=MAX_MESSAGE_BYTES,
+        enable_SMTPUTF8=False,
+    )
     controller.start()
     yield controller
     controller.stop()
 
 
+async def send_message(smtp_server, recipient="lea@example.org", content=""):
+    message = EmailMessage()
+    message["From"] = "gatehouse@example.org"
+    message["To"] = recipient
+    message.set_content(content)
+    await SmtpMailer(f"smtp://127.0.0.1:{smtp_server.port}").send_message(message)
+
+
 @pytest.mark.parametrize(
     ("reply", "expected_error"),
-    [("550 No such user", MailRejectedError), ("451 Try later", aiosmtplib.SMTPDataError)],
+    [
+        ("550 No such user", MailRejectedError),
+        ("451 Try later", aiosmtplib.SMTPDataError),
+        ("530 Authentication required", aiosmtplib.SMTPDataError),
+    ],
 )
-async def test_only_a_5xx_reply_is_a_permanent_failure(smtp_server, reply, expected_error):
+async def test_only_a_5xx_reply_about_the_message_is_permanent(smtp_server, reply, expected_error):
     smtp_server.handler.reply = reply
-    message = EmailMessage()
-    message["From"] = message["To"] = "lea@example.org"
 
     with pytest.raises(expected_error):
-        await SmtpMailer(f"smtp://127.0.0.1:{smtp_server.port}").send_message(message)
+        await send_message(smtp_server)
+
+
+async def test_message_above_the_size_limit_is_a_permanent_failure(smtp_server):
+    with pytest.raises(MailRejectedError):
+        await send_message(smtp_server, content="x" * MAX_MESSAGE_BYTES)
+
+
+async def test_non_ascii_recipient_without_smtputf8_is_a_permanent_failure(smtp_server):
+    with pytest.raises(MailRejectedError):
+        await send_message(smtp_server, recipient="léa@example.org")
 
 
 async def test_production_commands_deliver_a_working_sign_in_code(
