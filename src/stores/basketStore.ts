@@ -14,6 +14,8 @@ export type BasketItem = {
   itemId: string;
   label: string;
   unitCents: number;
+  /** Makes `unitCents` provisional until the server has priced the basket. */
+  hasPriceRules?: boolean;
   /** Set for a timed ticket. */
   slot?: BasketSlot;
 };

@@ -2,3 +2,4 @@ export * from './ActivityQueryPage';
 export * from './formatting';
 export * from './KeptSlots';
 export * from './queries';
+export * from './WeekdayField';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { checkInReservationMutation, type ReservationDetail } from '@/api';
 import {
+  AmountRow,
   Button,
   Column,
   CounterRow,
@@ -15,6 +16,7 @@ import {
   TotalRow,
 } from '@/components';
 import { QueryView, useWrite } from '@/features/data';
+import { QuoteError, useChangeQuote } from '@/features/pricing';
 import { useFormatter, useHasPermission } from '@/features/workspace';
 import { playHapticFeedback } from '@/services/haptics';
 
@@ -38,6 +40,13 @@ function CheckInForm(props: { reservation: ReservationDetail; onClose(): void })
   const [reducesBooking, setReducesBooking] = useState(false);
   const arrivedCount = countParticipants(arrivedCounts);
   const canReduce = canEdit && arrivedCount > 0 && arrivedCount < reservation.participantCount;
+  const reduceBooking = canReduce && reducesBooking;
+  const lines = toLineQuantities(arrivedCounts);
+  const pricing = useChangeQuote(reservation, reduceBooking ? { lines } : null);
+  const { quote } = pricing;
+  const balanceCents = quote
+    ? quote.totalCents - (reservation.paidCents ?? 0)
+    : reservation.balanceCents;
   const checkIn = useWrite(checkInReservationMutation(), {
     updatedQueryKey: getReservationKey(reservation.id),
     onReload: onClose,
@@ -72,11 +81,18 @@ function CheckInForm(props: { reservation: ReservationDetail; onClose(): void })
           onChange={setReducesBooking}
         />
       )}
-      {reservation.balanceCents !== null && reservation.balanceCents > 0 && (
+      <QuoteError state={pricing} />
+      {quote && (
+        <AmountRow
+          label={t('reservations.quantities.newTotal')}
+          value={formatMoney(quote.totalCents)}
+        />
+      )}
+      {balanceCents !== null && balanceCents > 0 && (
         <TotalRow
           variant="due"
           label={t('reservations.balance.dueLabel')}
-          value={formatMoney(reservation.balanceCents)}
+          value={formatMoney(balanceCents)}
         />
       )}
       <SheetFooter>
@@ -86,17 +102,13 @@ function CheckInForm(props: { reservation: ReservationDetail; onClose(): void })
             total: reservation.participantCount,
           })}
           icon="check-circle"
-          disabled={arrivedCount === 0}
+          disabled={arrivedCount === 0 || pricing.isAwaited}
           isBusy={checkIn.isPending}
           requiresConnection
           onPress={() =>
             checkIn.submit({
               path: { reservation_id: reservation.id },
-              body: {
-                lines: toLineQuantities(arrivedCounts),
-                reduceBooking: canReduce && reducesBooking,
-                version,
-              },
+              body: { lines, reduceBooking, version },
             })
           }
         />

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LineQuantity } from '@/api';
+import type { LineQuantity, PriceQuote } from '@/api';
 import { Column, CounterRow } from '@/components';
+import { UNKNOWN_AMOUNT } from '@/features/pricing';
 import { useFormatter } from '@/features/workspace';
-import { computeTotal } from '@/lib/money';
 
 /** The quantity for each ticket type id. */
 export type Quantities = Record<string, number>;
 
-export type Rate = { ticketTypeId: string; label: string; unitCents: number; minQty?: number };
+export type Rate = { ticketTypeId: string; label: string; minQty?: number };
 
 export const MIN_GROUP_SIZE = 10;
 
@@ -25,30 +25,36 @@ export function toQuantities(lines: readonly LineQuantity[]): Quantities {
   return Object.fromEntries(lines.map((line) => [line.ticketTypeId, line.qty]));
 }
 
-export function computeRatesTotal(rates: readonly Rate[], quantities: Quantities): number {
-  return computeTotal(rates.map((rate) => ({ ...rate, qty: quantities[rate.ticketTypeId] ?? 0 })));
-}
-
 type ParticipantCountersProps = {
   rates: readonly Rate[];
+  /** Gives each rate its unit price. */
+  quote: PriceQuote | undefined;
   quantities: Quantities;
   onChange(quantities: Quantities): void;
 };
 
 export function ParticipantCounters({
   rates,
+  quote,
   quantities,
   onChange,
 }: ParticipantCountersProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
+
+  function formatUnitPrice(ticketTypeId: string): string {
+    const line = quote?.lines.find((candidate) => candidate.ticketTypeId === ticketTypeId);
+    if (!line) return UNKNOWN_AMOUNT;
+    return line.unitCents === 0 ? t('common.free') : formatMoney(line.unitCents);
+  }
+
   return (
     <Column gap="xs">
-      {rates.map(({ ticketTypeId, label, unitCents, minQty }) => (
+      {rates.map(({ ticketTypeId, label, minQty }) => (
         <CounterRow
           key={ticketTypeId}
           label={label}
-          price={unitCents === 0 ? t('common.free') : formatMoney(unitCents)}
+          price={formatUnitPrice(ticketTypeId)}
           hint={minQty ? t('slots.checkedInCount', { count: minQty }) : undefined}
           min={minQty}
           value={quantities[ticketTypeId] ?? 0}

@@ -22,6 +22,7 @@ export * from './openingHours';
 export * from './overpayments';
 export * from './permissions';
 export * from './pin';
+export * from './pricing';
 export * from './printing';
 export * from './promoCodes';
 export * from './refunds';

@@ -10,8 +10,7 @@ function ActivityCard(props: { activity: PublicActivity; onSelect(): void }): VN
   const { activity } = props;
   const messages = useMessages();
   const { formatDate, formatMoney } = useFormatter();
-  // A free infant's ticket would make every activity look free.
-  const prices = activity.ticketTypes.map(({ priceCents }) => priceCents).filter(Boolean);
+  const { fromPriceCents } = activity;
   return (
     <button type="button" className="activity" onClick={props.onSelect}>
       <span className="cover">
@@ -37,9 +36,9 @@ function ActivityCard(props: { activity: PublicActivity; onSelect(): void }): VN
             : messages.noDates}
         </span>
         <span className="muted starting-price">
-          {prices.length > 1 && `${messages.priceFrom} `}
+          {fromPriceCents > 0 && `${messages.priceFrom} `}
           <span className="price">
-            {prices.length > 0 ? formatMoney(Math.min(...prices)) : messages.free}
+            {fromPriceCents > 0 ? formatMoney(fromPriceCents) : messages.free}
           </span>
         </span>
       </span>

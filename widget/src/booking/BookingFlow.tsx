@@ -6,7 +6,8 @@ import { BookingStatus } from './BookingStatus';
 import { BookingSummary } from './BookingSummary';
 import { DatePicker } from './DatePicker';
 import { ParticipantCounters } from './ParticipantCounters';
-import { type Quantities, summarizeSelection } from './selection';
+import { listLines, type Quantities, summarizeSelection } from './selection';
+import { usePriceQuote } from './usePriceQuote';
 import type { RequestError } from '../api/client';
 import type { BookingCreate, PublicActivity, PublicBooking, PublicSlot } from '../api/types';
 import { useWrite } from '../api/useWrite';
@@ -38,6 +39,9 @@ export function BookingFlow(props: BookingFlowProps): VNode {
   const [quantities, setQuantities] = useState<Quantities>({});
   const [refusal, setRefusal] = useState<RequestError>();
   const [booking, setBooking] = useState<PublicBooking>();
+  const lines = activity ? listLines(activity, quantities) : [];
+  const pricing = usePriceQuote(slot && { slotId: slot.id, lines });
+  const { quote } = pricing;
 
   function showStep(nextStep: StepName, nextRefusal?: RequestError): void {
     setStep(nextStep);
@@ -48,6 +52,7 @@ export function BookingFlow(props: BookingFlowProps): VNode {
   /** Returns to the step at which the visitor can resolve the refusal. */
   function handleRefusal(error: RequestError): boolean {
     const { code = '', values } = error.problem ?? {};
+    if (code === 'total_changed') pricing.reload();
     if (!slot || !['capacity_exceeded', 'slot_closed', 'booking_too_late'].includes(code)) {
       return false;
     }
@@ -122,11 +127,10 @@ export function BookingFlow(props: BookingFlowProps): VNode {
     );
   }
 
-  const selection = summarizeSelection(activity, slot, quantities);
-  const countLabel = messages.ticketCount(selection.participantCount);
+  const participantCount = lines.reduce((sum, line) => sum + line.qty, 0);
+  const countLabel = messages.ticketCount(participantCount);
 
-  if (step === 'participants') {
-    const { participantCount } = selection;
+  if (step === 'participants' || !quote) {
     return (
       <Step
         progress={progress}
@@ -137,29 +141,42 @@ export function BookingFlow(props: BookingFlowProps): VNode {
         {participantCount > slot.availableCount && <ErrorAlert error={refusal} />}
         <ParticipantCounters
           activity={activity}
+          quote={quote}
           availableCount={slot.availableCount}
           participantCount={participantCount}
           quantities={quantities}
           onChange={setQuantities}
         />
-        <TotalBar label={countLabel} totalCents={selection.totalCents}>
-          <button
-            type="button"
-            className="button"
-            disabled={participantCount === 0 || participantCount > slot.availableCount}
-            onClick={() => showStep('details')}
-          >
-            {messages.continue}
-          </button>
+        <TotalBar label={countLabel} totalCents={quote?.totalCents} error={pricing.error}>
+          {pricing.error ? (
+            <button type="button" className="button" onClick={pricing.reload}>
+              {messages.retry}
+            </button>
+          ) : (
+            <button
+              type="button"
+              className="button"
+              disabled={
+                !pricing.isCurrent ||
+                participantCount === 0 ||
+                participantCount > slot.availableCount
+              }
+              onClick={() => showStep('details')}
+            >
+              {messages.continue}
+            </button>
+          )}
         </TotalBar>
       </Step>
     );
   }
 
+  const selection = summarizeSelection(activity, slot, quote);
   const hasAmountDue = selection.totalCents > 0;
   const body = {
     slotId: slot.id,
-    lines: selection.lines.map(({ ticketTypeId, qty }) => ({ ticketTypeId, qty })),
+    lines: lines.filter(({ qty }) => qty > 0),
+    expectedTotalCents: selection.totalCents,
     buyer: toBuyer(props.contact, language),
   };
   return (

@@ -22,7 +22,7 @@ type SlotListProps = {
 function SlotList({ activity, path, getBlockedLabel, onSelect }: SlotListProps): VNode {
   const messages = useMessages();
   const { timezone } = useLocation();
-  const { formatTime, formatTimeRange } = useFormatter();
+  const { formatMoney, formatTime, formatTimeRange } = useFormatter();
   const slots = useResource<{ items: PublicSlot[] }>(path, {
     getPollIntervalMs: () => AVAILABILITY_POLL_INTERVAL_MS,
   });
@@ -46,6 +46,14 @@ function SlotList({ activity, path, getBlockedLabel, onSelect }: SlotListProps):
               <span className="low">{messages.placesLeft(slot.availableCount)}</span>
             ) : (
               <span>{messages.availability[slot.status]}</span>
+            )}
+            {slot.status === 'available' && slot.fromPriceCents !== null && (
+              <span className="slot-price">
+                {' '}
+                {slot.fromPriceCents > 0
+                  ? `${messages.priceFrom} ${formatMoney(slot.fromPriceCents)}`
+                  : messages.free}
+              </span>
             )}
           </button>
         ))}

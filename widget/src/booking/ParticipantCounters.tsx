@@ -1,13 +1,15 @@
 import type { VNode } from 'preact';
 
 import type { Quantities } from './selection';
-import type { PublicActivity } from '../api/types';
+import type { PriceQuote, PublicActivity } from '../api/types';
 import { Notice } from '../components/feedback';
 import { Icon } from '../components/Icon';
 import { useFormatter, useLocation, useMessages } from '../context';
+import { UNKNOWN_AMOUNT } from '../lib/formatter';
 
 type ParticipantCountersProps = {
   activity: PublicActivity;
+  quote: PriceQuote | undefined;
   availableCount: number;
   participantCount: number;
   quantities: Quantities;
@@ -25,16 +27,22 @@ export function ParticipantCounters(props: ParticipantCountersProps): VNode {
       ? messages.placesLimit(availableCount)
       : messages.partyLimit(maxParticipantCount);
 
+  function formatUnitPrice(ticketTypeId: string): string {
+    const line = props.quote?.lines.find((candidate) => candidate.ticketTypeId === ticketTypeId);
+    if (!line) return UNKNOWN_AMOUNT;
+    return line.unitCents > 0 ? formatMoney(line.unitCents) : messages.free;
+  }
+
   // `aria-disabled` keeps the keyboard focus on a button that reaches its limit.
   return (
     <>
-      {props.activity.ticketTypes.map(({ id, label, priceCents }) => {
+      {props.activity.ticketTypes.map(({ id, label }) => {
         const qty = quantities[id] ?? 0;
         return (
           <div key={id} className="panel row counter" role="group" aria-label={label}>
             <div className="grow">
               <h3>{label}</h3>
-              <p className="price">{priceCents > 0 ? formatMoney(priceCents) : messages.free}</p>
+              <p className="price">{formatUnitPrice(id)}</p>
             </div>
             <button
               type="button"

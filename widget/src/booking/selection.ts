@@ -1,33 +1,22 @@
 import type { Summary } from './BookingSummary';
-import type { PublicActivity, PublicLine, PublicSlot } from '../api/types';
+import type { LineQuantity, PublicPriceQuote, PublicActivity, PublicSlot } from '../api/types';
 
 /** By ticket type id. */
 export type Quantities = Record<string, number>;
 
-type Selection = Omit<Summary, 'lines'> & {
-  lines: (PublicLine & { ticketTypeId: string })[];
-  participantCount: number;
-};
+/** One line for each of the activity's ticket types, so that a quote prices them all. */
+export function listLines(activity: PublicActivity, quantities: Quantities): LineQuantity[] {
+  return activity.ticketTypes.map(({ id }) => ({ ticketTypeId: id, qty: quantities[id] ?? 0 }));
+}
 
-/** For display only: the server prices the booking itself. */
 export function summarizeSelection(
   activity: PublicActivity,
   slot: PublicSlot,
-  quantities: Quantities,
-): Selection {
-  const lines = activity.ticketTypes
-    .map(({ id, label, priceCents }) => {
-      const qty = quantities[id] ?? 0;
-      return { ticketTypeId: id, label, qty, totalCents: qty * priceCents };
-    })
-    .filter(({ qty }) => qty > 0);
-  return {
-    businessDate: slot.businessDate,
-    startsAt: slot.startsAt,
-    endsAt: slot.endsAt,
-    activityName: activity.name,
-    lines,
-    participantCount: lines.reduce((sum, line) => sum + line.qty, 0),
-    totalCents: lines.reduce((sum, line) => sum + line.totalCents, 0),
-  };
+  quote: PublicPriceQuote,
+): Summary {
+  const { businessDate, startsAt, endsAt } = slot;
+  const lines = quote.lines
+    .filter(({ qty }) => qty > 0)
+    .map((line) => ({ ...line, promoCode: null, promoCents: 0 }));
+  return { ...quote, businessDate, startsAt, endsAt, activityName: activity.name, lines };
 }

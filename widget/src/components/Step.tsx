@@ -5,6 +5,7 @@ import { Heading } from './Heading';
 import { Icon } from './Icon';
 import type { RequestError } from '../api/client';
 import { useFormatter, useMessages } from '../context';
+import { UNKNOWN_AMOUNT } from '../lib/formatter';
 import type { Messages } from '../locales';
 
 export type StepName = keyof Messages['steps'];
@@ -61,7 +62,8 @@ export function Step({ progress, title, subtitle, onBack, children }: StepProps)
 
 type TotalBarProps = {
   label: string;
-  totalCents: number;
+  /** Undefined until the server has given a price. */
+  totalCents: number | undefined;
   /** The failure of the main action, shown beside it so that it is always in view. */
   error?: RequestError;
   children: ComponentChildren;
@@ -76,7 +78,7 @@ export function TotalBar({ label, totalCents, error, children }: TotalBarProps):
       <div className="row">
         <div aria-live="polite" aria-atomic="true">
           <p className="muted">{label}</p>
-          <strong>{formatMoney(totalCents)}</strong>
+          <strong>{totalCents === undefined ? UNKNOWN_AMOUNT : formatMoney(totalCents)}</strong>
         </div>
         {children}
       </div>

@@ -45,3 +45,6 @@ export function parseMoney(text: string): number | null {
   const match = /^(\d{1,7})(?:[.,](\d{1,2}))?$/.exec(text.replace(/[\s€]/g, ''));
   return match && Number(match[1]) * 100 + Number((match[2] ?? '').padEnd(2, '0'));
 }
+
+/** Stands in for an amount that the server has not priced yet. */
+export const UNKNOWN_AMOUNT = '–';

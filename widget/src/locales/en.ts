@@ -159,6 +159,7 @@ export const en = {
     gift_card_insufficient: 'This gift card has no balance left.',
     gift_card_unknown: 'We do not know this code. Check it and try again.',
     not_found: 'This link is not valid. Check that it is complete.',
+    total_changed: 'The price has just changed. Check the new total, then continue.',
     not_sold_online: 'This is no longer sold online. Reload the page to see what is.',
     online_booking_disabled: 'Online booking has just been closed. Please contact us directly.',
     payment_provider_missing: 'Online payment is not available. You can pay when you arrive.',

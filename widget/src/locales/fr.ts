@@ -163,6 +163,7 @@ export const fr: typeof en = {
     gift_card_insufficient: 'Le solde de cette carte cadeau est épuisé.',
     gift_card_unknown: 'Ce code est inconnu. Vérifiez-le et réessayez.',
     not_found: 'Ce lien n’est pas valable. Vérifiez qu’il est complet.',
+    total_changed: 'Le prix vient de changer. Vérifiez le nouveau total, puis continuez.',
     not_sold_online: 'Cette offre n’est plus vendue en ligne. Actualisez la page.',
     online_booking_disabled: 'La réservation en ligne vient de fermer. Contactez-nous directement.',
     payment_provider_missing: 'Le paiement en ligne est indisponible. Vous réglerez sur place.',

@@ -219,6 +219,11 @@
   font-size: 17px;
 }
 
+.choice .slot-price {
+  color: var(--accentText);
+  font-weight: 800;
+}
+
 .choice .low {
   color: var(--warning);
 }

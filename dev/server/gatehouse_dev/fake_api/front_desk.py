@@ -13,7 +13,10 @@ from gatehouse.core.database import generate_id
 from gatehouse.core.pagination import Page
 from gatehouse.customers.schemas import CustomerCreate, CustomerResponse
 from gatehouse.daily_plan.schemas import DaySummary, SlotQuery, SlotResponse
+from gatehouse.pricing.schemas import ActivityDayPrices, PriceQuote, QuoteLine
 from gatehouse.reservations.schemas import (
+    LineQuantity,
+    PriceQuoteRequest,
     ReservationCreate,
     ReservationDetail,
     ReservationLine,
@@ -118,25 +121,45 @@ async def get_reservation(reservation_id: UUID, store: FakeStore) -> Reservation
     return store.reservations[reservation_id]
 
 
+def quote_lines(store: Store, lines: list[LineQuantity]) -> list[QuoteLine]:
+    quantities = sum_quantities(lines)
+    return [
+        QuoteLine(
+            ticket_type_id=ticket_type.id,
+            label=ticket_type.label,
+            qty=quantities[ticket_type.id],
+            unit_cents=ticket_type.price_cents,
+            total_cents=quantities[ticket_type.id] * ticket_type.price_cents,
+        )
+        for ticket_type in store.activity.ticket_types
+    ]
+
+
+@router.get("/day-prices")
+async def list_day_prices() -> Page[ActivityDayPrices]:
+    return Page(items=[])
+
+
+@router.post("/price-quotes")
+async def create_price_quote(body: PriceQuoteRequest, store: FakeStore) -> PriceQuote:
+    lines = quote_lines(store, body.lines)
+    return PriceQuote(lines=lines, total_cents=sum(line.total_cents for line in lines))
+
+
 @router.post("/reservations", status_code=201)
 async def create_reservation(body: ReservationCreate, store: FakeStore) -> ReservationDetail:
     slot, customer = store.slots[body.slot_id], store.customers[body.customer_id]
-    quantities = sum_quantities(body.lines)
     lines = [
-        ReservationLine(
+        ReservationLine.from_record(
+            line,
             id=generate_id(),
-            ticket_type_id=ticket_type.id,
-            label=ticket_type.label,
-            qty=qty,
-            unit_cents=ticket_type.price_cents,
             discount_cents=0,
             discount_reason=None,
             promo_code=None,
             promo_cents=0,
-            total_cents=qty * ticket_type.price_cents,
         )
-        for ticket_type in store.activity.ticket_types
-        if (qty := quantities.get(ticket_type.id))
+        for line in quote_lines(store, body.lines)
+        if line.qty
     ]
     tickets = [
         TicketResponse.from_record(

@@ -19,7 +19,8 @@ import {
 import { spacing } from '@/constants/theme';
 import { CustomerPicker, guessContactField } from '@/features/customer-picker';
 import { QueryPlaceholder } from '@/features/data';
-import { computeRatesTotal, countParticipants } from '@/features/reservations';
+import { QuoteError, UNKNOWN_AMOUNT } from '@/features/pricing';
+import { countParticipants } from '@/features/reservations';
 import { DetailScreen, DiscardGuard } from '@/features/shell';
 import { DayStrip, SlotPicker, useActivitiesQuery, useSlotsQuery } from '@/features/slots';
 import { useFormatter, useToday } from '@/features/workspace';
@@ -30,6 +31,7 @@ import { playHapticFeedback } from '@/services/haptics';
 import { ParticipantsStep } from './components/ParticipantsStep';
 import { SummaryStep } from './components/SummaryStep';
 import { useBookingForm } from './useBookingForm';
+import { useBookingQuote } from './useBookingQuote';
 
 const STEPS = ['slot', 'participants', 'customer', 'summary'] as const;
 
@@ -42,7 +44,7 @@ function BookingSteps({ navigation, route, initialCustomer }: BookingStepsProps)
   const [date, setDate] = useState(route.params?.date ?? today);
   const firstStep = route.params?.slotId ? 'participants' : 'slot';
   const [step, setStep] = useState<(typeof STEPS)[number]>(firstStep);
-  const { form, isPending, refusalSheet, createdReservationId } = useBookingForm({
+  const { form, submitAtTotal, isPending, refusalSheet, createdReservationId } = useBookingForm({
     slotId: route.params?.slotId ?? '',
     customer: initialCustomer,
   });
@@ -52,9 +54,10 @@ function BookingSteps({ navigation, route, initialCustomer }: BookingStepsProps)
   const activitiesQuery = useActivitiesQuery();
   const slot = slotsQuery.data?.find(({ id }) => id === slotId);
   const activity = activitiesQuery.data?.find(({ id }) => id === slot?.activityId);
-  const rates = (activity?.ticketTypes ?? [])
-    .filter((ticketType) => !ticketType.archived)
-    .map(({ id, label, priceCents }) => ({ ticketTypeId: id, label, unitCents: priceCents }));
+  const ticketTypes = activity?.ticketTypes.filter(({ archived }) => !archived) ?? [];
+  const rates = ticketTypes.map(({ id, label }) => ({ ticketTypeId: id, label }));
+  const pricing = useBookingQuote(form.values, ticketTypes);
+  const { quote, currentQuote } = pricing;
   const participantCount = countParticipants(quantities);
 
   // After the render that lifts the discard guard.
@@ -100,7 +103,7 @@ function BookingSteps({ navigation, route, initialCustomer }: BookingStepsProps)
       );
     }
     if (!slot || !activity) return <QueryPlaceholder query={slot ? activitiesQuery : slotsQuery} />;
-    const stepProps = { slot, rates, onChangeSlot: () => setStep('slot') };
+    const stepProps = { slot, rates, quote, onChangeSlot: () => setStep('slot') };
     if (step === 'participants') return <ParticipantsStep {...stepProps} />;
     if (step === 'summary') {
       return (
@@ -137,14 +140,21 @@ function BookingSteps({ navigation, route, initialCustomer }: BookingStepsProps)
         />
       </PageHeader>
       <FormikProvider value={form}>
-        <ScrollPage key={step}>{renderStep()}</ScrollPage>
+        <ScrollPage key={step}>
+          {step !== 'slot' && pricing.isAwaited && pricing.error ? (
+            <Card>
+              <QuoteError state={pricing} />
+            </Card>
+          ) : null}
+          {renderStep()}
+        </ScrollPage>
       </FormikProvider>
       {(step === 'participants' || step === 'summary') && (
         <Footer>
           <Column gap="none">
             <Text variant="metadata">{t('reservations.people', { count: participantCount })}</Text>
             <Text variant="title" tabular>
-              {formatMoney(computeRatesTotal(rates, quantities))}
+              {quote ? formatMoney(quote.totalCents) : UNKNOWN_AMOUNT}
             </Text>
           </Column>
           <Column grow style={styles.action}>
@@ -159,9 +169,10 @@ function BookingSteps({ navigation, route, initialCustomer }: BookingStepsProps)
             ) : (
               <Button
                 label={t('booking.confirm')}
+                disabled={!currentQuote}
                 isBusy={isPending}
                 requiresConnection
-                onPress={form.submitForm}
+                onPress={() => currentQuote && submitAtTotal(currentQuote.totalCents)}
               />
             )}
           </Column>

@@ -1,5 +1,5 @@
 import { type FormikProps, useFormik } from 'formik';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { lazy, object } from 'yup';
 
 import {
@@ -38,6 +38,8 @@ const EXISTING_CUSTOMER_SCHEMA = object();
 
 type BookingForm = {
   form: FormikProps<BookingValues>;
+  /** The server refuses the booking if its total is no longer `totalCents`. */
+  submitAtTotal(totalCents: number): void;
   isPending: boolean;
   refusalSheet: ReactElement;
   createdReservationId: string | null;
@@ -48,6 +50,7 @@ export function useBookingForm(
   initialValues: Pick<BookingValues, 'slotId' | 'customer'>,
 ): BookingForm {
   const [createdReservationId, setCreatedReservationId] = useState<string | null>(null);
+  const expectedTotalCents = useRef<number>(undefined);
   const capacity = useCapacityRefusal<{ body: ReservationCreate }>();
   const reservationWrite = useWrite(createReservationMutation(), {
     onSuccess: ({ id }) => setCreatedReservationId(id),
@@ -73,6 +76,7 @@ export function useBookingForm(
         lines: toLineQuantities(quantities),
         note,
         awaitsQuote,
+        expectedTotalCents: expectedTotalCents.current,
       },
     });
   }
@@ -103,6 +107,10 @@ export function useBookingForm(
 
   return {
     form,
+    submitAtTotal: (totalCents) => {
+      expectedTotalCents.current = totalCents;
+      void form.submitForm();
+    },
     createdReservationId,
     isPending: customerWrite.isPending || reservationWrite.isPending,
     refusalSheet: <CapacityRefusalSheet {...capacity} onOverride={reservationWrite.submit} />,

@@ -13,13 +13,12 @@ import {
   ListRow,
 } from '@/components';
 import { QueryPage, useReload } from '@/features/data';
-import { ActivityQueryPage, useOpeningRulesQuery } from '@/features/opening-hours';
+import { ActivityQueryPage, useOpeningRulesQuery, WeekdayField } from '@/features/opening-hours';
 import { DetailScreen, FormPage } from '@/features/shell';
 import type { PageProps } from '@/lib/navigation';
 
 import { PreviewSheet } from './components/PreviewSheet';
 import { TimeFields } from './components/TimeFields';
-import { WeekdayField } from './components/WeekdayField';
 import { useRuleEditor } from './useRuleEditor';
 
 type RuleFormProps = { activity: ActivityResponse; rule?: OpeningRuleResponse; onReload(): void };

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import type { ActivityResponse, ProductResponse, SlotResponse } from '@/api';
+import type { ActivityResponse, PricePeriod, ProductResponse, SlotResponse } from '@/api';
 import type { IconName } from '@/components';
 import type { Tone } from '@/constants/theme';
 import { formatStockQuantity, getStockAlert, PRODUCT_ICONS } from '@/features/products';
@@ -17,6 +17,10 @@ export type CatalogItem = {
   icon: IconName;
   /** Undefined for a gift card, whose amount the buyer chooses. */
   priceCents?: number;
+  /** Set for a ticket whose price depends on its slot, its day or its party. */
+  hasPriceRules?: boolean;
+  /** Set when the price depends on the party size. */
+  lowestPriceCents?: number;
   hint?: string;
   hintTone?: Tone;
   barcode?: string | null;
@@ -44,7 +48,20 @@ export function findNextSlot(
   return candidates.find((slot) => !hasStarted(slot, now)) ?? candidates[0];
 }
 
-export function buildTicketItems(activity: ActivityResponse, slotHint: string): CatalogItem[] {
+function describePrice(ticketTypeId: string, period?: PricePeriod): Partial<CatalogItem> {
+  const tiers = period?.prices.find((price) => price.ticketTypeId === ticketTypeId)?.tiers;
+  if (!tiers) return {};
+  const amounts = tiers.map((tier) => tier.unitCents);
+  const lowestPriceCents = amounts.length > 1 ? Math.min(...amounts) : undefined;
+  return { hasPriceRules: true, priceCents: amounts[0], lowestPriceCents };
+}
+
+/** `period` holds the server's prices for the next slot of an activity with price rules. */
+export function buildTicketItems(
+  activity: ActivityResponse,
+  slotHint: string,
+  period?: PricePeriod,
+): CatalogItem[] {
   const isTimed = activity.admission === 'timed';
   return activity.ticketTypes
     .filter((ticketType) => !ticketType.archived)
@@ -55,6 +72,7 @@ export function buildTicketItems(activity: ActivityResponse, slotHint: string): 
       category: t(isTimed ? 'selling.categories.activities' : 'selling.categories.entry'),
       icon: isTimed ? 'clock' : 'tag',
       priceCents: ticketType.priceCents,
+      ...describePrice(ticketType.id, period),
       ...(isTimed && { hint: slotHint, timedActivityId: activity.id }),
     }));
 }
@@ -90,8 +108,9 @@ export function buildProductItem(product: ProductResponse): CatalogItem {
   };
 }
 
-export function toBasketItem({ id, kind, name, priceCents = 0 }: CatalogItem): BasketItem {
-  return { kind, itemId: id, label: name, unitCents: priceCents };
+export function toBasketItem(item: CatalogItem): BasketItem {
+  const { id, kind, name, priceCents = 0, hasPriceRules } = item;
+  return { kind, itemId: id, label: name, unitCents: priceCents, hasPriceRules };
 }
 
 /** Tickets first, then the gift card, then products; each in the order of `favoriteIds`. */

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { SaleCreate, SaleLineInput } from '@/api';
 import { getProblem } from '@/api/errors';
@@ -8,7 +8,12 @@ import { useWorkspace } from '@/features/workspace';
 import { computeDiscount } from '@/lib/discounts';
 import { computeTotal } from '@/lib/money';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
-import { type Basket, type BasketLine, useBasketStore } from '@/stores/basketStore';
+import {
+  type Basket,
+  type BasketLine,
+  updateBasketPrices,
+  useBasketStore,
+} from '@/stores/basketStore';
 import { useIsOnline } from '@/stores/connectionStore';
 
 type BasketContent = Pick<Basket, 'lines' | 'discount'>;
@@ -46,7 +51,10 @@ function computeProvisionalTotal({ lines, discount }: BasketContent): number {
 }
 
 type BasketTotals = {
-  totalCents: number;
+  /** Undefined while price rules may change it and the server has not priced the basket. */
+  totalCents?: number;
+  /** The total once it is the server's. */
+  pricedTotalCents?: number;
   discountCents: number;
   /** Undefined until the server has priced the current basket. */
   vatCents?: number;
@@ -61,18 +69,28 @@ export function useBasketTotals(): BasketTotals {
   const lines = useBasketStore((basket) => basket.lines);
   const discount = useBasketStore((basket) => basket.discount);
   const content = useMemo(() => ({ lines, discount }), [lines, discount]);
-  const isSettled = useDebouncedValue(content) === content;
+  const saleContent = useMemo(() => toSaleContent(content), [content]);
+  const hasPriceRules = lines.some((line) => line.hasPriceRules);
+  const isSettled = useDebouncedValue(content) === content || hasPriceRules;
   const { data: preview, error } = useQuery({
-    queryKey: [{ tags: ['inventory', 'catalog'] }, locationId, content],
+    queryKey: [{ tags: ['inventory', 'catalog'] }, locationId, saleContent],
     queryFn: async ({ signal }) => {
-      const body = { locationId, ...toSaleContent(content) };
+      const body = { locationId, ...saleContent };
       return (await previewSale({ body, signal, throwOnError: true })).data;
     },
     enabled: isSettled && isOnline && lines.length > 0,
   });
+  useEffect(() => {
+    updateBasketPrices((itemId) => {
+      const index = saleContent.lines.findIndex((line) => line.ticketTypeId === itemId);
+      return preview?.lines[index]?.unitCents;
+    });
+  }, [preview, saleContent]);
+
   const totalCents = preview?.totalCents ?? computeProvisionalTotal(content);
   return {
-    totalCents,
+    totalCents: preview || !hasPriceRules ? totalCents : undefined,
+    pricedTotalCents: preview?.totalCents,
     discountCents: preview?.discountCents ?? computeTotal(lines) - totalCents,
     vatCents: preview?.vat.reduce((total, rate) => total + rate.vatCents, 0),
     refusal: getProblem(error) && error,

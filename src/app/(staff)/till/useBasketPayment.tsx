@@ -9,7 +9,7 @@ import { useBasketStore } from '@/stores/basketStore';
 import { toSaleContent } from './pricing';
 
 type BasketPayment = {
-  startPayment(): void;
+  startPayment(expectedTotalCents?: number): void;
   isPending: boolean;
   /** Render them: they appear for a discount to approve, or a slot without room. */
   sheets: ReactElement;
@@ -25,9 +25,14 @@ export function useBasketPayment(tillId: string): BasketPayment {
       useBasketStore.setState({ checkout: { saleId: sale.id, isResumed: false } }),
   });
 
-  function startPayment(): void {
+  function startPayment(expectedTotalCents?: number): void {
     const basket = useBasketStore.getState();
-    const body = { tillId, customerId: basket.customer?.id, ...toSaleContent(basket) };
+    const body = {
+      tillId,
+      customerId: basket.customer?.id,
+      expectedTotalCents,
+      ...toSaleContent(basket),
+    };
     if (!basket.discount && !basket.lines.some((line) => line.discount)) {
       return createSale.submit({ body });
     }

@@ -2,8 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getTillCatalogOptions, type SlotResponse } from '@/api';
+import { getTillCatalogOptions, type PricePeriod, type SlotResponse } from '@/api';
 import { useRefresh } from '@/features/data';
+import { useDayPricesQuery } from '@/features/pricing';
 import { hasStarted, useActivitiesQuery, useSlotsQuery } from '@/features/slots';
 import { useFormatter, useToday, useWorkspace } from '@/features/workspace';
 import { useCurrentTime } from '@/lib/useCurrentTime';
@@ -35,7 +36,9 @@ export function useCatalogQuery(): CatalogQuery {
   const locationId = useWorkspace().location.id;
   const productsQuery = useQuery(getTillCatalogOptions({ query: { locationId } }));
   const activitiesQuery = useActivitiesQuery();
-  const slotsQuery = useSlotsQuery(useToday());
+  const today = useToday();
+  const slotsQuery = useSlotsQuery(today);
+  const { data: dayPrices, error: pricesError } = useDayPricesQuery(today);
   const [tillCatalog, activities, slots] = [
     productsQuery.data,
     activitiesQuery.data,
@@ -43,7 +46,11 @@ export function useCatalogQuery(): CatalogQuery {
   ];
 
   const data = useMemo(() => {
-    if (!tillCatalog || !activities || !slots) return undefined;
+    if (!tillCatalog || !activities || !slots || !dayPrices) return undefined;
+    const findPricePeriod = (activityId: string): PricePeriod | undefined => {
+      const time = formatTime(findNextSlot(slots, activityId, now)?.startsAt ?? now);
+      return dayPrices.get(activityId)?.find(({ endTime }) => !endTime || time < endTime);
+    };
     const describeNextSlot = (activityId: string): string => {
       const slot = findNextSlot(slots, activityId, now);
       if (!slot) return t('selling.noSlotToday');
@@ -54,19 +61,26 @@ export function useCatalogQuery(): CatalogQuery {
       ...(['open', 'timed'] as const)
         .flatMap((admission) => activities.filter((activity) => activity.admission === admission))
         .filter((activity) => !activity.archived)
-        .flatMap((activity) => buildTicketItems(activity, describeNextSlot(activity.id))),
+        .flatMap((activity) =>
+          buildTicketItems(activity, describeNextSlot(activity.id), findPricePeriod(activity.id)),
+        ),
       ...tillCatalog.products.map(buildProductItem),
       buildGiftCardItem(),
     ];
     const itemsById = new Map(items.map((item) => [item.id, item]));
     return { items, itemsById, favoriteIds: tillCatalog.favoriteIds, slots };
-  }, [tillCatalog, activities, slots, now, t, formatTime]);
+  }, [tillCatalog, activities, slots, dayPrices, now, t, formatTime]);
 
-  useEffect(() => updateBasketPrices((itemId) => data?.itemsById.get(itemId)?.priceCents), [data]);
+  useEffect(() => {
+    updateBasketPrices((itemId) => {
+      const item = data?.itemsById.get(itemId);
+      return item?.hasPriceRules ? undefined : item?.priceCents;
+    });
+  }, [data]);
 
   return {
     data,
-    error: productsQuery.error ?? activitiesQuery.error ?? slotsQuery.error,
+    error: productsQuery.error ?? activitiesQuery.error ?? slotsQuery.error ?? pricesError,
     refetch: useRefresh(),
   };
 }

@@ -5,9 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import type { SlotResponse } from '@/api';
 import { Button, Divider, Sheet, SheetFooter } from '@/components';
 import { spacing } from '@/constants/theme';
+import { QuoteError, useChangeQuote } from '@/features/pricing';
 import { DayStrip, SlotPicker } from '@/features/slots';
 import { useFormatter, useToday } from '@/features/workspace';
 
+import { PriceDifference } from './PriceDifference';
 import type { SheetProps } from '../types';
 import { useReservationEdit } from '../useReservationEdit';
 
@@ -22,6 +24,19 @@ export function MoveSheet(props: SheetProps): ReactElement {
     props,
     t('reservations.move.done'),
   );
+  const [keepsPrice, setKeepsPrice] = useState(false);
+  const pricing = useChangeQuote(
+    props.reservation,
+    targetSlot && { slotId: targetSlot.id, keepPrice: false },
+  );
+  const quote = pricing.currentQuote;
+
+  function moveReservation(): void {
+    const slotId = targetSlot?.id;
+    if (keepsPrice || !quote) saveChanges({ slotId, keepPrice: true });
+    else saveChanges({ slotId, keepPrice: false, expectedTotalCents: quote.totalCents });
+  }
+
   return (
     <Sheet title={t('reservations.move.title')} onClose={props.onClose}>
       <View style={styles.days}>
@@ -36,16 +51,20 @@ export function MoveSheet(props: SheetProps): ReactElement {
         onSelect={(selected) => setTargetSlot(selected.id === slot.id ? null : selected)}
       />
       <SheetFooter>
+        <QuoteError state={pricing} />
+        {pricing.quote && (
+          <PriceDifference quote={pricing.quote} keepsPrice={keepsPrice} onChange={setKeepsPrice} />
+        )}
         <Button
           label={
             targetSlot
               ? t('reservations.move.confirm', { time: formatDateTime(targetSlot.startsAt) })
               : t('reservations.move.choose')
           }
-          disabled={!targetSlot}
+          disabled={!targetSlot || pricing.isAwaited}
           isBusy={isPending}
           requiresConnection
-          onPress={() => saveChanges({ slotId: targetSlot?.id })}
+          onPress={moveReservation}
         />
       </SheetFooter>
       {refusalSheet}

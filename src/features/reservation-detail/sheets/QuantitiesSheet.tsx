@@ -12,8 +12,8 @@ import {
   useSheetDiscardGuard,
 } from '@/components';
 import { QueryView } from '@/features/data';
+import { QuoteError, useChangeQuote } from '@/features/pricing';
 import {
-  computeRatesTotal,
   countParticipants,
   countUsedTickets,
   ParticipantCounters,
@@ -27,7 +27,6 @@ import { useFormatter } from '@/features/workspace';
 import type { SheetProps } from '../types';
 import { useReservationEdit } from '../useReservationEdit';
 
-/** A booked ticket type keeps its booked price; the others show today's. */
 function listRates(reservation: ReservationDetail, activities: ActivityResponse[]): Rate[] {
   const activity = activities.find(({ id }) => id === reservation.slot.activityId);
   return (activity?.ticketTypes ?? []).flatMap((ticketType) => {
@@ -36,7 +35,6 @@ function listRates(reservation: ReservationDetail, activities: ActivityResponse[
     return {
       ticketTypeId: ticketType.id,
       label: line?.label ?? ticketType.label,
-      unitCents: line?.unitCents ?? ticketType.priceCents,
       minQty: countUsedTickets(reservation, ticketType.id),
     };
   });
@@ -55,25 +53,39 @@ function QuantitiesForm({ rates, ...props }: SheetProps & { rates: Rate[] }): Re
   const isChanged = Object.entries(quantities).some(
     ([id, qty]) => qty !== (initialQuantities[id] ?? 0),
   );
+  const pricing = useChangeQuote(props.reservation, {
+    lines: rates.map(({ ticketTypeId }) => ({ ticketTypeId, qty: quantities[ticketTypeId] ?? 0 })),
+  });
+  const { quote, currentQuote } = pricing;
   useSheetDiscardGuard(isChanged);
   return (
     <>
-      <ParticipantCounters rates={rates} quantities={quantities} onChange={setQuantities} />
-      {isEmpty ? (
-        <Notice variant="warning" message={t('reservations.quantities.empty')} />
-      ) : (
+      <ParticipantCounters
+        rates={rates}
+        quote={quote}
+        quantities={quantities}
+        onChange={setQuantities}
+      />
+      <QuoteError state={pricing} />
+      {isEmpty && <Notice variant="warning" message={t('reservations.quantities.empty')} />}
+      {!isEmpty && quote && (
         <TotalRow
           label={t('reservations.quantities.newTotal')}
-          value={formatMoney(computeRatesTotal(rates, quantities))}
+          value={formatMoney(quote.totalCents)}
         />
       )}
       <SheetFooter>
         <Button
           label={t('common.save')}
-          disabled={isEmpty || !isChanged}
+          disabled={isEmpty || !isChanged || pricing.isAwaited}
           isBusy={isPending}
           requiresConnection
-          onPress={() => saveChanges({ lines: toLineQuantities(quantities) })}
+          onPress={() =>
+            saveChanges({
+              lines: toLineQuantities(quantities),
+              expectedTotalCents: currentQuote?.totalCents,
+            })
+          }
         />
       </SheetFooter>
       {refusalSheet}

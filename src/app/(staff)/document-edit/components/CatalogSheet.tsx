@@ -1,8 +1,15 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useFormikContext } from 'formik';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type FreeLine, listActivitiesOptions, listProductsOptions } from '@/api';
+import {
+  type ActivityResponse,
+  type FreeLine,
+  listActivitiesOptions,
+  listProductsOptions,
+  type PricePeriod,
+} from '@/api';
 import {
   Column,
   ListRow,
@@ -12,26 +19,40 @@ import {
   Skeleton,
   Text,
 } from '@/components';
-import { QueryView } from '@/features/data';
-import { useFormatter, useHasPermission, useWorkspace } from '@/features/workspace';
+import { QueryPlaceholder, QueryView } from '@/features/data';
+import { formatPartySizes, useDayPricesQuery } from '@/features/pricing';
+import { useFormatter, useHasPermission, useToday, useWorkspace } from '@/features/workspace';
+import { joinDetails } from '@/lib/text';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
+
+import type { DocumentValues } from '../values';
 
 const PRODUCT_LIMIT = 20;
 const MAX_LABEL_LENGTH = 200;
 
 type PickerProps = { onSelect(line: FreeLine): void };
 
-function CatalogRows({ lines, onSelect }: PickerProps & { lines: FreeLine[] }): ReactElement {
+type CatalogEntry = { line: FreeLine; subtitle?: string };
+
+function getEntryKey({ line, subtitle }: CatalogEntry): string {
+  return [line.ticketTypeId ?? line.productId, line.unitCents, subtitle].join();
+}
+
+function CatalogRows({
+  entries,
+  onSelect,
+}: PickerProps & { entries: CatalogEntry[] }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
-  if (lines.length === 0) return <Text variant="metadata">{t('common.nothingMatches')}</Text>;
+  if (entries.length === 0) return <Text variant="metadata">{t('common.nothingMatches')}</Text>;
   return (
     <Column gap="none">
-      {lines.map((line) => (
+      {entries.map(({ line, subtitle }) => (
         <ListRow
-          key={line.ticketTypeId ?? line.productId}
+          key={getEntryKey({ line, subtitle })}
           icon={line.ticketTypeId ? 'tag' : 'shopping-bag'}
           title={line.label}
+          subtitle={subtitle}
           trailing={
             <Text variant="bodyStrong" color="priceText" tabular>
               {formatMoney(line.unitCents)}
@@ -44,29 +65,56 @@ function CatalogRows({ lines, onSelect }: PickerProps & { lines: FreeLine[] }): 
   );
 }
 
+/** One entry for each price that a ticket type has on the day. */
+function listTicketEntries(activity: ActivityResponse, periods?: PricePeriod[]): CatalogEntry[] {
+  const ticketTypes = activity.ticketTypes.filter(({ archived }) => !archived);
+  return ticketTypes.flatMap(({ id, label, priceCents, vatRate }) => {
+    const line = {
+      ticketTypeId: id,
+      label: `${activity.name} – ${label}`.slice(0, MAX_LABEL_LENGTH),
+      qty: 1,
+      unitCents: priceCents,
+      vatRate,
+    };
+    if (!periods) return [{ line }];
+    const entries = periods
+      .flatMap(({ prices }) => prices.filter(({ ticketTypeId }) => ticketTypeId === id))
+      .flatMap(({ tiers }) =>
+        tiers.map(({ unitCents, minPartySize, ruleName }, index) => ({
+          line: { ...line, unitCents, qty: minPartySize },
+          subtitle: joinDetails(ruleName, formatPartySizes(tiers, index)),
+        })),
+      );
+    return [...new Map(entries.map((entry) => [getEntryKey(entry), entry])).values()];
+  });
+}
+
 function TicketTypePicker({ onSelect }: PickerProps): ReactElement {
   const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const today = useToday();
+  const date = useFormikContext<DocumentValues>().values.serviceDate ?? today;
   const locationId = useWorkspace().location.id;
-  const query = useQuery({
-    ...listActivitiesOptions({ query: { locationId } }),
-    select: ({ items }) =>
-      items.flatMap((activity) =>
-        activity.ticketTypes
-          .filter(({ archived }) => !archived && !activity.archived)
-          .map(({ id, label, priceCents, vatRate }) => ({
-            ticketTypeId: id,
-            label: `${activity.name} – ${label}`.slice(0, MAX_LABEL_LENGTH),
-            qty: 1,
-            unitCents: priceCents,
-            vatRate,
-          })),
-      ),
-  });
+  const activitiesQuery = useQuery(listActivitiesOptions({ query: { locationId } }));
+  const pricesQuery = useDayPricesQuery(date);
+  const dayPrices = pricesQuery.data;
+  const skeleton = <Skeleton cardCount={2} lineCount={1} />;
+  if (!dayPrices) return <QueryPlaceholder query={pricesQuery} skeleton={skeleton} />;
   return (
     <>
-      <Text variant="metadata">{t('documentEditor.catalog.ticketsHint')}</Text>
-      <QueryView query={query} skeleton={<Skeleton cardCount={2} lineCount={1} />}>
-        {(lines) => <CatalogRows lines={lines} onSelect={onSelect} />}
+      <Text variant="metadata">
+        {dayPrices.size > 0 && `${t('pricing.catalogDate', { date: formatDate(date, 'full') })} `}
+        {t('documentEditor.catalog.ticketsHint')}
+      </Text>
+      <QueryView query={activitiesQuery} skeleton={skeleton}>
+        {({ items }) => (
+          <CatalogRows
+            entries={items
+              .filter(({ archived }) => !archived)
+              .flatMap((activity) => listTicketEntries(activity, dayPrices.get(activity.id)))}
+            onSelect={onSelect}
+          />
+        )}
       </QueryView>
     </>
   );
@@ -97,7 +145,7 @@ function ProductPicker({ onSelect }: PickerProps): ReactElement {
         onChangeText={setText}
       />
       <QueryView query={query} skeleton={<Skeleton cardCount={2} lineCount={1} />}>
-        {(lines) => <CatalogRows lines={lines} onSelect={onSelect} />}
+        {(lines) => <CatalogRows entries={lines.map((line) => ({ line }))} onSelect={onSelect} />}
       </QueryView>
     </>
   );

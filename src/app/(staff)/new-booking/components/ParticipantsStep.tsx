@@ -8,7 +8,7 @@ import { countParticipants, MIN_GROUP_SIZE, ParticipantCounters } from '@/featur
 import type { BookingValues } from '../useBookingForm';
 import { SlotSummary, type StepProps } from './SlotSummary';
 
-export function ParticipantsStep({ slot, rates, onChangeSlot }: StepProps): ReactElement {
+export function ParticipantsStep({ slot, rates, quote, onChangeSlot }: StepProps): ReactElement {
   const { t } = useTranslation();
   const { values, setFieldValue } = useFormikContext<BookingValues>();
   const participantCount = countParticipants(values.quantities);
@@ -19,6 +19,7 @@ export function ParticipantsStep({ slot, rates, onChangeSlot }: StepProps): Reac
         {rates.length === 0 && <Notice variant="warning" message={t('booking.noRates')} />}
         <ParticipantCounters
           rates={rates}
+          quote={quote}
           quantities={values.quantities}
           onChange={(quantities) => void setFieldValue('quantities', quantities)}
         />

@@ -1,16 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SlotResponse } from '@/api';
+import type { PriceQuote, SlotResponse } from '@/api';
 import { Badge, Column, Row, Section, Text, TextButton } from '@/components';
 import type { Rate } from '@/features/reservations';
 import { getAvailabilityStatus } from '@/features/slots';
 import { useFormatter } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
 
-export type StepProps = { slot: SlotResponse; rates: Rate[]; onChangeSlot(): void };
+export type StepProps = {
+  slot: SlotResponse;
+  rates: Rate[];
+  quote: PriceQuote | undefined;
+  onChangeSlot(): void;
+};
 
-export function SlotSummary({ slot, onChangeSlot }: Omit<StepProps, 'rates'>): ReactElement {
+export function SlotSummary({
+  slot,
+  onChangeSlot,
+}: Pick<StepProps, 'slot' | 'onChangeSlot'>): ReactElement {
   const { t } = useTranslation();
   const { formatDateHeading, formatTimeRange } = useFormatter();
   return (

@@ -14,7 +14,7 @@ import {
   TextButton,
 } from '@/components';
 import { DuplicateWarning } from '@/features/customer-form';
-import { computeRatesTotal, countParticipants, MIN_GROUP_SIZE } from '@/features/reservations';
+import { countParticipants, MIN_GROUP_SIZE } from '@/features/reservations';
 import { useFormatter, useHasPermission } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
 
@@ -76,13 +76,13 @@ export function SummaryStep(props: SummaryStepProps): ReactElement {
           />
         }
       >
-        {props.rates
-          .filter((rate) => quantities[rate.ticketTypeId])
-          .map((rate) => (
+        {props.quote?.lines
+          .filter((line) => line.qty > 0)
+          .map((line) => (
             <AmountRow
-              key={rate.ticketTypeId}
-              label={`${quantities[rate.ticketTypeId]} × ${rate.label}`}
-              value={formatMoney(computeRatesTotal([rate], quantities))}
+              key={line.ticketTypeId}
+              label={`${line.qty} × ${line.label}`}
+              value={formatMoney(line.totalCents)}
             />
           ))}
       </Section>

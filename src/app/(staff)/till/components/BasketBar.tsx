@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, Icon, Row, Text, Touchable } from '@/components';
 import { colors, radii, shadows, sizes, spacing } from '@/constants/theme';
+import { UNKNOWN_AMOUNT } from '@/features/pricing';
 import { useFormatter } from '@/features/workspace';
 import { countUnits, useBasketStore } from '@/stores/basketStore';
 
@@ -19,11 +20,12 @@ export function BasketCount(): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const count = useBasketStore((basket) => countUnits(basket.lines));
+  const { totalCents } = useBasketTotals();
   return (
     <Column gap="none">
       <Text variant="metadata">{t('selling.basket.itemCount', { count })}</Text>
       <Text variant="title" tabular>
-        {formatMoney(useBasketTotals().totalCents)}
+        {totalCents === undefined ? UNKNOWN_AMOUNT : formatMoney(totalCents)}
       </Text>
     </Column>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { describeError } from '@/api/errors';
 import { Button, Column, Notice, Row, Text } from '@/components';
 import { useDiscountDescription } from '@/features/discounts';
+import { UNKNOWN_AMOUNT } from '@/features/pricing';
 import { useFormatter } from '@/features/workspace';
 import { useBasketStore } from '@/stores/basketStore';
 
@@ -13,6 +14,7 @@ import type { BasketActions, PaymentAction } from '../types';
 export function PayButton({ isPaying, onPay }: PaymentAction): ReactElement {
   const { t } = useTranslation();
   const isEmpty = useBasketStore((basket) => basket.lines.length === 0);
+  const { pricedTotalCents } = useBasketTotals();
   return (
     <Button
       label={t('selling.pay')}
@@ -20,7 +22,7 @@ export function PayButton({ isPaying, onPay }: PaymentAction): ReactElement {
       isBusy={isPaying}
       requiresConnection
       grow
-      onPress={onPay}
+      onPress={() => onPay(pricedTotalCents)}
     />
   );
 }
@@ -54,7 +56,7 @@ export function BasketSummary(props: PaymentAction & BasketActions): ReactElemen
             {t('selling.basket.vat')}
           </Text>
           <Text variant="metadata" tabular>
-            {vatCents === undefined ? '–' : formatMoney(vatCents)}
+            {vatCents === undefined ? UNKNOWN_AMOUNT : formatMoney(vatCents)}
           </Text>
         </Row>
         <Row>
@@ -62,7 +64,7 @@ export function BasketSummary(props: PaymentAction & BasketActions): ReactElemen
             {t('common.total')}
           </Text>
           <Text variant="display" color="priceText" tabular>
-            {formatMoney(totalCents)}
+            {totalCents === undefined ? UNKNOWN_AMOUNT : formatMoney(totalCents)}
           </Text>
         </Row>
       </Column>

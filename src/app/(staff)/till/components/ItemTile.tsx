@@ -26,8 +26,13 @@ function Tile({ item, isFavorite, onPress }: ItemTileProps): ReactElement {
     countUnits(lines.filter((line) => line.itemId === item.id)),
   );
   const isEditing = isFavorite !== undefined;
+  const { priceCents, lowestPriceCents } = item;
+  const singlePrice =
+    priceCents === undefined ? t('selling.giftCard.anyAmount') : formatMoney(priceCents);
   const price =
-    item.priceCents === undefined ? t('selling.giftCard.anyAmount') : formatMoney(item.priceCents);
+    lowestPriceCents === undefined
+      ? singlePrice
+      : t('pricing.from', { price: formatMoney(lowestPriceCents) });
   const labelParts = [item.name, price, item.hint, qty > 0 && t('selling.inBasket', { qty })];
   return (
     <Touchable

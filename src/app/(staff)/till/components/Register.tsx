@@ -49,9 +49,9 @@ export function Register({ tillId, catalog }: { tillId: string; catalog: Catalog
     addBasketItem({ ...item, slot: { id: slot.id, activityId, startsAt: slot.startsAt } });
   });
 
-  function startPayment(): void {
+  function startPayment(expectedTotalCents?: number): void {
     setIsBasketOpen(false);
-    payment.startPayment();
+    payment.startPayment(expectedTotalCents);
   }
 
   const paymentProps = { isPaying: payment.isPending, onPay: startPayment };

@@ -5,9 +5,10 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Field, Row, Text, Touchable } from '@/components';
 import { colors, radii, sizes } from '@/constants/theme';
-import { formatWeekday, WEEKDAYS } from '@/features/opening-hours';
 import { capitalizeText } from '@/lib/text';
 import { useLanguage } from '@/lib/useLanguage';
+
+import { formatWeekday, WEEKDAYS } from './formatting';
 
 /** Below this window width, seven touch targets do not fit, so the weekend wraps. */
 const SINGLE_ROW_MIN_WIDTH = 390;

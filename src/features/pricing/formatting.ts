@@ -1,0 +1,17 @@
+import { t } from 'i18next';
+
+import type { PriceTier } from '@/api';
+
+/** Stands in for an amount that the server has not priced yet. */
+export const UNKNOWN_AMOUNT = '–';
+
+/** The party sizes of `tiers[index]`, or an empty text if there is one price for every size. */
+export function formatPartySizes(tiers: readonly PriceTier[], index: number): string {
+  const min = tiers[index]?.minPartySize ?? 1;
+  const nextTier = tiers[index + 1];
+  if (!nextTier) return min > 1 ? t('pricing.partySize.atLeast', { min }) : '';
+  const max = nextTier.minPartySize - 1;
+  return min === max
+    ? t('reservations.people', { count: min })
+    : t('pricing.partySize.range', { min, max });
+}

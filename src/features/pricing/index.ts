@@ -1,0 +1,4 @@
+export * from './formatting';
+export * from './queries';
+export * from './QuoteError';
+export * from './useQuote';
