@@ -4,6 +4,7 @@ import {
   createMember,
   createReservation,
   createVenue,
+  generateEmail,
   waitForSignInCode,
 } from '../../test/support/venue';
 import { getControl, openDevice, scanWithKeyboard } from '../support/device';
@@ -90,4 +91,20 @@ test('a write that gets no answer times out and offers Retry', async ({ browser 
   await getControl(page, 'Open for booking', 'switch').click();
 
   await expect(getControl(page, 'Retry')).toBeVisible({ timeout: 30_000 });
+});
+
+test('on a desktop, a confirmation stays visible after its dialog closes', async ({ browser }) => {
+  const venue = await createVenue();
+  const reservation = await createReservation(venue);
+  const page = await openDevice(browser, venue.owner, {
+    path: `/reservations/${reservation.id}`,
+    viewport: { width: 1440, height: 900 },
+  });
+  await getControl(page, 'Resend').click();
+  await page.getByLabel('E-mail', { exact: true }).fill(generateEmail());
+
+  await getControl(page, 'Send tickets').click();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('alert')).toContainText('The tickets are on their way');
 });

@@ -80,8 +80,10 @@ export function FloatingButton(props: ButtonProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   // The opaque backing keeps the list from showing through a disabled button.
   return (
-    <View style={[styles.floating, { bottom: bottom + spacing.lg }]}>
-      <Button {...props} style={styles.pill} />
+    <View style={[styles.floatingRow, { bottom: bottom + spacing.lg }]}>
+      <View style={styles.floating}>
+        <Button {...props} style={styles.pill} />
+      </View>
     </View>
   );
 }
@@ -132,9 +134,16 @@ const styles = StyleSheet.create({
   },
   grow: { flex: 1 },
   label: { flexShrink: 1 },
-  floating: {
+  floatingRow: {
     position: 'absolute',
-    right: spacing.lg,
+    alignSelf: 'center',
+    alignItems: 'flex-end',
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  floating: {
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,

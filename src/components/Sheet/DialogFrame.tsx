@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-
 
 import { colors, radii, spacing } from '@/constants/theme';
 
-import { ToastHost } from '../Toast';
+import { ModalToastHost } from '../Toast';
 import type { FrameProps } from './BottomSheetFrame';
 import { SheetBody } from './SheetBody';
 
@@ -23,8 +23,7 @@ export function DialogFrame({ title, children, onRequestClose }: FrameProps): Re
           </SheetBody>
         </View>
       </KeyboardAvoidingView>
-      {/* A modal covers the app's own toast host. */}
-      <ToastHost />
+      <ModalToastHost />
     </Modal>
   );
 }

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfigParams, type ToastShowParams } from 'react-native-toast-message';
 
 import { colors, radii, shadows, sizes, spacing } from '@/constants/theme';
 
@@ -17,10 +17,17 @@ type ToastAction = { label: string; onPress(): void };
 const TOP_BAR_CLEARANCE = 68;
 const VISIBLE_MS = { success: 2500, error: 5000, withAction: 15_000 };
 
+let visibleToast: ToastShowParams | null = null;
+
+function forgetToast(): void {
+  visibleToast = null;
+}
+
 export function showToast(type: 'success' | 'error', message: string, action?: ToastAction): void {
   AccessibilityInfo.announceForAccessibility(message);
   const visibilityTime = VISIBLE_MS[action ? 'withAction' : type];
-  Toast.show({ type, text1: message, visibilityTime, props: { action } });
+  visibleToast = { type, text1: message, visibilityTime, props: { action }, onHide: forgetToast };
+  Toast.show(visibleToast);
 }
 
 export function hideToast(): void {
@@ -67,6 +74,17 @@ export function ToastHost(): ReactElement {
       animationConfig={isMotionReduced ? { type: 'timing', duration: 0 } : undefined}
     />
   );
+}
+
+/** A modal covers the app's own host. Its toast moves to the host underneath when it closes. */
+export function ModalToastHost(): ReactElement {
+  useEffect(
+    () => () => {
+      if (visibleToast) Toast.show(visibleToast);
+    },
+    [],
+  );
+  return <ToastHost />;
 }
 
 const styles = StyleSheet.create({

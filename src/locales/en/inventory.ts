@@ -64,8 +64,6 @@ export const inventory = {
   scanHint: 'Point at the product’s barcode',
   scanTitle: 'Scan a barcode',
   search: 'Search or scan a product',
-  selectMessage: 'Its stock and movements appear here.',
-  selectTitle: 'Choose a product',
   stock: {
     after: 'Stock {{qty}}',
     level: '{{qty}} left · reorder at {{reorderLevel}}',

@@ -64,8 +64,6 @@ export const inventory = {
   scanHint: 'Visez le code-barres du produit',
   scanTitle: 'Scanner un produit',
   search: 'Chercher ou scanner',
-  selectMessage: 'Son stock et ses mouvements s’affichent ici.',
-  selectTitle: 'Choisissez un produit',
   stock: {
     after: 'Stock {{qty}}',
     level: 'Stock {{qty}} · seuil {{reorderLevel}}',

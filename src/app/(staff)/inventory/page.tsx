@@ -11,6 +11,7 @@ import { ReorderPane } from './components/ReorderPane';
 import { MovementsTab } from './tabs/MovementsTab';
 import { ProductsTab } from './tabs/ProductsTab';
 import { SuppliersTab } from './tabs/SuppliersTab';
+import { useLowStockProducts } from './useLowStockProducts';
 
 const TABS = ['products', 'suppliers', 'movements'] as const;
 
@@ -19,6 +20,7 @@ export function InventoryPage({ navigation }: PageProps<'Inventory'>): ReactElem
   const { isTablet } = useBreakpoint();
   const [tab, setTab] = useState<(typeof TABS)[number]>('products');
   const [selectedId, setSelectedId] = useState<string | null>(null);
+  const lowStockProducts = useLowStockProducts();
 
   function openProduct(productId: string): void {
     if (isTablet) setSelectedId(productId);
@@ -28,7 +30,9 @@ export function InventoryPage({ navigation }: PageProps<'Inventory'>): ReactElem
   const detailPane = selectedId ? (
     <ProductDetail productId={selectedId} />
   ) : (
-    <ReorderPane onOpenProduct={openProduct} />
+    lowStockProducts.length > 0 && (
+      <ReorderPane products={lowStockProducts} onOpenProduct={openProduct} />
+    )
   );
 
   return (

@@ -50,7 +50,7 @@ export function SettingsPage(): ReactElement {
   const splitIndex = Math.floor(sections.length / 2);
   return (
     <SectionScreen title={t('shell.sections.Settings')}>
-      <ScrollPage>
+      <ScrollPage isWide>
         {isTablet ? (
           <Row gap="md" style={styles.columns}>
             <Column grow>{sections.slice(0, splitIndex)}</Column>

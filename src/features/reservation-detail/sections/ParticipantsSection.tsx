@@ -35,11 +35,12 @@ export function ParticipantsSection({ reservation, openSheet }: SectionProps): R
       {reservation.lines.map((line) => {
         const { id, qty, label, totalCents, discountCents } = line;
         const manualCents = getManualDiscount(line);
+        const hasAmount = totalCents !== null && reservation.status !== 'cancelled';
         return (
           <Fragment key={id}>
             <AmountRow
               label={`${qty} × ${label}`}
-              value={totalCents === null ? '' : formatMoney(totalCents + (discountCents ?? 0))}
+              value={hasAmount ? formatMoney(totalCents + (discountCents ?? 0)) : ''}
             />
             {manualCents > 0 && (
               <AmountRow
