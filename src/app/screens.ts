@@ -10,6 +10,7 @@ import { ActivityEditorPage } from './(staff)/activities/editor';
 import { ActivitiesPage } from './(staff)/activities/page';
 import { TicketTypePage } from './(staff)/activities/ticketType';
 import { AuditLogPage } from './(staff)/audit-log/page';
+import { CancelSlotPage } from './(staff)/cancel-slot/page';
 import { CashDrawersPage } from './(staff)/cash-drawers/page';
 import { CashSessionPage } from './(staff)/cash-session/page';
 import { CheckInPage } from './(staff)/check-in/page';
@@ -262,6 +263,11 @@ export const DETAILS: { [Name in keyof DetailParams]: ScreenDefinition<Name> } =
     page: DocumentSettingsPage,
     path: 'settings/invoicing',
     permissions: ['document.manage'],
+  },
+  CancelSlot: {
+    page: CancelSlotPage,
+    path: 'sessions/:slotId/cancellation',
+    permissions: ['slot.close'],
   },
   Slot: { page: SlotPage, path: 'sessions/:slotId', permissions: ['slot.view'] },
   Reservation: {

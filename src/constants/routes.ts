@@ -55,6 +55,7 @@ export type DetailParams = {
   SlotRange: { date?: string } | undefined;
   NewSlot: { date?: string } | undefined;
   Slot: { slotId: string };
+  CancelSlot: { slotId: string };
   Reservation: { reservationId: string };
   Sale: { saleId: string };
   GiftCardSettings: undefined;

@@ -21,6 +21,7 @@ import { useFormatter, useHasPermission } from '@/features/workspace';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 import { useIsOnline } from '@/stores/connectionStore';
 
+import { CancelSlotRow } from './CancelSlotRow';
 import { RemoveSlotButton } from './RemoveSlotButton';
 import { SlotGuides } from './SlotGuides';
 
@@ -131,8 +132,10 @@ export function SlotSummaryCard({ slot, isPane }: SlotProps): ReactElement {
       {canClose && <OpenToggle slot={slot} />}
       {canManage && <Divider />}
       {canManage && <CapacityEditor slot={slot} />}
-      {canManage && !slot.isGenerated && slot.bookedCount === 0 && (
+      {canManage && !slot.isGenerated && slot.bookedCount === 0 ? (
         <RemoveSlotButton slotId={slot.id} isPane={isPane} />
+      ) : (
+        <CancelSlotRow slot={slot} />
       )}
     </Card>
   );

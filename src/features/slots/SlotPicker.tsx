@@ -17,6 +17,7 @@ type SlotPickerProps = {
   date: LocalDate;
   /** Limits the choice to one activity. */
   activityId?: string;
+  excludedSlotId?: string;
   selectedSlotId?: string;
   onSelect(slot: SlotResponse): void;
   /** Offers the next day when `date` has no slot left. */
@@ -54,6 +55,7 @@ function SlotTile(props: {
 export function SlotPicker({
   date,
   activityId,
+  excludedSlotId,
   selectedSlotId,
   onSelect,
   onChangeDate,
@@ -62,9 +64,9 @@ export function SlotPicker({
   const now = useCurrentTime();
 
   function renderSlots(daySlots: SlotResponse[]): ReactElement {
-    const slots = daySlots.filter(
-      (slot) => !hasEnded(slot, now) && (!activityId || slot.activityId === activityId),
-    );
+    const slots = daySlots
+      .filter((slot) => slot.id !== excludedSlotId && !hasEnded(slot, now))
+      .filter((slot) => !activityId || slot.activityId === activityId);
     if (slots.length === 0) {
       return (
         <Message

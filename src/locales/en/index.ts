@@ -34,6 +34,7 @@ export * from './selling';
 export * from './settings';
 export * from './shell';
 export * from './signIn';
+export * from './slotCancellation';
 export * from './slots';
 export * from './team';
 export * from './tills';
