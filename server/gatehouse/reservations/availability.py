@@ -12,7 +12,7 @@ from sqlalchemy.orm import aliased
 from gatehouse.catalog.models import ResourceUse, UseBasis
 from gatehouse.reservations.holds import match_overdue_hold
 from gatehouse.reservations.models import Reservation, ReservationStatus
-from gatehouse.scheduling.models import MAX_SLOT_DURATION, Slot
+from gatehouse.scheduling.models import MAX_SLOT_DURATION, Slot, SlotStatus
 from gatehouse.shifts.models import Resource
 
 UNLIMITED_COUNT = 1_000_000
@@ -35,6 +35,7 @@ SELECT_OVERLAPPING_EVENTS = (
     .where(
         OtherUse.resource_id == ResourceUse.resource_id,
         OtherSlot.booked_count > 0,
+        OtherSlot.status != SlotStatus.CANCELLED,
         OtherSlot.starts_at < Slot.ends_at + ResourceUse.reset_duration,
         OtherSlot.ends_at > Slot.starts_at - OtherUse.reset_duration,
         # Implied by the previous condition, and bounds the index scan.

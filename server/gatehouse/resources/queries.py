@@ -10,7 +10,7 @@ from gatehouse.organizations.service import get_location
 from gatehouse.reservations.availability import select_booked_count, select_unit_count
 from gatehouse.resources.schemas import ResourceDay, ResourceWithUses, SlotUse
 from gatehouse.resources.usage import Usage, compute_usage, find_conflicts
-from gatehouse.scheduling.models import MAX_SLOT_DURATION, Slot
+from gatehouse.scheduling.models import MAX_SLOT_DURATION, Slot, SlotStatus
 from gatehouse.shifts import queries as shift_queries
 from gatehouse.shifts.models import Resource
 from gatehouse.shifts.schemas import ResourceResponse, Week
@@ -49,7 +49,7 @@ async def fetch_slot_uses(context: Context, *filters: ColumnElement[bool]) -> li
         .select_from(ResourceUse)
         .join(Activity, Activity.id == ResourceUse.activity_id)
         .join(Slot, Slot.activity_id == ResourceUse.activity_id)
-        .where(Slot.booked_count > 0, *filters)
+        .where(Slot.booked_count > 0, Slot.status != SlotStatus.CANCELLED, *filters)
         .order_by(Slot.starts_at, Activity.id)
     )
     return [SlotUse.from_record(row) for row in rows if row.unit_count]

@@ -126,6 +126,7 @@ async def deliver_mail(context: Context, sections: Sequence[MailSection], recipi
         context,
         recipient=recipient,
         subject=localizer.translate_text(f"slot_cancellations.{kind}_subject", **session),
+        reply_to=view.location.email,
         localizer=localizer,
         template_name="slot_cancellations/templates/cancellation",
         variables={

@@ -16,6 +16,7 @@ from gatehouse.reservations.booking import reserve_capacity
 from gatehouse.reservations.editing import assign_slot, start_edit, void_reservation
 from gatehouse.reservations.holds import release_slot_holds
 from gatehouse.reservations.models import ReservationStatus
+from gatehouse.reservations.resources import lock_resources
 from gatehouse.scheduling.capacity import change_booked_count
 from gatehouse.scheduling.errors import SlotClosedError
 from gatehouse.scheduling.models import Slot, SlotStatus
@@ -177,6 +178,7 @@ async def cancel_slot(
         for row in aggregates
     }
 
+    await lock_resources([row for row in aggregates if row.slot is not slot], [slot.id])
     await lock_slots(context, [slot, *destinations.values()])
     check_not_cancelled(slot)
     await check_no_new_booking(context, slot, bookings)

@@ -21,6 +21,7 @@ from gatehouse_dev.demo.promo_codes import seed_promo_codes
 from gatehouse_dev.demo.sales import seed_sales
 from gatehouse_dev.demo.scenario import Scenario
 from gatehouse_dev.demo.shifts import seed_shifts
+from gatehouse_dev.demo.slot_cancellations import seed_slot_cancellation
 from gatehouse_dev.demo.tills import seed_tills
 from gatehouse_dev.demo.venues import seed_activities, seed_team
 from gatehouse_dev.fakes import FakeClock, FakeJobQueue, FakeMailer
@@ -39,6 +40,7 @@ STEPS = [
     seed_sales,
     seed_documents,
     seed_promo_codes,
+    seed_slot_cancellation,
 ]
 
 

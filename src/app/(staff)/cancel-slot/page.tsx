@@ -26,7 +26,9 @@ export function CancelSlotPage({ route, navigation }: PageProps<'CancelSlot'>): 
   const [cancelledSlotId, setCancelledSlotId] = useState<string>();
   const isCancelled = slotId === cancelledSlotId || query.data?.status === 'cancelled';
   return (
-    <DetailScreen title={t(isCancelled ? 'slotCancellation.result.title' : 'slotCancellation.title')}>
+    <DetailScreen
+      title={t(isCancelled ? 'slotCancellation.result.title' : 'slotCancellation.title')}
+    >
       <QueryPage query={query} skeleton={<DetailSkeleton />}>
         {(slot) =>
           isCancelled ? (

@@ -58,17 +58,15 @@ export function BookingCard({ booking, onChange }: BookingCardProps): ReactEleme
       {blocker ? (
         <Notice variant="error" message={t(`slotCancellation.blockers.${blocker}`)} />
       ) : (
-        <>
-          <Divider />
-          <Row>
-            <Icon name={ACTION_ICONS[action]} size={16} color="primaryText" />
-            <Text variant="bodyStrong" color="primaryText" grow>
-              {describeChoice()}
-            </Text>
-            <Icon name="chevron-down" color="primaryText" />
-          </Row>
-        </>
+        <Divider />
       )}
+      <Row>
+        <Icon name={blocker ? 'bookmark' : ACTION_ICONS[action]} size={16} color="primaryText" />
+        <Text variant="bodyStrong" color="primaryText" grow>
+          {blocker ? t('overpayments.open.reservation') : describeChoice()}
+        </Text>
+        <Icon name={blocker ? 'chevron-right' : 'chevron-down'} color="primaryText" />
+      </Row>
     </Card>
   );
 }

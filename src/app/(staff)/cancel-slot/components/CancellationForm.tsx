@@ -62,7 +62,9 @@ function PreviewTotals({ bookings }: CancellationPreview): ReactElement {
   );
 }
 
-function PreviewForm(props: CancellationFormProps & { preview: CancellationPreview }): ReactElement {
+function PreviewForm(
+  props: CancellationFormProps & { preview: CancellationPreview },
+): ReactElement {
   const { slot, defaults, preview } = props;
   const { t } = useTranslation();
   const path = { slot_id: slot.id };
@@ -107,7 +109,12 @@ function PreviewForm(props: CancellationFormProps & { preview: CancellationPrevi
         <BookingCard key={booking.id} booking={booking} onChange={() => setEditedId(booking.id)} />
       ))}
       {bookings.length > 0 && (
-        <CommonChoiceSection slot={slot} bookings={bookings} choices={choices} onChange={setChoices} />
+        <CommonChoiceSection
+          slot={slot}
+          bookings={bookings}
+          choices={choices}
+          onChange={setChoices}
+        />
       )}
       <ReasonSection
         explanation={explanation}

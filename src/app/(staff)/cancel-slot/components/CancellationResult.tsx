@@ -94,7 +94,10 @@ function TaskList(
               slot={slot}
               trailing={<Badge label={t('slots.status.cancelled')} tone="error" />}
             />
-            <DetailLine icon={REASON_ICONS[reason]} text={t(`slotCancellation.reasons.${reason}`)} />
+            <DetailLine
+              icon={REASON_ICONS[reason]}
+              text={t(`slotCancellation.reasons.${reason}`)}
+            />
             {message !== '' && <DetailLine icon="message-square" text={message} />}
           </Card>
         }

@@ -45,7 +45,12 @@ export function CommonChoiceSection(props: CommonChoiceSectionProps): ReactEleme
   const movedBookings = bookings.filter(({ choice }) => choice === choices.common);
   return (
     <Section title={t('slotCancellation.forAll')}>
-      <Row role="radiogroup" aria-label={t('slotCancellation.forAll')} style={styles.tiles}>
+      <Row
+        gap="xs"
+        role="radiogroup"
+        aria-label={t('slotCancellation.forAll')}
+        style={styles.tiles}
+      >
         {COMMON_ACTIONS.map((value) => (
           <ChoiceTile
             key={value}

@@ -23,7 +23,12 @@ export function ReasonSection(props: ReasonSectionProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Section title={t('slotCancellation.reason')}>
-      <Row gap="xs" role="radiogroup" aria-label={t('slotCancellation.reason')} style={styles.tiles}>
+      <Row
+        gap="xs"
+        role="radiogroup"
+        aria-label={t('slotCancellation.reason')}
+        style={styles.tiles}
+      >
         {REASONS.map((reason) => (
           <ChoiceTile
             key={reason}

@@ -1,0 +1,59 @@
+"""A slot's cancellation together with shared resources and private slots."""
+
+import pytest
+
+from tests.support.factories import create_reservation, get_slot, scan_ticket
+from tests.support.resources import (
+    add_slot,
+    create_resource,
+    create_use,
+    get_available_count,
+    make_private,
+)
+from tests.support.slot_cancellations import cancel_slot, post_cancellation
+
+
+@pytest.fixture
+async def overlapping(venue):
+    """The venue with a 14:30 slot, which shares 8 canoes with the 14:00 one."""
+    await create_use(venue, await create_resource(venue, "Canoes", 8), "person")
+    return await add_slot(venue, "14:30")
+
+
+async def test_bookings_move_with_the_resources_that_they_free(venue, overlapping):
+    for adult_count in (4, 4):
+        await create_reservation(venue, adult_count)
+
+    await cancel_slot(venue, "move", overlapping.slot)
+
+    assert (await get_slot(overlapping))["bookedCount"] == 8
+
+
+async def test_move_beyond_the_resources_of_the_destination_is_refused(venue, overlapping):
+    destination = await add_slot(venue, "17:00")
+    await create_reservation(await add_slot(venue, "17:30"), 5)
+    for adult_count in (2, 2):
+        await create_reservation(venue, adult_count)
+
+    response = await post_cancellation(venue, "move", destination.slot)
+
+    assert response.json()["values"]["resourceName"] == "Canoes"
+
+
+async def test_kept_party_of_a_cancelled_slot_uses_no_resource(venue, overlapping):
+    reservation = await create_reservation(venue, 5)
+    await scan_ticket(venue, reservation["tickets"][0]["code"])
+
+    await cancel_slot(venue, "keep")
+
+    assert await get_available_count(overlapping) == 8
+
+
+async def test_two_parties_cannot_move_into_one_private_slot(venue, next_slot):
+    await make_private(venue)
+    await create_reservation(venue)
+    await create_reservation(venue, overrideCapacity=True)
+
+    response = await post_cancellation(venue, "move", next_slot)
+
+    assert response.json()["code"] == "capacity_exceeded"
