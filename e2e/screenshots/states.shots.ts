@@ -39,6 +39,7 @@ const PATHS: Record<keyof StackParams, string> = {
   PaymentProvider: 'settings/payment-provider',
   LinkRefunds: 'online-refunds',
   Overpayments: 'overpayments',
+  Import: 'settings/import',
   Exports: 'settings/exports',
   Deletions: 'settings/deletions',
   OwnPin: 'settings/pin',

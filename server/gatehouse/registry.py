@@ -37,6 +37,7 @@ from gatehouse.files.router import router as files_router
 from gatehouse.files.service import delete_unattached_files
 from gatehouse.gift_cards.integrity import check_gift_card_balances
 from gatehouse.gift_cards.router import router as gift_cards_router
+from gatehouse.imports.router import router as imports_router
 from gatehouse.inventory.integrity import check_stock_quantities
 from gatehouse.inventory.router import router as inventory_router
 from gatehouse.jobs.queue import delete_consumed_broker_messages
@@ -110,6 +111,7 @@ ROUTERS = [
     data_requests_router,
     slot_cancellations_router,
     promotions_router,
+    imports_router,
     online_booking_router,
     public_router,
     purchase_router,

@@ -29,6 +29,7 @@ import { DocumentsPage } from './(staff)/documents/page';
 import { ExportsPage } from './(staff)/exports/page';
 import { GiftCardSettingsPage } from './(staff)/gift-card-settings/page';
 import { GiftCardsPage } from './(staff)/gift-cards/page';
+import { ImportPage } from './(staff)/imports/page';
 import { LowStockBadge } from './(staff)/inventory/components/LowStockBadge';
 import { InventoryPage } from './(staff)/inventory/page';
 import { JournalPage } from './(staff)/journal/page';
@@ -207,6 +208,7 @@ export const DETAILS: { [Name in keyof DetailParams]: ScreenDefinition<Name> } =
   },
   LinkRefunds: { page: LinkRefundsPage, path: 'online-refunds', permissions: ['payment.refund'] },
   Overpayments: { page: OverpaymentsPage, path: 'overpayments', permissions: ['payment.refund'] },
+  Import: { page: ImportPage, path: 'settings/import', permissions: ['data.import'] },
   Exports: { page: ExportsPage, path: 'settings/exports', permissions: ['data.export'] },
   Deletions: { page: DeletionsPage, path: 'settings/deletions' },
   OwnPin: { page: OwnPinPage, path: 'settings/pin' },

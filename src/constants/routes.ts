@@ -38,6 +38,7 @@ export type DetailParams = {
   Overpayments: undefined;
   OwnPin: undefined;
   Exports: undefined;
+  Import: undefined;
   Deletions: undefined;
   Tills: undefined;
   TillEditor: { tillId?: string } | undefined;

@@ -14,6 +14,12 @@ function toPickedFile(asset: Asset, name: string, sizeBytes?: number): PickedFil
   return { name, sizeBytes, content: asset.file ?? { uri: asset.uri, name, type } };
 }
 
+async function pickFile(mediaTypes: string[]): Promise<PickedFile | null> {
+  const { assets } = await getDocumentAsync({ type: mediaTypes, base64: false });
+  const asset = assets?.[0];
+  return asset ? toPickedFile(asset, asset.name, asset.size) : null;
+}
+
 export const filePicker: FilePicker = {
   async pickImage() {
     const { assets } = await launchImageLibraryAsync({
@@ -26,11 +32,8 @@ export const filePicker: FilePicker = {
     return asset ? toPickedFile(asset, asset.fileName ?? 'image', asset.fileSize) : null;
   },
 
-  async pickDocument() {
-    const { assets } = await getDocumentAsync({
-      type: ['application/pdf', 'image/jpeg', 'image/png', 'image/webp'],
-    });
-    const asset = assets?.[0];
-    return asset ? toPickedFile(asset, asset.name, asset.size) : null;
-  },
+  pickDocument: () => pickFile(['application/pdf', 'image/jpeg', 'image/png', 'image/webp']),
+
+  // Systems give CSV files many media types, and the server explains what is wrong with any other.
+  pickSpreadsheet: () => pickFile(['*/*']),
 };

@@ -35,6 +35,7 @@ export type PickedFile = {
 export type FilePicker = {
   pickImage(): Promise<PickedFile | null>;
   pickDocument(): Promise<PickedFile | null>;
+  pickSpreadsheet(): Promise<PickedFile | null>;
 };
 
 /** What an entry point hands to the app. */

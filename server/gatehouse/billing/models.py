@@ -44,6 +44,9 @@ class PaymentMethod(StrEnum):
     TERMINAL = "terminal"
     LINK = "link"
     TRANSFER = "transfer"
+    # Paid before an import, through the former supplier. It lowers a balance, and is in no
+    # receipt, journal, takings or revenue.
+    PREPAID = "prepaid"
 
 
 # Pending, with their amount reserved, until the card reader's answer is recorded.
@@ -193,6 +196,9 @@ def match_bill_payments(bill_ids: Collection[UUID]) -> ColumnElement[bool]:
     """
     hidden_ids = select(literal(list(bill_ids), ARRAY(Uuid))).scalar_subquery()
     return Payment.bill_ids.bool_op("&&")(hidden_ids)
+
+
+IS_COLLECTED_PAYMENT = Payment.method != PaymentMethod.PREPAID
 
 
 class Allocation(LocationRecord):

@@ -116,7 +116,18 @@ def get_refund_method(original: Payment, requested_method: PaymentMethod | None)
     """A holiday voucher cannot be turned into money, so its refund is always a gift card."""
     if original.method is PaymentMethod.VOUCHER:
         return PaymentMethod.GIFT_CARD
+    if original.method is PaymentMethod.PREPAID:
+        return requested_method or PaymentMethod.TRANSFER
     return requested_method or original.method
+
+
+def move_to_overpayment(ledger: Ledger, share: Share) -> Share:
+    if share.line is None:
+        return share
+    moved_share = replace(share, line=None, category=AllocationCategory.OVERPAYMENT)
+    for row in (replace(share, amount_cents=-share.amount_cents), moved_share):
+        ledger.append_allocation(row, is_reallocation=True)
+    return moved_share
 
 
 async def give_back_shares(
@@ -132,6 +143,9 @@ async def give_back_shares(
     `new_gift_card`, with method=giftcard, collects the refunds of several originals on one card.
     """
     ledger, original = batch.ledger, shares[0].payment
+    if original.method is PaymentMethod.PREPAID:
+        # It was never revenue, so its refund must not lower revenue.
+        shares = [move_to_overpayment(ledger, share) for share in shares]
     amount_cents = sum(share.amount_cents for share in shares)
     payment = batch.create_payment(
         method,

@@ -11,16 +11,15 @@ from gatehouse.billing.ledger import Ledger
 from gatehouse.billing.models import READER_METHODS, Payment, PaymentMethod, PaymentStatus
 from gatehouse.billing.schemas import Tender
 from gatehouse.core.errors import InvalidFieldError
+from gatehouse.gift_cards.codes import get_code_suffix
 from gatehouse.gift_cards.models import GiftCard
 from gatehouse.gift_cards.service import debit_gift_card
-
-CODE_SUFFIX_LENGTH = 4
 
 
 def link_gift_card(payment: Payment, gift_card: GiftCard) -> None:
     """Receipts and screens identify the card by the end of its code, which cannot spend it."""
     payment.gift_card_id = gift_card.id
-    payment.external_ref = gift_card.code[-CODE_SUFFIX_LENGTH:]
+    payment.external_ref = get_code_suffix(gift_card.code)
 
 
 def check_no_pending_payment(ledger: Ledger) -> None:
@@ -39,6 +38,8 @@ def check_tender_fields(ledger: Ledger, tender: Tender) -> None:
     method = tender.method
     if method is PaymentMethod.LINK:
         raise InvalidFieldError(field="method", message="use POST /payments/link for a link")
+    if method is PaymentMethod.PREPAID:
+        raise InvalidFieldError(field="method", message="prepaid is recorded only by an import")
     check_gift_card_code(method, tender.gift_card_code)
     if tender.tendered_cents is not None:
         if method not in (PaymentMethod.CASH, PaymentMethod.VOUCHER):
@@ -102,6 +103,13 @@ async def add_tender(
         payment.business_date = tender.received_on or payment.business_date
         ledger.allocate_payment(payment)
     return payment
+
+
+def add_prepayment(batch: PaymentBatch, amount_cents: int) -> None:
+    """Record what was paid before an import. No money moves, so `batch` has nothing to close."""
+    payment = batch.add_payment(batch.create_payment(PaymentMethod.PREPAID, amount_cents))
+    payment.status = PaymentStatus.SUCCEEDED
+    batch.ledger.allocate_payment(payment)
 
 
 def add_pending_payment(batch: PaymentBatch, method: PaymentMethod, amount_cents: int) -> Payment:

@@ -2,7 +2,7 @@
 
 from sqlalchemy import and_, exists
 
-from gatehouse.billing.models import Payment, PaymentStatus
+from gatehouse.billing.models import IS_COLLECTED_PAYMENT, Payment, PaymentStatus
 from gatehouse.core.context import Context
 from gatehouse.journal.models import TOTALLED_KINDS, JournalEntry, JournalEntryKind
 from gatehouse.tills.models import CashMovement, CashSession
@@ -57,7 +57,8 @@ async def check_journaled_records(context: Context) -> str | None:
 async def check_payments_journaled(context: Context) -> str | None:
     payment = await context.db_session.scalar(
         context.select_records(Payment)
-        .where(Payment.status == PaymentStatus.SUCCEEDED, ~exists().where(RECORDS_PAYMENT))
+        .where(Payment.status == PaymentStatus.SUCCEEDED, IS_COLLECTED_PAYMENT)
+        .where(~exists().where(RECORDS_PAYMENT))
         .order_by(Payment.id)
         .limit(1)
     )

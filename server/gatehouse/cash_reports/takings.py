@@ -8,6 +8,7 @@ from decimal import Decimal
 from sqlalchemy import ColumnElement, func, select
 
 from gatehouse.billing.models import (
+    IS_COLLECTED_PAYMENT,
     Allocation,
     AllocationCategory,
     Payment,
@@ -116,7 +117,7 @@ async def compute_takings(
 
 async def compute_takings_without_till(context: Context, query: DayQuery) -> Takings:
     location = await get_location(context, query.location_id)
-    has_no_till = Payment.cash_session_id.is_(None)
+    has_no_till = Payment.cash_session_id.is_(None) & IS_COLLECTED_PAYMENT
     allocations = await sum_allocations(
         context,
         Allocation.location_id == location.id,

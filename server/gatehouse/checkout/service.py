@@ -69,7 +69,8 @@ async def correct_payment(context: Context, payment_id: UUID, request: PaymentCo
     method = PaymentMethod(request.method)
     check_gift_card_code(method, request.gift_card_code)
     target, payment = await lock_payment(context, payment_id)
-    if payment.kind is not PaymentKind.PAYMENT or payment.method is PaymentMethod.LINK:
+    is_staff_entry = payment.method not in (PaymentMethod.LINK, PaymentMethod.PREPAID)
+    if payment.kind is not PaymentKind.PAYMENT or not is_staff_entry:
         raise PaymentStatusError(payment_id=payment.id)
     if method is payment.method and method is not PaymentMethod.GIFT_CARD:
         raise InvalidFieldError(field="method", message="must differ from the payment's method")

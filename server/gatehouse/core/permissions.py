@@ -56,6 +56,7 @@ class Permission(StrEnum):
     DASHBOARD_VIEW = "dashboard.view"
     DASHBOARD_VIEW_NETWORK = "dashboard.view_network"
     DATA_EXPORT = "data.export"
+    DATA_IMPORT = "data.import"
     DATA_DELETE = "data.delete"
 
     # Everyone's shifts; a member always sees their own.
@@ -113,7 +114,7 @@ DEFAULT_PERMISSIONS = {
 APPROVABLE_PERMISSIONS = frozenset(
     {Permission.RESERVATION_OVERRIDE_CAPACITY, Permission.SALE_DISCOUNT, Permission.PAYMENT_REFUND}
 )
-# Staff, permission, export, deletion and provider rights need the member's own e-mail sign-in.
+# Staff, permission, import, export, deletion and provider rights need the member's own sign-in.
 NON_DELEGABLE_PERMISSIONS = frozenset(
     permission
     for permission in Permission

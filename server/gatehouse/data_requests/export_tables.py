@@ -9,7 +9,7 @@ from typing import Any
 from sqlalchemy import Row, Select, Text, Uuid, cast, func, select, true
 from sqlalchemy.orm import aliased
 
-from gatehouse.billing.models import Allocation, Payment, Receipt
+from gatehouse.billing.models import IS_COLLECTED_PAYMENT, Allocation, Payment, Receipt
 from gatehouse.core.localization import Localizer
 from gatehouse.data_requests.models import ExportFile
 from gatehouse.data_requests.spreadsheet import to_euros
@@ -75,7 +75,7 @@ def select_transactions(scope: ReportScope) -> Select[Any]:
         .outerjoin(Receipt, Receipt.id == Payment.receipt_id)
         .outerjoin(Till, Till.id == Receipt.till_id)
         .outerjoin(latest_invoice, true())
-        .where(scope.match_rows(Allocation, Allocation.business_date))
+        .where(scope.match_rows(Allocation, Allocation.business_date), IS_COLLECTED_PAYMENT)
         .group_by(*key_columns)
         .order_by(*key_columns)
     )

@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped
 
 from gatehouse.core.database import LocationRecord, OrganizationRecord, create_foreign_key
 
@@ -12,6 +12,8 @@ DEFAULT_VALIDITY_MONTHS = 12
 
 class GiftCardEntryKind(StrEnum):
     ISSUE = "issue"
+    # The balance that the card had with the former supplier.
+    IMPORT = "import"
     DEBIT = "debit"
     # A refund or a reversed debit.
     CREDIT = "credit"
@@ -23,14 +25,18 @@ class GiftCard(OrganizationRecord):
     """Accepted at every location of the organization, up to and including `expires_on`."""
 
     __tablename__ = "gift_cards"
-    __table_args__ = (CheckConstraint("balance_cents >= 0", name="balance_not_negative"),)
+    __table_args__ = (
+        # Two organizations can import the same code.
+        UniqueConstraint("code", "organization_id"),
+        CheckConstraint("balance_cents >= 0", name="balance_not_negative"),
+    )
 
-    code: Mapped[str] = mapped_column(unique=True)
+    code: Mapped[str]
     initial_cents: Mapped[int]
     # The sum of the card's entries.
     balance_cents: Mapped[int]
     expires_on: Mapped[date]
-    # The line that sold the card; None for a card issued as a refund.
+    # The line that sold the card; None for a card that was imported or issued as a refund.
     line_id: Mapped[UUID | None] = create_foreign_key("lines", index=True)
     created_at: Mapped[datetime]
 

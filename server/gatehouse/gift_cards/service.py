@@ -9,8 +9,9 @@ from sqlalchemy import ColumnElement
 
 from gatehouse.core.changes import Entity
 from gatehouse.core.clock import to_business_date
-from gatehouse.core.codes import generate_code, normalize_code
+from gatehouse.core.codes import generate_code
 from gatehouse.core.context import Context
+from gatehouse.gift_cards.codes import match_code
 from gatehouse.gift_cards.errors import (
     GiftCardExpiredError,
     GiftCardInsufficientError,
@@ -106,10 +107,10 @@ async def lock_gift_cards(context: Context, condition: ColumnElement[bool]) -> S
 async def debit_gift_card(
     context: Context, location: Location, code: str, amount_cents: int, payment_id: UUID
 ) -> GiftCard:
-    gift_cards = await lock_gift_cards(context, GiftCard.code == normalize_code(code))
+    gift_cards = await lock_gift_cards(context, match_code(code))
     if not gift_cards:
         raise GiftCardUnknownError()
-    [gift_card] = gift_cards
+    gift_card = gift_cards[0]
     if is_expired(context, gift_card, location.timezone):
         raise GiftCardExpiredError(expires_on=gift_card.expires_on)
     if amount_cents > gift_card.balance_cents:
@@ -134,7 +135,7 @@ async def credit_gift_card(
 async def look_up_gift_card(context: Context, code: str) -> GiftCardDetail:
     """Expiry is judged in the time zone of the location that issued the card."""
     gift_card = await context.db_session.scalar(
-        context.select_records(GiftCard).where(GiftCard.code == normalize_code(code))
+        context.select_records(GiftCard).where(match_code(code)).order_by(GiftCard.id)
     )
     if gift_card is None:
         raise GiftCardUnknownError()

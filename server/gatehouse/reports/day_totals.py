@@ -33,7 +33,13 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import aliased
 
-from gatehouse.billing.models import Allocation, AllocationCategory, Line, Payment
+from gatehouse.billing.models import (
+    IS_COLLECTED_PAYMENT,
+    Allocation,
+    AllocationCategory,
+    Line,
+    Payment,
+)
 from gatehouse.catalog.models import Activity, Admission, TicketType
 from gatehouse.organizations.models import Location
 from gatehouse.reports.models import Measure
@@ -104,7 +110,7 @@ def select_revenue_totals(match_days: DayFilter) -> list[Select[Any]]:
         .join(Payment, Payment.id == Allocation.payment_id)
         .outerjoin(TicketType, TicketType.id == Line.ticket_type_id)
         .where(match_days(Allocation.location_id, Allocation.business_date))
-        .where(Allocation.category.in_(REVENUE_CATEGORIES))
+        .where(Allocation.category.in_(REVENUE_CATEGORIES), IS_COLLECTED_PAYMENT)
         .cte("revenue_allocations")
     )
     columns = allocations.c
@@ -152,6 +158,7 @@ def select_baskets(allocations: Any) -> Subquery:
             Payment.target_id == columns.target_id, earlier.business_date < columns.business_date
         )
         .where(earlier.category.in_(REVENUE_CATEGORIES), earlier.amount_cents > 0)
+        .where(IS_COLLECTED_PAYMENT)
         .scalar_subquery()
     )
     group_columns = [columns.location_id, columns.business_date]

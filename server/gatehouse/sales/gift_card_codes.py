@@ -6,9 +6,9 @@ from datetime import timedelta
 from sqlalchemy import ColumnElement, exists, select, true
 
 from gatehouse.billing.models import Line, LineKind
-from gatehouse.billing.tenders import CODE_SUFFIX_LENGTH
 from gatehouse.core.context import Context
 from gatehouse.core.permissions import Permission
+from gatehouse.gift_cards.codes import get_code_suffix
 from gatehouse.gift_cards.models import GiftCard, GiftCardEntry, GiftCardEntryKind
 from gatehouse.sales.models import Sale
 from gatehouse.sales.schemas import SaleGiftCard
@@ -46,7 +46,7 @@ async def list_sold_gift_cards(context: Context, lines: Sequence[Line]) -> list[
         SaleGiftCard.from_record(
             gift_card,
             code=gift_card.code if is_readable else None,
-            code_suffix=gift_card.code[-CODE_SUFFIX_LENGTH:],
+            code_suffix=get_code_suffix(gift_card.code),
         )
         for gift_card, is_readable in rows
     ]

@@ -3,6 +3,7 @@ from io import BytesIO
 from pypdf import PdfReader
 
 from tests.support.factories import get_json, read_json
+from tests.support.imports import import_csv
 from tests.support.online_booking import (
     BUYER,
     get_booking,
@@ -85,3 +86,11 @@ async def test_order_is_refused_when_gift_cards_are_not_sold(online):
     await put_settings(online, sellsGiftCards=False)
 
     assert (await post_order(online)).json()["code"] == "not_sold_online"
+
+
+async def test_imported_gift_card_pays_with_its_former_code(online, booking):
+    await import_csv(online, "gift_cards", "Code;Balance\nGC-2026-0041;80")
+
+    paid = await redeem_gift_card(online, booking, {"code": "gc-2026-0041"})
+
+    assert (paid["status"], paid["balanceCents"]) == ("confirmed", 0)

@@ -25,7 +25,9 @@ function PaymentRow(props: { payment: PaymentResponse; hidesDate?: boolean }): R
   const label = joinDetails(
     kind !== 'payment' && t(`checkout.kinds.${kind}`),
     method === 'giftcard' && externalRef ? `${methodName} ··${externalRef}` : methodName,
-    status === 'pending' ? t('checkout.pending') : !props.hidesDate && dateText,
+    status === 'pending'
+      ? t('checkout.pending')
+      : !props.hidesDate && method !== 'prepaid' && dateText,
   );
   const amount = formatMoney(Math.abs(amountCents - excessCents));
   if (status === 'pending') return <AmountRow label={label} value={amount} color="warning" />;

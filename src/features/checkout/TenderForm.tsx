@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { PaymentMethod, PaymentTargetResponse, Tender } from '@/api';
+import type { PaymentTargetResponse, Tender } from '@/api';
 import { ChoiceTile, OfflineBanner, TextButton, TextField, useSheetStep } from '@/components';
 import { spacing } from '@/constants/theme';
 import { useUnpaidLink } from '@/features/payment-link';
@@ -10,10 +10,11 @@ import { useFormatter } from '@/features/workspace';
 import { parseMoney } from '@/lib/money';
 
 import { useTenders } from './tenders';
+import type { TenderMethod } from './types';
 
 type TenderFormProps = {
   target: PaymentTargetResponse;
-  initialMethod: PaymentMethod;
+  initialMethod: TenderMethod;
   isBusy: boolean;
   leaveButton: ReactNode;
   onSubmit(tender: Tender): void;
@@ -32,7 +33,7 @@ export function TenderForm(props: TenderFormProps): ReactElement {
   const hasFourColumns = tenders.length % 3 !== 0 && width / fontScale >= FOUR_COLUMN_MIN_WIDTH;
   const cellWidth = hasFourColumns ? '25%' : '33.33%';
   const isLinkPending = useUnpaidLink(target.targetId)?.status === 'pending';
-  const [chosenMethod, setMethod] = useState<PaymentMethod | null>(null);
+  const [chosenMethod, setMethod] = useState<TenderMethod | null>(null);
   const method = chosenMethod ?? (isLinkPending ? 'link' : props.initialMethod);
   const [shareText, setShareText] = useState<string | null>(null);
   const tender = tenders.find((candidate) => candidate.method === method);

@@ -3,6 +3,9 @@ import type { ComponentType } from 'react';
 import type { PaymentCreate, PaymentMethod, PaymentTargetResponse, PaymentTargetType } from '@/api';
 import type { IconName } from '@/components';
 
+/** A prepayment comes only from an import. */
+export type TenderMethod = Exclude<PaymentMethod, 'prepaid'>;
+
 export type CheckoutTarget = { targetType: PaymentTargetType; targetId: string };
 
 /**
@@ -13,7 +16,7 @@ export type CheckoutOutcome = 'paid' | 'unpaid' | 'set_aside' | 'cancelled';
 
 export type TenderProps = {
   target: PaymentTargetResponse;
-  method: PaymentMethod;
+  method: TenderMethod;
   /** The share to pay now, or 0 while the typed share is invalid. */
   amountCents: number;
   isBusy: boolean;
@@ -22,7 +25,7 @@ export type TenderProps = {
 };
 
 export type TenderDefinition = {
-  method: PaymentMethod;
+  method: TenderMethod;
   icon: IconName;
   Form: ComponentType<TenderProps>;
   /** Set when the form asks for its own amount, in place of a share. */

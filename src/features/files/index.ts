@@ -1,3 +1,4 @@
 export * from './FormImageField';
+export * from './upload';
 export * from './useFileUpload';
 export * from './useImageUrl';

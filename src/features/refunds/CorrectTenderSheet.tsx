@@ -39,7 +39,7 @@ function getRemainingCents(payment: PaymentResponse): number {
 export function isCorrectable(payment: PaymentResponse): boolean {
   const { kind, status, method } = payment;
   const isReceived = kind === 'payment' && status === 'succeeded';
-  return isReceived && method !== 'link' && getRemainingCents(payment) > 0;
+  return isReceived && method !== 'link' && method !== 'prepaid' && getRemainingCents(payment) > 0;
 }
 
 type CorrectTenderProps = { payments: PaymentResponse[]; onClose(): void };

@@ -13,6 +13,7 @@ const METHOD_ICONS: Record<PaymentMethod, IconName> = {
   cheque: 'edit-3',
   giftcard: 'gift',
   link: 'link',
+  prepaid: 'upload',
   terminal: 'tablet',
   transfer: 'repeat',
   voucher: 'sun',

@@ -1,8 +1,12 @@
+import type { BarcodeType } from 'expo-camera';
 import { type ReactElement, useRef } from 'react';
 
 import { Sheet } from '@/components';
 
 import { CameraScanner } from './CameraScanner';
+
+/** Gatehouse prints QR codes; an imported gift card can carry a linear barcode. */
+export const CODE_BARCODE_TYPES: BarcodeType[] = ['qr', 'code128', 'code39', 'ean13'];
 
 type CodeScannerSheetProps = {
   title: string;
@@ -18,7 +22,7 @@ export function CodeScannerSheet(props: CodeScannerSheetProps): ReactElement {
   return (
     <Sheet title={props.title} onClose={props.onClose}>
       <CameraScanner
-        barcodeTypes={['qr']}
+        barcodeTypes={CODE_BARCODE_TYPES}
         hint={props.hint}
         onScan={(code) => {
           if (hasScannedRef.current) return;

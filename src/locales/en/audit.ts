@@ -52,6 +52,10 @@ export const audit = {
     export_requested: 'Accounting export requested',
   },
   location: {
+    customers_imported: 'Customers imported: {{recordCount}}',
+    gift_cards_imported: 'Gift cards imported: {{recordCount}}',
+    products_imported: 'Products imported: {{recordCount}}',
+    reservations_imported: 'Reservations imported: {{recordCount}}',
     widget_changed: 'Online booking settings changed',
     closure_added: 'Closure days added',
     closure_removed: 'Closure days removed',
@@ -87,6 +91,7 @@ export const audit = {
     updated: 'Promo code changed',
   },
   reservation: {
+    imported: 'Imported from a file',
     credited: 'Credit note of {{amountCents}}',
     credited_noAmount: 'Credit note issued',
     price_negotiated: 'Price negotiated, new total {{totalCents}}',

@@ -21,6 +21,17 @@ export const errors = {
   database_unavailable: 'The server is busy. Try again in a moment.',
   attachment_invalid: 'This file is not a PDF or an image. Choose a PDF, JPEG, PNG or WebP file.',
   file_too_large: 'This file is too large. Choose one under {{maxMegabytes}} MB.',
+  import_empty: 'This file has no rows to import.',
+  import_encoding: 'This file is not readable text. Save it as CSV (UTF-8) and try again.',
+  import_has_errors: 'Nothing was imported, because some rows have errors.',
+  import_header_missing:
+    'This file has no headings. Add a row that names the columns above row {{rowNumber}}.',
+  import_malformed: 'Row {{rowNumber}} has a misplaced quotation mark. Correct it and try again.',
+  import_too_many_columns: 'This file has more than {{maxColumnCount}} columns. Remove some.',
+  import_too_many_rows:
+    'This file has more than {{maxRowCount, number}} rows. Split it into several files.',
+  import_workbook:
+    'This is an Excel or other workbook. Save it as CSV (File, Save As), then choose that file.',
   image_invalid: 'This file is not an image. Choose a JPEG, PNG or WebP file.',
   image_too_large: 'This image is too large. Choose one under {{maxMegapixels}} megapixels.',
   already_invoiced: 'This is already on invoice {{number}}. Cancel it with a credit note first.',

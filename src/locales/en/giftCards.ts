@@ -1,10 +1,11 @@
 export const giftCards = {
   code: 'Gift card code',
-  emptyMessage: 'Scan the card or type its 15-character code to see its balance and history.',
+  emptyMessage: 'Scan the card or type its code to see its balance and history.',
   emptyTitle: 'Check a gift card',
   entries: {
     credit: 'Refunded to the card',
     debit: 'Spent',
+    import: 'Imported balance',
     issue: 'Issued',
     withdrawal: 'Purchase refunded',
   },
@@ -22,7 +23,8 @@ export const giftCards = {
     validity: 'Validity',
   },
   status: { expired: 'Expired', spent: 'Empty', valid: 'Valid' },
-  unknownMessage: 'Check the code. It has 15 characters, and never contains 0, 1, I or O.',
+  unknownMessage:
+    'Check the code. Unless the card was imported, it has 15 characters and no 0, 1, I or O.',
   unknownTitle: 'No gift card has this code',
   validUntil: 'Valid until {{date}}',
 };

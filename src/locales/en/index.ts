@@ -15,6 +15,7 @@ export * from './documents';
 export * from './errors';
 export * from './files';
 export * from './giftCards';
+export * from './imports';
 export * from './inventory';
 export * from './network';
 export * from './onlineBooking';

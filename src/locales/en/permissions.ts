@@ -47,7 +47,11 @@ export const permissions = {
       view: 'See the dashboard',
       view_network: 'See the figures of all their locations together',
     },
-    data: { delete: 'Confirm data deletions', export: 'Export the accounts' },
+    data: {
+      delete: 'Confirm data deletions',
+      export: 'Export the accounts',
+      import: 'Import data from a file',
+    },
     ticket: { scan: 'Scan tickets and check people in', undo_check_in: 'Undo a check-in' },
     till: { manage: 'Set up tills and printers' },
   },

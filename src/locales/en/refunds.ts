@@ -27,6 +27,7 @@ export const refunds = {
     giftcard: '{{amount}} is back on the gift card.',
     link: 'A manager must refund {{amount}} through your payment provider.',
     newGiftCard: 'Give the customer this new gift card of {{amount}}.',
+    prepaid: 'Give back {{amount}}.',
     terminal: 'Refund {{amount}} on the terminal.',
     transfer: 'Send {{amount}} by bank transfer.',
     voucher: 'Give back {{amount}} in holiday vouchers.',

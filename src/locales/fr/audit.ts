@@ -52,6 +52,10 @@ export const audit = {
     export_requested: 'Export comptable demandé',
   },
   location: {
+    customers_imported: 'Clients importés : {{recordCount}}',
+    gift_cards_imported: 'Cartes cadeaux importées : {{recordCount}}',
+    products_imported: 'Produits importés : {{recordCount}}',
+    reservations_imported: 'Réservations importées : {{recordCount}}',
     widget_changed: 'Réglages de la vente en ligne modifiés',
     closure_added: 'Jours de fermeture ajoutés',
     closure_removed: 'Jours de fermeture retirés',
@@ -87,6 +91,7 @@ export const audit = {
     updated: 'Code promo modifié',
   },
   reservation: {
+    imported: 'Importée depuis un fichier',
     credited: 'Avoir de {{amountCents}}',
     credited_noAmount: 'Avoir émis',
     price_negotiated: 'Prix négocié, nouveau total {{totalCents}}',

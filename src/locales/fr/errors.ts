@@ -26,6 +26,19 @@ export const errors = {
   attachment_invalid:
     'Ce fichier n’est ni un PDF ni une image. Choisissez un PDF, JPEG, PNG ou WebP.',
   file_too_large: 'Ce fichier est trop lourd. Choisissez-en un de moins de {{maxMegabytes}} Mo.',
+  import_empty: 'Ce fichier ne contient aucune ligne à importer.',
+  import_encoding:
+    'Ce fichier n’est pas un texte lisible. Enregistrez-le en CSV (UTF-8) et réessayez.',
+  import_has_errors: 'Rien n’a été importé, car des lignes contiennent des erreurs.',
+  import_header_missing:
+    'Ce fichier n’a pas d’en-têtes. Ajoutez le nom des colonnes au-dessus de la ligne {{rowNumber}}.',
+  import_malformed:
+    'La ligne {{rowNumber}} contient un guillemet mal placé. Corrigez-la et réessayez.',
+  import_too_many_columns: 'Ce fichier dépasse {{maxColumnCount}} colonnes. Supprimez-en.',
+  import_too_many_rows:
+    'Ce fichier dépasse {{maxRowCount, number}} lignes. Scindez-le en plusieurs fichiers.',
+  import_workbook:
+    'Ce fichier est un classeur Excel ou équivalent. Enregistrez-le en CSV (Fichier, Enregistrer sous), puis choisissez ce fichier.',
   image_invalid: 'Ce fichier n’est pas une image. Choisissez un JPEG, PNG ou WebP.',
   image_too_large:
     'Cette image est trop grande. Choisissez-en une de moins de {{maxMegapixels}} mégapixels.',

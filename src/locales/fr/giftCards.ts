@@ -1,11 +1,11 @@
 export const giftCards = {
   code: 'Code de la carte cadeau',
-  emptyMessage:
-    'Scannez la carte ou saisissez son code de 15 caractères pour voir son solde et son historique.',
+  emptyMessage: 'Scannez la carte ou saisissez son code pour voir son solde et son historique.',
   emptyTitle: 'Vérifier une carte cadeau',
   entries: {
     credit: 'Remboursement',
     debit: 'Utilisation',
+    import: 'Solde importé',
     issue: 'Émission',
     withdrawal: 'Achat remboursé',
   },
@@ -24,7 +24,8 @@ export const giftCards = {
     validity: 'Validité',
   },
   status: { expired: 'Expirée', spent: 'Épuisée', valid: 'Valide' },
-  unknownMessage: 'Vérifiez le code. Il compte 15 caractères, sans 0, 1, I ni O.',
+  unknownMessage:
+    'Vérifiez le code. Sauf carte importée, il compte 15 caractères, sans 0, 1, I ni O.',
   unknownTitle: 'Aucune carte ne porte ce code',
   validUntil: 'Valable jusqu’au {{date}}',
 };

@@ -57,7 +57,11 @@ export const permissions = {
       view: 'Voir le tableau de bord',
       view_network: 'Voir les chiffres cumulés de ses sites',
     },
-    data: { delete: 'Confirmer les suppressions de données', export: 'Exporter la comptabilité' },
+    data: {
+      delete: 'Confirmer les suppressions de données',
+      export: 'Exporter la comptabilité',
+      import: 'Importer des données',
+    },
     ticket: {
       scan: 'Scanner les billets et enregistrer les entrées',
       undo_check_in: 'Annuler une entrée',

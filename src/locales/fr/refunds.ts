@@ -27,6 +27,7 @@ export const refunds = {
     giftcard: 'La carte cadeau a été recréditée de {{amount}}.',
     link: 'Un responsable doit rembourser {{amount}} via votre prestataire de paiement.',
     newGiftCard: 'Remettez au client cette nouvelle carte cadeau de {{amount}}.',
+    prepaid: 'Remboursez {{amount}}.',
     terminal: 'Remboursez {{amount}} sur le TPE.',
     transfer: 'Envoyez {{amount}} par virement.',
     voucher: 'Rendez {{amount}} en chèques-vacances.',

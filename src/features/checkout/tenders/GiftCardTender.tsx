@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { type GiftCardDetail, lookUpGiftCardMutation } from '@/api';
 import { describeError } from '@/api/errors';
 import { AmountRow, Button, Column, Notice, Row, SheetFooter, TextField } from '@/components';
-import { CameraScanner } from '@/features/scanner';
+import { CameraScanner, CODE_BARCODE_TYPES } from '@/features/scanner';
 import { useFormatter } from '@/features/workspace';
 
 import type { TenderProps } from '../types';
@@ -74,7 +74,7 @@ export function GiftCardTender(props: TenderProps): ReactElement {
     return (
       <>
         <CameraScanner
-          barcodeTypes={['qr']}
+          barcodeTypes={CODE_BARCODE_TYPES}
           hint={t('checkout.giftCard.scanHint')}
           onScan={lookUpCard}
         />
