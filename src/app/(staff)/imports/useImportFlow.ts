@@ -87,7 +87,7 @@ export function useImportFlow(): ImportFlow {
 
   const transition = useMutation({
     mutationFn: (loadState: () => Promise<FlowState>) => loadState(),
-    onSuccess: setState,
+    onSuccess: (nextState) => setState(nextState),
     onError: (error) => {
       const message = describeUploadError(error);
       if (state.step === 'file') setState({ step: 'file', error: message });
