@@ -9,7 +9,7 @@ from zoneinfo import ZoneInfo
 
 from gatehouse.core.localization import LOCALES
 from gatehouse.imports.schemas import DateOrder, RowErrorCode
-from gatehouse.imports.text import create_text_key
+from gatehouse.imports.text import collapse_spaces, create_text_key
 from gatehouse.imports.values import CellError
 
 MONTH_COUNT = 12
@@ -49,7 +49,7 @@ class LocalDateTime(NamedTuple):
 
 
 def normalize_spaces(text: str) -> str:
-    return " ".join(unicodedata.normalize("NFKC", text).split())
+    return collapse_spaces(unicodedata.normalize("NFKC", text))
 
 
 def infer_date_order(texts: Iterable[str]) -> DateOrder | None:

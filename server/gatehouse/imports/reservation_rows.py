@@ -7,7 +7,6 @@ from datetime import datetime
 from uuid import UUID
 
 from gatehouse.catalog.models import TicketType
-from gatehouse.core.money import split_amount
 from gatehouse.core.schemas import MAX_AMOUNT_CENTS
 from gatehouse.imports.customers import CustomerIndex, CustomerValues
 from gatehouse.imports.rows import Report, Row, RowRejectedError, check_same_values
@@ -63,31 +62,24 @@ def check_not_repeated(
         )
 
 
-def compute_line_totals(rows: Sequence[Row], ticket_types: Sequence[TicketType]) -> list[int]:
-    """A total that is on only one of the rows is the whole reservation's."""
-    list_amounts = [
-        row.values[ImportField.QUANTITY]
-        * row.values.get(ImportField.UNIT_PRICE, ticket_type.price_cents)
-        for row, ticket_type in zip(rows, ticket_types, strict=True)
-    ]
-    totals = [row.values[ImportField.TOTAL] for row in rows if ImportField.TOTAL in row.values]
-    if len(totals) == 1:
-        is_own_amount = any(
-            ImportField.UNIT_PRICE in row.values
-            and row.values.get(ImportField.TOTAL) == amount_cents
-            for row, amount_cents in zip(rows, list_amounts, strict=True)
-        )
-        if not is_own_amount:
-            quantities = [row.values[ImportField.QUANTITY] for row in rows]
-            return split_amount(totals[0], list_amounts if any(list_amounts) else quantities)
-    check_not_repeated(rows, ImportField.TOTAL, list_amounts)
-    for row in rows:
-        if ImportField.TOTAL not in row.values and ImportField.UNIT_PRICE not in row.values:
-            raise RowRejectedError(row, RowErrorCode.MISSING, ImportField.TOTAL)
-    return [
-        row.values.get(ImportField.TOTAL, amount_cents)
-        for row, amount_cents in zip(rows, list_amounts, strict=True)
-    ]
+def compute_row_total(row: Row) -> int:
+    if ImportField.UNIT_PRICE not in row.values:
+        return int(row.values[ImportField.TOTAL])
+    total_cents: int | None = row.values.get(ImportField.TOTAL)
+    full_cents: int = row.values[ImportField.QUANTITY] * row.values[ImportField.UNIT_PRICE]
+    if full_cents > MAX_AMOUNT_CENTS:
+        raise RowRejectedError(row, RowErrorCode.OUT_OF_RANGE, ImportField.UNIT_PRICE)
+    # A lower total is a discount. A higher one can be the total of several rows.
+    if total_cents is not None and total_cents > full_cents:
+        raise RowRejectedError(row, RowErrorCode.TOTAL_EXCEEDS_PRICE, ImportField.TOTAL)
+    return full_cents if total_cents is None else total_cents
+
+
+def build_line(row: Row, ticket_type: TicketType) -> NewLine:
+    qty, total_cents = row.values[ImportField.QUANTITY], compute_row_total(row)
+    # Rounded up, so that the difference from the total is a discount.
+    unit_cents = row.values.get(ImportField.UNIT_PRICE, -(-total_cents // qty))
+    return NewLine(ticket_type.id, ticket_type.label, qty, unit_cents, total_cents)
 
 
 def build_lines(rows: Sequence[Row], ticket_types: Sequence[TicketType]) -> list[NewLine]:
@@ -100,16 +92,13 @@ def build_lines(rows: Sequence[Row], ticket_types: Sequence[TicketType]) -> list
                 value=ticket_type.label,
                 other_row_number=rows[first_index].number,
             )
-    lines = []
-    totals = compute_line_totals(rows, ticket_types)
-    for row, ticket_type, total_cents in zip(rows, ticket_types, totals, strict=True):
-        if total_cents > MAX_AMOUNT_CENTS:
-            raise RowRejectedError(row, RowErrorCode.OUT_OF_RANGE, ImportField.UNIT_PRICE)
-        qty = row.values[ImportField.QUANTITY]
-        # Rounded up, so that the difference from the total is a discount.
-        unit_cents = max(row.values.get(ImportField.UNIT_PRICE, 0), -(-total_cents // qty))
-        lines.append(NewLine(ticket_type.id, ticket_type.label, qty, unit_cents, total_cents))
-    return lines
+    full_amounts = [
+        row.values[ImportField.QUANTITY]
+        * row.values.get(ImportField.UNIT_PRICE, ticket_type.price_cents)
+        for row, ticket_type in zip(rows, ticket_types, strict=True)
+    ]
+    check_not_repeated(rows, ImportField.TOTAL, full_amounts)
+    return list(map(build_line, rows, ticket_types))
 
 
 def sum_prepaid_amounts(rows: Sequence[Row], lines: Sequence[NewLine]) -> int:

@@ -26,7 +26,7 @@ from gatehouse.imports.text import create_text_key
 from gatehouse.inventory.schemas import MAX_STOCK_QUANTITY
 
 MAX_QUOTED_LENGTH = 80
-EMPTY_MARKERS = {"", "-", "–", "—", "N/A", "n/a", "NA", "NULL", "null", "NaN", "\\N"}
+EMPTY_MARKERS = {"", "-", "–", "—", "N/A", "n/a", "NA", "NULL", "null", "\\N"}
 SUMMARY_PATTERN = re.compile(
     r"(grand |sous |sub ?)?tota(l|ls|ux)( general)?( \d+( \w+)?)?"
     r"|(exported|generated|exporte|genere|edite) (on|by|le|par) .*"
@@ -116,10 +116,15 @@ class Report:
         self.skipped_row_numbers[reason] += [row.number for row in rows]
 
 
+def get_comparable_value(row: Row, name: ImportField) -> object:
+    value = row.values.get(name)
+    return create_text_key(value) if isinstance(value, str) else value
+
+
 def check_same_values(row: Row, first_row: Row, fields: Sequence[ImportField]) -> None:
     """Two rows that describe one record must not disagree, or one value would be lost."""
     for name in fields:
-        if row.values.get(name) != first_row.values.get(name):
+        if get_comparable_value(row, name) != get_comparable_value(first_row, name):
             raise RowRejectedError(
                 row, RowErrorCode.CONFLICTING_ROW, name, other_row_number=first_row.number
             )
@@ -178,8 +183,7 @@ def parse_cells(
         except values.CellError as error:
             errors.append(RowRejectedError(row, error.code, name).row_error)
     for alternatives in REQUIRED_FIELDS_BY_KIND[kind]:
-        # A reservation of several rows can have its total on only one of them.
-        if row.texts.keys().isdisjoint(alternatives) and ImportField.TOTAL not in alternatives:
+        if row.texts.keys().isdisjoint(alternatives):
             errors.append(RowRejectedError(row, RowErrorCode.MISSING, alternatives[0]).row_error)
     return errors
 

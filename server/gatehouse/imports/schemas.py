@@ -88,6 +88,7 @@ class RowErrorCode(StrEnum):
     UNKNOWN_SLOT = "unknown_slot"
     SLOT_CLOSED = "slot_closed"
     CAPACITY_EXCEEDED = "capacity_exceeded"
+    TOTAL_EXCEEDS_PRICE = "total_exceeds_price"
     PREPAID_EXCEEDS_TOTAL = "prepaid_exceeds_total"
 
 

@@ -24,6 +24,7 @@ from gatehouse.imports.errors import (
 )
 from gatehouse.imports.headings import suggest_fields
 from gatehouse.imports.schemas import MAX_COLUMN_COUNT, ImportField, ImportKind
+from gatehouse.imports.text import WORD_PATTERN
 
 MAX_ROW_COUNT = 50_000
 HEADER_SEARCH_ROW_COUNT = 30
@@ -73,7 +74,8 @@ def read_rows(text: str, delimiter: str, *, strict: bool) -> Iterator[TableRow]:
     row_number = 0
     try:
         for row_number, cells in enumerate(reader, start=1):
-            if "".join(cells).strip():
+            # A row of punctuation only, such as "-----", is a rule between two blocks.
+            if WORD_PATTERN.search("".join(cells)):
                 yield TableRow(row_number, [cell.strip() for cell in cells])
     except csv.Error as error:
         raise ImportMalformedError(row_number=row_number + 1) from error

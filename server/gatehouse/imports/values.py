@@ -12,7 +12,7 @@ from gatehouse.core.identifiers import Siren
 from gatehouse.core.schemas import MAX_AMOUNT_CENTS, Language, Phone
 from gatehouse.gift_cards.codes import create_code_key
 from gatehouse.imports.schemas import RowErrorCode
-from gatehouse.imports.text import create_text_key, split_words
+from gatehouse.imports.text import collapse_spaces, create_text_key, split_words
 from gatehouse.inventory.schemas import Barcode
 
 MAX_NUMBER_LENGTH = 30
@@ -70,8 +70,10 @@ def create_text_parser(field_type: Any, *, is_multiline: bool = False) -> Callab
     """The parser applies the rules of `field_type`, which the API's forms use too."""
     adapter = TypeAdapter[str](field_type)
     if is_multiline:
-        return lambda text: validate_text(adapter, "\n".join(text.splitlines()))
-    return lambda text: validate_text(adapter, " ".join(text.split()))
+        return lambda text: validate_text(
+            adapter, "\n".join(map(collapse_spaces, text.splitlines()))
+        )
+    return lambda text: validate_text(adapter, collapse_spaces(text))
 
 
 def parse_decimal(text: str, *, allows_grouping: bool = True) -> Decimal:

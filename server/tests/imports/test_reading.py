@@ -30,7 +30,7 @@ def test_table_is_decoded(encoding):
 
 @pytest.mark.parametrize("delimiter", [";", "\t", ",", "|"])
 def test_table_skips_title_and_empty_rows(delimiter):
-    text = 'Produits\nExport, du "10/07"\n\nNom;Prix\n;\nMug;"12,5"\n'.replace(";", delimiter)
+    text = 'Produits\nExport, du "10/07"\n\nNom;Prix\n---;\nMug;"12,5"\n'.replace(";", delimiter)
 
     table = read_products(text.encode())
 

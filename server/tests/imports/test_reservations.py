@@ -51,10 +51,10 @@ async def test_reservation_keeps_the_agreed_price(shop):
     assert list_line_totals(reservation) == [("Adult", 2, 4400), ("Child", 3, 4000)]
 
 
-async def test_total_on_one_row_covers_the_whole_reservation(shop):
-    reservation = await import_reservation(shop, "R1;Adult;1;34;", "R1;Child;1;;")
+async def test_total_above_its_unit_price_is_an_error(venue):
+    content = "Name;Activity;Date;Rate;Qty;Unit price;Total\nZoé;Treetop;2027-07-10;Adult;2;22;84"
 
-    assert list_line_totals(reservation) == [("Adult", 1, 2000), ("Child", 1, 1400)]
+    assert await list_errors(venue, "reservations", content) == [(2, "total_exceeds_price", "84")]
 
 
 async def test_reservation_takes_capacity_and_has_valid_tickets(shop):
@@ -114,7 +114,7 @@ async def test_closed_slot_is_an_error(venue):
     ("rows", "expected_error"),
     [
         (["R1;Senior;1;20;"], (2, "unknown_ticket_type", "Senior")),
-        (["R1;Adult;1;;"], (2, "missing", "")),
+        (["R1;Adult;1;34;", "R1;Child;1;;"], (3, "missing", "")),
         (["R1;Adult;1;20;21"], (2, "prepaid_exceeds_total", "21")),
         (["R1;Adult;1;20;", "R1;Adult;1;20;"], (3, "repeated_ticket_type", "Adult")),
         (["R1;Adult;1;40;", "R1;Child;1;40;"], (3, "repeated_amount", "40")),

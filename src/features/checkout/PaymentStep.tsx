@@ -12,6 +12,7 @@ import { isReaderPending } from './isReaderPending';
 import { PaymentRows } from './PaymentRows';
 import { PendingCharge } from './PendingCharge';
 import { TenderForm } from './TenderForm';
+import type { TenderMethod } from './types';
 
 type PaymentStepProps = {
   target: PaymentTargetResponse;
@@ -58,7 +59,7 @@ export function PaymentStep({ lastPayment, ...props }: PaymentStepProps): ReactE
         <TenderForm
           key={target.balanceCents}
           {...props}
-          initialMethod={declinedPayment?.method ?? 'cash'}
+          initialMethod={(declinedPayment?.method as TenderMethod | undefined) ?? 'cash'}
         />
       )}
     </>

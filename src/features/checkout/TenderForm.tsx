@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { PaymentMethod, PaymentTargetResponse, Tender } from '@/api';
+import type { PaymentTargetResponse, Tender } from '@/api';
 import { ChoiceTile, OfflineBanner, TextButton, TextField, useSheetStep } from '@/components';
 import { spacing } from '@/constants/theme';
 import { useUnpaidLink } from '@/features/payment-link';
@@ -14,7 +14,7 @@ import type { TenderMethod } from './types';
 
 type TenderFormProps = {
   target: PaymentTargetResponse;
-  initialMethod: PaymentMethod;
+  initialMethod: TenderMethod;
   isBusy: boolean;
   leaveButton: ReactNode;
   onSubmit(tender: Tender): void;

@@ -153,12 +153,13 @@ export const imports = {
     out_of_range: '“{{value}}” is too low or too high.',
     prepaid_exceeds_total: 'With “{{value}}”, more is paid than the reservation’s total.',
     repeated_amount:
-      '“{{value}}” is also on row {{otherRowNumber}}. Give the whole reservation’s amount on one row only.',
+      '“{{value}}” is also on row {{otherRowNumber}}. Give each row only its own share.',
     repeated_ticket_type:
       '“{{value}}” is already on row {{otherRowNumber}} of this reservation. Merge the two rows.',
     scientific_notation:
       'The spreadsheet shortened this code to “{{value}}”. Format the column as text and save again.',
     slot_closed: 'The session of {{value}} is closed. Open it first.',
+    total_exceeds_price: '“{{value}}” is more than the people on this row times their price.',
     unknown_activity: 'This location has no activity called “{{value}}”.',
     unknown_slot: 'There is no session on {{value}}. Add it first.',
     unknown_status: '“{{value}}” is not a known status. Write “active” or “cancelled”.',

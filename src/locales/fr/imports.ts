@@ -153,12 +153,14 @@ export const imports = {
     out_of_range: '« {{value}} » est hors limites.',
     prepaid_exceeds_total: 'Avec « {{value}} », le montant réglé dépasse le total.',
     repeated_amount:
-      '« {{value}} » figure aussi ligne {{otherRowNumber}}. Indiquez le montant de toute la réservation sur une seule ligne.',
+      '« {{value}} » figure aussi ligne {{otherRowNumber}}. Indiquez sur chaque ligne sa seule part.',
     repeated_ticket_type:
       '« {{value}} » figure déjà ligne {{otherRowNumber}} de cette réservation. Regroupez les deux lignes.',
     scientific_notation:
       'Le tableur a abrégé ce code en « {{value}} ». Passez la colonne au format texte et réenregistrez.',
     slot_closed: 'La séance du {{value}} est fermée. Ouvrez-la d’abord.',
+    total_exceeds_price:
+      '« {{value}} » dépasse la quantité de cette ligne multipliée par son prix.',
     unknown_activity: 'Ce site n’a pas d’activité « {{value}} ».',
     unknown_slot: 'Aucune séance le {{value}}. Créez-la d’abord.',
     unknown_status: 'Statut « {{value}} » inconnu. Écrivez « actif » ou « annulé ».',

@@ -134,7 +134,6 @@ test('a class of 25 is booked at the high-season rate', async () => {
 test('the school is invoiced', async () => {
   await openReservation('Moulin');
 
-  await pressControl('More actions');
   await pressControl('Create an invoice');
   await pressControl('Send');
   await pressControl('Issue without e-mail');
