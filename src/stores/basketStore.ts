@@ -27,12 +27,13 @@ export type Basket = {
   /** An unchanged line keeps its identity, so that its memoized row does not render again. */
   lines: BasketLine[];
   discount: Discount | null;
+  promoCode: string | null;
   customer: { id: string; name: string } | null;
   /** The sale that is in Checkout, which reopens after a lock. */
   checkout: { saleId: string; isResumed: boolean } | null;
 };
 
-const EMPTY_BASKET = { lines: [], discount: null, customer: null, checkout: null };
+const EMPTY_BASKET = { lines: [], discount: null, promoCode: null, customer: null, checkout: null };
 
 /** Held in memory outside the component tree, so it survives going offline and locking. */
 export const useBasketStore = create<Basket>(() => ({ locationId: null, ...EMPTY_BASKET }));
@@ -53,7 +54,7 @@ function updateLines(update: (lines: BasketLine[]) => BasketLine[]): void {
   useBasketStore.setState((basket) => {
     const lines = update(basket.lines).filter((line) => line.qty > 0);
     // A discount must not carry over to the next customer.
-    return { lines, discount: lines.length > 0 ? basket.discount : null };
+    return lines.length > 0 ? { lines } : { lines, discount: null, promoCode: null };
   });
 }
 

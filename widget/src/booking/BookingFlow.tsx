@@ -6,8 +6,10 @@ import { BookingStatus } from './BookingStatus';
 import { BookingSummary } from './BookingSummary';
 import { DatePicker } from './DatePicker';
 import { ParticipantCounters } from './ParticipantCounters';
+import { PromoCodeForm } from './PromoCodeForm';
 import { listLines, type Quantities, summarizeSelection } from './selection';
 import { usePriceQuote } from './usePriceQuote';
+import { usePromoCode } from './usePromoCode';
 import type { RequestError } from '../api/client';
 import type { BookingCreate, PublicActivity, PublicBooking, PublicSlot } from '../api/types';
 import { useWrite } from '../api/useWrite';
@@ -42,6 +44,11 @@ export function BookingFlow(props: BookingFlowProps): VNode {
   const lines = activity ? listLines(activity, quantities) : [];
   const pricing = usePriceQuote(slot && { slotId: slot.id, lines });
   const { quote } = pricing;
+  const promo = usePromoCode(
+    step === 'details' && slot && quote
+      ? { slotId: slot.id, lines, totalCents: quote.totalCents }
+      : undefined,
+  );
 
   function showStep(nextStep: StepName, nextRefusal?: RequestError): void {
     setStep(nextStep);
@@ -52,7 +59,14 @@ export function BookingFlow(props: BookingFlowProps): VNode {
   /** Returns to the step at which the visitor can resolve the refusal. */
   function handleRefusal(error: RequestError): boolean {
     const { code = '', values } = error.problem ?? {};
-    if (code === 'total_changed') pricing.reload();
+    if (code === 'total_changed') {
+      pricing.reload();
+      promo.checkCode();
+    }
+    if (code.startsWith('promo_code_')) {
+      promo.showRefusal(error);
+      return true;
+    }
     if (!slot || !['capacity_exceeded', 'slot_closed', 'booking_too_late'].includes(code)) {
       return false;
     }
@@ -91,6 +105,7 @@ export function BookingFlow(props: BookingFlowProps): VNode {
           onEdit: () => showStep('details'),
           onRestart: () => {
             setQuantities({});
+            promo.setText('');
             showStep('activity');
           },
         }}
@@ -171,19 +186,20 @@ export function BookingFlow(props: BookingFlowProps): VNode {
     );
   }
 
-  const selection = summarizeSelection(activity, slot, quote);
+  const selection = summarizeSelection(activity, slot, quote, promo.quote);
   const hasAmountDue = selection.totalCents > 0;
   const body = {
     slotId: slot.id,
     lines: lines.filter(({ qty }) => qty > 0),
     expectedTotalCents: selection.totalCents,
+    promoCode: promo.quote?.promoCode,
     buyer: toBuyer(props.contact, language),
   };
   return (
     <Step progress={progress} title={messages.detailsTitle} onBack={() => showStep('participants')}>
       <Form
         isValid={isContactValid(props.contact, location)}
-        onSubmit={() => createBooking.submit(body)}
+        onSubmit={() => (promo.isUnchecked ? promo.checkCode() : createBooking.submit(body))}
       >
         {(showsErrors) => (
           <>
@@ -191,6 +207,9 @@ export function BookingFlow(props: BookingFlowProps): VNode {
               <ContactFields {...props} showsErrors={showsErrors} />
               <div className="stack">
                 <BookingSummary booking={selection} />
+                {location.hasLivePromoCode && quote.totalCents > 0 && (
+                  <PromoCodeForm promo={promo} />
+                )}
                 {hasAmountDue && !location.paysOnline && <Notice text={messages.payOnSite} />}
                 <BookingTerms />
               </div>
@@ -204,7 +223,7 @@ export function BookingFlow(props: BookingFlowProps): VNode {
                 label={
                   hasAmountDue && location.paysOnline ? messages.continue : messages.confirmBooking
                 }
-                isBusy={createBooking.isPending}
+                isBusy={createBooking.isPending || promo.isPending}
               />
             </TotalBar>
           </>

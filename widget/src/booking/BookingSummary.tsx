@@ -1,13 +1,16 @@
 import type { VNode } from 'preact';
 
-import type { PublicBooking } from '../api/types';
+import type { PromoQuote, PublicBooking } from '../api/types';
 import { useFormatter, useMessages } from '../context';
 
 export type Summary = Pick<
   PublicBooking,
   'activityName' | 'businessDate' | 'startsAt' | 'endsAt' | 'lines' | 'totalCents'
 > &
-  Partial<Pick<PublicBooking, 'ref' | 'status' | 'paidCents' | 'depositCents' | 'keepsDeposit'>>;
+  Partial<Pick<PublicBooking, 'ref' | 'status' | 'paidCents' | 'depositCents' | 'keepsDeposit'>> & {
+    /** Set before booking, when the lines do not carry the discount yet. */
+    promoQuote?: PromoQuote;
+  };
 
 export function AmountRow(props: { label: string; amountCents: number; tone?: string }): VNode {
   const { formatMoney } = useFormatter();
@@ -59,16 +62,27 @@ function BalanceRows({ booking }: { booking: Summary }): VNode | null {
 }
 
 export function BookingSummary({ booking }: { booking: Summary }): VNode {
-  const { paidCents = 0, depositCents, keepsDeposit } = booking;
+  const { lines, paidCents = 0, depositCents, keepsDeposit } = booking;
+  const { promoCode, discountCents } = booking.promoQuote ?? {
+    promoCode: lines.find((line) => line.promoCents > 0)?.promoCode,
+    discountCents: lines.reduce((sum, line) => sum + line.promoCents, 0),
+  };
   const messages = useMessages();
   const { formatMoney } = useFormatter();
   return (
     <div className="panel summary">
       <BookingHeading booking={booking} />
       <hr />
-      {booking.lines.map(({ label, qty, totalCents }, index) => (
-        <AmountRow key={index} label={`${qty} × ${label}`} amountCents={totalCents} />
+      {lines.map(({ label, qty, totalCents, promoCents }, index) => (
+        <AmountRow key={index} label={`${qty} × ${label}`} amountCents={totalCents + promoCents} />
       ))}
+      {promoCode && (
+        <AmountRow
+          label={messages.namedPromoCode(promoCode)}
+          amountCents={-discountCents}
+          tone="paid"
+        />
+      )}
       <AmountRow label={messages.total} amountCents={booking.totalCents} tone="total" />
       {paidCents > 0 && <AmountRow label={messages.paid} amountCents={paidCents} tone="paid" />}
       <BalanceRows booking={booking} />

@@ -1,5 +1,11 @@
 import type { Summary } from './BookingSummary';
-import type { LineQuantity, PublicPriceQuote, PublicActivity, PublicSlot } from '../api/types';
+import type {
+  LineQuantity,
+  PublicPriceQuote,
+  PublicActivity,
+  PublicPromoQuote,
+  PublicSlot,
+} from '../api/types';
 
 /** By ticket type id. */
 export type Quantities = Record<string, number>;
@@ -13,10 +19,22 @@ export function summarizeSelection(
   activity: PublicActivity,
   slot: PublicSlot,
   quote: PublicPriceQuote,
+  promoQuote: PublicPromoQuote | undefined,
 ): Summary {
   const { businessDate, startsAt, endsAt } = slot;
   const lines = quote.lines
     .filter(({ qty }) => qty > 0)
     .map((line) => ({ ...line, promoCode: null, promoCents: 0 }));
-  return { ...quote, businessDate, startsAt, endsAt, activityName: activity.name, lines };
+  const { totalCents, depositCents } = promoQuote ?? quote;
+  return {
+    ...quote,
+    businessDate,
+    startsAt,
+    endsAt,
+    activityName: activity.name,
+    lines,
+    totalCents,
+    depositCents,
+    promoQuote,
+  };
 }

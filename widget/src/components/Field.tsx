@@ -1,6 +1,9 @@
 import type { InputHTMLAttributes, VNode } from 'preact';
 
-type FieldProps = Pick<InputHTMLAttributes, 'autoComplete' | 'inputMode' | 'autoCapitalize'> & {
+type FieldProps = Pick<
+  InputHTMLAttributes,
+  'autoComplete' | 'inputMode' | 'autoCapitalize' | 'onKeyDown'
+> & {
   name: string;
   label: string;
   value: string;

@@ -19,7 +19,9 @@ export function createFormatter(locale: string, timeZone: string): Formatter {
     new Date(instant).toLocaleTimeString(locale, { timeZone, timeStyle: 'short' });
   return {
     formatMoney: (amountCents) =>
-      (amountCents / 100).toLocaleString(locale, { style: 'currency', currency: 'EUR' }),
+      (amountCents / 100)
+        .toLocaleString(locale, { style: 'currency', currency: 'EUR' })
+        .replace('-', '−'),
     formatDate: (date, style) =>
       new Date(date).toLocaleDateString(locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
     formatTime,

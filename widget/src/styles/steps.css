@@ -275,8 +275,13 @@ details.panel {
   padding: 0 14px;
 }
 
-details form {
+details > .stack {
   padding-bottom: 14px;
+}
+
+.promo-applied {
+  color: var(--success);
+  font-weight: 700;
 }
 
 summary {

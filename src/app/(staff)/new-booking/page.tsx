@@ -32,6 +32,7 @@ import { ParticipantsStep } from './components/ParticipantsStep';
 import { SummaryStep } from './components/SummaryStep';
 import { useBookingForm } from './useBookingForm';
 import { useBookingQuote } from './useBookingQuote';
+import { usePromoQuote } from './usePromoQuote';
 
 const STEPS = ['slot', 'participants', 'customer', 'summary'] as const;
 
@@ -57,7 +58,10 @@ function BookingSteps({ navigation, route, initialCustomer }: BookingStepsProps)
   const ticketTypes = activity?.ticketTypes.filter(({ archived }) => !archived) ?? [];
   const rates = ticketTypes.map(({ id, label }) => ({ ticketTypeId: id, label }));
   const pricing = useBookingQuote(form.values, ticketTypes);
-  const { quote, currentQuote } = pricing;
+  const { quote } = pricing;
+  const promoPricing = usePromoQuote(form.values);
+  const totalCents = (promoPricing.quote ?? quote)?.totalCents;
+  const { currentQuote } = form.values.promoCode ? promoPricing : pricing;
   const participantCount = countParticipants(quantities);
 
   // After the render that lifts the discard guard.
@@ -154,7 +158,7 @@ function BookingSteps({ navigation, route, initialCustomer }: BookingStepsProps)
           <Column gap="none">
             <Text variant="metadata">{t('reservations.people', { count: participantCount })}</Text>
             <Text variant="title" tabular>
-              {quote ? formatMoney(quote.totalCents) : UNKNOWN_AMOUNT}
+              {totalCents === undefined ? UNKNOWN_AMOUNT : formatMoney(totalCents)}
             </Text>
           </Column>
           <Column grow style={styles.action}>

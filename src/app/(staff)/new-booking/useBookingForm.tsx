@@ -27,6 +27,7 @@ export type BookingValues = {
   email: string;
   note: string;
   awaitsQuote: boolean;
+  promoCode: string | null;
 };
 
 const NEW_CUSTOMER_SCHEMA = object({
@@ -66,7 +67,7 @@ export function useBookingForm(
   });
 
   function submitReservation(
-    { slotId, quantities, note, awaitsQuote }: BookingValues,
+    { slotId, quantities, note, awaitsQuote, promoCode }: BookingValues,
     customer: CustomerResponse,
   ): void {
     reservationWrite.submit({
@@ -76,6 +77,7 @@ export function useBookingForm(
         lines: toLineQuantities(quantities),
         note,
         awaitsQuote,
+        promoCode,
         expectedTotalCents: expectedTotalCents.current,
       },
     });
@@ -90,6 +92,7 @@ export function useBookingForm(
       email: '',
       note: '',
       awaitsQuote: false,
+      promoCode: null,
     },
     validationSchema: () =>
       lazy(({ customer }: BookingValues) =>

@@ -5,7 +5,7 @@ import type { SaleCreate, SaleLineInput } from '@/api';
 import { getProblem } from '@/api/errors';
 import { previewSale } from '@/api/generated/sdk.gen';
 import { useWorkspace } from '@/features/workspace';
-import { computeDiscount } from '@/lib/discounts';
+import { computeDiscount, getManualDiscount } from '@/lib/discounts';
 import { computeTotal } from '@/lib/money';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 import {
@@ -16,7 +16,10 @@ import {
 } from '@/stores/basketStore';
 import { useIsOnline } from '@/stores/connectionStore';
 
-type BasketContent = Pick<Basket, 'lines' | 'discount'>;
+type BasketContent = Pick<Basket, 'lines' | 'discount' | 'promoCode'>;
+
+/** What the promo code takes off each line, by item id. */
+type PromoShares = Record<string, number>;
 
 function toSaleLines({
   kind,
@@ -32,15 +35,27 @@ function toSaleLines({
   return Array.from({ length: qty }, () => ({ giftCardAmountCents: unitCents }));
 }
 
-export function toSaleContent(basket: BasketContent): Pick<SaleCreate, 'lines' | 'discount'> {
-  return { lines: basket.lines.flatMap(toSaleLines), discount: basket.discount };
+export function toSaleContent(basket: BasketContent): Pick<SaleCreate, keyof BasketContent> {
+  const { lines, discount, promoCode } = basket;
+  return { lines: lines.flatMap(toSaleLines), discount, promoCode };
+}
+
+/** The amount that a line's own discount reduces. */
+export function computeLineTotal(line: BasketLine, promoShares: PromoShares): number {
+  return computeTotal([line]) - (promoShares[line.itemId] ?? 0);
 }
 
 /** The amount that a basket discount reduces: the lines after their own, without gift cards. */
-export function computeDiscountableTotal(lines: BasketLine[]): number {
+export function computeDiscountableTotal(
+  lines: BasketLine[],
+  promoShares: PromoShares = {},
+): number {
   return lines
     .filter((line) => line.kind !== 'gift_card')
-    .map((line) => computeTotal([line]) - computeDiscount(computeTotal([line]), line.discount))
+    .map((line) => {
+      const totalCents = computeLineTotal(line, promoShares);
+      return totalCents - computeDiscount(totalCents, line.discount);
+    })
     .reduce((total, amountCents) => total + amountCents, 0);
 }
 
@@ -51,11 +66,14 @@ function computeProvisionalTotal({ lines, discount }: BasketContent): number {
 }
 
 type BasketTotals = {
-  /** Undefined while price rules may change it and the server has not priced the basket. */
+  /** Undefined while price rules or a code may change it and the server has not priced the basket. */
   totalCents?: number;
   /** The total once it is the server's. */
   pricedTotalCents?: number;
+  /** The manual discounts, without the promo code's. */
   discountCents: number;
+  promoCents: number;
+  promoShares: PromoShares;
   /** Undefined until the server has priced the current basket. */
   vatCents?: number;
   /** The server's reason for not selling this basket. */
@@ -68,17 +86,20 @@ export function useBasketTotals(): BasketTotals {
   const isOnline = useIsOnline();
   const lines = useBasketStore((basket) => basket.lines);
   const discount = useBasketStore((basket) => basket.discount);
-  const content = useMemo(() => ({ lines, discount }), [lines, discount]);
+  const promoCode = useBasketStore((basket) => basket.promoCode);
+  // The sale in Checkout may hold the code's last use, for which a preview would be refused.
+  const holdsPromoUse = useBasketStore((basket) => Boolean(basket.promoCode && basket.checkout));
+  const content = useMemo(() => ({ lines, discount, promoCode }), [lines, discount, promoCode]);
   const saleContent = useMemo(() => toSaleContent(content), [content]);
-  const hasPriceRules = lines.some((line) => line.hasPriceRules);
-  const isSettled = useDebouncedValue(content) === content || hasPriceRules;
+  const needsServerPrice = promoCode !== null || lines.some((line) => line.hasPriceRules);
+  const isSettled = useDebouncedValue(content) === content || needsServerPrice;
   const { data: preview, error } = useQuery({
     queryKey: [{ tags: ['inventory', 'catalog'] }, locationId, saleContent],
     queryFn: async ({ signal }) => {
       const body = { locationId, ...saleContent };
       return (await previewSale({ body, signal, throwOnError: true })).data;
     },
-    enabled: isSettled && isOnline && lines.length > 0,
+    enabled: isSettled && isOnline && lines.length > 0 && !holdsPromoUse,
   });
   useEffect(() => {
     updateBasketPrices((itemId) => {
@@ -89,10 +110,16 @@ export function useBasketTotals(): BasketTotals {
 
   const totalCents = preview?.totalCents ?? computeProvisionalTotal(content);
   return {
-    totalCents: preview || !hasPriceRules ? totalCents : undefined,
+    totalCents: preview || !needsServerPrice ? totalCents : undefined,
     pricedTotalCents: preview?.totalCents,
-    discountCents: preview?.discountCents ?? computeTotal(lines) - totalCents,
+    discountCents: preview ? getManualDiscount(preview) : computeTotal(lines) - totalCents,
+    promoCents: preview?.promoCents ?? 0,
+    promoShares: Object.fromEntries(
+      saleContent.lines.flatMap(({ ticketTypeId }, index) =>
+        ticketTypeId ? [[ticketTypeId, preview?.lines[index]?.promoCents ?? 0]] : [],
+      ),
+    ),
     vatCents: preview?.vat.reduce((total, rate) => total + rate.vatCents, 0),
-    refusal: getProblem(error) && error,
+    refusal: !holdsPromoUse && getProblem(error) && error,
   };
 }

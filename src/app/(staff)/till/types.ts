@@ -1,7 +1,7 @@
 import type { BasketItem } from '@/stores/basketStore';
 
 export type TillSheet =
-  | { name: 'camera' | 'clear' | 'customer' | 'giftCard' | 'setAside' }
+  | { name: 'camera' | 'clear' | 'customer' | 'giftCard' | 'promoCode' | 'setAside' }
   | { name: 'discount'; lineKey: string | null }
   // `item` is added once its slot is chosen.
   | { name: 'slot'; activityId: string; item?: BasketItem };

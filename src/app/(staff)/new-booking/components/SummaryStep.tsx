@@ -19,6 +19,7 @@ import { useFormatter, useHasPermission } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
 
 import type { BookingValues } from '../useBookingForm';
+import { BookingPromoCode } from './BookingPromoCode';
 import { SlotSummary, type StepProps } from './SlotSummary';
 
 type SummaryStepProps = StepProps & { onChangeParticipants(): void; onChangeCustomer(): void };
@@ -85,6 +86,7 @@ export function SummaryStep(props: SummaryStepProps): ReactElement {
               value={formatMoney(line.totalCents)}
             />
           ))}
+        <BookingPromoCode />
       </Section>
       <Card>
         {offersQuote && (

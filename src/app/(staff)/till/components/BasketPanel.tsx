@@ -16,11 +16,13 @@ import {
   TextButton,
 } from '@/components';
 import { colors, radii, shadows, spacing } from '@/constants/theme';
+import { PromoCodeField } from '@/features/promo-codes';
 import { useHasPermission } from '@/features/workspace';
 import { useBasketStore } from '@/stores/basketStore';
 
 import { BasketLines } from './BasketLines';
 import { BasketSummary } from './BasketSummary';
+import { useBasketTotals } from '../pricing';
 import type { BasketActions, PaymentAction } from '../types';
 import type { Catalog } from '../useCatalog';
 
@@ -47,6 +49,23 @@ function ClearButton({ openSheet }: BasketActions): ReactElement | null {
       label={t('selling.basket.clear')}
       color="textSecondary"
       onPress={() => openSheet({ name: 'clear' })}
+    />
+  );
+}
+
+function BasketPromoCode({ openSheet }: BasketActions): ReactElement | null {
+  const code = useBasketStore((basket) => basket.promoCode);
+  const hasTickets = useBasketStore(({ lines }) =>
+    lines.some(({ kind }) => kind === 'ticket_type'),
+  );
+  const { promoCents } = useBasketTotals();
+  if (!hasTickets && !code) return null;
+  return (
+    <PromoCodeField
+      code={code}
+      discountCents={promoCents}
+      onAdd={() => openSheet({ name: 'promoCode' })}
+      onRemove={() => useBasketStore.setState({ promoCode: null })}
     />
   );
 }
@@ -78,7 +97,10 @@ function BasketContent(props: BasketProps): ReactElement {
           message={t('selling.basket.emptyMessage')}
         />
       ) : (
-        <BasketLines {...props} />
+        <>
+          <BasketLines {...props} />
+          <BasketPromoCode {...props} />
+        </>
       )}
     </Column>
   );

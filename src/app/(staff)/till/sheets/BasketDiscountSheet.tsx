@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DiscountSheet } from '@/features/discounts';
-import { computeTotal } from '@/lib/money';
 import { setBasketDiscount, useBasketStore } from '@/stores/basketStore';
 
-import { computeDiscountableTotal } from '../pricing';
+import { computeDiscountableTotal, computeLineTotal, useBasketTotals } from '../pricing';
 
 type BasketDiscountSheetProps = { lineKey: string | null; onClose(): void };
 
 export function BasketDiscountSheet({ lineKey, onClose }: BasketDiscountSheetProps): ReactElement {
   const { t } = useTranslation();
   const { lines, discount } = useBasketStore();
+  const { promoShares } = useBasketTotals();
   const discountableLines = lines.filter((line) => line.kind !== 'gift_card');
   const hasGiftCard = discountableLines.length < lines.length;
   return (
@@ -20,13 +20,13 @@ export function BasketDiscountSheet({ lineKey, onClose }: BasketDiscountSheetPro
         {
           id: null,
           label: t(hasGiftCard ? 'discounts.basketWithoutGiftCards' : 'discounts.wholeBasket'),
-          totalCents: computeDiscountableTotal(lines),
+          totalCents: computeDiscountableTotal(lines, promoShares),
           discount,
         },
         ...discountableLines.map((line) => ({
           id: line.key,
           label: `${line.qty} × ${line.label}`,
-          totalCents: computeTotal([line]),
+          totalCents: computeLineTotal(line, promoShares),
           discount: line.discount,
         })),
       ]}

@@ -7,6 +7,7 @@ import { BarcodeSheet } from '@/features/products';
 import { clearBasket, useBasketStore } from '@/stores/basketStore';
 
 import { BasketDiscountSheet } from './BasketDiscountSheet';
+import { BasketPromoCodeSheet } from './BasketPromoCodeSheet';
 import { GiftCardSheet } from './GiftCardSheet';
 import { SetAsideSheet } from './SetAsideSheet';
 import { SlotSheet } from './SlotSheet';
@@ -62,6 +63,8 @@ export function OpenTillSheet(props: OpenTillSheetProps): ReactElement {
       return <BasketDiscountSheet lineKey={sheet.lineKey} onClose={onClose} />;
     case 'giftCard':
       return <GiftCardSheet onClose={onClose} />;
+    case 'promoCode':
+      return <BasketPromoCodeSheet onClose={onClose} />;
     case 'setAside':
       return <SetAsideSheet tillId={props.tillId} onClose={onClose} />;
     case 'slot':
