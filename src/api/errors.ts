@@ -1,6 +1,7 @@
 import { isAxiosError } from 'axios';
 import i18next, { t } from 'i18next';
 
+import { describeCapacityLimit } from '@/lib/capacity';
 import { toLanguage } from '@/lib/language';
 import { formatMoney } from '@/lib/money';
 
@@ -32,6 +33,7 @@ export function describeError(error: unknown): string {
   if (!problem) {
     return t(isAxiosError(error) && !error.response ? 'network.noAnswer' : 'network.serverError');
   }
+  if (problem.code === 'capacity_exceeded') return describeCapacityLimit(problem.values);
   const count = problem.values.availableCount;
   return t(`errors.${problem.code}`, {
     replace: { ...formatMessageValues(problem.values), count },

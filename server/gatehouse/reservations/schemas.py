@@ -151,6 +151,7 @@ class ReservationSlot(ResponseModel):
     starts_at: datetime
     ends_at: datetime
     business_date: date
+    is_private: bool
 
 
 class ReservationSummary(ResponseModel):

@@ -8,7 +8,9 @@ import { useHasPermission } from '@/features/workspace';
 
 type OverridableRequest = { body: { overrideCapacity?: boolean }; headers?: ApprovalHeaders };
 
-type Refusal<Request> = { message: string; request: Request };
+type Limit = 'capacity' | 'partySize' | 'private' | 'resource';
+
+type Refusal<Request> = { limit: Limit; message: string; request: Request };
 
 type CapacityRefusal<Request> = {
   refusal: Refusal<Request> | null;
@@ -17,15 +19,23 @@ type CapacityRefusal<Request> = {
   clearRefusal(): void;
 };
 
+function findLimit(error: unknown): Limit | undefined {
+  const problem = getProblem(error);
+  if (problem?.code === 'party_too_small') return 'partySize';
+  if (problem?.code !== 'capacity_exceeded') return undefined;
+  if (problem.values.isTaken) return 'private';
+  return problem.values.resourceName ? 'resource' : 'capacity';
+}
+
 export function useCapacityRefusal<Request extends OverridableRequest>(): CapacityRefusal<Request> {
   const [refusal, setRefusal] = useState<Refusal<Request> | null>(null);
   return {
     refusal,
     clearRefusal: () => setRefusal(null),
     handleError: (error, request) => {
-      const isRefused = getProblem(error)?.code === 'capacity_exceeded';
-      if (isRefused) setRefusal({ message: describeError(error), request });
-      return isRefused;
+      const limit = findLimit(error);
+      if (limit) setRefusal({ limit, message: describeError(error), request });
+      return limit !== undefined;
     },
   };
 }
@@ -43,7 +53,8 @@ export function CapacityRefusalSheet<Request extends OverridableRequest>(
   const canOverride = useHasPermission('reservation.override_capacity');
   const approval = useApproval();
   if (!refusal) return null;
-  const { message, request } = refusal;
+  const { limit, message, request } = refusal;
+  const title = t(`booking.limits.${limit}.title`);
 
   function overrideCapacity(approvalId?: string): void {
     clearRefusal();
@@ -57,7 +68,7 @@ export function CapacityRefusalSheet<Request extends OverridableRequest>(
   if (approval.sheet) return approval.sheet;
   if (!canOverride) {
     return (
-      <Sheet title={t('booking.capacityTitle')} onClose={clearRefusal}>
+      <Sheet title={title} onClose={clearRefusal}>
         <Text>{`${message} ${t('booking.askManager')}`}</Text>
         <Button label={t('common.goBack')} onPress={clearRefusal} />
         <Button
@@ -72,9 +83,9 @@ export function CapacityRefusalSheet<Request extends OverridableRequest>(
   }
   return (
     <ConfirmSheet
-      title={t('booking.capacityTitle')}
-      message={`${message} ${t('booking.overrideMessage')}`}
-      confirmLabel={t('booking.override')}
+      title={title}
+      message={`${message} ${t(`booking.limits.${limit}.consequence`)}`}
+      confirmLabel={t(limit === 'capacity' ? 'booking.override' : 'booking.overrideRule')}
       isDestructive
       onConfirm={overrideCapacity}
       onClose={clearRefusal}

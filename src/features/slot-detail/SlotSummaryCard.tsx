@@ -16,7 +16,7 @@ import {
   ToggleRow,
 } from '@/components';
 import { useWrite } from '@/features/data';
-import { getSlotStatus, OccupancyBar } from '@/features/slots';
+import { getSlotStatus, OccupancyBar, ResourceLimit } from '@/features/slots';
 import { useFormatter, useHasPermission } from '@/features/workspace';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 import { useIsOnline } from '@/stores/connectionStore';
@@ -66,7 +66,7 @@ function CapacityEditor({ slot }: { slot: SlotResponse }): ReactElement {
   return (
     <>
       <CounterRow
-        label={t('slots.capacity')}
+        label={t(slot.isPrivate ? 'slots.maxPartySize' : 'slots.capacity')}
         hint={
           slot.bookedCount > 0 && capacity <= slot.bookedCount
             ? t('slots.capacityFloor', { count: slot.bookedCount })
@@ -102,6 +102,7 @@ function CapacityEditor({ slot }: { slot: SlotResponse }): ReactElement {
 export function SlotSummaryCard({ slot, isPane }: SlotProps): ReactElement {
   const { t } = useTranslation();
   const { formatTimeRange, formatDateHeading } = useFormatter();
+  const now = useCurrentTime();
   const isEditable = slot.status !== 'cancelled';
   const canClose = useHasPermission('slot.close') && isEditable;
   const canManage = useHasPermission('slot.manage') && isEditable;
@@ -120,14 +121,17 @@ export function SlotSummaryCard({ slot, isPane }: SlotProps): ReactElement {
           <Text variant="metadata">{formatDateHeading(slot.businessDate, 'long')}</Text>
           <SlotGuides slotId={slot.id} />
         </Column>
-        <Badge {...getSlotStatus(slot, useCurrentTime())} />
+        <Badge {...getSlotStatus(slot, now)} />
       </Row>
       <OccupancyBar slot={slot} />
       <Row style={styles.counts}>
         <Text variant="metadata">{t('slots.checkedInCount', { count: slot.checkedInCount })}</Text>
         <Text variant="metadata">{t('slots.bookedCount', { count: slot.bookedCount })}</Text>
-        <Text variant="metadata">{t('slots.placeCount', { count: slot.capacity })}</Text>
+        <Text variant="metadata">
+          {slot.isPrivate ? t('slots.private') : t('slots.placeCount', { count: slot.capacity })}
+        </Text>
       </Row>
+      <ResourceLimit slot={slot} now={now} />
       {canClose && <Divider />}
       {canClose && <OpenToggle slot={slot} />}
       {canManage && <Divider />}

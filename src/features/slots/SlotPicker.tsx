@@ -18,6 +18,8 @@ type SlotPickerProps = {
   /** Limits the choice to one activity. */
   activityId?: string;
   excludedSlotId?: string;
+  /** The reservation to move, whose own places and resources count as available. */
+  reservationId?: string;
   selectedSlotId?: string;
   onSelect(slot: SlotResponse): void;
   /** Offers the next day when `date` has no slot left. */
@@ -56,6 +58,7 @@ export function SlotPicker({
   date,
   activityId,
   excludedSlotId,
+  reservationId,
   selectedSlotId,
   onSelect,
   onChangeDate,
@@ -108,7 +111,7 @@ export function SlotPicker({
   }
 
   return (
-    <QueryView query={useSlotsQuery(date)} skeleton={<Skeleton cardCount={2} />}>
+    <QueryView query={useSlotsQuery(date, reservationId)} skeleton={<Skeleton cardCount={2} />}>
       {renderSlots}
     </QueryView>
   );

@@ -2,6 +2,8 @@ export * from './ActivityFilter';
 export * from './DayStrip';
 export * from './OccupancyBar';
 export * from './queries';
+export * from './ResourceLimit';
+export * from './slotLimits';
 export * from './SlotPicker';
 export * from './slotStatus';
 export * from './slotTotals';

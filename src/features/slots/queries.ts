@@ -9,10 +9,14 @@ import {
 import { useWorkspace } from '@/features/workspace';
 import type { LocalDate } from '@/lib/dates';
 
-export function useSlotsQuery(date: LocalDate): UseQueryResult<SlotResponse[], unknown> {
+/** With `reservationId`, what that reservation occupies counts as available. */
+export function useSlotsQuery(
+  date: LocalDate,
+  reservationId?: string,
+): UseQueryResult<SlotResponse[], unknown> {
   const locationId = useWorkspace().location.id;
   return useQuery({
-    ...listSlotsOptions({ query: { locationId, date } }),
+    ...listSlotsOptions({ query: { locationId, date, reservationId } }),
     select: (page) => page.items,
   });
 }

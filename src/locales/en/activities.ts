@@ -33,7 +33,11 @@ export const activities = {
   online: 'Sold online',
   openOnlineBooking: 'Open online booking',
   openOnlineBookingHint: 'It is turned off, so visitors cannot book this yet',
+  minAboveMax: 'Cannot be above the largest party.',
+  minPartySize: 'Smallest party',
   photo: 'Photo',
+  private: 'Private sessions',
+  privateHint: 'The first booking takes the whole session.',
   ready: 'This activity is ready for bookings.',
   restore: {
     label: 'Restore this activity',

@@ -1,7 +1,6 @@
 export const booking = {
   addCustomer: 'Add “{{name}}” as a new customer',
   askManager: 'Choose another session, or ask a manager.',
-  capacityTitle: 'Not enough places',
   changeCustomer: 'Change customer',
   changeParticipants: 'Change participants',
   changeSlot: 'Change session',
@@ -16,7 +15,26 @@ export const booking = {
   note: 'Note',
   noteHint: 'Only the team sees this.',
   override: 'Book above capacity',
-  overrideMessage: 'You can go above its capacity; this is recorded under your name.',
+  overrideRule: 'Book anyway',
+  limits: {
+    capacity: {
+      consequence: 'You can go above its capacity; this is recorded under your name.',
+      title: 'Not enough places',
+    },
+    partySize: {
+      consequence: 'You can accept a smaller party; this is recorded under your name.',
+      title: 'Party too small',
+    },
+    private: {
+      consequence: 'The two parties can share it; this is recorded under your name.',
+      title: 'Session already taken',
+    },
+    resource: {
+      consequence:
+        'You can book anyway; this is recorded under your name and shows as a conflict in the Schedule.',
+      title: 'Not available',
+    },
+  },
   phone: 'Phone (optional)',
   searchCustomer: 'Name, phone or e-mail',
   steps: {

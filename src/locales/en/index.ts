@@ -28,6 +28,7 @@ export * from './printing';
 export * from './promoCodes';
 export * from './refunds';
 export * from './reservations';
+export * from './resources';
 export * from './sales';
 export * from './scanner';
 export * from './schedule';

@@ -42,6 +42,7 @@ export const selling = {
   },
   inBasket: '{{qty}} in the basket',
   inStock: '{{qty}} in stock',
+  nextPrivateSlot: '{{time}} · {{range}}',
   nextSlot_one: 'Next {{time}} · {{count}} left',
   nextSlot_other: 'Next {{time}} · {{count}} left',
   noSlotToday: 'No places left today',

@@ -33,7 +33,11 @@ export const activities = {
   online: 'En ligne',
   openOnlineBooking: 'Ouvrir la vente en ligne',
   openOnlineBookingHint: 'Vos visiteurs ne peuvent pas encore réserver',
+  minAboveMax: 'Ne peut pas dépasser le maximum.',
+  minPartySize: 'Groupe minimum',
   photo: 'Photo',
+  private: 'Séances privées',
+  privateHint: 'La première réservation prend toute la séance.',
   ready: 'Cette activité est prête à être réservée.',
   restore: {
     label: 'Rétablir cette activité',

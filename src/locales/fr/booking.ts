@@ -1,7 +1,6 @@
 export const booking = {
   addCustomer: 'Créer le client « {{name}} »',
   askManager: 'Choisissez une autre séance ou demandez à un responsable.',
-  capacityTitle: 'Pas assez de places',
   changeCustomer: 'Changer de client',
   changeParticipants: 'Modifier les participants',
   changeSlot: 'Changer de séance',
@@ -16,7 +15,26 @@ export const booking = {
   note: 'Note',
   noteHint: 'Visible par l’équipe uniquement.',
   override: 'Dépasser la capacité',
-  overrideMessage: 'Vous pouvez dépasser la capacité. Le dépassement sera enregistré à votre nom.',
+  overrideRule: 'Réserver quand même',
+  limits: {
+    capacity: {
+      consequence: 'Vous pouvez dépasser la capacité. Le dépassement sera enregistré à votre nom.',
+      title: 'Pas assez de places',
+    },
+    partySize: {
+      consequence: 'Vous pouvez faire une exception. Elle sera enregistrée à votre nom.',
+      title: 'Groupe trop petit',
+    },
+    private: {
+      consequence: 'Les deux groupes peuvent la partager. Ce choix sera enregistré à votre nom.',
+      title: 'Séance déjà prise',
+    },
+    resource: {
+      consequence:
+        'Vous pouvez réserver quand même. Ce choix sera enregistré à votre nom et le planning signalera un conflit.',
+      title: 'Indisponible',
+    },
+  },
   phone: 'Téléphone (facultatif)',
   searchCustomer: 'Nom, téléphone ou e-mail',
   steps: {

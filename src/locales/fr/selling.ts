@@ -42,6 +42,7 @@ export const selling = {
   },
   inBasket: '{{qty}} dans le panier',
   inStock: '{{qty}} en stock',
+  nextPrivateSlot: '{{time}} · {{range}}',
   nextSlot_one: '{{time}} · {{count}} place',
   nextSlot_other: '{{time}} · {{count}} places',
   noSlotToday: 'Plus de place aujourd’hui',

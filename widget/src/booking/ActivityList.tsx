@@ -29,6 +29,12 @@ function ActivityCard(props: { activity: PublicActivity; onSelect(): void }): VN
             ? messages.openAdmission
             : formatDuration(activity.durationMin)}
         </span>
+        {activity.isPrivate && (
+          <span className="muted row">
+            <Icon name="lock" />
+            {messages.privateActivity}
+          </span>
+        )}
         <span className="muted row">
           <Icon name="calendar" />
           {activity.nextAvailableDate

@@ -158,6 +158,7 @@ export function BookingFlow(props: BookingFlowProps): VNode {
           activity={activity}
           quote={quote}
           availableCount={slot.availableCount}
+          minPartySize={slot.minPartySize}
           participantCount={participantCount}
           quantities={quantities}
           onChange={setQuantities}
@@ -173,7 +174,7 @@ export function BookingFlow(props: BookingFlowProps): VNode {
               className="button"
               disabled={
                 !pricing.isCurrent ||
-                participantCount === 0 ||
+                participantCount < slot.minPartySize ||
                 participantCount > slot.availableCount
               }
               onClick={() => showStep('details')}

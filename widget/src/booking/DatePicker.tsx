@@ -42,7 +42,9 @@ function SlotList({ activity, path, getBlockedLabel, onSelect }: SlotListProps):
             <strong>{isOpenAdmission ? formatTimeRange(slot) : formatTime(slot.startsAt)}</strong>{' '}
             {getBlockedLabel?.(slot) ? (
               <span>{getBlockedLabel(slot)}</span>
-            ) : slot.status === 'available' && slot.availableCount <= LOW_AVAILABILITY_COUNT ? (
+            ) : slot.status === 'available' &&
+              !activity.isPrivate &&
+              slot.availableCount <= LOW_AVAILABILITY_COUNT ? (
               <span className="low">{messages.placesLeft(slot.availableCount)}</span>
             ) : (
               <span>{messages.availability[slot.status]}</span>

@@ -11,6 +11,7 @@ type ParticipantCountersProps = {
   activity: PublicActivity;
   quote: PriceQuote | undefined;
   availableCount: number;
+  minPartySize: number;
   participantCount: number;
   quantities: Quantities;
   onChange(quantities: Quantities): void;
@@ -66,7 +67,16 @@ export function ParticipantCounters(props: ParticipantCountersProps): VNode {
           </div>
         );
       })}
-      {isAtLimit && <Notice text={limitText} />}
+      {props.activity.isPrivate && availableCount <= maxParticipantCount ? (
+        <Notice text={messages.privateParty(props.minPartySize, availableCount)} />
+      ) : (
+        <>
+          {props.participantCount < props.minPartySize && props.minPartySize > 1 && (
+            <Notice text={messages.partyMinimum(props.minPartySize)} />
+          )}
+          {isAtLimit && <Notice text={limitText} />}
+        </>
+      )}
     </>
   );
 }

@@ -55,6 +55,10 @@ export const en = {
   ticketCount: (count: number) => (count === 1 ? '1 ticket' : `${count} tickets`),
   placesLimit: (count: number) => `Only ${count} ${count === 1 ? 'place is' : 'places are'} left.`,
   partyLimit: (count: number) => `For more than ${count} people, please contact us.`,
+  partyMinimum: (count: number) => `This session is for ${count} people or more.`,
+  privateActivity: 'Just for your party',
+  privateParty: (min: number, max: number) =>
+    `This session is yours alone, for ${min < max ? `${min} to ${max}` : max} ${max === 1 ? 'person' : 'people'}.`,
   placesTaken: (count: number): string =>
     count === 0
       ? 'The last places were just taken. Please choose another time.'
@@ -177,6 +181,7 @@ export const en = {
     refund_amount_changed: 'The amount has just changed. Check it, then confirm again.',
     payment_pending: 'A payment is under way at the desk. Please try again shortly.',
     self_service_closed: 'This booking can no longer be changed online. Please contact us.',
+    party_too_small: 'This session needs a larger party. Please add people, or contact us.',
     slot_closed: 'This time has just been closed. Please choose another.',
     too_many_unpaid_bookings: 'You have other unpaid bookings. Pay for those first, or contact us.',
     validation_failed:

@@ -57,6 +57,10 @@ export const fr: typeof en = {
   ticketCount: (count) => `${count} ${count > 1 ? 'billets' : 'billet'}`,
   placesLimit: (count) => `Il ne reste que ${count} ${count > 1 ? 'places' : 'place'}.`,
   partyLimit: (count) => `Au-delà de ${count} personnes, contactez-nous.`,
+  partyMinimum: (count) => `Cette séance se réserve à partir de ${count} personnes.`,
+  privateActivity: 'Rien que pour votre groupe',
+  privateParty: (min, max) =>
+    `Cette séance est rien qu’à vous, pour ${min < max ? `${min} à ${max}` : max} ${max === 1 ? 'personne' : 'personnes'}.`,
   placesTaken: (count) =>
     count === 0
       ? 'Les dernières places viennent d’être prises. Choisissez un autre horaire.'
@@ -181,6 +185,7 @@ export const fr: typeof en = {
     refund_amount_changed: 'Le montant vient de changer. Vérifiez-le, puis confirmez à nouveau.',
     payment_pending: 'Un paiement est en cours à l’accueil. Réessayez dans un instant.',
     self_service_closed: 'Cette réservation n’est plus modifiable en ligne. Contactez-nous.',
+    party_too_small: 'Votre groupe est trop petit. Ajoutez des participants ou contactez-nous.',
     slot_closed: 'Cet horaire vient d’être fermé. Choisissez-en un autre.',
     too_many_unpaid_bookings:
       'Vous avez d’autres réservations à payer. Réglez-les d’abord ou contactez-nous.',

@@ -18,6 +18,7 @@ from gatehouse_dev.demo.online_booking import seed_online_booking
 from gatehouse_dev.demo.opening_hours import seed_opening_hours
 from gatehouse_dev.demo.presentation import seed_presentation
 from gatehouse_dev.demo.promo_codes import seed_promo_codes
+from gatehouse_dev.demo.resources import seed_resources
 from gatehouse_dev.demo.sales import seed_sales
 from gatehouse_dev.demo.scenario import Scenario
 from gatehouse_dev.demo.shifts import seed_shifts
@@ -41,6 +42,7 @@ STEPS = [
     seed_documents,
     seed_promo_codes,
     seed_slot_cancellation,
+    seed_resources,
 ]
 
 

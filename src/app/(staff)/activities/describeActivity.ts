@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
 import type { ActivityResponse } from '@/api';
+import { describePartyRange } from '@/features/slots';
 import { joinDetails } from '@/lib/text';
 
 function formatDuration(durationMin: number): string {
@@ -12,7 +13,12 @@ function formatDuration(durationMin: number): string {
     : `${hours}\u00a0h\u00a0${String(minutes).padStart(2, '0')}`;
 }
 
-export function describeActivity({ admission, durationMin, capacity }: ActivityResponse): string {
+export function describeActivity(activity: ActivityResponse): string {
+  const { admission, durationMin, capacity } = activity;
+  if (activity.isPrivate) {
+    const range = describePartyRange(activity.minPartySize, capacity);
+    return joinDetails(formatDuration(durationMin), t('slots.private'), range);
+  }
   return admission === 'open'
     ? joinDetails(t('activities.admissions.open'), t('activities.dailyCapacity', { capacity }))
     : joinDetails(formatDuration(durationMin), t('slots.placeCount', { count: capacity }));

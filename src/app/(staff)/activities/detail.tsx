@@ -28,6 +28,7 @@ import { joinDetails } from '@/lib/text';
 import { ArchiveCard } from './components/ArchiveCard';
 import { OnlineBookingCard } from './components/OnlineBookingCard';
 import { OpeningRulesSection } from './components/OpeningRulesSection';
+import { ResourcesSection } from './components/ResourcesSection';
 import { type SetupStep, SetupSteps } from './components/SetupSteps';
 import { TicketTypesSection } from './components/TicketTypesSection';
 import { describeActivity } from './describeActivity';
@@ -111,6 +112,9 @@ function ActivityDetail({ activity }: { activity: ActivityResponse }): ReactElem
         )}
         <TicketTypesSection activity={activity} />
         <OpeningRulesSection activityId={activity.id} />
+        {activity.admission === 'timed' && step !== 'prices' && (
+          <ResourcesSection activity={activity} />
+        )}
         {canEdit && <ArchiveCard activity={activity} />}
       </ScrollPage>
       {action && (

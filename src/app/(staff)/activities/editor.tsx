@@ -1,7 +1,8 @@
 import { useFormik } from 'formik';
+import { t as translate } from 'i18next';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { object } from 'yup';
+import { object, string } from 'yup';
 
 import {
   type ActivityResponse,
@@ -23,10 +24,18 @@ import { createIntegerSchema, requiredTextSchema } from '@/lib/validation';
 import { SetupSteps } from './components/SetupSteps';
 
 const ADMISSIONS: Admission[] = ['timed', 'open'];
+const MIN_PARTY_SIZE_SCHEMA = createIntegerSchema(1, 2000).test(
+  'range',
+  () => translate('activities.minAboveMax'),
+  (text, { parent }) => !parent.capacity || !(Number(text) > Number(parent.capacity)),
+);
 const SCHEMA = object({
   name: requiredTextSchema,
   durationMin: createIntegerSchema(1, 24 * 60),
   capacity: createIntegerSchema(0, 100_000),
+  minPartySize: string().when(['isPrivate', 'admission'], ([isPrivate, admission], schema) =>
+    isPrivate && admission === 'timed' ? MIN_PARTY_SIZE_SCHEMA : schema,
+  ),
 });
 
 function ActivityForm(props: { activity?: ActivityResponse; onReload?(): void }): ReactElement {
@@ -42,13 +51,22 @@ function ActivityForm(props: { activity?: ActivityResponse; onReload?(): void })
       admission: activity?.admission ?? 'timed',
       durationMin: String(activity?.durationMin ?? 60),
       capacity: String(activity?.capacity ?? ''),
+      isPrivate: activity?.isPrivate ?? false,
+      minPartySize: String(activity?.minPartySize ?? 1),
       onlineSellable: activity?.onlineSellable ?? true,
       description: activity?.description ?? '',
       photoFileId: activity?.photoFileId ?? null,
     },
     validationSchema: SCHEMA,
-    onSubmit: async ({ durationMin, capacity, ...values }) => {
-      const body = { ...values, durationMin: Number(durationMin), capacity: Number(capacity) };
+    onSubmit: async (values) => {
+      const isPrivate = values.isPrivate && values.admission === 'timed';
+      const body = {
+        ...values,
+        durationMin: Number(values.durationMin),
+        capacity: Number(values.capacity),
+        isPrivate,
+        minPartySize: isPrivate ? Number(values.minPartySize) : 1,
+      };
       if (!activity) return create.submit({ body: { ...body, locationId } });
       const path = { activity_id: activity.id };
       update.submit({ path, body: { ...body, version: activity.version } });
@@ -76,6 +94,7 @@ function ActivityForm(props: { activity?: ActivityResponse; onReload?(): void })
   }
 
   const isTimed = form.values.admission === 'timed';
+  const isPrivate = isTimed && form.values.isPrivate;
   return (
     <FormPage
       form={form}
@@ -105,12 +124,31 @@ function ActivityForm(props: { activity?: ActivityResponse; onReload?(): void })
             unit="min"
             label={t(isTimed ? 'activities.duration' : 'activities.visitDuration')}
           />
-          <FormTextField
-            name="capacity"
-            kind="integer"
-            label={t(isTimed ? 'activities.capacityPerSlot' : 'activities.capacityPerDay')}
-          />
+          {!isPrivate && (
+            <FormTextField
+              name="capacity"
+              kind="integer"
+              label={t(isTimed ? 'activities.capacityPerSlot' : 'activities.capacityPerDay')}
+            />
+          )}
         </FieldRow>
+        {isTimed && (
+          <FormToggle
+            name="isPrivate"
+            label={t('activities.private')}
+            hint={t('activities.privateHint')}
+          />
+        )}
+        {isPrivate && (
+          <FieldRow>
+            <FormTextField
+              name="minPartySize"
+              kind="integer"
+              label={t('activities.minPartySize')}
+            />
+            <FormTextField name="capacity" kind="integer" label={t('slots.maxPartySize')} />
+          </FieldRow>
+        )}
       </FormSection>
       <FormSection title={t('activities.website')}>
         <FormToggle name="onlineSellable" label={t('activities.sellOnline')} />

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { ResourceResponse, ScheduledShift, WeekSchedule } from '@/api';
 import { Button, Footer, PageHeader, SegmentedControl, Skeleton } from '@/components';
-import { QueryPage } from '@/features/data';
+import { QueryPage, useRefresh } from '@/features/data';
+import { ResourceSheet } from '@/features/resources';
 import { SectionScreen } from '@/features/shell';
 import { useHasPermission, useToday, useWorkspace } from '@/features/workspace';
 import { useBreakpoint } from '@/lib/useBreakpoint';
@@ -11,9 +12,13 @@ import { useIsOnline } from '@/stores/connectionStore';
 
 import { Toolbar } from './components/Toolbar';
 import { WeekSwitcher } from './components/WeekSwitcher';
-import { type ShiftDefaults, type TabProps, useScheduleQuery } from './schedule';
+import {
+  type ShiftDefaults,
+  type TabProps,
+  useResourceDaysQuery,
+  useScheduleQuery,
+} from './schedule';
 import { CopyWeekSheet } from './sheets/CopyWeekSheet';
-import { ResourceSheet } from './sheets/ResourceSheet';
 import { ShiftSheet } from './sheets/ShiftSheet';
 import { ShiftSummarySheet } from './sheets/ShiftSummarySheet';
 import { getWeekStart } from './shiftTimes';
@@ -39,12 +44,20 @@ export function SchedulePage(): ReactElement {
   const canManage = useHasPermission('schedule.manage');
   const seesTeam = useHasPermission('schedule.view') || canManage;
   const tabs: [Tab, ...Tab[]] = seesTeam ? ['staff', 'resources'] : ['own'];
-  if (useHasPermission('slot.view')) tabs.push('activities');
+  const seesSlots = useHasPermission('slot.view');
+  if (seesSlots) tabs.push('activities');
   const [selectedTab, setSelectedTab] = useState<Tab>();
   const tab = tabs.find((name) => name === selectedTab) ?? tabs[0];
   const [startDate, setStartDate] = useState(getWeekStart(today));
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const query = useScheduleQuery(startDate);
+  const daysQuery = useResourceDaysQuery(startDate, seesTeam && seesSlots);
+  // Without the bookings' use, the week would wrongly look free of conflicts.
+  const weekQuery = {
+    data: daysQuery.isEnabled && !daysQuery.data ? undefined : query.data,
+    error: query.error ?? daysQuery.error,
+    refetch: useRefresh(),
+  };
 
   const closeSheet = (): void => setSheet(null);
   const addShift = (defaults: ShiftDefaults): void => setSheet({ name: 'shift', defaults });
@@ -58,7 +71,8 @@ export function SchedulePage(): ReactElement {
 
   function renderShifts(schedule: WeekSchedule): ReactElement {
     const onAddShift = canManage && isOnline ? addShift : undefined;
-    const props: TabProps = { schedule, onOpenShift: openShift, onAddShift };
+    const resourceDays = daysQuery.data ?? [];
+    const props: TabProps = { schedule, resourceDays, onOpenShift: openShift, onAddShift };
     if (tab === 'own') return <OwnShiftsTab {...props} />;
     if (tab === 'staff') return <StaffTab {...props} />;
     return <ResourcesTab {...props} onEditResource={canManage ? editResource : undefined} />;
@@ -109,7 +123,7 @@ export function SchedulePage(): ReactElement {
       ) : (
         <QueryPage
           key={startDate}
-          query={query}
+          query={weekQuery}
           skeleton={<Skeleton cardCount={1} lineCount={12} />}
         >
           {renderShifts}

@@ -1,6 +1,15 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { getScheduleOptions, type ScheduledShift, type WeekSchedule } from '@/api';
+import {
+  getScheduleOptions,
+  listResourceDaysOptions,
+  type ResourceConflict,
+  type ResourceDay,
+  type ResourceResponse,
+  type ScheduledShift,
+  type SlotUse,
+  type WeekSchedule,
+} from '@/api';
 import { useWorkspace } from '@/features/workspace';
 import type { LocalDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
@@ -12,6 +21,7 @@ export type ShiftDefaults = { date: LocalDate; memberId?: string; resourceId?: s
 
 export type TabProps = {
   schedule: WeekSchedule;
+  resourceDays: ResourceDay[];
   onOpenShift(shift: ScheduledShift): void;
   /** Absent when the member cannot add shifts now. */
   onAddShift?(defaults: ShiftDefaults): void;
@@ -20,6 +30,46 @@ export type TabProps = {
 export function useScheduleQuery(startDate: LocalDate): UseQueryResult<WeekSchedule, unknown> {
   const locationId = useWorkspace().location.id;
   return useQuery(getScheduleOptions({ query: { locationId, startDate } }));
+}
+
+export function useResourceDaysQuery(
+  startDate: LocalDate,
+  enabled: boolean,
+): UseQueryResult<ResourceDay[], unknown> {
+  const locationId = useWorkspace().location.id;
+  return useQuery({
+    ...listResourceDaysOptions({ query: { locationId, startDate } }),
+    select: (page) => page.items,
+    enabled,
+  });
+}
+
+export type BookingConflict = ResourceConflict & {
+  resource: ResourceResponse;
+  businessDate: LocalDate;
+  uses: SlotUse[];
+};
+
+/** The periods in which bookings need more of a resource than there is. */
+export function listBookingConflicts({ schedule, resourceDays }: TabProps): BookingConflict[] {
+  return schedule.resources.flatMap((resource) => {
+    const days = resourceDays.filter(({ resourceId }) => resourceId === resource.id);
+    const uses = days.flatMap((day) => day.uses);
+    const conflicts = days.flatMap(({ businessDate, conflicts: dayConflicts }) =>
+      dayConflicts.map((conflict) => ({
+        ...conflict,
+        resource,
+        businessDate,
+        uses: uses.filter(({ slotId }) => conflict.slotIds.includes(slotId)),
+      })),
+    );
+    // A conflict around midnight is listed under both days.
+    return [...new Map(conflicts.map((conflict) => [conflict.startsAt, conflict])).values()];
+  });
+}
+
+export function hasConflicts({ schedule, resourceDays }: TabProps): boolean {
+  return [schedule, ...resourceDays].some(({ conflicts }) => conflicts.length > 0);
 }
 
 export function getConflictingShiftIds({ conflicts }: WeekSchedule): Set<string> {

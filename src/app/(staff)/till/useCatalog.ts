@@ -5,7 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { getTillCatalogOptions, type PricePeriod, type SlotResponse } from '@/api';
 import { useRefresh } from '@/features/data';
 import { useDayPricesQuery } from '@/features/pricing';
-import { hasStarted, useActivitiesQuery, useSlotsQuery } from '@/features/slots';
+import {
+  describePartyRange,
+  hasStarted,
+  useActivitiesQuery,
+  useSlotsQuery,
+} from '@/features/slots';
 import { useFormatter, useToday, useWorkspace } from '@/features/workspace';
 import { useCurrentTime } from '@/lib/useCurrentTime';
 import { updateBasketPrices } from '@/stores/basketStore';
@@ -55,6 +60,10 @@ export function useCatalogQuery(): CatalogQuery {
       const slot = findNextSlot(slots, activityId, now);
       if (!slot) return t('selling.noSlotToday');
       const values = { time: formatTime(slot.startsAt), count: slot.availableCount };
+      if (slot.isPrivate) {
+        const range = describePartyRange(slot.minPartySize, slot.availableCount);
+        return t('selling.nextPrivateSlot', { time: values.time, range });
+      }
       return t(hasStarted(slot, now) ? 'selling.currentSlot' : 'selling.nextSlot', values);
     };
     const items = [

@@ -24,7 +24,11 @@ export function SlotSection({ reservation, openSheet }: SectionProps): ReactElem
       <Column gap="none">
         <Text variant="cardTitle">{slot.activityName}</Text>
         <Text variant="metadata">
-          {joinDetails(formatDateHeading(slot.businessDate, 'long'), formatTimeRange(slot))}
+          {joinDetails(
+            formatDateHeading(slot.businessDate, 'long'),
+            formatTimeRange(slot),
+            slot.isPrivate && t('slots.private'),
+          )}
         </Text>
       </Column>
     </Section>

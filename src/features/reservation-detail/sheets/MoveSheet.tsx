@@ -46,6 +46,7 @@ export function MoveSheet(props: SheetProps): ReactElement {
       <SlotPicker
         date={date}
         activityId={slot.activityId}
+        reservationId={props.reservation.id}
         selectedSlotId={targetSlot?.id ?? slot.id}
         onChangeDate={setDate}
         onSelect={(selected) => setTargetSlot(selected.id === slot.id ? null : selected)}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice, Section } from '@/components';
 import { countParticipants, MIN_GROUP_SIZE, ParticipantCounters } from '@/features/reservations';
+import { describePartyRange, findBookingWarning } from '@/features/slots';
 
 import type { BookingValues } from '../useBookingForm';
 import { SlotSummary, type StepProps } from './SlotSummary';
@@ -12,6 +13,7 @@ export function ParticipantsStep({ slot, rates, quote, onChangeSlot }: StepProps
   const { t } = useTranslation();
   const { values, setFieldValue } = useFormikContext<BookingValues>();
   const participantCount = countParticipants(values.quantities);
+  const warning = findBookingWarning(slot, participantCount);
   return (
     <>
       <SlotSummary slot={slot} onChangeSlot={onChangeSlot} />
@@ -23,10 +25,12 @@ export function ParticipantsStep({ slot, rates, quote, onChangeSlot }: StepProps
           quantities={values.quantities}
           onChange={(quantities) => void setFieldValue('quantities', quantities)}
         />
-        {participantCount > slot.availableCount && (
+        {warning && <Notice variant="warning" message={warning} />}
+        {slot.isPrivate && !warning && (
           <Notice
-            variant="warning"
-            message={t('errors.capacity_exceeded', { count: slot.availableCount })}
+            message={t('slots.privateHint', {
+              range: describePartyRange(slot.minPartySize, slot.capacity),
+            })}
           />
         )}
         {participantCount >= MIN_GROUP_SIZE && <Notice message={t('booking.groupNotice')} />}

@@ -8,16 +8,32 @@ import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useFormatter, useWorkspace } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
 
-import { describeAssignment, getShortName, type TabProps } from '../schedule';
+import {
+  type BookingConflict,
+  describeAssignment,
+  getShortName,
+  listBookingConflicts,
+  type TabProps,
+} from '../schedule';
+import { SlotUseRow } from './SlotUseRow';
 
-export function ConflictBanner({ schedule, onOpenShift }: TabProps): ReactElement | null {
+export function ConflictBanner(props: TabProps): ReactElement {
+  const { schedule, onOpenShift } = props;
   const { t } = useTranslation();
   const { formatDate, formatTimeRange } = useFormatter();
   const locationId = useWorkspace().location.id;
   const [isOpen, setIsOpen] = useState(false);
   const { conflicts } = schedule;
-  const [firstConflict] = conflicts;
-  if (!firstConflict) return null;
+  const bookingConflicts = listBookingConflicts(props);
+  const messages = [
+    ...bookingConflicts.map(describeBookingConflict),
+    ...conflicts.map(describeConflict),
+  ];
+
+  function describeBookingConflict({ resource, businessDate }: BookingConflict): string {
+    const date = formatDate(businessDate, 'longWeekday');
+    return t('resources.day.overbooked', { name: resource.name, date });
+  }
 
   function describeConflict({ kind, shifts }: ShiftConflict): string {
     // The overlap begins with the second shift.
@@ -33,14 +49,27 @@ export function ConflictBanner({ schedule, onOpenShift }: TabProps): ReactElemen
       <Touchable onPress={() => setIsOpen(true)} style={styles.banner}>
         <Icon name="alert-triangle" size={18} color="errorText" />
         <Text variant="metadataStrong" color="errorText" grow>
-          {conflicts.length === 1
-            ? describeConflict(firstConflict)
-            : t('schedule.conflict.several', { conflictCount: conflicts.length })}
+          {messages.length === 1
+            ? messages[0]
+            : t('schedule.conflict.several', { conflictCount: messages.length })}
         </Text>
         <Icon name="chevron-right" size={18} color="errorText" />
       </Touchable>
       {isOpen && (
         <Sheet title={t('schedule.conflict.title')} onClose={() => setIsOpen(false)}>
+          {bookingConflicts.map((conflict) => (
+            <Column key={`${conflict.resource.id}:${conflict.startsAt}`} gap="none">
+              <Notice variant="error" message={describeBookingConflict(conflict)} />
+              {conflict.uses.map((slotUse) => (
+                <SlotUseRow
+                  key={slotUse.slotId}
+                  resource={conflict.resource}
+                  slotUse={slotUse}
+                  onLeave={() => setIsOpen(false)}
+                />
+              ))}
+            </Column>
+          ))}
           {conflicts.map((conflict) => (
             <Column key={`${conflict.kind}:${conflict.shifts[0]?.id}`} gap="none">
               <Notice variant="error" message={describeConflict(conflict)} />

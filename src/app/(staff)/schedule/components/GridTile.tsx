@@ -6,6 +6,7 @@ import { colors, radii, sizes } from '@/constants/theme';
 
 const PALETTES = {
   normal: { background: 'primaryContainer', border: 'primaryContainer', text: 'primaryText' },
+  booked: { background: 'successContainer', border: 'successContainer', text: 'success' },
   conflict: { background: 'errorContainer', border: 'error', text: 'errorText' },
   muted: { background: 'track', border: 'track', text: 'textPrimary' },
 } as const;

@@ -1,22 +1,57 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ResourceResponse } from '@/api';
+import type { ResourceDay, ResourceResponse } from '@/api';
 import { EmptyState, ScrollPage, TextButton } from '@/components';
 import { useRefresh } from '@/features/data';
+import { useFormatter } from '@/features/workspace';
+import { joinDetails } from '@/lib/text';
 
 import { ConflictBanner } from '../components/ConflictBanner';
+import type { Tile } from '../components/GridTile';
 import { type GridRow, WeekGrid } from '../components/WeekGrid';
-import { getShortName, type TabProps } from '../schedule';
+import { getShortName, hasConflicts, type TabProps } from '../schedule';
+import { ResourceDaySheet } from '../sheets/ResourceDaySheet';
 import { useShiftTiles } from '../useShiftTiles';
 
 type ResourcesTabProps = TabProps & { onEditResource?(resource?: ResourceResponse): void };
 
 export function ResourcesTab(props: ResourcesTabProps): ReactElement {
-  const { schedule, onAddShift, onEditResource } = props;
+  const { schedule, resourceDays, onAddShift, onEditResource } = props;
   const { t } = useTranslation();
   const buildTile = useShiftTiles(props);
   const refresh = useRefresh();
+  const { formatDate } = useFormatter();
+  const [selection, setSelection] = useState<{ resource: ResourceResponse; date: string }>();
+
+  function findDay(resource: ResourceResponse, date: string): ResourceDay | undefined {
+    return resourceDays.find((day) => day.resourceId === resource.id && day.businessDate === date);
+  }
+
+  function listUseTiles(resource: ResourceResponse, date: string): Tile[] {
+    const day = findDay(resource, date);
+    if (!day) return [];
+    const { name, quantity } = resource;
+    const hasConflict = day.conflicts.length > 0;
+    const title = t(quantity > 1 ? 'resources.day.tile' : 'resources.day.tileSingle', {
+      peakCount: day.peakCount,
+      quantity,
+    });
+    const subtitle = hasConflict
+      ? t('resources.conflict')
+      : t('schedule.slotCount', { count: day.uses.length });
+    return [
+      {
+        id: 'bookings',
+        title,
+        subtitle,
+        accessibilityLabel: joinDetails(name, formatDate(date, 'long'), title, subtitle),
+        variant: hasConflict ? 'conflict' : 'booked',
+        onPress: () => setSelection({ resource, date }),
+      },
+    ];
+  }
+
   if (schedule.resources.length === 0) {
     return (
       <ScrollPage onRefresh={refresh}>
@@ -41,18 +76,35 @@ export function ResourcesTab(props: ResourcesTabProps): ReactElement {
     return {
       id: resource.id,
       name: resource.name,
-      caption: resource.kind,
-      listTiles: (date) =>
-        shifts
+      caption:
+        resource.quantity > 1
+          ? t('resources.total', { quantity: resource.quantity })
+          : resource.kind,
+      listTiles: (date) => [
+        ...listUseTiles(resource, date),
+        ...shifts
           .filter(({ businessDate }) => businessDate === date)
           .map((shift) => buildTile(shift, getShortName(schedule, shift.memberName))),
+      ],
       onPressName: onEditResource && (() => onEditResource(resource)),
       onPressEmptyDay: onAddShift && ((date) => onAddShift({ date, resourceId: resource.id })),
     };
   });
-  const banner = schedule.conflicts.length > 0 && <ConflictBanner {...props} />;
+  const banner = hasConflicts(props) && <ConflictBanner {...props} />;
   const footer = onEditResource && (
     <TextButton label={t('schedule.resource.add')} requiresConnection onPress={onEditResource} />
   );
-  return <WeekGrid startDate={schedule.startDate} rows={rows} banner={banner} footer={footer} />;
+  const selectedDay = selection && findDay(selection.resource, selection.date);
+  return (
+    <>
+      <WeekGrid startDate={schedule.startDate} rows={rows} banner={banner} footer={footer} />
+      {selectedDay && (
+        <ResourceDaySheet
+          resource={selection.resource}
+          day={selectedDay}
+          onClose={() => setSelection(undefined)}
+        />
+      )}
+    </>
+  );
 }

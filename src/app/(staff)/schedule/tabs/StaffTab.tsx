@@ -5,7 +5,7 @@ import { Notice } from '@/components';
 
 import { ConflictBanner } from '../components/ConflictBanner';
 import { type GridRow, WeekGrid } from '../components/WeekGrid';
-import { getShortName, type TabProps } from '../schedule';
+import { getShortName, hasConflicts, type TabProps } from '../schedule';
 import { formatDuration } from '../shiftTimes';
 import { useShiftTiles } from '../useShiftTiles';
 
@@ -28,11 +28,12 @@ export function StaffTab(props: TabProps): ReactElement {
           : undefined,
     };
   });
-  const banner =
-    schedule.shifts.length === 0 ? (
+  const banner = hasConflicts(props) ? (
+    <ConflictBanner {...props} />
+  ) : (
+    schedule.shifts.length === 0 && (
       <Notice message={t(onAddShift ? 'schedule.emptyWeekHint' : 'schedule.emptyWeek')} />
-    ) : (
-      schedule.conflicts.length > 0 && <ConflictBanner {...props} />
-    );
+    )
+  );
   return <WeekGrid startDate={schedule.startDate} rows={rows} banner={banner} />;
 }

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column, Icon, Row, Text, Touchable } from '@/components';
 import { colors, spacing } from '@/constants/theme';
 import { useDiscountDescription } from '@/features/discounts';
-import { hasEnded } from '@/features/slots';
+import { findBookingWarning, hasEnded } from '@/features/slots';
 import { useFormatter, useToday, useWorkspace } from '@/features/workspace';
 import { toBusinessDate } from '@/lib/dates';
 import { computeTotal } from '@/lib/money';
@@ -104,9 +104,8 @@ export function BasketLines(props: BasketActions & { catalog: Catalog }): ReactE
     const slot = catalog.slots.find(({ id }) => id === line.slot?.id);
     if (!slot) return undefined;
     if (slot.status !== 'open' || hasEnded(slot, new Date())) return t('errors.slot_closed');
-    const count = slot.availableCount;
     const requestedCount = countUnits(lines.filter((other) => other.slot?.id === slot.id));
-    return requestedCount > count ? t('errors.capacity_exceeded', { count }) : undefined;
+    return findBookingWarning(slot, requestedCount);
   }
 
   // During Checkout, the sale's own tickets are already counted against the slot.

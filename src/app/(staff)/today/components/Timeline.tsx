@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import type { SlotResponse } from '@/api';
 import { Badge, Card, Column, Row, Text } from '@/components';
 import { colors, radii, spacing } from '@/constants/theme';
-import { getSlotStatus, OccupancyBar } from '@/features/slots';
+import { getSlotStatus, OccupancyBar, ResourceLimit } from '@/features/slots';
 import { useFormatter } from '@/features/workspace';
+import { joinDetails } from '@/lib/text';
 
 type TimelineRowProps = { slot: SlotResponse; now: Date; isSelected: boolean; onPress(): void };
 
@@ -14,6 +15,9 @@ export function TimelineRow({ slot, now, isSelected, onPress }: TimelineRowProps
   const { t } = useTranslation();
   const { formatTime, formatMoney } = useFormatter();
   const status = getSlotStatus(slot, now);
+  const bookedText = slot.isPrivate
+    ? joinDetails(t('slots.private'), String(slot.bookedCount))
+    : `${slot.bookedCount}/${slot.capacity}`;
   return (
     <Row gap="xs" style={styles.row}>
       <Column gap="none" style={styles.times}>
@@ -34,7 +38,7 @@ export function TimelineRow({ slot, now, isSelected, onPress }: TimelineRowProps
         <OccupancyBar slot={slot} />
         <Row style={styles.figures}>
           <Text variant="metadata">
-            <Text variant="metadataStrong">{`${slot.bookedCount}/${slot.capacity}`}</Text>
+            <Text variant="metadataStrong">{bookedText}</Text>
             {` ${t('today.occupancy', { count: slot.checkedInCount })}`}
           </Text>
           {slot.dueCents ? (
@@ -43,6 +47,7 @@ export function TimelineRow({ slot, now, isSelected, onPress }: TimelineRowProps
             </Text>
           ) : null}
         </Row>
+        <ResourceLimit slot={slot} now={now} />
       </Card>
     </Row>
   );

@@ -21,16 +21,23 @@ import {
 } from '@/components';
 import { showFieldErrors, useWrite } from '@/features/data';
 import { useWorkspace } from '@/features/workspace';
-import { requiredTextSchema } from '@/lib/validation';
+import { createIntegerSchema, requiredTextSchema } from '@/lib/validation';
 
-type ResourceSheetProps = { resource?: ResourceResponse; onClose(): void };
+import { useOverbookingPrompt } from './useOverbookingPrompt';
 
-const SCHEMA = object({ name: requiredTextSchema });
+type ResourceSheetProps = {
+  resource?: ResourceResponse;
+  onCreated?(resource: ResourceResponse): void;
+  onClose(): void;
+};
 
-function ResourceForm({ resource, onClose }: ResourceSheetProps): ReactElement {
+const SCHEMA = object({ name: requiredTextSchema, quantity: createIntegerSchema(1, 2000) });
+
+function ResourceForm({ resource, onCreated, onClose }: ResourceSheetProps): ReactElement {
   const { t } = useTranslation();
   const locationId = useWorkspace().location.id;
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const overbooking = useOverbookingPrompt();
 
   function closeWithToast(message: string): void {
     showToast('success', message);
@@ -38,30 +45,50 @@ function ResourceForm({ resource, onClose }: ResourceSheetProps): ReactElement {
   }
   const writeOptions = {
     onSuccess: () => closeWithToast(t('common.saved')),
-    onError: (error: unknown): boolean => showFieldErrors(form, error),
+    onError: (error: unknown): boolean =>
+      overbooking.handleError(error) || showFieldErrors(form, error),
     onReload: onClose,
   };
-  const creation = useWrite(createResourceMutation(), writeOptions);
+  const creation = useWrite(createResourceMutation(), {
+    ...writeOptions,
+    onSuccess: (created) => {
+      onCreated?.(created);
+      writeOptions.onSuccess();
+    },
+  });
   const update = useWrite(updateResourceMutation(), writeOptions);
   const deletion = useWrite(deleteResourceMutation(), {
     onSuccess: () => closeWithToast(t('schedule.resource.deleted')),
   });
   const form = useFormik({
-    initialValues: { name: resource?.name ?? '', kind: resource?.kind ?? '' },
-    validationSchema: SCHEMA,
-    onSubmit: (values) => {
-      if (!resource) return creation.submit({ body: { ...values, locationId } });
-      update.submit({
-        path: { resource_id: resource.id },
-        body: { ...values, version: resource.version },
-      });
+    initialValues: {
+      name: resource?.name ?? '',
+      kind: resource?.kind ?? '',
+      quantity: String(resource?.quantity ?? 1),
     },
+    validationSchema: SCHEMA,
+    onSubmit: async () => saveResource(false),
   });
   useSheetDiscardGuard(form.dirty);
+
+  function saveResource(allowConflicts: boolean): void {
+    const body = { ...form.values, quantity: Number(form.values.quantity) };
+    if (!resource) return creation.submit({ body: { ...body, locationId } });
+    update.submit({
+      path: { resource_id: resource.id },
+      body: { ...body, allowConflicts, version: resource.version },
+    });
+  }
 
   return (
     <FormikProvider value={form}>
       <FormTextField name="name" label={t('common.name')} />
+      <FormTextField
+        name="quantity"
+        kind="integer"
+        label={t('resources.quantity')}
+        hint={t('resources.quantityHint')}
+      />
       <FormTextField
         name="kind"
         label={t('schedule.resource.kind')}
@@ -86,6 +113,7 @@ function ResourceForm({ resource, onClose }: ResourceSheetProps): ReactElement {
           />
         </Row>
       </SheetFooter>
+      {overbooking.renderSheet(() => saveResource(true))}
       {resource && isConfirmingDeletion && (
         <ConfirmSheet
           title={t('schedule.resource.deleteTitle', { name: resource.name })}
