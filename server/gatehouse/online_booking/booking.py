@@ -5,6 +5,8 @@ from collections.abc import Mapping
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam, false
+
 from gatehouse.audit.models import AuditAction
 from gatehouse.billing.ledger import create_ledger
 from gatehouse.billing.models import PaymentMethod, PaymentTargetType
@@ -58,6 +60,10 @@ from gatehouse.sales.promo_uses import claim_promo_code
 from gatehouse.scheduling.errors import CapacityExceededError, SlotClosedError
 from gatehouse.scheduling.models import Slot
 from gatehouse.tickets.models import TicketStatus
+
+AVAILABLE_COUNT = select_available_count(
+    bindparam("now"), bindparam("except_reservation_id")
+).label("available_count")
 
 
 def get_public_status(reservation: Reservation, now: datetime) -> PublicBookingStatus:
@@ -118,12 +124,10 @@ async def get_bookable_slot(
     """Refuses early what `reserve_capacity` would refuse last; only that check is atomic."""
     result = await context.db_session.execute(
         select_slots(context, settings)
-        .add_columns(select_status(context.now, settings, except_reservation_id).label("status"))
-        .add_columns(
-            select_available_count(context.now, except_reservation_id).label("available_count")
-        )
-        .add_columns(IS_ONLINE_ACTIVITY.label("is_sold_online"))
-        .where(Slot.id == slot_id)
+        .add_columns(select_status(context.now, settings, is_full=false()).label("status"))
+        .add_columns(AVAILABLE_COUNT, IS_ONLINE_ACTIVITY.label("is_sold_online"))
+        .where(Slot.id == slot_id),
+        {"now": context.now, "except_reservation_id": except_reservation_id},
     )
     row = result.one_or_none()
     if row is None:

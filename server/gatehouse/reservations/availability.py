@@ -6,7 +6,17 @@ from functools import partial
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ColumnElement, Select, case, func, literal_column, select, true
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Select,
+    case,
+    desc,
+    func,
+    literal_column,
+    select,
+    true,
+)
 from sqlalchemy.orm import aliased
 
 from gatehouse.catalog.models import ResourceUse, UseBasis
@@ -24,16 +34,10 @@ OtherSlot = aliased(Slot, name="other_slots")
 OtherUse = aliased(ResourceUse, name="other_uses")
 # Turns each use into two events: its start adds its units, and its end subtracts them.
 SIGNS = func.unnest(literal_column("ARRAY[1, -1]")).table_valued("sign").render_derived("signs")
-EVENT_TIME = case(
-    (SIGNS.c.sign > 0, OtherSlot.starts_at), else_=OtherSlot.ends_at + OtherUse.reset_duration
-)
-SELECT_OVERLAPPING_EVENTS = (
-    select()
-    .select_from(OtherUse)
-    .join(OtherSlot, OtherSlot.activity_id == OtherUse.activity_id)
-    .join(SIGNS, true())
+SELECT_OVERLAPPING_SLOTS = (
+    select(OtherSlot.starts_at, (OtherSlot.ends_at + OtherUse.reset_duration).label("released_at"))
     .where(
-        OtherUse.resource_id == ResourceUse.resource_id,
+        OtherSlot.activity_id == OtherUse.activity_id,
         OtherSlot.booked_count > 0,
         OtherSlot.status != SlotStatus.CANCELLED,
         OtherSlot.starts_at < Slot.ends_at + ResourceUse.reset_duration,
@@ -41,8 +45,9 @@ SELECT_OVERLAPPING_EVENTS = (
         # Implied by the previous condition, and bounds the index scan.
         OtherSlot.starts_at > Slot.starts_at - OtherUse.reset_duration - MAX_SLOT_DURATION,
     )
-    .correlate(Slot, ResourceUse)
-    .limit(1)
+    .correlate(Slot, ResourceUse, OtherUse)
+    # Keeps PostgreSQL from flattening the subquery into a join that reads all earlier slots.
+    .offset(literal_column("0"))
 )
 SELECT_RESOURCE_USES = (
     select()
@@ -55,11 +60,13 @@ SELECT_RESOURCE_USES = (
 
 
 def select_booked_count(
-    now: datetime, slot: type[Slot] = Slot, except_reservation_id: UUID | None = None
+    now: datetime | ColumnElement[datetime],
+    slot: type[Slot] = Slot,
+    except_reservation_id: UUID | ColumnElement[UUID] | None = None,
 ) -> ColumnElement[int]:
     """Leaves out overdue holds, so that the figure is right while the worker is down."""
     is_excluded = match_overdue_hold(now)
-    if except_reservation_id:
+    if except_reservation_id is not None:
         is_active = Reservation.status != ReservationStatus.CANCELLED
         is_excluded |= (Reservation.id == except_reservation_id) & is_active
     return slot.booked_count - (
@@ -83,10 +90,22 @@ def select_peak_use(build_booked_count: BookedCountBuilder) -> ColumnElement[int
 
     Uses that overlap both the slot and each other also overlap within the slot, so none is clipped.
     """
-    change = SIGNS.c.sign * select_unit_count(OtherUse, build_booked_count(OtherSlot))
+    unit_count = select_unit_count(OtherUse, build_booked_count(OtherSlot)).label("unit_count")
+    slots = SELECT_OVERLAPPING_SLOTS.add_columns(unit_count).lateral()
+    event_time = case((SIGNS.c.sign > 0, slots.c.starts_at), else_=slots.c.released_at)
     # At the same instant, ends come before starts.
-    level = func.sum(change).over(order_by=(EVENT_TIME, SIGNS.c.sign)).label("level")
-    peak = SELECT_OVERLAPPING_EVENTS.add_columns(level).order_by(level.desc()).scalar_subquery()
+    level = func.sum(SIGNS.c.sign * slots.c.unit_count).over(order_by=(event_time, SIGNS.c.sign))
+    peak = (
+        select(level.label("level"))
+        .select_from(OtherUse)
+        .join(slots, true())
+        .join(SIGNS, true())
+        .where(OtherUse.resource_id == ResourceUse.resource_id)
+        .correlate(Slot, ResourceUse)
+        .order_by(desc("level"))
+        .limit(1)
+        .scalar_subquery()
+    )
     return func.coalesce(peak, 0).cast(BigInteger)
 
 
@@ -114,7 +133,8 @@ def select_free_capacity(booked_count: ColumnElement[int]) -> ColumnElement[int]
 
 
 def select_available_count(
-    now: datetime, except_reservation_id: UUID | None = None
+    now: datetime | ColumnElement[datetime],
+    except_reservation_id: UUID | ColumnElement[UUID] | None = None,
 ) -> ColumnElement[int]:
     """With `except_reservation_id`, the largest party that reservation could have in `Slot`."""
     build_count = partial(select_booked_count, now, except_reservation_id=except_reservation_id)
@@ -129,12 +149,14 @@ def select_available_count(
 
 
 def select_limiting_resource_name(
-    now: datetime, except_reservation_id: UUID | None = None
+    now: datetime | ColumnElement[datetime],
+    except_reservation_id: UUID | ColumnElement[UUID] | None = None,
 ) -> ColumnElement[str]:
     """NULL unless a resource leaves less than the slot's own capacity does."""
     build_count = partial(select_booked_count, now, except_reservation_id=except_reservation_id)
-    limit = select_resource_limit(build_count)
-    free_capacity = select_free_capacity(build_count(Slot))
-    is_limiting = func.greatest(limit.selected_columns.available_count, 0) < free_capacity
-    name = limit.with_only_columns(Resource.name).where(is_limiting).scalar_subquery()
+    limit = select_resource_limit(build_count).add_columns(Resource.name).subquery()
+    is_limiting = func.greatest(limit.c.available_count, 0) < select_free_capacity(
+        build_count(Slot)
+    )
+    name = select(limit.c.name).where(is_limiting).correlate(Slot).scalar_subquery()
     return case((Slot.uses_resources, name))

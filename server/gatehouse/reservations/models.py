@@ -33,6 +33,7 @@ class Reservation(LocationRecord):
         Index(None, "location_id", "starts_at", "id"),
         Index(None, "customer_id", "location_id", "starts_at"),
         Index(None, "location_id", "hold_expires_at", postgresql_where=text("status = 'pending'")),
+        Index(None, "slot_id", "hold_expires_at", postgresql_where=text("status = 'pending'")),
     )
 
     ref: Mapped[str]

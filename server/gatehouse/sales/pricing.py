@@ -7,6 +7,8 @@ from decimal import Decimal
 from typing import TypeVar
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
+
 from gatehouse.billing.models import LineKind
 from gatehouse.billing.pricing import compute_discount, compute_vat_totals, split_discount
 from gatehouse.catalog.models import Activity, Admission, TicketType
@@ -36,6 +38,21 @@ from gatehouse.sales.schemas import (
 from gatehouse.scheduling.models import Slot, SlotStatus
 
 RecordT = TypeVar("RecordT", bound=LocationRecord)
+
+NOW = bindparam("now", type_=Slot.starts_at.type)
+SELECT_NEXT_SLOT = (
+    select(Slot)
+    .where(
+        Slot.location_id == bindparam("location_id"),
+        Slot.business_date == bindparam("business_date"),
+        Slot.activity_id == bindparam("activity_id"),
+        Slot.status == SlotStatus.OPEN,
+        Slot.ends_at > NOW,
+        select_available_count(NOW) >= bindparam("requested_count"),
+    )
+    .order_by(Slot.starts_at < NOW, Slot.starts_at)
+    .limit(1)
+)
 
 
 @dataclass
@@ -145,17 +162,14 @@ async def find_next_slot(
 ) -> Slot:
     """Return today's next slot with room, or else the one in progress."""
     slot = await context.db_session.scalar(
-        context.select_records(Slot)
-        .where(
-            Slot.location_id == location.id,
-            Slot.business_date == to_business_date(context.now, location.timezone),
-            Slot.activity_id == activity.id,
-            Slot.status == SlotStatus.OPEN,
-            Slot.ends_at > context.now,
-            select_available_count(context.now) >= requested_count,
-        )
-        .order_by(Slot.starts_at < context.now, Slot.starts_at)
-        .limit(1)
+        SELECT_NEXT_SLOT,
+        {
+            "location_id": location.id,
+            "business_date": to_business_date(context.now, location.timezone),
+            "activity_id": activity.id,
+            "now": context.now,
+            "requested_count": requested_count,
+        },
     )
     if slot is None:
         raise NoSlotAvailableError(activity_name=activity.name, requested_count=requested_count)

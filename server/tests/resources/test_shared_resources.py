@@ -1,3 +1,10 @@
+from random import Random
+from uuid import UUID
+
+import pytest
+from sqlalchemy import update
+
+from gatehouse.scheduling.models import Slot, SlotStatus
 from tests.support.factories import (
     build_lines,
     build_reservation,
@@ -227,3 +234,37 @@ async def test_cashier_cannot_override_a_resource(laser_tag, archery):
     body = build_reservation(archery, overrideCapacity=True)
 
     assert (await cashier.post("/reservations", json=body)).status_code == 403
+
+
+async def test_cancelled_slot_takes_nothing(laser_tag, archery):
+    await create_reservation(laser_tag)
+
+    await laser_tag.server.execute_sql(
+        update(Slot)
+        .where(Slot.id == UUID(laser_tag.slot["id"]))
+        .values(status=SlotStatus.CANCELLED)
+    )
+
+    assert await get_available_count(archery) == 10
+    assert await list_resource_days(archery) == []
+
+
+@pytest.mark.parametrize("seed", range(2))
+async def test_random_bookings_get_exactly_what_slots_offer(river, canoes, seed):
+    random = Random(seed)
+    tour = await add_activity(river, "Tour", durationMin=45, isPrivate=True)
+    await create_use(tour, canoes, "slot", quantity=3, resetMin=20)
+    slots = [river, *[await add_slot(river, time) for time in ("14:00", "15:00", "16:00")]]
+    slots += [await add_slot(tour, time) for time in ("12:00", "14:30", "15:30")]
+    reservations = []
+
+    for _ in range(25):
+        slot, count = random.choice(slots), random.randint(1, 4)
+        is_offered = count <= await get_available_count(slot)
+        response = await post_reservation(slot, count)
+        assert response.is_success == is_offered
+        if is_offered:
+            reservations.append(response.json())
+        elif reservations:
+            await cancel_reservation(river, reservations.pop(random.randrange(len(reservations))))
+        assert all(day["peakCount"] <= 8 for day in await list_resource_days(river))
