@@ -14,6 +14,7 @@ from gatehouse.audit_log.schemas import (
 )
 from gatehouse.audit_log.subjects import fetch_subjects
 from gatehouse.core.context import Context
+from gatehouse.core.database import disable_generic_plans
 from gatehouse.core.pagination import Page, create_page, decode_cursor
 from gatehouse.core.permissions import Permission
 from gatehouse.core.schemas import Instant
@@ -48,6 +49,7 @@ def build_filters(context: Context, query: AuditQuery) -> list[ColumnElement[boo
 
 
 async def list_audit_entries(context: Context, query: AuditQuery) -> Page[AuditEntryResponse]:
+    await disable_generic_plans(context.db_session)
     if query.location_id:
         await get_location(context, query.location_id)
     result = await context.db_session.execute(

@@ -10,7 +10,7 @@ from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
-from gatehouse.core.database import materialize_rows
+from gatehouse.core.database import disable_generic_plans, materialize_rows
 from gatehouse.core.errors import check_version
 from gatehouse.core.localization import Localizer
 from gatehouse.core.pagination import Page, create_page, decode_cursor
@@ -113,6 +113,7 @@ async def find_first_matches(
 
 
 async def list_customers(context: Context, query: CustomerQuery) -> Page[CustomerResponse]:
+    await disable_generic_plans(context.db_session)
     candidates = context.select_records(Customer)
     if query.cursor:
         name, customer_id = decode_cursor(query.cursor, CURSOR_ADAPTER)

@@ -17,6 +17,7 @@ from gatehouse.catalog.models import Activity
 from gatehouse.core.clock import get_start_of_day, to_business_date
 from gatehouse.core.codes import REFERENCE_LENGTH, normalize_code
 from gatehouse.core.context import Context
+from gatehouse.core.database import disable_generic_plans
 from gatehouse.core.errors import NotFoundError
 from gatehouse.core.pagination import Page, create_page, decode_cursor
 from gatehouse.core.permissions import Permission
@@ -142,6 +143,7 @@ async def build_filters(
 
 async def list_reservations(context: Context, query: ReservationQuery) -> Page[ReservationSummary]:
     """List today's and later reservations, soonest first, then earlier ones, latest first."""
+    await disable_generic_plans(context.db_session)
     location = await get_location(context, query.location_id)
     today = to_business_date(context.now, location.timezone)
     boundary = get_start_of_day(query.date or today, location.timezone)

@@ -22,6 +22,13 @@ class Sale(LocationRecord):
     __tablename__ = "sales"
     __table_args__ = (
         Index(None, "location_id", "created_at", "id"),
+        Index(
+            "ix_sales_with_customer",
+            "location_id",
+            "created_at",
+            "id",
+            postgresql_where="customer_id IS NOT NULL",
+        ),
         Index(None, "till_id", "created_at"),
         Index(None, "location_id", "total_cents", "created_at"),
         Index("ix_sales_unpaid", "location_id", "created_at", postgresql_where="status <> 'paid'"),

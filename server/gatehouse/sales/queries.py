@@ -22,6 +22,7 @@ from gatehouse.billing.schemas import LineResponse
 from gatehouse.billing.service import describe_payments, get_full_labels
 from gatehouse.catalog.models import Activity
 from gatehouse.core.context import Context
+from gatehouse.core.database import disable_generic_plans
 from gatehouse.core.errors import NotFoundError
 from gatehouse.core.pagination import Page, create_page
 from gatehouse.core.permissions import Permission
@@ -142,6 +143,7 @@ def build_summary(context: Context, row: SaleRow, billing_rows: BillingRows) -> 
 
 
 async def list_sales(context: Context, query: SaleQuery) -> Page[SaleSummary]:
+    await disable_generic_plans(context.db_session)
     location = await get_location(context, query.location_id)
     statement = select_sale_rows(context).where(*build_filters(context, query, location.timezone))
     result = await context.db_session.execute(

@@ -7,7 +7,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Select, func, select, true, tuple_, union
+from sqlalchemy import ColumnElement, Select, any_, func, select, true, tuple_, union
 
 from gatehouse.billing.models import Line, Payment, PaymentKind, Receipt
 from gatehouse.core.clock import get_start_of_day
@@ -49,11 +49,9 @@ def select_by_code(code: str) -> list[Select[Any]]:
 
 def select_by_label(search: str, filters: list[ColumnElement[bool]]) -> Select[Any]:
     """Normalizing a label costs more than reading it, so each distinct one is compared once."""
-    bills = select(Sale.id, func.unnest(Sale.bill_ids).label("bill_id")).where(*filters)
-    sales = materialize_rows(bills, "sale_bills")
-    lines = (
-        select(sales.c.id, Line.label).join(Line, Line.bill_id == sales.c.bill_id).cte("sale_lines")
-    )
+    # ANY rules out a hash join, which would read every line of the organization.
+    is_own_line = Line.bill_id == any_(Sale.bill_ids)
+    lines = select(Sale.id, Line.label).join(Line, is_own_line).where(*filters).cte("sale_lines")
     labels = materialize_rows(select(lines.c.label).distinct(), "labels")
     is_match = match_all_words(func.normalize_search_text(labels.c.label), search)
     return select(lines.c.id).where(lines.c.label.in_(select(labels).where(is_match)))
@@ -78,6 +76,8 @@ def match_search(
     by_customer = (
         select(Sale.id)
         .where(*filters, Sale.customer_id.in_(customer_ids.where(match_customer(search))))
+        # Implied, but needed for the partial index, which skips the many anonymous sales.
+        .where(Sale.customer_id.is_not(None))
         .order_by(Sale.created_at.desc(), Sale.id.desc())
         .limit(query.limit + 1)
         .correlate(None)

@@ -1,0 +1,16 @@
+"""Index sales with a customer"""
+
+from alembic import op
+
+revision = "0026"
+down_revision = "0025"
+
+
+def upgrade() -> None:
+    op.create_index(
+        "ix_sales_with_customer",
+        "sales",
+        ["location_id", "created_at", "id"],
+        unique=False,
+        postgresql_where="customer_id IS NOT NULL",
+    )
