@@ -29,6 +29,7 @@ class Sale(LocationRecord):
             "id",
             postgresql_where="customer_id IS NOT NULL",
         ),
+        Index(None, "customer_id", "location_id"),
         Index(None, "till_id", "created_at"),
         Index(None, "location_id", "total_cents", "created_at"),
         Index("ix_sales_unpaid", "location_id", "created_at", postgresql_where="status <> 'paid'"),
@@ -38,7 +39,7 @@ class Sale(LocationRecord):
     # Both are None for a sale made online.
     till_id: Mapped[UUID | None] = create_foreign_key("tills")
     member_id: Mapped[UUID | None] = create_foreign_key("members")
-    customer_id: Mapped[UUID | None] = create_foreign_key("customers", index=True)
+    customer_id: Mapped[UUID | None] = create_foreign_key("customers")
     # Holds the products, open tickets and gift cards.
     bill_id: Mapped[UUID] = create_foreign_key("bills", index=True)
     # `bill_id`, and the bill of each reservation that the sale created.

@@ -14,3 +14,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_where="customer_id IS NOT NULL",
     )
+    op.drop_index(op.f("ix_sales_customer_id"), table_name="sales")
+    op.create_index(
+        op.f("ix_sales_customer_id_location_id"), "sales", ["customer_id", "location_id"]
+    )
