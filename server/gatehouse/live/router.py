@@ -36,7 +36,9 @@ async def forward_changes(
 ) -> None:
     while True:
         with suppress(TimeoutError):
-            await asyncio.wait_for(subscription.has_update.wait(), HEARTBEAT_SECONDS)
+            # Python 3.11's `wait_for` can swallow a cancellation, and outlive the socket.
+            async with asyncio.timeout(HEARTBEAT_SECONDS):
+                await subscription.has_update.wait()
         subscription.has_update.clear()
         changes, subscription.changes = subscription.changes, set()
         needs_refetch, subscription.needs_refetch = subscription.needs_refetch, False
@@ -56,8 +58,10 @@ async def forward_changes(
 
 
 async def serve_socket(websocket: WebSocket) -> None:
-    first_message = await asyncio.wait_for(websocket.receive_text(), AUTHENTICATION_TIMEOUT_SECONDS)
-    token = LiveAuthentication.model_validate_json(first_message).token
+    first_event = await asyncio.wait_for(websocket.receive(), AUTHENTICATION_TIMEOUT_SECONDS)
+    if first_event["type"] == "websocket.disconnect":
+        return
+    token = LiveAuthentication.model_validate_json(first_event.get("text") or "").token
     actor = await authenticate_socket(websocket, token)
     hub: LiveHub = websocket.app.state.live_hub
     with hub.subscribe_to_organization(actor.organization_id) as subscription:
@@ -71,6 +75,8 @@ async def serve_socket(websocket: WebSocket) -> None:
         finally:
             for task in tasks:
                 task.cancel()
+            # A disconnection can end both tasks, and the second one's exception must be retrieved.
+            await asyncio.gather(*tasks, return_exceptions=True)
 
 
 @router.websocket("/live")

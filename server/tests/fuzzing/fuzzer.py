@@ -13,22 +13,13 @@ from gatehouse.jobs.models import Job
 from gatehouse.jobs.service import run_job
 from gatehouse.registry import JOB_HANDLERS
 from tests.fuzzing.generation import RequestGenerator
-from tests.fuzzing.records import PDF_CONTENT
+from tests.fuzzing.uploads import encode_upload
 from tests.support.server import InProcessServer
 
-MAX_BASELINE_ATTEMPT_COUNT = 15
+MAX_BASELINE_ATTEMPT_COUNT = 30
 # Keeping their edits could take the owner's permissions away.
 ACCESS_PATHS = ("/members", "/roles")
 STREAMING_PATH = "/data-requests/{data_request_id}/files/{file}"
-UPLOADS = [
-    PDF_CONTENT,
-    PDF_CONTENT,
-    b"",
-    b"\x89PNG\r\n\x1a\n\x00",
-    b'name;price\n"\x00;1e999\n',
-    b"\xff\xfe\xd8",
-]
-UPLOAD_NAMES = ["a.pdf", "a.csv", "", "a\x00\r\n.png", "😀" * 300]
 
 
 def encode_value(value):
@@ -57,10 +48,6 @@ class Route:
     path: str
     operation: dict = field(compare=False, repr=False)
 
-    @property
-    def takes_upload(self):
-        return "multipart/form-data" in self.operation.get("requestBody", {}).get("content", {})
-
 
 @dataclass
 class Fuzzer:
@@ -77,15 +64,21 @@ class Fuzzer:
     request_count: int = 0
 
     async def fuzz_route(self, route):
-        random = self.generator.random
-        baseline = await self._find_baseline(route)
+        baseline = await self.find_baseline(route)
+        full_request = self.generator.generate_request(route.operation, optional_share=1)
+        optional_keys = [
+            keys for keys in full_request.schemas if len(keys) == 2 and keys not in baseline.schemas
+        ]
+        for keys in optional_keys:
+            request = baseline.add_field(keys, full_request)
+            if await self._is_accepted(route, request):
+                baseline = request
         for mutation in self.generator.generate_mutations(baseline):
             await self._send_mutation(route, baseline, mutation)
-        # Optional fields rarely make a valid request together, but their validators run.
-        full_request = self.generator.generate_request(route.operation, random.choice([0.3, 1]))
-        for mutation in self.generator.generate_mutations(full_request):
-            if full_request.schemas.keys() - baseline.schemas.keys():
-                await self._send_mutation(route, full_request, mutation)
+        # The remaining optional fields do not make a valid request, but their validators run.
+        if any(keys not in baseline.schemas for keys in optional_keys):
+            for mutation in self.generator.generate_mutations(full_request):
+                await self._send_request(route, full_request.replace_values(mutation))
         if any(item["name"] == "cursor" for item in route.operation.get("parameters", [])):
             await self._fuzz_cursor(route, baseline)
 
@@ -94,9 +87,10 @@ class Fuzzer:
         for route, requests in list(self.accepted_writes.items()):
             await self._send_request(route, self.generator.random.choice(requests), is_kept=True)
 
-    async def _find_baseline(self, route):
+    async def find_baseline(self, route):
+        """Return an accepted request, or else the last one tried."""
         for attempt_index in range(MAX_BASELINE_ATTEMPT_COUNT):
-            optional_share = [0.5, 0, 0.2][attempt_index % 3]
+            optional_share = [0, 0.3][attempt_index % 2]
             request = self.generator.generate_request(route.operation, optional_share)
             response = await self._send_request(route, request)
             if response and read_problem(response)["code"] == "version_conflict":
@@ -108,6 +102,10 @@ class Fuzzer:
             if not response or not response.is_error or not request.schemas:
                 break
         return request
+
+    async def _is_accepted(self, route, request):
+        response = await self._send_request(route, request)
+        return response is not None and not response.is_error
 
     async def _send_mutation(self, route, request, mutation):
         """Send `mutation`, then only its values that passed validation."""
@@ -175,8 +173,8 @@ class Fuzzer:
         # A new client address each time, to stay below the rate limits.
         client_address = f"2001:db8:{self.request_count:x}::1"
         options = {}
-        if route.takes_upload:
-            options["files"] = {"file": (random.choice(UPLOAD_NAMES), random.choice(UPLOADS))}
+        if "upload" in request.parts:
+            options["files"] = {"file": encode_upload(request.parts["upload"], random)}
         elif "body" in request.parts:
             options["content"] = json.dumps(request.parts["body"])
             options["headers"] = {"Content-Type": "application/json"}

@@ -10,12 +10,14 @@ from operator import getitem
 from random import Random
 
 from tests.fuzzing.records import Records
+from tests.fuzzing.uploads import add_upload
 from tests.fuzzing.values import CONTROL_TEXTS, FAR_DAYS, INTEGERS, VALUE_KINDS
 from tests.support.tills import PIN
 
 # Values that neither the schema nor a column of the same name suggests.
-TEXTS_BY_NAME = {"pin": PIN, "percent": "10"}
+TEXTS_BY_NAME = {"pin": PIN, "percent": "10", "promoCode": "SUMMER"}
 FALLBACK_TEXTS = ["Camille", "10:00", "123456", "#0073E6", "FR"]
+NESTED_OPTIONAL_SHARE = 0.25
 END_NAME_PATTERN = re.compile("^(end|to$|clos)|Until$|^due")
 
 
@@ -36,6 +38,14 @@ class GeneratedRequest:
             request.get_value(keys[:-1])[keys[-1]] = values_by_keys[keys]
         return request
 
+    def add_field(self, keys, source):
+        """Return a copy that also has the value at `keys` of the request `source`."""
+        schemas = {
+            key: schema for key, schema in source.schemas.items() if key[: len(keys)] == keys
+        }
+        request = GeneratedRequest(self.parts, self.schemas | schemas)
+        return request.replace_values({keys: source.get_value(keys)})
+
 
 @dataclass
 class RequestGenerator:
@@ -45,7 +55,7 @@ class RequestGenerator:
     random: Random
 
     def generate_request(self, operation, optional_share):
-        """`optional_share` is the probability that an optional field is given."""
+        """`optional_share` is the probability that an optional top-level field is given."""
         parts = {}
         for location in ("path", "query"):
             parameters = [
@@ -55,11 +65,14 @@ class RequestGenerator:
                 "properties": {item["name"]: item["schema"] for item in parameters},
                 "required": [item["name"] for item in parameters if item["required"]],
             }
-        if content := operation.get("requestBody", {}).get("content", {}).get("application/json"):
-            parts["body"] = content["schema"]
+        contents = operation.get("requestBody", {}).get("content", {})
+        if "application/json" in contents:
+            parts["body"] = contents["application/json"]["schema"]
         request = GeneratedRequest({}, {})
         for part, schema in parts.items():
             request.parts[part] = self._generate_value(schema, (part,), request, optional_share)
+        if "multipart/form-data" in contents:
+            add_upload(request)
         return request
 
     def _resolve_schema(self, schema):
@@ -78,7 +91,7 @@ class RequestGenerator:
             request.schemas[keys] = schema
         if "properties" in schema:
             values = {
-                key: self._generate_value(child, (*keys, key), request, optional_share)
+                key: self._generate_value(child, (*keys, key), request, NESTED_OPTIONAL_SHARE)
                 for key, child in schema["properties"].items()
                 if key in schema.get("required", [])
                 or (key != "cursor" and self.random.random() < optional_share)

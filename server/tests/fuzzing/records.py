@@ -8,13 +8,22 @@ from pydantic_core import to_jsonable_python
 from sqlalchemy import LargeBinary, select
 
 from gatehouse.core.database import Base
-from tests.support import documents, factories, online_booking, reports, sales, tills
+from tests.fuzzing.uploads import PDF_CONTENT, build_png
+from tests.support import (
+    documents,
+    factories,
+    online_booking,
+    promo_codes,
+    reports,
+    resources,
+    sales,
+    tills,
+)
 from tests.support.factories import get_json, post_json
 from tests.support.opening_hours import create_closure, create_rule
 
 # Fields whose name does not say which table they refer to.
-TABLE_STEMS = {"item": "product", "invoice": "document"}
-PDF_CONTENT = b"%PDF-1.4\n%%EOF"
+TABLE_STEMS = {"item": "product", "use": "resource_use", "invoice": "document"}
 
 
 @dataclass
@@ -69,13 +78,24 @@ async def add_front_desk_records(shop):
     await sales.create_sale(
         shop, [sales.build_product_line(shop.mug)], sales.build_tender("card", 500)
     )
+    await sales.create_sale(shop, [sales.build_ticket_line(shop.adult)])
     await sales.sell_gift_card(shop, 3000)
     manager = await tills.create_pin_member(shop, "manager")
     await tills.create_till(shop, name="Shop", memberIds=[manager["id"]])
+    await tills.create_open_till(shop, name="Kiosk")
     await factories.create_location(shop.owner, name="Castle")
     await reports.request_export(shop.owner)
     customer = await factories.create_customer(shop.owner, name="Noé", email="noe@example.org")
     await reports.request_deletion(shop.owner, customerId=customer["id"])
+    shift = {"startsAt": "2027-07-10T08:00:00Z", "endsAt": "2027-07-10T12:00:00Z"}
+    await post_json(
+        shop.owner, "/shifts", locationId=shop.location["id"], memberId=manager["id"], **shift
+    )
+    await post_json(shop.owner, "/suppliers", name="Poterie du Lot")
+    await resources.create_resource(shop, "Canoe")
+    await promo_codes.create_promo_code(shop)
+    await resources.create_use(shop, await resources.create_resource(shop, quantity=2000), "person")
+    await shop.owner.post("/files?kind=image", files={"file": build_png()})
     await create_rule(shop)
     await create_closure(shop)
 
@@ -98,7 +118,9 @@ async def add_online_records(venue):
     paid = await online_booking.create_booking(venue, 1)
     await online_booking.pay_online(venue, paid["payment"])
     held = await online_booking.create_booking(venue, 1)
-    await online_booking.put_settings(venue, sellsGiftCards=True)
+    await online_booking.put_settings(
+        venue, sellsGiftCards=True, moveCutoffHours=1, cancelCutoffHours=1
+    )
     order = await post_json(
         venue.visitor,
         f"{venue.public_path}/gift-card-orders",
@@ -112,6 +134,7 @@ async def add_online_records(venue):
 
 async def populate_venue(venue):
     """Add records of most kinds and states. Return the tokens of the private pages."""
+    await factories.patch_slot(venue, capacity=5000)
     shop = await sales.create_shop(venue)
     await add_front_desk_records(shop)
     await add_documents(shop)
