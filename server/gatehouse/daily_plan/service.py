@@ -1,9 +1,11 @@
 """Slots together with the figures that come from their reservations and tickets."""
 
 from datetime import timedelta
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, Label, Uuid, bindparam, func, select
 
 from gatehouse.billing.models import Bill
 from gatehouse.catalog.models import Activity
@@ -31,24 +33,36 @@ DUE_CENTS = (
     .scalar_subquery()
 )
 
+NOW = bindparam("now", type_=Slot.starts_at.type)
+AVAILABLE_COUNT = select_available_count(NOW)
+
+
+@cache
+def select_figures(*, excludes_reservation: bool) -> list[Label[Any]]:
+    """Cached, because building these takes longer than PostgreSQL takes to run them."""
+    reservation_id = (
+        bindparam("except_reservation_id", type_=Uuid) if excludes_reservation else None
+    )
+    return [
+        select_booked_count(NOW).label("booked_count"),
+        select_available_count(NOW, reservation_id).label("available_count"),
+        select_limiting_resource_name(NOW, reservation_id).label("resource_name"),
+        CHECKED_IN_COUNT.label("checked_in_count"),
+        DUE_CENTS.label("due_cents"),
+    ]
+
 
 async def fetch_slots(
     context: Context, *filters: ColumnElement[bool], except_reservation_id: UUID | None = None
 ) -> list[SlotResponse]:
-    now = context.now
+    figures = select_figures(excludes_reservation=except_reservation_id is not None)
     rows = await context.db_session.execute(
         context.select_records(Slot)
-        .add_columns(
-            Activity,
-            select_booked_count(now).label("booked_count"),
-            select_available_count(now, except_reservation_id).label("available_count"),
-            select_limiting_resource_name(now, except_reservation_id).label("resource_name"),
-            CHECKED_IN_COUNT.label("checked_in_count"),
-            DUE_CENTS.label("due_cents"),
-        )
+        .add_columns(Activity, *figures)
         .join(Activity, Activity.id == Slot.activity_id)
         .where(*filters)
-        .order_by(Slot.starts_at, Activity.id)
+        .order_by(Slot.starts_at, Activity.id),
+        {"now": context.now, "except_reservation_id": except_reservation_id},
     )
     return [
         SlotResponse.from_record(
@@ -86,13 +100,12 @@ async def get_slot(context: Context, slot_id: UUID) -> SlotResponse:
 async def list_days(context: Context, query: DayQuery) -> list[DaySummary]:
     await get_location(context, query.location_id)
     is_open = Slot.status == SlotStatus.OPEN
-    available_count = select_available_count(context.now)
     rows = await context.db_session.execute(
         context.select_records(Slot)
         .with_only_columns(
             Slot.business_date,
             func.count().filter(is_open).label("open_slot_count"),
-            func.coalesce(func.sum(available_count).filter(is_open), 0).label("available_count"),
+            func.coalesce(func.sum(AVAILABLE_COUNT).filter(is_open), 0).label("available_count"),
         )
         .where(
             Slot.location_id == query.location_id,
@@ -100,6 +113,7 @@ async def list_days(context: Context, query: DayQuery) -> list[DaySummary]:
             Slot.business_date < query.start_date + timedelta(days=query.day_count),
         )
         .group_by(Slot.business_date)
-        .order_by(Slot.business_date)
+        .order_by(Slot.business_date),
+        {"now": context.now},
     )
     return [DaySummary.from_record(row) for row in rows]

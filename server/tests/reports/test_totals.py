@@ -16,6 +16,7 @@ from tests.support.factories import (
     scan_ticket,
 )
 from tests.support.reports import TODAY, get_dashboard
+from tests.support.resources import make_private
 from tests.support.sales import build_product_line, build_tender, create_sale
 from tests.support.tills import find_violations
 
@@ -115,3 +116,12 @@ async def test_integrity_check_finds_a_wrong_total(shop, span):
     assert len(violations) == 1
     assert f"span={span}" in violations[0]
     assert "missing_value=100" in violations[0]
+
+
+async def test_stored_occupancy_follows_a_booked_slot_that_becomes_private(shop):
+    await create_reservation(shop)
+    await refresh_totals(shop)
+
+    await make_private(shop)
+
+    assert (await get_dashboard(shop.owner))["occupancyPercent"] == 100

@@ -3,7 +3,13 @@ from uuid import UUID
 from sqlalchemy import update
 
 from gatehouse.scheduling.models import Slot
-from tests.support.factories import create_location, create_reservation, post_json
+from tests.support.factories import (
+    create_location,
+    create_member,
+    create_reservation,
+    get_json,
+    post_json,
+)
 from tests.support.opening_hours import patch_record
 from tests.support.resources import (
     add_activity,
@@ -112,3 +118,17 @@ async def test_integrity_check_finds_a_slot_that_ignores_its_resources(venue):
 
     [violation] = await find_violations(venue)
     assert "uses_resources=False" in str(violation)
+
+
+async def test_shifts_conflict_only_when_they_outnumber_the_units(venue):
+    desks = await create_resource(venue, "Desks", 2)
+    week = {"locationId": venue.location["id"], "startDate": "2027-07-05"}
+    hours = {"startsAt": "2027-07-10T09:00:00Z", "endsAt": "2027-07-10T12:00:00Z"}
+    conflict_counts = []
+
+    for _ in range(3):
+        ids = {"memberId": (await create_member(venue, "staff"))["id"], "resourceId": desks["id"]}
+        await post_json(venue.owner, "/shifts", locationId=venue.location["id"], **ids, **hours)
+        conflict_counts.append(len((await get_json(venue.owner, "/schedule", **week))["conflicts"]))
+
+    assert conflict_counts == [0, 0, 1]

@@ -7,8 +7,7 @@ export const resources = {
     shortage:
       '{{time}}: {{peakCount}} needed, and you have {{quantity}}. Move or reduce a booking.',
     taken: 'takes {{unitCount}}',
-    tile: '{{peakCount}} / {{quantity}}',
-    tileSingle: 'Booked',
+    booked: 'Booked',
   },
   overbooked: {
     confirm: 'Save with a conflict',

@@ -7,8 +7,7 @@ export const resources = {
     shortage:
       '{{time}}\u00a0: il en faut {{peakCount}} et vous en avez {{quantity}}. Déplacez ou réduisez une réservation.',
     taken: 'en prend {{unitCount}}',
-    tile: '{{peakCount}} / {{quantity}}',
-    tileSingle: 'Réservé',
+    booked: 'Réservé',
   },
   overbooked: {
     confirm: 'Enregistrer quand même',
@@ -42,11 +41,11 @@ export const resources = {
     removeMessage:
       'Cette ressource ne limitera plus les réservations de l’activité et ne leur sera plus réservée.',
     removeTitle: 'Retirer «\u00a0{{name}}\u00a0»\u00a0?',
-    reset: 'Remise en état',
+    reset: 'Pause de remise en état',
     resetHint: 'Temps d’indisponibilité après une séance réservée.',
     summary: {
       person: '{{quantity}} par personne',
-      reset: '{{resetMin}}\u00a0min de battement',
+      reset: '{{resetMin}}\u00a0min de pause',
       slot: '{{quantity}} par séance',
     },
   },

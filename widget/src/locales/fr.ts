@@ -58,9 +58,9 @@ export const fr: typeof en = {
   placesLimit: (count) => `Il ne reste que ${count} ${count > 1 ? 'places' : 'place'}.`,
   partyLimit: (count) => `Au-delà de ${count} personnes, contactez-nous.`,
   partyMinimum: (count) => `Cette séance se réserve à partir de ${count} personnes.`,
-  privateActivity: 'Rien que pour votre groupe',
+  privateActivity: 'Séance privée',
   privateParty: (min, max) =>
-    `Cette séance est rien qu’à vous, pour ${min < max ? `${min} à ${max}` : max} ${max === 1 ? 'personne' : 'personnes'}.`,
+    `Cette séance est réservée à votre groupe\u00a0: ${min < max ? `${min} à ${max}` : max} ${max === 1 ? 'personne' : 'personnes'}.`,
   placesTaken: (count) =>
     count === 0
       ? 'Les dernières places viennent d’être prises. Choisissez un autre horaire.'

@@ -33,10 +33,8 @@ export function ResourcesTab(props: ResourcesTabProps): ReactElement {
     if (!day) return [];
     const { name, quantity } = resource;
     const hasConflict = day.conflicts.length > 0;
-    const title = t(quantity > 1 ? 'resources.day.tile' : 'resources.day.tileSingle', {
-      peakCount: day.peakCount,
-      quantity,
-    });
+    const showsCounts = quantity > 1 || hasConflict;
+    const title = showsCounts ? `${day.peakCount} / ${quantity}` : t('resources.day.booked');
     const subtitle = hasConflict
       ? t('resources.conflict')
       : t('schedule.slotCount', { count: day.uses.length });
