@@ -44,6 +44,8 @@ import { OrganizationPage } from './(staff)/organization/page';
 import { OverpaymentsPage } from './(staff)/overpayments/page';
 import { OwnPinPage } from './(staff)/own-pin/page';
 import { PaymentProviderPage } from './(staff)/payment-provider/page';
+import { PriceRulePage } from './(staff)/price-rules/page';
+import { PricePreviewPage } from './(staff)/price-rules/preview';
 import { ProductPage } from './(staff)/product/page';
 import { ProductEditPage } from './(staff)/product-edit/page';
 import { PromoCodeEditorPage } from './(staff)/promo-codes/editor';
@@ -239,6 +241,16 @@ export const DETAILS: { [Name in keyof DetailParams]: ScreenDefinition<Name> } =
     page: TicketTypePage,
     path: 'activities/:activityId/price',
     permissions: ['catalog.manage'],
+  },
+  PriceRule: {
+    page: PriceRulePage,
+    path: 'activities/:activityId/price-rule',
+    permissions: ['catalog.manage'],
+  },
+  PricePreview: {
+    page: PricePreviewPage,
+    path: 'activities/:activityId/prices',
+    permissions: ['catalog.manage', 'slot.manage'],
   },
   OpeningRule: {
     page: OpeningRulePage,

@@ -48,6 +48,8 @@ export type DetailParams = {
   Activity: { activityId: string };
   ActivityEditor: { activityId?: string } | undefined;
   TicketType: { activityId: string; ticketTypeId?: string };
+  PriceRule: { activityId: string; ruleIndex?: string };
+  PricePreview: { activityId: string };
   OpeningRule: { activityId: string; ruleId?: string };
   PromoCodes: undefined;
   PromoCodeEditor: { promoCodeId?: string } | undefined;

@@ -1,9 +1,16 @@
 import { t } from 'i18next';
 
 import type { PriceTier } from '@/api';
+import type { Language } from '@/lib/language';
+import { formatMoney } from '@/lib/money';
 
 /** Stands in for an amount that the server has not priced yet. */
 export const UNKNOWN_AMOUNT = '–';
+
+export function formatPriceRange(minCents: number, maxCents: number, language: Language): string {
+  const maxText = formatMoney(maxCents, language);
+  return minCents === maxCents ? maxText : `${formatMoney(minCents, language)} – ${maxText}`;
+}
 
 /** The party sizes of `tiers[index]`, or an empty text if there is one price for every size. */
 export function formatPartySizes(tiers: readonly PriceTier[], index: number): string {

@@ -2,7 +2,6 @@ export const pricing = {
   title: 'Price rules',
   add: 'Add a price rule',
   empty: 'Charge more or less by season, day, time or party size.',
-  from: 'From {{price}}',
   noQuote: 'The price could not be loaded.',
   standard: 'Standard price',
   always: 'At all times',
@@ -22,6 +21,7 @@ export const pricing = {
   preview: {
     title: 'Price preview',
     open: 'See which price applies when',
+    noRules: 'This activity has only its standard prices',
     allDay: 'All day',
     before: 'Before {{time}}',
     from: 'From {{time}}',

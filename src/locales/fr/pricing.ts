@@ -2,7 +2,6 @@ export const pricing = {
   title: 'Règles de prix',
   add: 'Ajouter une règle de prix',
   empty: 'Modulez vos tarifs selon la saison, le jour, l’heure ou le nombre de participants.',
-  from: 'Dès {{price}}',
   noQuote: 'Le prix n’a pas pu être chargé.',
   standard: 'Tarif standard',
   always: 'En permanence',
@@ -22,6 +21,7 @@ export const pricing = {
   preview: {
     title: 'Aperçu des prix',
     open: 'Voir les prix jour par jour',
+    noRules: 'Cette activité n’a que ses tarifs standard',
     allDay: 'Toute la journée',
     before: 'Avant {{time}}',
     from: 'À partir de {{time}}',

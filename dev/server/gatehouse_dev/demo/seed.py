@@ -17,6 +17,7 @@ from gatehouse_dev.demo.inventory import seed_inventory
 from gatehouse_dev.demo.online_booking import seed_online_booking
 from gatehouse_dev.demo.opening_hours import seed_opening_hours
 from gatehouse_dev.demo.presentation import seed_presentation
+from gatehouse_dev.demo.prices import seed_price_rules
 from gatehouse_dev.demo.promo_codes import seed_promo_codes
 from gatehouse_dev.demo.resources import seed_resources
 from gatehouse_dev.demo.sales import seed_sales
@@ -43,6 +44,7 @@ STEPS = [
     seed_promo_codes,
     seed_slot_cancellation,
     seed_resources,
+    seed_price_rules,
 ]
 
 

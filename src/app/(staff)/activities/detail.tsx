@@ -29,6 +29,7 @@ import { ArchiveCard } from './components/ArchiveCard';
 import { OnlineBookingCard } from './components/OnlineBookingCard';
 import { OpeningRulesSection } from './components/OpeningRulesSection';
 import { ResourcesSection } from './components/ResourcesSection';
+import { PriceRulesSection } from './components/PriceRulesSection';
 import { type SetupStep, SetupSteps } from './components/SetupSteps';
 import { TicketTypesSection } from './components/TicketTypesSection';
 import { describeActivity } from './describeActivity';
@@ -111,6 +112,7 @@ function ActivityDetail({ activity }: { activity: ActivityResponse }): ReactElem
           <OnlineBookingCard locationId={activity.locationId} />
         )}
         <TicketTypesSection activity={activity} />
+        {activity.ticketTypes.length > 0 && <PriceRulesSection activityId={activity.id} />}
         <OpeningRulesSection activityId={activity.id} />
         {activity.admission === 'timed' && step !== 'prices' && (
           <ResourcesSection activity={activity} />

@@ -19,7 +19,7 @@ export type CatalogItem = {
   priceCents?: number;
   /** Set for a ticket whose price depends on its slot, its day or its party. */
   hasPriceRules?: boolean;
-  /** Set when the price depends on the party size. */
+  /** With `priceCents`, the range of the prices by party size. */
   lowestPriceCents?: number;
   hint?: string;
   hintTone?: Tone;
@@ -52,8 +52,8 @@ function describePrice(ticketTypeId: string, period?: PricePeriod): Partial<Cata
   const tiers = period?.prices.find((price) => price.ticketTypeId === ticketTypeId)?.tiers;
   if (!tiers) return {};
   const amounts = tiers.map((tier) => tier.unitCents);
-  const lowestPriceCents = amounts.length > 1 ? Math.min(...amounts) : undefined;
-  return { hasPriceRules: true, priceCents: amounts[0], lowestPriceCents };
+  const [lowestPriceCents, priceCents] = [Math.min(...amounts), Math.max(...amounts)];
+  return { hasPriceRules: true, priceCents, lowestPriceCents };
 }
 
 /** `period` holds the server's prices for the next slot of an activity with price rules. */

@@ -5,7 +5,8 @@ import { shallow } from 'zustand/shallow';
 
 import { Badge, Icon, Row, Text, Touchable } from '@/components';
 import { colors, radii, shadows, spacing } from '@/constants/theme';
-import { useFormatter } from '@/features/workspace';
+import { formatPriceRange } from '@/features/pricing';
+import { useLanguage } from '@/lib/useLanguage';
 import { countUnits, useBasketStore } from '@/stores/basketStore';
 
 import type { CatalogItem } from '../catalog';
@@ -21,18 +22,16 @@ type ItemTileProps = {
 
 function Tile({ item, isFavorite, onPress }: ItemTileProps): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
+  const language = useLanguage();
   const qty = useBasketStore(({ lines }) =>
     countUnits(lines.filter((line) => line.itemId === item.id)),
   );
   const isEditing = isFavorite !== undefined;
   const { priceCents, lowestPriceCents } = item;
-  const singlePrice =
-    priceCents === undefined ? t('selling.giftCard.anyAmount') : formatMoney(priceCents);
   const price =
-    lowestPriceCents === undefined
-      ? singlePrice
-      : t('pricing.from', { price: formatMoney(lowestPriceCents) });
+    priceCents === undefined
+      ? t('selling.giftCard.anyAmount')
+      : formatPriceRange(lowestPriceCents ?? priceCents, priceCents, language);
   const labelParts = [item.name, price, item.hint, qty > 0 && t('selling.inBasket', { qty })];
   return (
     <Touchable
