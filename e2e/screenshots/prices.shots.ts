@@ -100,6 +100,7 @@ test('prices at the till and in documents', async ({ app, page, context, viewpor
   await app.capture('prices-till-basket');
   await page.goto('/draft?type=quote');
   await app.press('documentEditor.addCatalogLine');
+  await page.getByText('Teams').first().waitFor();
   await app.capture('prices-catalog');
 });
 

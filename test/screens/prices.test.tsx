@@ -121,6 +121,15 @@ test('a move can keep the old price', async () => {
   await expectText('Take payment · €50.00');
 });
 
+test('the catalogue of a document offers each price of the day', async () => {
+  await renderApp(venue.owner, { path: 'draft?type=quote' });
+
+  await pressControl('Add from the catalogue');
+
+  await expectText('Evening');
+  await expectText('Team · 3 people or more');
+});
+
 test('the basket follows the party size', async () => {
   useBasketStore.setState(useBasketStore.getInitialState(), true);
   const till = await createOpenTill(venue);

@@ -26,7 +26,7 @@ export const reservations = {
     confirm: 'Check in {{count}} of {{total}}',
     prompt: '{{name}}: how many came?',
     reduce: 'Reduce the booking to {{count}}',
-    reduceHint: 'Frees the other places and lowers the total.',
+    reduceHint: 'Frees the other places and updates the total.',
     wholeGroup: 'Check in all of group',
   },
   emptyMessage: 'Bookings taken by the team or online appear here.',

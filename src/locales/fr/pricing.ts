@@ -7,7 +7,7 @@ export const pricing = {
   always: 'En permanence',
   everyYear: '{{dates}}, chaque année',
   untilDate: 'Jusqu’au {{date}}',
-  byPartySize: 'Selon le nombre de participants',
+  byPartySize: 'Selon l’effectif',
   priority: 'Si plusieurs règles s’appliquent, la plus haute de la liste l’emporte.',
   moveUp: 'Monter {{name}}',
   partySize: { atLeast: '{{min}} personnes ou plus', range: '{{min}} à {{max}} personnes' },

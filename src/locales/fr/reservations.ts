@@ -26,7 +26,7 @@ export const reservations = {
     confirm: 'Faire entrer {{count}} sur {{total}}',
     prompt: '{{name}} : combien de présents ?',
     reduce: 'Réduire la réservation à {{count}}',
-    reduceHint: 'Libère les autres places et baisse le total.',
+    reduceHint: 'Libère les autres places et recalcule le total.',
     wholeGroup: 'Faire entrer tout le groupe',
   },
   emptyMessage: 'Les réservations prises par l’équipe ou en ligne s’affichent ici.',

@@ -35,8 +35,9 @@ export type RuleValues = {
 
 function findEndDateError(values: RuleValues): string | undefined {
   const { hasSeason, startDate, endDate, repeatsYearly } = values;
-  if (!hasSeason || !startDate) return undefined;
+  if (!hasSeason) return undefined;
   if (!endDate) return t('validation.required');
+  if (!startDate) return undefined;
   if (endDate < startDate) return t('openingHours.endBeforeStart');
   const nextStartDate = `${Number(startDate.slice(0, 4)) + 1}${startDate.slice(4)}`;
   return repeatsYearly && endDate >= nextStartDate ? t('pricing.editor.seasonTooLong') : undefined;

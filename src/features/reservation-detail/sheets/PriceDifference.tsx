@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ChangeQuote } from '@/api';
-import { Column, ToggleRow, TotalRow } from '@/components';
+import { Column, Text, ToggleRow, TotalRow } from '@/components';
 import { useFormatter } from '@/features/workspace';
 
 type PriceDifferenceProps = {
@@ -20,10 +20,12 @@ export function PriceDifference(props: PriceDifferenceProps): ReactElement | nul
   if (differenceCents === 0) return null;
   const amount = formatMoney(Math.abs(differenceCents));
   return (
-    <Column gap="none">
+    <Column gap="xs">
+      <Text variant="bodyStrong" color={differenceCents > 0 ? 'priceText' : 'success'}>
+        {t(differenceCents > 0 ? 'pricing.move.more' : 'pricing.move.less', { amount })}
+      </Text>
       <ToggleRow
         label={t('pricing.move.keep')}
-        hint={t(differenceCents > 0 ? 'pricing.move.more' : 'pricing.move.less', { amount })}
         value={props.keepsPrice}
         onChange={props.onChange}
       />

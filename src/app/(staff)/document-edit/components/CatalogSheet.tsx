@@ -1,5 +1,4 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useFormikContext } from 'formik';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,15 +21,16 @@ import {
 import { QueryPlaceholder, QueryView } from '@/features/data';
 import { formatPartySizes, useDayPricesQuery } from '@/features/pricing';
 import { useFormatter, useHasPermission, useToday, useWorkspace } from '@/features/workspace';
+import type { LocalDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
-
-import type { DocumentValues } from '../values';
 
 const PRODUCT_LIMIT = 20;
 const MAX_LABEL_LENGTH = 200;
 
 type PickerProps = { onSelect(line: FreeLine): void };
+
+type TicketPickerProps = PickerProps & { serviceDate: LocalDate | null };
 
 type CatalogEntry = { line: FreeLine; subtitle?: string };
 
@@ -89,11 +89,11 @@ function listTicketEntries(activity: ActivityResponse, periods?: PricePeriod[]):
   });
 }
 
-function TicketTypePicker({ onSelect }: PickerProps): ReactElement {
+function TicketTypePicker({ serviceDate, onSelect }: TicketPickerProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const today = useToday();
-  const date = useFormikContext<DocumentValues>().values.serviceDate ?? today;
+  const date = serviceDate ?? today;
   const locationId = useWorkspace().location.id;
   const activitiesQuery = useQuery(listActivitiesOptions({ query: { locationId } }));
   const pricesQuery = useDayPricesQuery(date);
@@ -154,8 +154,9 @@ function ProductPicker({ onSelect }: PickerProps): ReactElement {
 /** Picks a ticket type or a product, at its price including VAT. */
 export function CatalogSheet({
   onSelect,
+  serviceDate,
   onClose,
-}: PickerProps & { onClose(): void }): ReactElement {
+}: TicketPickerProps & { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const canViewProducts = useHasPermission('inventory.view');
   const [tab, setTab] = useState<'tickets' | 'products'>('tickets');
@@ -172,7 +173,7 @@ export function CatalogSheet({
           onChange={setTab}
         />
       )}
-      <Picker onSelect={onSelect} />
+      <Picker serviceDate={serviceDate} onSelect={onSelect} />
     </Sheet>
   );
 }

@@ -106,7 +106,11 @@ export function LinesSection(): ReactElement {
       )}
       {hasLines && <Totals values={values} />}
       {picker === 'catalog' && (
-        <CatalogSheet onSelect={addCatalogLine} onClose={() => setPicker(null)} />
+        <CatalogSheet
+          serviceDate={values.serviceDate}
+          onSelect={addCatalogLine}
+          onClose={() => setPicker(null)}
+        />
       )}
       {picker === 'reservation' && customer && (
         <ReservationSheet
