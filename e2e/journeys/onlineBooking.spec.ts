@@ -174,3 +174,27 @@ test('the widget weighs at most 30 KB gzipped', async ({ request }) => {
   expect(response.headers()['content-encoding']).toBe('gzip');
   expect(gzipSync(await response.body()).length).toBeLessThanOrEqual(30_000);
 });
+
+test('a promo code used up before booking is refused, and can be removed', async ({ page }) => {
+  const terms = { code: 'LAST', percent: '10', maxUseCount: 1 };
+  await venue.owner.post('/promo-codes', { locationId: venue.location.id, ...terms });
+  await openWebsite(page, (await enableOnlineBooking(venue)).snippet);
+  await reachDetails(page);
+  await page.getByText('Add a promo code').click();
+  await page.getByLabel('Promo code', { exact: true }).fill('last');
+  await getControl(page, 'Apply').click();
+  await expect(page.getByText('−€5.00')).toBeVisible();
+  await venue.owner.post('/reservations', {
+    slotId: venue.slot.id,
+    customerId: (await venue.owner.post('/customers', { name: 'Noah Fabre' })).id,
+    lines: [{ ticketTypeId: venue.adult.id, qty: 1 }],
+    promoCode: 'LAST',
+  });
+
+  await getControl(page, 'Continue').click();
+  await expect(page.getByText('This code has no uses left.')).toBeVisible();
+  await getControl(page, 'Remove the code').click();
+  await getControl(page, 'Continue').click();
+
+  await expect(page.getByRole('link', { name: /^Pay.*50\.00/ })).toBeVisible();
+});

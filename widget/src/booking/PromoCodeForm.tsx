@@ -15,7 +15,10 @@ export function PromoCodeForm({ promo }: { promo: PromoCodeState }): VNode {
   const [isOpen, setIsOpen] = useState(text !== '');
   const detailsRef = useRef<HTMLDetailsElement>(null);
   useEffect(() => {
-    if (error) detailsRef.current?.querySelector('input')?.focus();
+    if (!error) return;
+    detailsRef.current?.querySelector('input')?.focus();
+    // Keeps the button under the field clear of the floating total.
+    detailsRef.current?.scrollIntoView({ block: 'center' });
   }, [error]);
 
   const removeButton = (
