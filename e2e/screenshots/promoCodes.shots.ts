@@ -42,7 +42,10 @@ test('promo code in a booking', async ({ app, page }) => {
     (row) => /^Treetop/.test(row.activityName) && row.availableCount > 8,
   );
   const customer = await app.owner.post('/customers', { name: 'Margaux Delorme' });
-  await app.openAs('cashier', `/new-booking?date=2027-07-27&slotId=${slot.id}&customerId=${customer.id}`);
+  await app.openAs(
+    'cashier',
+    `/new-booking?date=2027-07-27&slotId=${slot.id}&customerId=${customer.id}`,
+  );
   await page.getByLabel('Adult', { exact: true }).fill('2');
   await app.press('common.continue');
   await getControl(page, app.t('promoCodes.enter')).scrollIntoViewIfNeeded();

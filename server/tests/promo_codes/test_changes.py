@@ -2,6 +2,7 @@
 
 import pytest
 
+from tests.support.documents import issue_document
 from tests.support.factories import (
     build_lines,
     create_activity,
@@ -14,6 +15,7 @@ from tests.support.factories import (
     post_json,
     read_json,
 )
+from tests.support.pricing import build_party_rule, build_rule, set_rules
 from tests.support.promo_codes import create_promo_code, get_usage, put_promo_code
 from tests.support.sales import refund_line
 
@@ -111,3 +113,39 @@ async def test_removing_a_manual_discount_keeps_the_code(shop):
     discounted = await discount_reservation(shop, reservation, {"percent": "50", "reason": "Rain"})
 
     assert (await discount_reservation(shop, discounted, None))["totalCents"] == 4500
+
+
+@pytest.mark.parametrize(("keep_price", "expected_cents"), [(True, 4500), (False, 5400)])
+async def test_percentage_follows_the_price_of_a_move(shop, keep_price, expected_cents):
+    await create_promo_code(shop)
+    await set_rules(shop, build_rule(shop.adult, 3000, weekdays=[1]))
+    reservation = await create_reservation(shop, promoCode="SUMMER")
+    slot = await create_slot(shop.owner, shop.activity, LATER_START)
+    move = {"slotId": slot["id"], "keepPrice": keep_price}
+
+    quote = await post_json(shop.owner, f"/reservations/{reservation['id']}/price-quote", **move)
+    moved = read_json(await patch_reservation(shop, reservation, **move))
+
+    assert (quote["totalCents"], moved["totalCents"]) == (expected_cents, expected_cents)
+
+
+async def test_percentage_applies_to_the_price_of_the_party_size(shop):
+    await create_promo_code(shop)
+    await set_rules(shop, build_party_rule(shop.adult, {1: 3000, 4: 2000}))
+    reservation = await create_reservation(shop, promoCode="SUMMER")
+
+    changed = read_json(await patch_reservation(shop, reservation, lines=build_lines(shop, 4)))
+
+    assert (reservation["totalCents"], changed["totalCents"]) == (5400, 7200)
+
+
+async def test_negotiated_price_replaces_the_code(shop):
+    await create_promo_code(shop)
+    reservation = await create_reservation(shop, promoCode="SUMMER")
+    prices = [{"lineId": reservation["lines"][0]["id"], "unitCents": 2000}]
+
+    quote = await issue_document(
+        shop, "quote", reservationIds=[reservation["id"]], negotiatedPrices=prices
+    )
+
+    assert (quote["totalCents"], await get_usage(shop)) == (4000, (0, 0))

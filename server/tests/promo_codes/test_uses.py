@@ -23,6 +23,7 @@ from tests.support.sales import (
     create_sale,
     refund_line,
 )
+from tests.support.slot_cancellations import cancel_slot
 
 
 @pytest.fixture(autouse=True)
@@ -123,3 +124,11 @@ async def test_late_payment_is_listed_for_refund_if_its_use_was_taken(online, cl
     assert (await get_booking(online, booking))["status"] == "expired"
     assert [row["amountCents"] for row in await list_link_refunds(online)] == [4500]
     assert await get_usage(online) == (1, 500)
+
+
+async def test_cancelled_slot_returns_the_uses_of_its_bookings(venue):
+    await create_reservation(venue, promoCode="SUMMER")
+
+    await cancel_slot(venue)
+
+    assert await get_usage(venue) == (0, 0)
