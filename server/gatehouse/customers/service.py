@@ -28,6 +28,11 @@ from gatehouse.organizations.service import get_organization
 
 PHONE_SEARCH_PATTERN = re.compile(r"\+?[\d\s().-]{4,}")
 SUBSCRIBER_NUMBER_LENGTH = 9
+# `extract_subscriber_number` of a customer's phone, in SQL.
+STORED_SUBSCRIBER_NUMBER = func.right(
+    func.ltrim(func.regexp_replace(Customer.phone, "[^0-9]", "", "g"), "0"),
+    SUBSCRIBER_NUMBER_LENGTH,
+)
 MAX_DUPLICATE_COUNT = 3
 # How many customers a search reads in name order before it turns to the search index.
 ORDERED_SCAN_SIZE = 1_000
@@ -75,8 +80,7 @@ async def list_duplicates(context: Context, query: DuplicateQuery) -> list[Custo
     if "@" in query.email:
         conditions.append(and_(match_customer(query.email), Customer.email == query.email.lower()))
     if subscriber_number := extract_subscriber_number(query.phone):
-        digits = func.ltrim(func.regexp_replace(Customer.phone, "[^0-9]", "", "g"), "0")
-        has_same_number = func.right(digits, SUBSCRIBER_NUMBER_LENGTH) == subscriber_number
+        has_same_number = STORED_SUBSCRIBER_NUMBER.in_([subscriber_number])
         conditions.append(and_(match_customer(subscriber_number), has_same_number))
     customers = await context.db_session.scalars(
         context.select_records(Customer)

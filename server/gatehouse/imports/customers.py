@@ -1,19 +1,19 @@
 """Imports customers, and recognizes those that exist already."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from typing import Any, Self
 from uuid import UUID
 
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Select, Text, func, literal, or_, select
 
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
 from gatehouse.core.database import generate_id
 from gatehouse.core.schemas import Language
 from gatehouse.customers.models import Customer
-from gatehouse.customers.service import extract_subscriber_number
+from gatehouse.customers.service import STORED_SUBSCRIBER_NUMBER, extract_subscriber_number
 from gatehouse.imports.plan import BATCH_SIZE, PREVIEW_RECORD_COUNT, Plan, insert_records
 from gatehouse.imports.rows import PARSERS, Report, Row, RowRejectedError
 from gatehouse.imports.schemas import ImportField, PreviewRecord, SkipReason
@@ -111,12 +111,25 @@ class CustomerIndex:
         return name, "postal", create_text_key(postal_text)
 
 
-async def load_customer_index(context: Context) -> CustomerIndex:
+def select_values(values: Iterable[str]) -> Select[tuple[str]]:
+    return select(func.unnest(literal(list(values), ARRAY(Text))))
+
+
+async def load_customer_index(context: Context, rows: Sequence[Row]) -> CustomerIndex:
+    """Index only the stored customers that one of `rows` could match."""
+    emails = {email for row in rows if (email := row.values.get(ImportField.EMAIL))}
+    phones = {phone for row in rows if (phone := row.values.get(ImportField.PHONE))}
+    conditions = [Customer.email.in_(select_values(emails))]
+    if phones:
+        subscriber_numbers = select_values(map(extract_subscriber_number, phones))
+        conditions.append(STORED_SUBSCRIBER_NUMBER.in_(subscriber_numbers))
+    has_no_contact = func.concat(Customer.email, Customer.phone) == ""
     index = CustomerIndex()
     statement = (
         select(Customer.id, Customer.name, Customer.email, Customer.phone)
         .add_columns(Customer.company, Customer.billing_address)
         .where(Customer.organization_id == context.actor.organization_id)
+        .where(or_(*conditions, has_no_contact))
         .order_by(Customer.id)
         .execution_options(yield_per=BATCH_SIZE)
     )
@@ -170,7 +183,7 @@ def describe_customer(row_number: int, customer: CustomerValues) -> PreviewRecor
 async def plan_customers(
     context: Context, _location: Location, rows: Sequence[Row], report: Report
 ) -> Plan:
-    index = await load_customer_index(context)
+    index = await load_customer_index(context, rows)
     customers = await run_in_threadpool(select_new_customers, rows, index, report)
     return Plan(
         record_count=len(customers),

@@ -136,7 +136,7 @@ async def plan_reservations(
         timetable=await load_timetable(
             context, location, {row.values[ImportField.DATE].date for row in rows}
         ),
-        customer_index=await load_customer_index(context),
+        customer_index=await load_customer_index(context, rows),
         imported_keys=set(imported_keys),
         now=context.now,
         report=report,
