@@ -2,9 +2,10 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium, ROOT_DIRECTORY } from '../../dev/scripts/processes';
 
-/** Serves the exported development app on `appPort`, and a temporary API one port higher. */
+/** Serves the app exported to `appDirectory` on `appPort`, and a temporary API one port higher. */
 export function createConfig({
   appPort,
+  appDirectory = 'dev/dist',
   serverArguments = '',
   serverEnvironment = {},
   ...overrides
@@ -38,7 +39,8 @@ export function createConfig({
         gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
       },
       {
-        command: `npx sirv dev/dist --single --quiet --host 127.0.0.1 --port ${appPort}`,
+        command: `npx sirv ${appDirectory} --single --gzip --etag --quiet --host 127.0.0.1`,
+        env: { PORT: String(appPort) },
         port: appPort,
         cwd: ROOT_DIRECTORY,
       },
