@@ -50,7 +50,7 @@ test('cancel a session', async ({ app, page }) => {
 
   await app.openAs(owner, `/sessions/${slot.id}`, location.id);
   await app.capture('cancel-slot-entry');
-  await page.getByText(app.t('slotCancellation.action')).click();
+  await app.press('slotCancellation.action');
   await app.capture('cancel-slot');
   await app.press('slotCancellation.actions.move', 'radio');
   await app.capture('cancel-slot-destination');

@@ -1,8 +1,11 @@
-"""A slot's cancellation together with shared resources and private slots."""
+"""A slot's cancellation together with resources, private slots, price rules and imports."""
 
 import pytest
 
-from tests.support.factories import create_reservation, get_slot, scan_ticket
+from tests.support.factories import create_reservation, get_reservation, get_slot, scan_ticket
+from tests.support.imports import import_reservation
+from tests.support.pricing import build_rule, set_rules
+from tests.support.reports import get_dashboard
 from tests.support.resources import (
     add_slot,
     create_resource,
@@ -57,3 +60,29 @@ async def test_two_parties_cannot_move_into_one_private_slot(venue, next_slot):
     response = await post_cancellation(venue, "move", next_slot)
 
     assert response.json()["code"] == "capacity_exceeded"
+
+
+async def test_move_to_a_dearer_slot_keeps_the_price(venue, next_slot):
+    reservation = await create_reservation(venue, 2)
+    await set_rules(venue, build_rule(venue.adult, 4000, weekdays=[7]))
+
+    await cancel_slot(venue, "move", next_slot)
+
+    assert (await get_reservation(venue, reservation))["totalCents"] == 5000
+
+
+async def test_imported_prepayment_is_refunded_by_transfer(venue):
+    reservation = await import_reservation(venue, "R1;Adult;2;44;20")
+
+    [outcome] = await cancel_slot(venue, slot=reservation["slot"])
+
+    assert outcome["outstandingRefunds"] == [{"method": "transfer", "amountCents": 2000}]
+
+
+async def test_imported_prepayment_goes_on_a_gift_card_without_lowering_revenue(venue):
+    reservation = await import_reservation(venue, "R1;Adult;2;44;20")
+
+    [outcome] = await cancel_slot(venue, "gift_card", slot=reservation["slot"])
+
+    assert outcome["giftCard"]["initialCents"] == 2000
+    assert (await get_dashboard(venue.owner))["revenueCents"] == 0

@@ -60,7 +60,7 @@ export const slotCancellation = {
   reason: 'Motif',
   reasons: { breakdown: 'Panne', other: 'Autre', staffing: 'Équipe', weather: 'Météo' },
   result: {
-    another: 'En annuler une autre',
+    another: 'Annuler une autre',
     atProvider: 'Chez le prestataire de paiement',
     call: 'Appeler le {{phone}}',
     giftCard: 'Carte cadeau de {{amount}} : {{code}}',

@@ -21,6 +21,7 @@ import {
   OptionSheet,
 } from '@/components';
 import { QueryPage, useRefresh } from '@/features/data';
+import { RefundReminder } from '@/features/payment-link';
 import { RefundSheet } from '@/features/refunds';
 import { hasEnded, useSlotsQuery } from '@/features/slots';
 import { useFormatter } from '@/features/workspace';
@@ -89,17 +90,20 @@ function TaskList(
       <CardList
         items={listTaskRows(outcomes)}
         header={
-          <Card>
-            <SlotHeading
-              slot={slot}
-              trailing={<Badge label={t('slots.status.cancelled')} tone="error" />}
-            />
-            <DetailLine
-              icon={REASON_ICONS[reason]}
-              text={t(`slotCancellation.reasons.${reason}`)}
-            />
-            {message !== '' && <DetailLine icon="message-square" text={message} />}
-          </Card>
+          <>
+            <Card>
+              <SlotHeading
+                slot={slot}
+                trailing={<Badge label={t('slots.status.cancelled')} tone="error" />}
+              />
+              <DetailLine
+                icon={REASON_ICONS[reason]}
+                text={t(`slotCancellation.reasons.${reason}`)}
+              />
+              {message !== '' && <DetailLine icon="message-square" text={message} />}
+            </Card>
+            <RefundReminder />
+          </>
         }
         renderItem={({ task, outcome, isFirst, count }) => (
           <>
@@ -145,6 +149,7 @@ function TaskList(
           title={t('slotCancellation.result.another')}
           options={otherSlots.map((other) => ({
             value: other.id,
+            icon: 'clock',
             label: joinDetails(formatTime(other.startsAt), other.activityName),
             hint: t('slots.bookedCount', { count: other.bookedCount }),
           }))}

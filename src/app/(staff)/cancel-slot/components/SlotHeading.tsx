@@ -9,16 +9,16 @@ export function SlotHeading(props: { slot: SlotResponse; trailing?: ReactNode })
   const { slot, trailing } = props;
   const { formatTimeRange, formatDateHeading } = useFormatter();
   return (
-    <Row>
-      <Column gap="none" grow>
-        <Text variant="title" tabular>
+    <Column gap="none">
+      <Row>
+        <Text variant="title" tabular grow>
           {formatTimeRange(slot)}
         </Text>
-        <Text variant="metadata">
-          {joinDetails(slot.activityName, formatDateHeading(slot.businessDate, 'long'))}
-        </Text>
-      </Column>
-      {trailing}
-    </Row>
+        {trailing}
+      </Row>
+      <Text variant="metadata">
+        {joinDetails(slot.activityName, formatDateHeading(slot.businessDate, 'long'))}
+      </Text>
+    </Column>
   );
 }
