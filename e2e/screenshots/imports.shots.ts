@@ -18,7 +18,9 @@ async function chooseFile(page, pressButton, name, text) {
 }
 
 test('import', async ({ app, page }) => {
-  const { owner, slot } = await createVenue();
+  const { owner, activity } = await createVenue();
+  const startsAt = '2027-07-24T12:00:00Z';
+  const slot = await owner.post('/slots', { activityId: activity.id, startsAt });
   const pressChoose = () => app.press('imports.file.choose');
   const selectKind = (kind) =>
     page
@@ -74,9 +76,9 @@ test('import', async ({ app, page }) => {
 
   await selectKind('reservations');
   const reservations = `Réf;Nom;Activité;Date;Tarif;Qté;Total;Acompte
-R-41;Zoé Lefèvre;Treetop course;${slot.startsAt};Adult;2;44,00;20,00
-R-41;Zoé Lefèvre;Treetop course;${slot.startsAt};Child;3;40,00;
-R-42;Sean O’Neill;Treetop course;${slot.startsAt};Adult;1;22,50;22,50`;
+R-41;Zoé Lefèvre;Treetop course;${startsAt};Adult;2;44,00;20,00
+R-41;Zoé Lefèvre;Treetop course;${startsAt};Child;3;40,00;
+R-42;Sean O’Neill;Treetop course;${startsAt};Adult;1;22,50;22,50`;
   await chooseFile(page, pressChoose, 'reservations.csv', reservations);
   await app.press('imports.columns.check');
   await page.getByText(app.t('imports.kinds.reservations.ready')).waitFor();

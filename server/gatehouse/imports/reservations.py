@@ -118,7 +118,7 @@ def describe_reservation(reservation: NewReservation) -> PreviewRecord:
         name=reservation.customer.name,
         details=[
             reservation.activity_name,
-            *(f"{line.qty} × {line.label}" for line in reservation.lines),
+            *(f"{line.qty}\u00a0×\u00a0{line.label}" for line in reservation.lines),
         ],
         amount_cents=reservation.total_cents,
         prepaid_cents=reservation.prepaid_cents,
