@@ -108,3 +108,14 @@ test('on a desktop, a confirmation stays visible after its dialog closes', async
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(page.getByRole('alert')).toContainText('The tickets are on their way');
 });
+
+test('the drawer marks the section of a screen opened by its address', async ({ browser }) => {
+  const { owner } = await createVenue();
+
+  const page = await openDevice(browser, owner, {
+    path: '/team',
+    viewport: { width: 1440, height: 900 },
+  });
+
+  await expect(page.locator('[aria-current="page"]')).toContainText('Settings');
+});

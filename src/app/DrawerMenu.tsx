@@ -23,9 +23,15 @@ import { SignOutSheet } from '@/features/shell';
 import { useWorkspace } from '@/features/workspace';
 import { useBreakpoint } from '@/lib/useBreakpoint';
 
-import { DRAWER_GROUPS, listPermittedScreens, SECTIONS } from './screens';
+import { DETAILS } from './details';
+import { listPermittedScreens } from './screenDefinition';
+import { DRAWER_GROUPS, SECTIONS } from './sections';
 
 type SectionName = keyof SectionParams;
+
+function getSectionName(routeName: string | undefined): string | undefined {
+  return Object.entries(DETAILS).find(([name]) => name === routeName)?.[1].section ?? routeName;
+}
 
 function MenuItem(props: { name: SectionName; isActive: boolean; onPress(): void }): ReactElement {
   const { t } = useTranslation();
@@ -34,6 +40,7 @@ function MenuItem(props: { name: SectionName; isActive: boolean; onPress(): void
   return (
     <Touchable
       role="link"
+      aria-current={props.isActive ? 'page' : undefined}
       onPress={props.onPress}
       style={[styles.item, props.isActive && styles.activeItem]}
     >
@@ -56,9 +63,7 @@ export function DrawerMenu({ navigation, state }: DrawerContentComponentProps): 
   const [isSigningOut, setIsSigningOut] = useState(false);
   const names = listPermittedScreens(SECTIONS, member.permissions);
   const [homeName] = names;
-  const stackState = state.routes[0]?.state;
-  const activeName =
-    stackState?.routes.findLast((route) => route.name in SECTIONS)?.name ?? homeName;
+  const activeName = getSectionName(state.routes[0]?.state?.routes.at(-1)?.name) ?? homeName;
 
   function openSection(name: SectionName): void {
     navigation.closeDrawer();

@@ -17,9 +17,11 @@ import { useWorkspace } from '@/features/workspace';
 import { useBreakpoint } from '@/lib/useBreakpoint';
 import { useTillStore } from '@/stores/tillStore';
 
+import { DETAILS } from './details';
 import { DrawerMenu } from './DrawerMenu';
 import { ScreenErrorBoundary } from './ErrorBoundary';
-import { DETAILS, listPermittedScreens, SECTIONS } from './screens';
+import { listPermittedScreens } from './screenDefinition';
+import { SECTIONS } from './sections';
 
 type DrawerParams = { Main: NavigatorScreenParams<StackParams> };
 
