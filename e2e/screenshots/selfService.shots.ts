@@ -3,10 +3,12 @@ import {
   enableOnlineBooking,
   enableTestProvider,
 } from '../../test/support/onlineBooking';
+import { buildPriceRule, setPriceRules } from '../../test/support/pricing';
 import {
   createReservation,
   createVenue,
   generateEmail,
+  getInstantAt,
   waitForMail,
 } from '../../test/support/venue';
 import { CATALOGUES } from '../../widget/src/locales';
@@ -21,15 +23,18 @@ const SETTINGS = {
   cancelCutoffHours: 72,
 };
 
-/** Three slots on 20 July, of which the second has one place left. */
+/** Three slots around 20 July: the second has one place left, and the third costs more. */
 async function createDepositVenue(settings = {}) {
   const venue = await createVenue();
   const slots = [];
-  for (const hour of ['10', '11', '12']) {
-    const startsAt = `2027-07-20T${hour}:00:00Z`;
+  const dayCount = Math.round((Date.parse('2027-07-20') - Date.now()) / 86_400_000);
+  for (const hour of [11, 14, 17]) {
+    const startsAt = getInstantAt(dayCount * 24 + hour);
     slots.push(await venue.owner.post('/slots', { activityId: venue.activity.id, startsAt }));
   }
   await createReservation(venue, { slot: slots[1], adultCount: 9 });
+  const hours = { startTime: '16:00', endTime: '23:00' };
+  await setPriceRules(venue, buildPriceRule('Evening', venue.adult, { 1: 3000 }, hours));
   const contact = { phone: '05 36 49 12 34', email: 'parc@example.org' };
   await venue.owner.patch(`/locations/${venue.location.id}`, { version: 1, ...contact });
   await enableTestProvider(venue);
@@ -84,10 +89,11 @@ test('deposit, move and cancellation', async ({ app, page, locale }) => {
   await app.capture('self-service-cancelled');
 });
 
-test('cut-off and refund', async ({ app, page }) => {
-  const messages = CATALOGUES.en;
+test('cut-off and refund', async ({ app, page, locale }) => {
+  const language = locale.slice(0, 2);
+  const messages = CATALOGUES[language];
   const venue = await createDepositVenue({ moveCutoffHours: 336, deposit: null });
-  await page.goto((await createPaidBooking(venue)).pageUrl);
+  await page.goto((await createPaidBooking(venue, 2, language)).pageUrl);
   await scrollToCenter(page.getByText(messages.pastCutoff));
   await app.capture('self-service-past-cutoff');
   await page.getByText(messages.cancelBooking).click();

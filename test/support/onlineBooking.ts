@@ -14,11 +14,11 @@ export function enableTestProvider(venue) {
   return venue.owner.put('/payment-provider', { version: 1, enabled: true, checkoutUrl });
 }
 
-export function createOnlineBooking(venue, adultCount = 2) {
+export function createOnlineBooking(venue, adultCount = 2, language = 'en') {
   return createApiClient().post(`/public/locations/${venue.location.id}/bookings`, {
     slotId: venue.slot.id,
     lines: [{ ticketTypeId: venue.adult.id, qty: adultCount }],
-    buyer: { name: 'Zoé Martin', email: generateEmail(), language: 'en', acceptsTerms: true },
+    buyer: { name: 'Zoé Martin', email: generateEmail(), language, acceptsTerms: true },
   });
 }
 
@@ -36,8 +36,8 @@ export async function openProviderPage(checkoutUrl) {
 }
 
 /** Books and pays what is asked online, and returns the confirmed booking with its page's address. */
-export async function createPaidBooking(venue, adultCount = 2) {
-  const { token, payment } = await createOnlineBooking(venue, adultCount);
+export async function createPaidBooking(venue, adultCount = 2, language = 'en') {
+  const { token, payment } = await createOnlineBooking(venue, adultCount, language);
   await (
     await openProviderPage(payment.checkoutUrl)
   )();

@@ -14,5 +14,8 @@
 <a class="button" href="{{ checkout_url }}">{{ t("online_booking.pay", amount=amount) }}</a>
 <p class="note">{{ t("online_booking.link_validity", time=localizer.format_time(link.expires_at, location.timezone)) }}</p>
 {% endif %}
+{% if location.phone or location.email %}
+<p class="note">{{ [location.phone, location.email] | select | join(" · ") }}</p>
+{% endif %}
 </div>
 {% endblock %}
