@@ -69,7 +69,7 @@ test('the deposit confirms the booking', async () => {
   await page.getByLabel('E-mail').fill(email);
   await getControl(page, 'Continue').click();
 
-  await (await payAtProvider(page)).waitForURL(/\/(pay|booking)\//);
+  await payAtProvider(page);
 
   await expect(page.getByRole('heading', { name: 'Your booking is confirmed' })).toBeVisible();
   await expect(getAmountRow('Paid')).toContainText('€30.00');

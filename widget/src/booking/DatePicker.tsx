@@ -11,6 +11,46 @@ import { getMonthStart } from '../lib/dates';
 const AVAILABILITY_POLL_INTERVAL_MS = 30_000;
 const LOW_AVAILABILITY_COUNT = 10;
 
+type SlotButtonProps = {
+  activity: PublicActivity;
+  slot: PublicSlot;
+  blockedLabel?: string;
+  onClick(): void;
+};
+
+function SlotButton({ activity, slot, blockedLabel, onClick }: SlotButtonProps): VNode {
+  const messages = useMessages();
+  const { formatMoney, formatTime, formatTimeRange } = useFormatter();
+  const isSelectable = slot.status === 'available' && !blockedLabel;
+  const isLow =
+    isSelectable && !activity.isPrivate && slot.availableCount <= LOW_AVAILABILITY_COUNT;
+  return (
+    <button
+      type="button"
+      className={`choice ${slot.status}`}
+      disabled={!isSelectable}
+      onClick={onClick}
+    >
+      <strong>
+        {activity.admission === 'open' ? formatTimeRange(slot) : formatTime(slot.startsAt)}
+      </strong>{' '}
+      {isLow ? (
+        <span className="low">{messages.placesLeft(slot.availableCount)}</span>
+      ) : (
+        <span>{blockedLabel ?? messages.availability[slot.status]}</span>
+      )}
+      {isSelectable && slot.fromPriceCents !== null && (
+        <span className="slot-price">
+          {' '}
+          {slot.fromPriceCents > 0
+            ? `${messages.priceFrom} ${formatMoney(slot.fromPriceCents)}`
+            : messages.free}
+        </span>
+      )}
+    </button>
+  );
+}
+
 type SlotListProps = {
   activity: PublicActivity;
   path: string;
@@ -22,42 +62,21 @@ type SlotListProps = {
 function SlotList({ activity, path, getBlockedLabel, onSelect }: SlotListProps): VNode {
   const messages = useMessages();
   const { timezone } = useLocation();
-  const { formatMoney, formatTime, formatTimeRange } = useFormatter();
   const slots = useResource<{ items: PublicSlot[] }>(path, {
     getPollIntervalMs: () => AVAILABILITY_POLL_INTERVAL_MS,
   });
   if (!slots.data) return <ResourcePlaceholder resource={slots} />;
-  const isOpenAdmission = activity.admission === 'open';
   return (
     <>
-      <div className={isOpenAdmission ? 'stack' : 'choices'}>
+      <div className={activity.admission === 'open' ? 'stack' : 'choices'}>
         {slots.data.items.map((slot) => (
-          <button
+          <SlotButton
             key={slot.id}
-            type="button"
-            className={`choice ${slot.status}`}
-            disabled={slot.status !== 'available' || Boolean(getBlockedLabel?.(slot))}
+            activity={activity}
+            slot={slot}
+            blockedLabel={getBlockedLabel?.(slot)}
             onClick={() => onSelect(slot)}
-          >
-            <strong>{isOpenAdmission ? formatTimeRange(slot) : formatTime(slot.startsAt)}</strong>{' '}
-            {getBlockedLabel?.(slot) ? (
-              <span>{getBlockedLabel(slot)}</span>
-            ) : slot.status === 'available' &&
-              !activity.isPrivate &&
-              slot.availableCount <= LOW_AVAILABILITY_COUNT ? (
-              <span className="low">{messages.placesLeft(slot.availableCount)}</span>
-            ) : (
-              <span>{messages.availability[slot.status]}</span>
-            )}
-            {slot.status === 'available' && slot.fromPriceCents !== null && (
-              <span className="slot-price">
-                {' '}
-                {slot.fromPriceCents > 0
-                  ? `${messages.priceFrom} ${formatMoney(slot.fromPriceCents)}`
-                  : messages.free}
-              </span>
-            )}
-          </button>
+          />
         ))}
       </div>
       {Intl.DateTimeFormat().resolvedOptions().timeZone !== timezone && (

@@ -316,3 +316,7 @@ details[open] summary .icon:last-child {
 .times > :first-child {
   scroll-margin-bottom: 96px;
 }
+
+.summary .amount + .muted {
+  margin-top: 6px;
+}
