@@ -6,7 +6,10 @@ from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID
 
 from celery import Celery
+from kombu.transport import TRANSPORT_ALIASES
+from kombu.transport.sqlalchemy import Transport
 from sqlalchemy import text
+from sqlalchemy.exc import SQLAlchemyError
 
 from gatehouse.core.context import Transaction
 from gatehouse.core.database import NETWORK_TIMEOUTS
@@ -19,8 +22,18 @@ REDIS_TIMEOUTS = {"socket_connect_timeout": 10, "socket_timeout": 30}
 logger = logging.getLogger(__name__)
 
 
+class PostgresTransport(Transport):
+    # kombu expects only OperationalError. A connection cut during a poll surfaces as
+    # PendingRollbackError, which would stop the worker instead of making it reconnect.
+    connection_errors = (SQLAlchemyError,)  # type: ignore[assignment]
+
+
+TRANSPORT_ALIASES["gatehouse"] = f"{__name__}:{PostgresTransport.__name__}"
+
+
 def create_celery(settings: Settings) -> Celery:
-    celery = Celery("gatehouse", broker=settings.broker_url or f"sqla+{settings.sqlalchemy_url}")
+    broker_url = settings.broker_url or f"gatehouse+{settings.sqlalchemy_url}"
+    celery = Celery("gatehouse", broker=broker_url)
     celery.conf.update(
         task_ignore_result=True,
         broker_connection_max_retries=None,
