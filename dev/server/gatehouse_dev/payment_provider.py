@@ -16,7 +16,6 @@ from fastapi.responses import HTMLResponse, RedirectResponse
 from httpx import AsyncClient
 from standardwebhooks import Webhook, WebhookVerificationError
 
-from gatehouse.core.context import Actor
 from gatehouse.core.routing import RequestTransaction, create_router
 from gatehouse.online_booking.errors import WebhookSignatureError
 from gatehouse.online_booking.provider import derive_secret, get_enabled_provider
@@ -40,7 +39,7 @@ router = create_router("dev")
 async def get_signer(payload: str, transaction: RequestTransaction) -> Webhook:
     """A real adapter is configured with the one secret that Settings showed."""
     organization_id = UUID(json.loads(payload)["data"]["organizationId"])
-    context = transaction.bind_actor(Actor.create_system_actor(organization_id))
+    context = transaction.bind_system_actor(organization_id)
     return Webhook(derive_secret(transaction.settings, await get_enabled_provider(context)))
 
 

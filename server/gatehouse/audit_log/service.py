@@ -16,7 +16,6 @@ from gatehouse.audit_log.subjects import fetch_subjects
 from gatehouse.core.context import Context
 from gatehouse.core.database import disable_generic_plans
 from gatehouse.core.pagination import Page, create_page, decode_cursor
-from gatehouse.core.permissions import Permission
 from gatehouse.core.schemas import Instant
 from gatehouse.organizations.models import Location, Member
 from gatehouse.organizations.service import get_location
@@ -64,7 +63,6 @@ async def list_audit_entries(context: Context, query: AuditQuery) -> Page[AuditE
     subjects = await fetch_subjects(context, [row.AuditEntry for row in rows])
     members = await context.db_session.scalars(context.select_records(Member))
     member_names = {member.id: member.display_name for member in members}
-    can_view_amounts = context.actor.has_permission(Permission.AMOUNT_VIEW)
     items = [
         AuditEntryResponse.from_record(
             entry,
@@ -72,11 +70,7 @@ async def list_audit_entries(context: Context, query: AuditQuery) -> Page[AuditE
             member_name=member_names.get(entry.member_id),
             approver_names=[member_names[UUID(id_)] for id_ in entry.details.get("approvedBy", [])],
             location_name=location_name,
-            details={
-                name: value
-                for name, value in entry.details.items()
-                if can_view_amounts or not name.endswith("Cents")
-            },
+            details=context.actor.filter_audit_details(entry.details),
         )
         for entry, location_name in rows
     ]

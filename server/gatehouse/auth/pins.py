@@ -54,14 +54,7 @@ def can_set_pin(actor: Actor, holder: Actor) -> bool:
         return False
     if actor.member_id == holder.member_id:
         return True
-    has_locations = actor.location_ids is None or (
-        holder.location_ids is not None and holder.location_ids <= actor.location_ids
-    )
-    return (
-        has_locations
-        and holder.permissions <= actor.permissions
-        and not actor.permissions.isdisjoint(PIN_MANAGER_PERMISSIONS)
-    )
+    return actor.has_access_of(holder) and not actor.permissions.isdisjoint(PIN_MANAGER_PERMISSIONS)
 
 
 async def set_pin(context: Context, member_id: UUID, pin: str) -> None:

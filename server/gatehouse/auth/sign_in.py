@@ -12,7 +12,7 @@ from gatehouse.auth.errors import InvalidCodeError, OrganizationRequiredError
 from gatehouse.auth.models import AuthSession, SignInChallenge
 from gatehouse.auth.schemas import OrganizationSummary, SignInCodeRequest, SignInRequest
 from gatehouse.auth.sessions import issue_token
-from gatehouse.core.context import Actor, Context, Transaction
+from gatehouse.core.context import Context, Transaction
 from gatehouse.core.localization import Localizer
 from gatehouse.core.rate_limits import RateLimit, enforce_rate_limit
 from gatehouse.core.schemas import Language
@@ -67,7 +67,7 @@ async def request_code(
     )
     member, organization = memberships[0]
     schedule_job(
-        transaction.bind_actor(Actor.create_system_actor(organization.id)),
+        transaction.bind_system_actor(organization.id),
         SEND_CODE_JOB,
         {"member_id": member.id, "language": request.language or organization.language},
     )

@@ -14,8 +14,8 @@ from gatehouse.billing.models import (
     Receipt,
     ReceiptKind,
 )
+from gatehouse.billing.queries import build_receipt_lines, get_full_labels
 from gatehouse.billing.schemas import ReceiptLine
-from gatehouse.billing.service import build_receipt_lines, get_full_labels
 from gatehouse.core.changes import Entity
 from gatehouse.core.database import generate_id
 from gatehouse.journal.models import JournalEntryKind

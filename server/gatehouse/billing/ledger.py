@@ -1,11 +1,12 @@
 """The only code that writes allocations, or the totals of bills and lines."""
 
 from collections import Counter
-from collections.abc import Collection, Iterable
+from collections.abc import Iterable
 from dataclasses import dataclass, field, replace
 from datetime import date
 from uuid import UUID
 
+from gatehouse.billing.amounts import compute_units_amount
 from gatehouse.billing.models import (
     READER_METHODS,
     Allocation,
@@ -16,14 +17,11 @@ from gatehouse.billing.models import (
     Payment,
     PaymentMethod,
     PaymentStatus,
-    match_bill_payments,
 )
-from gatehouse.billing.pricing import compute_units_amount
 from gatehouse.core.clock import to_business_date
 from gatehouse.core.context import Context
 from gatehouse.core.money import compute_included_vat
 from gatehouse.organizations.models import Location
-from gatehouse.organizations.service import get_location
 
 PAYMENT_ORDER = list(LineKind)
 RESTRICTED_LINE_KINDS = {
@@ -208,15 +206,12 @@ class Ledger:
 
     def rebalance_allocations(self) -> None:
         """Move money from overpaid lines to overpayment, then from there to unpaid lines."""
-        overpayment = AllocationCategory.OVERPAYMENT
         for share in reversed(self.list_shares()):
             if line := share.line:
                 moved_cents = min(share.amount_cents, max(line.paid_cents - line.total_cents, 0))
-                moved_share = Share(share.payment, share.bill_id, None, overpayment, moved_cents)
-                for row in (replace(share, amount_cents=-moved_cents), moved_share):
-                    self.append_allocation(row, is_reallocation=True)
+                self.move_to_overpayment(replace(share, amount_cents=moved_cents))
         for share in self.list_shares():
-            if share.category is overpayment:
+            if share.category is AllocationCategory.OVERPAYMENT:
                 lines = [line for line in self.lines if line.bill_id == share.bill_id]
                 remainder_cents = self._pay_lines(
                     share.payment, share.amount_cents, lines, is_reallocation=True
@@ -230,6 +225,13 @@ class Ledger:
                     replace(share, amount_cents=remainder_cents - share.amount_cents),
                     is_reallocation=True,
                 )
+
+    def move_to_overpayment(self, share: Share) -> Share:
+        """Reallocate `share` from its line, and return the resulting overpayment share."""
+        moved_share = replace(share, line=None, category=AllocationCategory.OVERPAYMENT)
+        for row in (replace(share, amount_cents=-share.amount_cents), moved_share):
+            self.append_allocation(row, is_reallocation=True)
+        return moved_share
 
     def append_allocation(self, share: Share, *, is_reallocation: bool = False) -> None:
         if share.amount_cents == 0:
@@ -285,52 +287,3 @@ class Ledger:
         gross_cents = sum(row.amount_cents for row in previous) + amount_cents
         stored_vat_cents = sum(row.vat_cents for row in previous)
         return compute_included_vat(gross_cents, line.vat_rate) - stored_vat_cents
-
-
-def create_ledger(context: Context, location: Location) -> Ledger:
-    return Ledger(context, location)
-
-
-async def load_ledger(
-    context: Context, location_id: UUID, bill_ids: Collection[UUID], *, lock: bool
-) -> Ledger:
-    """A ledger that is not locked must only be read."""
-    location = await get_location(context, location_id)
-    select_bills = context.select_records(Bill).where(Bill.id.in_(bill_ids)).order_by(Bill.id)
-    if lock:
-        select_bills = select_bills.with_for_update(key_share=True)
-    bills = await context.db_session.scalars(select_bills.execution_options(populate_existing=True))
-    lines = await context.db_session.scalars(
-        context.select_records(Line)
-        .where(Line.bill_id.in_(bill_ids))
-        .order_by(Line.id)
-        .execution_options(populate_existing=True)
-    )
-    payments = await context.db_session.scalars(
-        context.select_records(Payment)
-        .where(match_bill_payments(bill_ids))
-        .order_by(Payment.id)
-        .execution_options(populate_existing=True)
-    )
-    ledger = Ledger(
-        context,
-        location,
-        bills={bill.id: bill for bill in bills},
-        lines=list(lines),
-        payments={payment.id: payment for payment in payments},
-    )
-    if paid_bill_ids := {id_ for payment in ledger.payments.values() for id_ in payment.bill_ids}:
-        ledger.allocations += await context.db_session.scalars(
-            context.select_records(Allocation)
-            .where(Allocation.bill_id.in_(paid_bill_ids))
-            .order_by(Allocation.id)
-        )
-    return ledger
-
-
-async def lock_ledger(context: Context, location_id: UUID, bill_ids: Collection[UUID]) -> Ledger:
-    return await load_ledger(context, location_id, bill_ids, lock=True)
-
-
-async def read_ledger(context: Context, location_id: UUID, bill_ids: Collection[UUID]) -> Ledger:
-    return await load_ledger(context, location_id, bill_ids, lock=False)

@@ -2,15 +2,15 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from gatehouse.billing.amounts import sum_stored_vat
 from gatehouse.billing.models import (
     Allocation,
     AllocationCategory,
     Payment,
     Receipt,
 )
-from gatehouse.billing.pricing import sum_stored_vat
+from gatehouse.billing.queries import describe_payments
 from gatehouse.billing.schemas import ReceiptDetail, ReceiptLine
-from gatehouse.billing.service import describe_payments
 from gatehouse.core.context import Context
 from gatehouse.organizations.models import Member
 from gatehouse.tills.models import Till

@@ -19,13 +19,13 @@ from gatehouse.billing.models import (
     PaymentKind,
     PaymentMethod,
 )
+from gatehouse.billing.queries import get_full_labels
 from gatehouse.billing.schemas import ReceiptLine
-from gatehouse.billing.service import get_full_labels
 from gatehouse.billing.tenders import link_gift_card
 from gatehouse.core.money import split_amount
 from gatehouse.gift_cards.models import GiftCard, GiftCardEntryKind
 from gatehouse.gift_cards.service import (
-    append_entry,
+    append_gift_card_entry,
     credit_gift_card,
     debit_gift_card,
     issue_gift_card,
@@ -121,16 +121,7 @@ def get_refund_method(original: Payment, requested_method: PaymentMethod | None)
     return requested_method or original.method
 
 
-def move_to_overpayment(ledger: Ledger, share: Share) -> Share:
-    if share.line is None:
-        return share
-    moved_share = replace(share, line=None, category=AllocationCategory.OVERPAYMENT)
-    for row in (replace(share, amount_cents=-share.amount_cents), moved_share):
-        ledger.append_allocation(row, is_reallocation=True)
-    return moved_share
-
-
-async def give_back_shares(
+async def record_negative_payment(
     batch: PaymentBatch,
     shares: Sequence[Share],
     kind: PaymentKind,
@@ -145,7 +136,7 @@ async def give_back_shares(
     ledger, original = batch.ledger, shares[0].payment
     if original.method is PaymentMethod.PREPAID:
         # It was never revenue, so its refund must not lower revenue.
-        shares = [move_to_overpayment(ledger, share) for share in shares]
+        shares = [ledger.move_to_overpayment(share) if share.line else share for share in shares]
     amount_cents = sum(share.amount_cents for share in shares)
     payment = batch.create_payment(
         method,
@@ -162,7 +153,9 @@ async def give_back_shares(
     context, location = ledger.context, ledger.location
     if new_gift_card:
         entry_kind = GiftCardEntryKind.ISSUE
-        append_entry(context, location, new_gift_card, entry_kind, amount_cents, payment.id)
+        append_gift_card_entry(
+            context, location, new_gift_card, entry_kind, amount_cents, payment.id
+        )
         link_gift_card(payment, new_gift_card)
     elif method is PaymentMethod.GIFT_CARD:
         gift_card = await (
@@ -205,7 +198,7 @@ async def apply_refund(
             )
         )
     return [
-        await give_back_shares(
+        await record_negative_payment(
             batch, shares, PaymentKind.REFUND, get_refund_method(original, method), reason
         )
         for original, shares in group_by_payment(plan.shares).items()
@@ -219,7 +212,9 @@ async def reverse_payment(
     shares = [share for share in batch.ledger.list_shares() if share.payment is payment]
     if not shares:
         return None
-    return await give_back_shares(batch, shares, PaymentKind.REVERSAL, payment.method, reason)
+    return await record_negative_payment(
+        batch, shares, PaymentKind.REVERSAL, payment.method, reason
+    )
 
 
 async def replace_payment(

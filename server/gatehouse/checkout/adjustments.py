@@ -3,8 +3,8 @@
 from uuid import UUID
 
 from gatehouse.audit.models import AuditAction
+from gatehouse.billing.amounts import split_discount
 from gatehouse.billing.ledger import Ledger
-from gatehouse.billing.pricing import split_discount
 from gatehouse.checkout.schemas import ReservationDiscount
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context

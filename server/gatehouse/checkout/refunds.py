@@ -7,9 +7,10 @@ from uuid import UUID
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry
+from gatehouse.billing.amounts import compute_units_amount
 from gatehouse.billing.errors import GiftCardSpentError, RefundExceedsQuantityError
 from gatehouse.billing.models import REMOTE_METHODS, PaymentMethod, ReceiptKind
-from gatehouse.billing.pricing import compute_units_amount
+from gatehouse.billing.queries import describe_payments
 from gatehouse.billing.refunds import (
     LineReduction,
     RefundPlan,
@@ -19,7 +20,6 @@ from gatehouse.billing.refunds import (
     plan_amount_refund,
     plan_line_refund,
 )
-from gatehouse.billing.service import describe_payments
 from gatehouse.billing.tenders import check_no_pending_payment
 from gatehouse.checkout.adjustments import complete_adjustment
 from gatehouse.checkout.schemas import (
@@ -35,7 +35,7 @@ from gatehouse.checkout.targets import PaymentTarget, SaleTarget
 from gatehouse.core.context import Context
 from gatehouse.core.errors import InvalidFieldError
 from gatehouse.gift_cards.models import GiftCard, GiftCardEntryKind
-from gatehouse.gift_cards.service import append_entry, lock_gift_cards
+from gatehouse.gift_cards.service import append_gift_card_entry, lock_gift_cards
 from gatehouse.inventory.models import MovementKind
 from gatehouse.inventory.stock import move_stock
 from gatehouse.reservations.booking import reserve_capacity
@@ -127,7 +127,9 @@ async def take_back_items(context: Context, refund: Refund, *, restock: bool) ->
         line = reduction.line
         if gift_card := refund.sold_gift_cards.get(line.id):
             kind = GiftCardEntryKind.WITHDRAWAL
-            append_entry(context, target.ledger.location, gift_card, kind, -reduction.amount_cents)
+            append_gift_card_entry(
+                context, target.ledger.location, gift_card, kind, -reduction.amount_cents
+            )
         elif line.ticket_type_id and reduction.qty:
             await void_line_tickets(context, line.id, reduction.qty)
         elif line.product_id and reduction.qty and restock:

@@ -5,8 +5,8 @@ from fastapi import Query
 
 from gatehouse.auth.dependencies import require_permission
 from gatehouse.billing.models import PaymentTargetType
+from gatehouse.billing.queries import describe_payments
 from gatehouse.billing.schemas import PaymentResponse
-from gatehouse.billing.service import describe_payments
 from gatehouse.checkout import overpayments, refunds, service
 from gatehouse.checkout.schemas import (
     Overpayment,

@@ -7,15 +7,15 @@ from sqlalchemy import or_
 from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry
 from gatehouse.billing.models import ReceiptKind
+from gatehouse.billing.queries import build_receipt_lines
 from gatehouse.billing.refunds import reverse_payment
-from gatehouse.billing.service import build_receipt_lines
 from gatehouse.billing.tenders import add_tender, check_no_pending_payment
 from gatehouse.checkout.adjustments import complete_adjustment
 from gatehouse.checkout.targets import SaleTarget
 from gatehouse.core.context import Context
 from gatehouse.core.permissions import Permission
 from gatehouse.customers.models import Customer
-from gatehouse.gift_cards.codes import match_code
+from gatehouse.gift_cards.codes import match_gift_card_code
 from gatehouse.gift_cards.models import GiftCard
 from gatehouse.gift_cards.service import lock_gift_cards
 from gatehouse.journal.models import JournalEntryKind
@@ -79,7 +79,7 @@ async def create_sale(context: Context, request: SaleCreate) -> SaleDetail:
 
     codes = [row.gift_card_code for row in request.payments if row.gift_card_code]
     if len(codes) > 1:
-        await lock_gift_cards(context, or_(*map(match_code, codes)))
+        await lock_gift_cards(context, or_(*map(match_gift_card_code, codes)))
     target = SaleTarget.from_aggregate(aggregate)
     batch = target.create_batch(cash_session)
     batch.receipt_lines = build_receipt_lines(aggregate.ledger.lines, new_sale.labels)

@@ -2,9 +2,9 @@
 
 from uuid import UUID
 
+from gatehouse.billing.amounts import compute_vat_totals
 from gatehouse.billing.models import LineKind, PaymentKind, PaymentMethod, PaymentTargetType
-from gatehouse.billing.pricing import compute_vat_totals
-from gatehouse.billing.service import describe_ledger_payments, get_full_labels
+from gatehouse.billing.queries import describe_ledger_payments, get_full_labels
 from gatehouse.billing.tenders import compute_payable_amount
 from gatehouse.checkout.invoice_target import InvoiceTarget
 from gatehouse.checkout.schemas import PaymentTargetResponse, TargetLine

@@ -4,7 +4,7 @@ from collections.abc import Collection, Mapping
 from dataclasses import dataclass, field
 from datetime import datetime
 from functools import cache
-from typing import Self, TypeVar
+from typing import Any, Self, TypeVar
 from uuid import UUID
 
 from sqlalchemy import Select, any_, bindparam, select
@@ -62,15 +62,18 @@ class Actor:
     def is_locked(self) -> bool:
         return self.till_id is not None and self.member_id is None
 
-    @classmethod
-    def create_system_actor(cls, organization_id: UUID) -> Self:
-        return cls(organization_id, None, frozenset(Permission), None)
-
     def has_permission(self, permission: Permission) -> bool:
         return permission in self.permissions
 
     def has_location(self, location_id: UUID) -> bool:
         return self.location_ids is None or location_id in self.location_ids
+
+    def has_access_of(self, other: Self) -> bool:
+        """Whether this actor holds every permission and every location that `other` holds."""
+        has_locations = self.location_ids is None or (
+            other.location_ids is not None and other.location_ids <= self.location_ids
+        )
+        return has_locations and other.permissions <= self.permissions
 
     def check_permission(self, permission: Permission) -> None:
         if not self.has_permission(permission):
@@ -82,6 +85,11 @@ class Actor:
 
     def filter_amount(self, amount_cents: int) -> int | None:
         return amount_cents if self.has_permission(Permission.AMOUNT_VIEW) else None
+
+    def filter_audit_details(self, details: dict[str, Any]) -> dict[str, Any]:
+        if self.has_permission(Permission.AMOUNT_VIEW):
+            return details
+        return {name: value for name, value in details.items() if not name.endswith("Cents")}
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -97,6 +105,10 @@ class Transaction:
 
     def bind_actor(self, actor: Actor) -> "Context":
         return Context(**{**vars(self), "actor": actor})
+
+    def bind_system_actor(self, organization_id: UUID) -> "Context":
+        """Act as the server itself, with every permission and location of the organization."""
+        return self.bind_actor(Actor(organization_id, None, frozenset(Permission), None))
 
 
 def create_transaction(engine: AsyncEngine, settings: Settings, services: Services) -> Transaction:

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import Row, Select, select, text
 
-from gatehouse.core.context import Actor, Context, Transaction
+from gatehouse.core.context import Context, Transaction
 from gatehouse.core.database import materialize_rows
 
 # Describes the first bad record of the context's organization, or returns None.
@@ -36,5 +36,5 @@ async def find_first_row(context: Context, statement: Select[Any]) -> Row[Any] |
 async def run_integrity_checks(
     transaction: Transaction, checks: Sequence[IntegrityCheck], organization_id: UUID
 ) -> list[str]:
-    context = transaction.bind_actor(Actor.create_system_actor(organization_id))
+    context = transaction.bind_system_actor(organization_id)
     return [violation for check in checks if (violation := await check(context))]

@@ -74,7 +74,7 @@ class JsonFormatter(logging.Formatter):
         return to_json(entry).decode()
 
 
-def is_free_of_urls(record: logging.LogRecord) -> bool:
+def should_log_record(record: logging.LogRecord) -> bool:
     """uvicorn logs the client address and the URL of each WebSocket handshake."""
     return '"WebSocket %s"' not in str(record.msg)
 
@@ -83,7 +83,7 @@ def configure_logging(level: str) -> None:
     """Replace uvicorn's handlers. Libraries stay at WARNING: below it, they log payloads."""
     handler = logging.StreamHandler(sys.stderr)
     handler.setFormatter(JsonFormatter())
-    handler.addFilter(is_free_of_urls)
+    handler.addFilter(should_log_record)
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
     logging.captureWarnings(True)
     for name in ("gatehouse", "uvicorn", "uvicorn.error"):

@@ -56,13 +56,13 @@ class QueuedRoute(TransactionalRoute):
     def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
         handle_request = super().get_route_handler()
 
-        async def handle_in_turn(request: Request) -> Response:
+        async def handle_with_semaphore(request: Request) -> Response:
             # Read first, so that a slow upload does not hold the semaphore.
             await request.body()
             async with request.app.state.queued_route_semaphore:
                 return await handle_request(request)
 
-        return handle_in_turn
+        return handle_with_semaphore
 
 
 def create_router(tag: str, route_class: type[APIRoute] = TransactionalRoute) -> APIRouter:

@@ -8,7 +8,7 @@ from gatehouse.core.context import Context
 from gatehouse.core.pagination import Page
 from gatehouse.core.permissions import Permission
 from gatehouse.core.routing import create_router
-from gatehouse.customers import service
+from gatehouse.customers import queries, service
 from gatehouse.customers.models import Customer
 from gatehouse.customers.schemas import (
     CustomerCreate,
@@ -20,43 +20,38 @@ from gatehouse.customers.schemas import (
 
 router = create_router("customers")
 
+ViewerContext = Annotated[Context, require_permission(Permission.CUSTOMER_VIEW)]
+EditorContext = Annotated[Context, require_permission(Permission.CUSTOMER_EDIT)]
+
 
 @router.get("/customers")
 async def list_customers(
-    query: Annotated[CustomerQuery, Query()],
-    context: Annotated[Context, require_permission(Permission.CUSTOMER_VIEW)],
+    query: Annotated[CustomerQuery, Query()], context: ViewerContext
 ) -> Page[CustomerResponse]:
-    return await service.list_customers(context, query)
+    return await queries.list_customers(context, query)
 
 
 @router.post("/customers", status_code=201)
-async def create_customer(
-    body: CustomerCreate, context: Annotated[Context, require_permission(Permission.CUSTOMER_EDIT)]
-) -> CustomerResponse:
+async def create_customer(body: CustomerCreate, context: EditorContext) -> CustomerResponse:
     return CustomerResponse.from_record(await service.create_customer(context, body))
 
 
 @router.get("/customers/{customer_id}")
-async def get_customer(
-    customer_id: UUID, context: Annotated[Context, require_permission(Permission.CUSTOMER_VIEW)]
-) -> CustomerResponse:
+async def get_customer(customer_id: UUID, context: ViewerContext) -> CustomerResponse:
     return CustomerResponse.from_record(await context.get_record(Customer, customer_id))
 
 
 @router.patch("/customers/{customer_id}")
 async def update_customer(
-    customer_id: UUID,
-    body: CustomerUpdate,
-    context: Annotated[Context, require_permission(Permission.CUSTOMER_EDIT)],
+    customer_id: UUID, body: CustomerUpdate, context: EditorContext
 ) -> CustomerResponse:
     return CustomerResponse.from_record(await service.update_customer(context, customer_id, body))
 
 
 @router.get("/customer-duplicates")
 async def list_customer_duplicates(
-    query: Annotated[DuplicateQuery, Query()],
-    context: Annotated[Context, require_permission(Permission.CUSTOMER_VIEW)],
+    query: Annotated[DuplicateQuery, Query()], context: ViewerContext
 ) -> Page[CustomerResponse]:
     """The first few customers who have this e-mail address or phone number."""
-    customers = await service.list_duplicates(context, query)
+    customers = await queries.list_duplicates(context, query)
     return Page(items=[CustomerResponse.from_record(customer) for customer in customers])

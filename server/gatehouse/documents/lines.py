@@ -7,8 +7,8 @@ from uuid import UUID
 
 from sqlalchemy import Row
 
+from gatehouse.billing.amounts import compute_negotiated_total
 from gatehouse.billing.models import Line
-from gatehouse.billing.pricing import compute_negotiated_total
 from gatehouse.catalog.models import Activity, TicketType
 from gatehouse.core.context import Context
 from gatehouse.documents.models import Document, DocumentBill, DocumentLine

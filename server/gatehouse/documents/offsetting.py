@@ -4,7 +4,8 @@ from collections.abc import Sequence
 
 from sqlalchemy import select
 
-from gatehouse.billing.ledger import Ledger, lock_ledger
+from gatehouse.billing.ledger import Ledger
+from gatehouse.billing.loading import lock_ledger
 from gatehouse.billing.models import Bill
 from gatehouse.core.changes import Entity
 from gatehouse.documents.balances import IS_CREDITED_IN_FULL, IS_SENT_INVOICE

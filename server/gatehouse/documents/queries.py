@@ -8,14 +8,14 @@ from uuid import UUID
 from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, Row, Select, and_, case, or_, select
 
-from gatehouse.billing.service import describe_ledger_payments
+from gatehouse.billing.queries import describe_ledger_payments
 from gatehouse.catalog.models import Activity
 from gatehouse.core.clock import to_business_date
 from gatehouse.core.context import Context
 from gatehouse.core.pagination import Page, create_page, decode_cursor
 from gatehouse.core.search import match_all_words
 from gatehouse.customers.models import Customer
-from gatehouse.customers.service import match_customer
+from gatehouse.customers.queries import match_customer
 from gatehouse.documents.aggregate import load_aggregate
 from gatehouse.documents.attachments import list_attachments
 from gatehouse.documents.balances import (

@@ -6,8 +6,8 @@ from datetime import date, timedelta
 from uuid import UUID
 
 from gatehouse.audit.models import AuditAction
+from gatehouse.billing.amounts import compute_negotiated_total
 from gatehouse.billing.models import Line, LineKind
-from gatehouse.billing.pricing import compute_negotiated_total
 from gatehouse.catalog.models import TicketType
 from gatehouse.core.context import Context
 from gatehouse.customers.models import Customer

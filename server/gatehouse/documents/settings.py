@@ -8,8 +8,7 @@ from gatehouse.core.errors import check_version
 from gatehouse.core.localization import Localizer
 from gatehouse.documents.models import DocumentSettings
 from gatehouse.documents.schemas import DocumentSettingsResponse, DocumentSettingsUpdate
-from gatehouse.organizations.models import Organization
-from gatehouse.organizations.service import get_organization
+from gatehouse.organizations.service import get_organization, lock_organization
 
 DEFAULT_DAY_COUNT = 30
 
@@ -34,11 +33,8 @@ async def get_settings_response(context: Context) -> DocumentSettingsResponse:
 
 
 async def update_settings(context: Context, request: DocumentSettingsUpdate) -> None:
-    organization_id = context.actor.organization_id
     # The settings' row may not exist yet, so the organization's is the lock.
-    await context.db_session.get_one(
-        Organization, organization_id, with_for_update={"key_share": True}
-    )
+    await lock_organization(context)
     settings = context.add_record(await get_settings(context))
     check_version(settings.version, request.version)
     for name, value in request.model_dump().items():

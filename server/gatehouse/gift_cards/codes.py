@@ -13,7 +13,7 @@ def create_code_key(text: str) -> str:
     return "".join(filter(str.isalnum, text)).upper()
 
 
-def match_code(text: str) -> ColumnElement[bool]:
+def match_gift_card_code(text: str) -> ColumnElement[bool]:
     """A scanner on the wrong layout types no digit. Beside one, "-" is a separator, not a 6."""
     codes = {create_code_key(text)}
     if not any(map(str.isdecimal, text)):

@@ -11,7 +11,7 @@ from gatehouse.core.changes import Entity
 from gatehouse.core.clock import to_business_date
 from gatehouse.core.codes import generate_code
 from gatehouse.core.context import Context
-from gatehouse.gift_cards.codes import match_code
+from gatehouse.gift_cards.codes import match_gift_card_code
 from gatehouse.gift_cards.errors import (
     GiftCardExpiredError,
     GiftCardInsufficientError,
@@ -39,7 +39,7 @@ def is_expired(context: Context, gift_card: GiftCard, timezone: str) -> bool:
     return gift_card.expires_on < to_business_date(context.now, timezone)
 
 
-def append_entry(
+def append_gift_card_entry(
     context: Context,
     location: Location,
     gift_card: GiftCard,
@@ -89,7 +89,9 @@ async def issue_gift_card(
 ) -> GiftCard:
     expires_on = await compute_expiry_date(context, location)
     gift_card = add_empty_gift_card(context, expires_on, amount_cents, line_id)
-    append_entry(context, location, gift_card, GiftCardEntryKind.ISSUE, amount_cents, payment_id)
+    append_gift_card_entry(
+        context, location, gift_card, GiftCardEntryKind.ISSUE, amount_cents, payment_id
+    )
     return gift_card
 
 
@@ -107,7 +109,7 @@ async def lock_gift_cards(context: Context, condition: ColumnElement[bool]) -> S
 async def debit_gift_card(
     context: Context, location: Location, code: str, amount_cents: int, payment_id: UUID
 ) -> GiftCard:
-    gift_cards = await lock_gift_cards(context, match_code(code))
+    gift_cards = await lock_gift_cards(context, match_gift_card_code(code))
     if not gift_cards:
         raise GiftCardUnknownError()
     gift_card = gift_cards[0]
@@ -117,7 +119,9 @@ async def debit_gift_card(
         raise GiftCardInsufficientError(
             amount_cents=amount_cents, balance_cents=gift_card.balance_cents
         )
-    append_entry(context, location, gift_card, GiftCardEntryKind.DEBIT, -amount_cents, payment_id)
+    append_gift_card_entry(
+        context, location, gift_card, GiftCardEntryKind.DEBIT, -amount_cents, payment_id
+    )
     return gift_card
 
 
@@ -128,14 +132,16 @@ async def credit_gift_card(
     gift_card = await context.get_record(GiftCard, gift_card_id, lock=True)
     if is_expired(context, gift_card, location.timezone):
         gift_card.expires_on = await compute_expiry_date(context, location)
-    append_entry(context, location, gift_card, GiftCardEntryKind.CREDIT, amount_cents, payment_id)
+    append_gift_card_entry(
+        context, location, gift_card, GiftCardEntryKind.CREDIT, amount_cents, payment_id
+    )
     return gift_card
 
 
 async def look_up_gift_card(context: Context, code: str) -> GiftCardDetail:
     """Expiry is judged in the time zone of the location that issued the card."""
     gift_card = await context.db_session.scalar(
-        context.select_records(GiftCard).where(match_code(code)).order_by(GiftCard.id)
+        context.select_records(GiftCard).where(match_gift_card_code(code)).order_by(GiftCard.id)
     )
     if gift_card is None:
         raise GiftCardUnknownError()

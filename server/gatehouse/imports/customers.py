@@ -13,7 +13,7 @@ from gatehouse.core.context import Context
 from gatehouse.core.database import generate_id
 from gatehouse.core.schemas import Language
 from gatehouse.customers.models import Customer
-from gatehouse.customers.service import STORED_SUBSCRIBER_NUMBER, extract_subscriber_number
+from gatehouse.customers.queries import STORED_SUBSCRIBER_NUMBER, extract_subscriber_number
 from gatehouse.imports.plan import BATCH_SIZE, PREVIEW_RECORD_COUNT, Plan, insert_records
 from gatehouse.imports.rows import PARSERS, Report, Row, RowRejectedError
 from gatehouse.imports.schemas import ImportField, PreviewRecord, SkipReason

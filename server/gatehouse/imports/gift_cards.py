@@ -7,7 +7,7 @@ from fastapi.concurrency import run_in_threadpool
 
 from gatehouse.core.context import Context
 from gatehouse.gift_cards.models import GiftCard, GiftCardEntryKind
-from gatehouse.gift_cards.service import append_entry, compute_expiry_date
+from gatehouse.gift_cards.service import append_gift_card_entry, compute_expiry_date
 from gatehouse.imports.plan import PREVIEW_RECORD_COUNT, Plan, split_batches
 from gatehouse.imports.rows import Report, Row, RowRejectedError, check_same_values
 from gatehouse.imports.schemas import ImportField, PreviewRecord, SkipReason
@@ -59,7 +59,9 @@ async def write_gift_cards(
                 created_at=context.now,
             )
             context.add_record(gift_card)
-            append_entry(context, location, gift_card, GiftCardEntryKind.IMPORT, balance_cents)
+            append_gift_card_entry(
+                context, location, gift_card, GiftCardEntryKind.IMPORT, balance_cents
+            )
         await context.db_session.flush()
 
 

@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.billing.batch import PaymentBatch
-from gatehouse.billing.ledger import create_ledger
+from gatehouse.billing.ledger import Ledger
 from gatehouse.billing.models import PaymentTargetType
 from gatehouse.billing.tenders import add_prepayment
 from gatehouse.core.context import Context
@@ -52,7 +52,7 @@ async def check_capacity(
     """Take each reservation's capacity as a booking would, then roll it all back."""
     savepoint = await context.db_session.begin_nested()
     await lock_location_resources(context, location.id)
-    ledger = create_ledger(context, location)
+    ledger = Ledger(context, location)
     for reservation in sort_by_lock_order(reservations):
         count = reservation.participant_count
         slot = await context.get_record(Slot, reservation.slot.id)
@@ -79,7 +79,7 @@ def build_note(reservation: NewReservation, localizer: Localizer) -> str:
 async def write_reservation(
     context: Context, location: Location, reservation: NewReservation, note: str
 ) -> None:
-    ledger = create_ledger(context, location)
+    ledger = Ledger(context, location)
     lines = {line.ticket_type_id: line for line in reservation.lines}
     aggregate = await build_reservation(
         ledger,

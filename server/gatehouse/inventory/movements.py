@@ -20,7 +20,7 @@ from gatehouse.organizations.service import get_location
 CURSOR_ADAPTER = TypeAdapter(UUID)
 
 
-def calculate_delta(request: StockMovementCreate, stock_qty: int) -> int:
+def compute_stock_delta(request: StockMovementCreate, stock_qty: int) -> int:
     if request.counted_qty is not None:
         if request.kind is not MovementKind.ADJUSTMENT or request.qty is not None:
             raise InvalidFieldError(
@@ -60,7 +60,7 @@ def select_movements(context: Context) -> Select[tuple[StockMovement]]:
 
 async def create_movement(context: Context, request: StockMovementCreate) -> StockMovementResponse:
     product = await context.get_record(Product, request.product_id, lock=True)
-    delta = calculate_delta(request, product.stock_qty)
+    delta = compute_stock_delta(request, product.stock_qty)
     if not product.tracks_stock:
         raise StockNotTrackedError(product_id=product.id)
     [movement] = await move_stock(context, request.kind, {product.id: delta}, note=request.note)

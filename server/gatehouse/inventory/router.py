@@ -12,8 +12,8 @@ from gatehouse.inventory import movements, products, suppliers, till_catalog
 from gatehouse.inventory.models import Product
 from gatehouse.inventory.schemas import (
     FavoriteUpdate,
+    InventoryQuery,
     InventorySummary,
-    LocationQuery,
     ProductCreate,
     ProductQuery,
     ProductResponse,
@@ -69,7 +69,7 @@ async def update_product(
 
 @router.get("/inventory-summary")
 async def get_inventory_summary(
-    query: Annotated[LocationQuery, Query()], context: ViewerContext
+    query: Annotated[InventoryQuery, Query()], context: ViewerContext
 ) -> InventorySummary:
     return await products.summarize_inventory(context, query.location_id)
 
@@ -113,7 +113,7 @@ async def delete_supplier(supplier_id: UUID, context: ManagerContext) -> None:
 
 @router.get("/till-catalog")
 async def get_till_catalog(
-    query: Annotated[LocationQuery, Query()], context: CashierContext
+    query: Annotated[InventoryQuery, Query()], context: CashierContext
 ) -> TillCatalog:
     """Every product on sale at a location, and its favorites in the order they were added."""
     return await till_catalog.get_till_catalog(context, query.location_id)

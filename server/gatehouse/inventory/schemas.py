@@ -26,7 +26,7 @@ StockCount = Annotated[int, Field(strict=True, ge=0, le=MAX_STOCK_QUANTITY)]
 StockDelta = Annotated[int, Field(strict=True, ge=-MAX_STOCK_QUANTITY, le=MAX_STOCK_QUANTITY)]
 
 
-class LocationQuery(RequestModel):
+class InventoryQuery(RequestModel):
     location_id: UUID
 
 

@@ -9,7 +9,7 @@ from uuid import UUID
 from pydantic_core import to_jsonable_python
 from sqlalchemy import select
 
-from gatehouse.core.context import Actor, Context, Transaction
+from gatehouse.core.context import Context, Transaction
 from gatehouse.jobs.models import Job
 
 FIRST_RETRY_DELAY = timedelta(seconds=10)
@@ -44,7 +44,7 @@ async def run_job(
     )
     if job is None:
         return
-    context = transaction.bind_actor(Actor.create_system_actor(job.organization_id))
+    context = transaction.bind_system_actor(job.organization_id)
     try:
         async with transaction.db_session.begin_nested():
             await handlers[job.kind](context, job.payload)

@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, false
 
 from gatehouse.audit.models import AuditAction
-from gatehouse.billing.ledger import create_ledger
+from gatehouse.billing.ledger import Ledger
 from gatehouse.billing.models import PaymentMethod, PaymentTargetType
 from gatehouse.billing.schemas import Tender
 from gatehouse.billing.tenders import add_tender, compute_payable_amount
@@ -179,7 +179,7 @@ async def create_booking(
     location = await get_location(context, location_id)
     promo_code = await claim_promo_code(context, location, request.promo_code)
     aggregate = await build_reservation(
-        create_ledger(context, location),
+        Ledger(context, location),
         slot,
         quantities,
         customer_id=customer.id,

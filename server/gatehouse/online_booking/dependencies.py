@@ -6,7 +6,7 @@ from uuid import UUID
 
 from fastapi import Depends, Request
 
-from gatehouse.core.context import Actor, Context, Transaction
+from gatehouse.core.context import Context, Transaction
 from gatehouse.core.database import OrganizationRecord
 from gatehouse.core.errors import NotFoundError
 from gatehouse.core.idempotency import claim_idempotency_key
@@ -38,7 +38,7 @@ async def load_access(
     record = await transaction.db_session.get(model, record_id) if record_id else None
     if record is None:
         raise NotFoundError(entity=model.__name__, id=record_id)
-    return Access(transaction.bind_actor(Actor.create_system_actor(record.organization_id)), record)
+    return Access(transaction.bind_system_actor(record.organization_id), record)
 
 
 async def get_location_access(

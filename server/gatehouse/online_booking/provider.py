@@ -26,7 +26,7 @@ from gatehouse.online_booking.schemas import (
     PaymentProviderUpdate,
     WebhookEvent,
 )
-from gatehouse.organizations.models import Organization
+from gatehouse.organizations.service import lock_organization
 
 
 def derive_secret(settings: Settings, provider: PaymentProvider) -> str:
@@ -74,9 +74,7 @@ async def update_provider(
 ) -> PaymentProviderResponse:
     check_checkout_url(context.settings, request.checkout_url)
     # The provider's row may not exist yet, so the organization's row is the lock.
-    await context.db_session.get_one(
-        Organization, context.actor.organization_id, with_for_update={"key_share": True}
-    )
+    await lock_organization(context)
     provider = await find_provider(context)
     has_new_secret = provider is None or request.rotate_secret
     provider = provider or PaymentProvider(version=1)

@@ -7,7 +7,6 @@ from uuid import UUID
 from fastapi import Query, Request, Response
 from fastapi.concurrency import run_in_threadpool
 
-from gatehouse.core.context import Actor
 from gatehouse.core.errors import InvalidFieldError, NotFoundError
 from gatehouse.core.pagination import Page
 from gatehouse.core.routing import QueuedRoute, RequestTransaction, create_router
@@ -206,7 +205,7 @@ async def receive_payment_webhook(
 ) -> None:
     """A `payment.succeeded` or `payment.failed` event, signed as Standard Webhooks specifies."""
     body = await read_webhook_body(request)
-    context = transaction.bind_actor(Actor.create_system_actor(organization_id))
+    context = transaction.bind_system_actor(organization_id)
     record = await provider.find_provider(context)
     if record is None:
         raise NotFoundError(entity=PaymentProvider.__name__, id=organization_id)

@@ -16,7 +16,7 @@ from gatehouse.billing.models import (
     PaymentMethod,
     ReceiptKind,
 )
-from gatehouse.billing.refunds import give_back_shares
+from gatehouse.billing.refunds import record_negative_payment
 from gatehouse.checkout.target_types import lock_target
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
@@ -121,7 +121,9 @@ async def complete_refund(context: Context, payment_id: UUID, amount_cents: int)
         ]
         check_outstanding_amount(amount_cents, sum(share.amount_cents for share in shares))
         batch = target.create_reversal_batch(None, ReceiptKind.REFUND)
-        refund = await give_back_shares(batch, shares, PaymentKind.REFUND, payment.method, None)
+        refund = await record_negative_payment(
+            batch, shares, PaymentKind.REFUND, payment.method, None
+        )
         await batch.close()
     location_id = payment.location_id
     context.add_record(

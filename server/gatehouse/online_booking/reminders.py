@@ -13,7 +13,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from gatehouse.audit.models import AuditAction, AuditEntry
 from gatehouse.core.clock import get_start_of_day
-from gatehouse.core.context import Actor, Context, Transaction
+from gatehouse.core.context import Context, Transaction
 from gatehouse.core.database import generate_id
 from gatehouse.customers.models import Customer
 from gatehouse.jobs.service import schedule_job
@@ -102,7 +102,7 @@ async def schedule_reminders(transaction: Transaction) -> None:
     )
     for location in locations:
         if business_date := get_reminded_date(transaction.now, location):
-            context = transaction.bind_actor(Actor.create_system_actor(location.organization_id))
+            context = transaction.bind_system_actor(location.organization_id)
             await schedule_location_reminders(context, location, business_date)
 
 

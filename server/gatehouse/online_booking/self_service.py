@@ -26,7 +26,11 @@ from gatehouse.online_booking.public_schemas import (
 )
 from gatehouse.online_booking.settings import get_widget_settings
 from gatehouse.pricing.errors import check_expected_total
-from gatehouse.reservations.aggregate import ReservationAggregate, lock_reservation
+from gatehouse.reservations.aggregate import (
+    ReservationAggregate,
+    lock_reservation,
+    read_reservation,
+)
 from gatehouse.reservations.editing import (
     apply_cancellation,
     change_booking,
@@ -35,7 +39,7 @@ from gatehouse.reservations.editing import (
 )
 from gatehouse.reservations.mail import MailKind
 from gatehouse.reservations.models import Reservation, ReservationStatus
-from gatehouse.reservations.quotes import quote_change, read_reservation
+from gatehouse.reservations.quotes import quote_change
 from gatehouse.scheduling.models import Slot
 
 

@@ -10,7 +10,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 
 from gatehouse.catalog.models import Activity
 from gatehouse.core.changes import Entity
-from gatehouse.core.context import Actor, Context, Transaction
+from gatehouse.core.context import Context, Transaction
 from gatehouse.core.database import generate_id
 from gatehouse.opening_hours.models import Closure, OpeningRule
 from gatehouse.opening_hours.planning import SlotPlan, plan_slots
@@ -18,7 +18,7 @@ from gatehouse.opening_hours.timetable import Occurrence, Timetable
 from gatehouse.organizations.service import get_location
 from gatehouse.scheduling.booking_rules import get_booking_rules
 from gatehouse.scheduling.models import Slot, SlotStatus
-from gatehouse.scheduling.service import cancel_slot
+from gatehouse.scheduling.service import soft_delete_slot
 
 # Counted from the UTC date, so that every time zone has at least 365 days.
 HORIZON = timedelta(days=366)
@@ -105,7 +105,7 @@ async def apply_plan(context: Context, plan: SlotPlan) -> None:
         slot.version += 1
     for slot in plan.removals:
         if slot.was_booked:
-            cancel_slot(slot)
+            soft_delete_slot(slot)
     if slot_ids := [slot.id for slot in plan.removals if not slot.was_booked]:
         await context.db_session.execute(
             delete(Slot)
@@ -166,6 +166,6 @@ async def extend_generated_slots(transaction: Transaction) -> None:
     )
     for activity in activities.all():
         assert activity.slots_generated_until is not None, "NULL fails the comparison above"
-        context = transaction.bind_actor(Actor.create_system_actor(activity.organization_id))
+        context = transaction.bind_system_actor(activity.organization_id)
         await synchronize_slots(context, activity, activity.slots_generated_until)
         activity.slots_generated_until = horizon_date

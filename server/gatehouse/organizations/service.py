@@ -34,6 +34,15 @@ async def get_organization(context: Context) -> Organization:
     return await context.db_session.get_one(Organization, context.actor.organization_id)
 
 
+async def lock_organization(context: Context) -> Organization:
+    return await context.db_session.get_one(
+        Organization,
+        context.actor.organization_id,
+        with_for_update={"key_share": True},
+        populate_existing=True,
+    )
+
+
 async def get_location(context: Context, location_id: UUID) -> Location:
     location = await context.get_record(Location, location_id)
     context.actor.check_location(location.id)

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from gatehouse.billing.pricing import split_discount
+from gatehouse.billing.amounts import split_discount
 from gatehouse.billing.schemas import Discount
 from gatehouse.promo_codes.errors import PromoCodeNotApplicableError
 from gatehouse.promo_codes.models import PromoCode

@@ -34,7 +34,7 @@ def is_used_up(promo_code: PromoCode, use_count: int) -> bool:
     return promo_code.max_use_count is not None and use_count >= promo_code.max_use_count
 
 
-def get_status(promo_code: PromoCode, today: date, use_count: int) -> PromoCodeStatus:
+def get_promo_code_status(promo_code: PromoCode, today: date, use_count: int) -> PromoCodeStatus:
     if promo_code.archived:
         return PromoCodeStatus.ARCHIVED
     if promo_code.ends_on and promo_code.ends_on < today:
@@ -44,9 +44,11 @@ def get_status(promo_code: PromoCode, today: date, use_count: int) -> PromoCodeS
     return PromoCodeStatus.USED_UP if is_used_up(promo_code, use_count) else PromoCodeStatus.LIVE
 
 
-def check_live(context: Context, location: Location, promo_code: PromoCode, use_count: int) -> None:
+def check_promo_code_live(
+    context: Context, location: Location, promo_code: PromoCode, use_count: int
+) -> None:
     today = to_business_date(context.now, location.timezone)
-    match get_status(promo_code, today, use_count):
+    match get_promo_code_status(promo_code, today, use_count):
         case PromoCodeStatus.ARCHIVED | PromoCodeStatus.ENDED:
             raise PromoCodeEndedError(promo_code=promo_code.code)
         case PromoCodeStatus.SCHEDULED:

@@ -14,7 +14,7 @@ from gatehouse.organizations.models import Location
 from gatehouse.organizations.service import get_location
 from gatehouse.promo_codes.errors import PromoCodeTakenError
 from gatehouse.promo_codes.models import PromoCode
-from gatehouse.promo_codes.validity import PromoCodeStatus, get_status
+from gatehouse.promo_codes.validity import PromoCodeStatus, get_promo_code_status
 from gatehouse.promotions.schemas import PromoCodeCreate, PromoCodeResponse, PromoCodeUpdate
 from gatehouse.sales.promo_uses import get_usages
 
@@ -27,7 +27,7 @@ async def describe_promo_codes(
     return [
         PromoCodeResponse.from_record(
             promo_code,
-            status=get_status(promo_code, today, usages[promo_code.id].use_count),
+            status=get_promo_code_status(promo_code, today, usages[promo_code.id].use_count),
             **usages[promo_code.id]._asdict(),
         )
         for promo_code in promo_codes
@@ -51,7 +51,9 @@ async def has_live_promo_code(context: Context, location: Location) -> bool:
             PromoCode.location_id == location.id, ~PromoCode.archived
         )
     )
-    candidates = [row for row in promo_codes if get_status(row, today, 0) is PromoCodeStatus.LIVE]
+    candidates = [
+        row for row in promo_codes if get_promo_code_status(row, today, 0) is PromoCodeStatus.LIVE
+    ]
     if any(promo_code.max_use_count is None for promo_code in candidates):
         return True
     responses = await describe_promo_codes(context, location, candidates)

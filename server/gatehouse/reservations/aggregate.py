@@ -6,7 +6,8 @@ from uuid import UUID
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry
-from gatehouse.billing.ledger import Ledger, load_ledger, lock_ledger
+from gatehouse.billing.ledger import Ledger
+from gatehouse.billing.loading import load_ledger, lock_ledger
 from gatehouse.billing.models import Bill, Line
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
@@ -86,7 +87,7 @@ class ReservationAggregate:
 def record_reservation_event(
     context: Context, reservation: Reservation, action: AuditAction, **details: object
 ) -> None:
-    """Add to the reservation's history, and tell the other devices."""
+    """Write an audit entry, and publish the change."""
     record_audit_entry(context, action, reservation.id, reservation.location_id, **details)
     context.publish_change(Entity.RESERVATION, reservation.id, reservation.location_id)
 
@@ -138,3 +139,12 @@ async def load_reservations(
         )
         for reservation in reservations
     ]
+
+
+async def read_reservation(context: Context, reservation_id: UUID) -> ReservationAggregate:
+    """The aggregate is not locked, and must only be read."""
+    reservation = await context.get_record(Reservation, reservation_id)
+    _, [aggregate] = await load_reservations(
+        context, reservation.location_id, [reservation_id], [], lock=False
+    )
+    return aggregate

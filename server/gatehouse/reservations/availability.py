@@ -144,8 +144,10 @@ def select_available_count(
         select_free_capacity(build_count(Slot)), case((Slot.uses_resources, resource_limit))
     )
     # Gives 0 below the minimum party size. A CASE would evaluate `count` twice.
-    too_few = Slot.min_party_size - 1
-    return func.coalesce(func.nullif(func.greatest(count, too_few), too_few), 0, type_=BigInteger)
+    max_refused_count = Slot.min_party_size - 1
+    return func.coalesce(
+        func.nullif(func.greatest(count, max_refused_count), max_refused_count), 0, type_=BigInteger
+    )
 
 
 def select_limiting_resource_name(

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, exists, select
 
 from gatehouse.audit.models import AuditAction
-from gatehouse.billing.ledger import Ledger, create_ledger
+from gatehouse.billing.ledger import Ledger
 from gatehouse.core.codes import REFERENCE_LENGTH, generate_code
 from gatehouse.core.context import Context
 from gatehouse.core.errors import VersionConflictError
@@ -151,7 +151,7 @@ async def build_staff_reservation(
         context.actor.check_permission(Permission.DOCUMENT_MANAGE)
     slot = await context.get_record(Slot, request.slot_id)
     aggregate = await build_reservation(
-        create_ledger(context, await get_location(context, slot.location_id)),
+        Ledger(context, await get_location(context, slot.location_id)),
         slot,
         sum_quantities(request.lines),
         customer_id=customer.id,

@@ -18,7 +18,7 @@ from gatehouse.audit.models import AuditAction
 from gatehouse.billing.batch import PaymentBatch
 from gatehouse.billing.models import PaymentMethod, PaymentTargetType, ReceiptKind
 from gatehouse.billing.refunds import reverse_payment
-from gatehouse.core.context import Actor, Context
+from gatehouse.core.context import Context
 from gatehouse.jobs.service import schedule_job
 from gatehouse.reservations.aggregate import ReservationAggregate, lock_reservation
 from gatehouse.reservations.mail import schedule_tickets_mail
@@ -119,7 +119,7 @@ async def release_overdue_holds(context: Context, scope: ColumnElement[bool]) ->
         .order_by(Reservation.id)
         .with_for_update(key_share=True, skip_locked=True)
     )
-    system_context = context.bind_actor(Actor.create_system_actor(context.actor.organization_id))
+    system_context = context.bind_system_actor(context.actor.organization_id)
     await end_holds(system_context, reservation_ids.all(), AuditAction.RESERVATION_HOLD_EXPIRED)
 
 

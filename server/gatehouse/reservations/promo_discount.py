@@ -18,7 +18,7 @@ def get_list_amounts(lines: Sequence[Line]) -> Amounts:
     return {line.id: line.qty * line.unit_cents for line in lines if line.qty}
 
 
-def set_shares(
+def set_promo_shares(
     ledger: Ledger, lines: Sequence[Line], promo_code: PromoCode, shares: Amounts
 ) -> None:
     for line in lines:
@@ -35,7 +35,7 @@ class PromoDiscount:
     shares: Amounts
 
     def remove_from_lines(self, ledger: Ledger, lines: Sequence[Line]) -> None:
-        set_shares(ledger, lines, self.promo_code, {})
+        set_promo_shares(ledger, lines, self.promo_code, {})
 
     def apply_to_lines(self, ledger: Ledger, lines: Sequence[Line], activity_id: UUID) -> None:
         """A percentage follows the new price, and a fixed amount is kept as far as it fits."""
@@ -46,7 +46,7 @@ class PromoDiscount:
             totals = list(list_amounts.values())
             amounts = split_promo_discount(self.promo_code, totals, sum(self.shares.values()))
             shares = dict(zip(list_amounts, amounts, strict=True))
-        set_shares(ledger, lines, self.promo_code, shares)
+        set_promo_shares(ledger, lines, self.promo_code, shares)
 
 
 def apply_promo_code(aggregate: ReservationAggregate, promo_code: PromoCode) -> None:
@@ -55,7 +55,7 @@ def apply_promo_code(aggregate: ReservationAggregate, promo_code: PromoCode) -> 
     shares = compute_promo_shares(
         promo_code, [(aggregate.slot.activity_id, cents) for cents in amounts.values()]
     )
-    set_shares(
+    set_promo_shares(
         aggregate.ledger, aggregate.lines, promo_code, dict(zip(amounts, shares, strict=True))
     )
 

@@ -11,8 +11,8 @@ from sqlalchemy import ColumnElement, Row, Select, bindparam, select, tuple_
 
 from gatehouse.audit.models import AuditEntry
 from gatehouse.billing.models import Bill, Line
+from gatehouse.billing.queries import list_bill_payments
 from gatehouse.billing.schemas import PaymentResponse
-from gatehouse.billing.service import list_bill_payments
 from gatehouse.catalog.models import Activity
 from gatehouse.core.clock import get_start_of_day, to_business_date
 from gatehouse.core.codes import REFERENCE_LENGTH, normalize_code
@@ -23,7 +23,7 @@ from gatehouse.core.pagination import Page, create_page, decode_cursor
 from gatehouse.core.permissions import Permission
 from gatehouse.core.schemas import Instant
 from gatehouse.customers.models import Customer
-from gatehouse.customers.service import match_customer
+from gatehouse.customers.queries import match_customer
 from gatehouse.organizations.models import Member
 from gatehouse.organizations.service import get_location
 from gatehouse.reservations.aggregate import ReservationAggregate, list_reservation_tickets
@@ -178,7 +178,6 @@ async def list_reservations(context: Context, query: ReservationQuery) -> Page[R
 
 
 async def list_history(context: Context, subject_id: UUID) -> list[HistoryEntry]:
-    can_view_amounts = context.actor.has_permission(Permission.AMOUNT_VIEW)
     rows = await context.db_session.execute(
         SELECT_HISTORY, {"organization_id": context.actor.organization_id, "subject_id": subject_id}
     )
@@ -186,11 +185,7 @@ async def list_history(context: Context, subject_id: UUID) -> list[HistoryEntry]
         HistoryEntry.from_record(
             entry,
             member_name=member_name,
-            details={
-                name: value
-                for name, value in entry.details.items()
-                if can_view_amounts or not name.endswith("Cents")
-            },
+            details=context.actor.filter_audit_details(entry.details),
         )
         for entry, member_name in rows
     ]

@@ -4,13 +4,15 @@ from collections.abc import Mapping
 from typing import TypeVar
 from uuid import UUID
 
-from gatehouse.billing.ledger import create_ledger
+from gatehouse.billing.ledger import Ledger
 from gatehouse.billing.models import Bill, Line
 from gatehouse.core.context import Context
 from gatehouse.organizations.service import get_location
 from gatehouse.pricing.schemas import ChangeQuote, PriceQuote, QuoteLine
-from gatehouse.reservations.aggregate import ReservationAggregate, load_reservations
-from gatehouse.reservations.models import Reservation
+from gatehouse.reservations.aggregate import (
+    ReservationAggregate,
+    read_reservation,
+)
 from gatehouse.reservations.promo_discount import find_promo_discount
 from gatehouse.reservations.schemas import ChangeQuoteRequest, sum_quantities
 from gatehouse.reservations.ticket_lines import update_ticket_lines
@@ -25,7 +27,7 @@ def copy_record(record: RecordT) -> RecordT:
 
 
 async def quote_booking(context: Context, slot: Slot, quantities: Mapping[UUID, int]) -> PriceQuote:
-    ledger = create_ledger(context, await get_location(context, slot.location_id))
+    ledger = Ledger(context, await get_location(context, slot.location_id))
     lines = await update_ticket_lines(ledger, [], slot, quantities)
     return PriceQuote(
         lines=[QuoteLine.from_record(line) for line in lines],
@@ -37,7 +39,7 @@ async def quote_change(
     aggregate: ReservationAggregate, slot: Slot, quantities: Mapping[UUID, int], *, keep_price: bool
 ) -> ChangeQuote:
     """Return what `change_booking` would make the reservation cost."""
-    ledger = create_ledger(aggregate.context, aggregate.ledger.location)
+    ledger = Ledger(aggregate.context, aggregate.ledger.location)
     ledger.bills[aggregate.bill.id] = copy_record(aggregate.bill)
     lines = [copy_record(line) for line in aggregate.lines]
     previous_slot = None if keep_price else aggregate.slot
@@ -54,15 +56,6 @@ async def quote_change(
         total_cents=sum(line.total_cents for line in lines),
         previous_total_cents=aggregate.bill.total_cents,
     )
-
-
-async def read_reservation(context: Context, reservation_id: UUID) -> ReservationAggregate:
-    """The aggregate is not locked, and must only be read."""
-    reservation = await context.get_record(Reservation, reservation_id)
-    _, [aggregate] = await load_reservations(
-        context, reservation.location_id, [reservation_id], [], lock=False
-    )
-    return aggregate
 
 
 async def quote_update(

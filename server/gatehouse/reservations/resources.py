@@ -11,7 +11,7 @@ from gatehouse.reservations.aggregate import ReservationAggregate
 from gatehouse.reservations.availability import select_resource_limit
 from gatehouse.reservations.holds import match_overdue_hold, release_overdue_holds
 from gatehouse.reservations.models import Reservation
-from gatehouse.scheduling.capacity import find_refusal
+from gatehouse.scheduling.capacity import find_capacity_error
 from gatehouse.scheduling.errors import CapacityExceededError
 from gatehouse.scheduling.models import Slot
 from gatehouse.shifts.models import Resource
@@ -92,9 +92,9 @@ async def check_resources(
         aggregate.record_event(AuditAction.RESERVATION_RESOURCE_OVERRIDDEN, resource=limit.name)
         return
     available_count = max(limit.available_count, 0)
-    refusal = find_refusal(slot, count, is_new_party=is_new_party)
-    if refusal and refusal.values.get("availableCount", 0) <= available_count:
-        raise refusal
+    slot_error = find_capacity_error(slot, count, is_new_party=is_new_party)
+    if slot_error and slot_error.values.get("availableCount", 0) <= available_count:
+        raise slot_error
     raise CapacityExceededError(
         requested_count=count,
         available_count=available_count,

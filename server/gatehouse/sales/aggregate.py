@@ -11,7 +11,7 @@ from sqlalchemy import select
 from gatehouse.billing.ledger import Ledger
 from gatehouse.billing.models import Line, LineKind
 from gatehouse.core.changes import Entity
-from gatehouse.core.context import Actor, Context, Transaction
+from gatehouse.core.context import Context, Transaction
 from gatehouse.gift_cards.service import issue_gift_card
 from gatehouse.inventory.models import MovementKind
 from gatehouse.inventory.stock import move_stock
@@ -137,5 +137,5 @@ async def schedule_sale_expiries(transaction: Transaction) -> None:
         )
     )
     for organization_id, sale_id in rows:
-        context = transaction.bind_actor(Actor.create_system_actor(organization_id))
+        context = transaction.bind_system_actor(organization_id)
         schedule_job(context, EXPIRE_SALE_JOB, {"sale_id": sale_id})

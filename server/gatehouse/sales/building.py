@@ -4,7 +4,7 @@ from collections import Counter
 from collections.abc import Sequence
 from uuid import UUID
 
-from gatehouse.billing.ledger import Ledger, create_ledger
+from gatehouse.billing.ledger import Ledger
 from gatehouse.billing.models import Bill, Line
 from gatehouse.core.context import Context
 from gatehouse.organizations.models import Location
@@ -71,7 +71,7 @@ async def build_sale(
     customer_id: UUID | None,
 ) -> SaleAggregate:
     """The caller must then `reserve_capacity` for each reservation, in their order."""
-    ledger = create_ledger(context, location)
+    ledger = Ledger(context, location)
     bill = ledger.add_bill()
     for priced_line in priced_lines:
         if priced_line.slot is None:

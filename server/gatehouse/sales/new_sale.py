@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 
 from gatehouse.billing.models import Receipt
-from gatehouse.billing.service import get_full_labels
+from gatehouse.billing.queries import get_full_labels
 from gatehouse.customers.models import Customer
 from gatehouse.organizations.models import Member
 from gatehouse.sales.aggregate import SaleAggregate

@@ -9,8 +9,8 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
+from gatehouse.billing.amounts import compute_discount, compute_vat_totals, split_discount
 from gatehouse.billing.models import LineKind
-from gatehouse.billing.pricing import compute_discount, compute_vat_totals, split_discount
 from gatehouse.catalog.models import Activity, Admission, TicketType
 from gatehouse.core.clock import to_business_date, to_local_time
 from gatehouse.core.context import Context

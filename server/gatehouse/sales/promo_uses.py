@@ -13,11 +13,11 @@ from sqlalchemy import ColumnElement, Select, distinct, func, select
 
 from gatehouse.billing.models import Line
 from gatehouse.core.changes import Entity
-from gatehouse.core.context import Actor, Context
+from gatehouse.core.context import Context
 from gatehouse.organizations.models import Location
 from gatehouse.promo_codes.errors import PromoCodeUsedUpError
 from gatehouse.promo_codes.models import PromoCode
-from gatehouse.promo_codes.validity import check_live, find_promo_code, is_used_up
+from gatehouse.promo_codes.validity import check_promo_code_live, find_promo_code, is_used_up
 from gatehouse.reservations.holds import match_overdue_hold, release_overdue_holds
 from gatehouse.reservations.models import Reservation, ReservationStatus
 from gatehouse.sales.aggregate import load_sale
@@ -70,7 +70,7 @@ async def get_live_promo_code(context: Context, location: Location, text: str) -
     use_count = 0
     if promo_code.max_use_count is not None:
         use_count = (await get_usages(context, [promo_code.id]))[promo_code.id].use_count
-    check_live(context, location, promo_code, use_count)
+    check_promo_code_live(context, location, promo_code, use_count)
     return promo_code
 
 
@@ -83,7 +83,7 @@ async def close_overdue_uses(context: Context, promo_code: PromoCode) -> None:
         .order_by(Sale.id)
         .with_for_update(key_share=True, skip_locked=True)
     )
-    system_context = context.bind_actor(Actor.create_system_actor(context.actor.organization_id))
+    system_context = context.bind_system_actor(context.actor.organization_id)
     for sale_id in sale_ids.all():
         await (await load_sale(system_context, sale_id, lock=True)).close_if_overdue()
     await release_overdue_holds(context, Reservation.id.in_(use_ids))

@@ -18,8 +18,8 @@ from gatehouse.billing.models import (
     Receipt,
     match_bill_payments,
 )
+from gatehouse.billing.queries import describe_payments, get_full_labels
 from gatehouse.billing.schemas import LineResponse
-from gatehouse.billing.service import describe_payments, get_full_labels
 from gatehouse.catalog.models import Activity
 from gatehouse.core.context import Context
 from gatehouse.core.database import disable_generic_plans

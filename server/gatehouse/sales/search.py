@@ -18,7 +18,7 @@ from gatehouse.core.pagination import decode_cursor
 from gatehouse.core.schemas import Instant
 from gatehouse.core.search import match_all_words
 from gatehouse.customers.models import Customer
-from gatehouse.customers.service import match_customer
+from gatehouse.customers.queries import match_customer
 from gatehouse.gift_cards.models import GiftCard
 from gatehouse.reservations.models import Reservation
 from gatehouse.sales.models import Sale, SaleStatus

@@ -14,21 +14,21 @@ from gatehouse.scheduling.models import Slot, SlotStatus
 IS_ARCHIVED = exists().where(Activity.id == Slot.activity_id, Activity.archived)
 DELTA = bindparam("delta", type_=BigInteger)
 IS_TAKEN = bindparam("is_new_party", type_=Boolean) & Slot.is_private & (Slot.booked_count > 0)
-HAS_ROOM = bindparam("override_capacity", type_=Boolean) | (
+HAS_CAPACITY = bindparam("override_capacity", type_=Boolean) | (
     (Slot.booked_count + DELTA <= Slot.capacity) & ~IS_TAKEN
 )
 UPDATE_BOOKED_COUNT = (
     update(Slot)
     .where(Slot.id == bindparam("slot_id"))
     .where(Slot.organization_id == bindparam("actor_organization_id"))
-    .where((DELTA <= 0) | ((Slot.status == SlotStatus.OPEN) & ~IS_ARCHIVED & HAS_ROOM))
+    .where((DELTA <= 0) | ((Slot.status == SlotStatus.OPEN) & ~IS_ARCHIVED & HAS_CAPACITY))
     .values(booked_count=Slot.booked_count + DELTA, was_booked=True)
     .returning(Slot)
     .execution_options(populate_existing=True, synchronize_session=False)
 )
 
 
-def find_refusal(slot: Slot, delta: int, *, is_new_party: bool) -> ApiError | None:
+def find_capacity_error(slot: Slot, delta: int, *, is_new_party: bool) -> ApiError | None:
     """Explain why `UPDATE_BOOKED_COUNT` would refuse an increase without an override."""
     if slot.status is not SlotStatus.OPEN:
         return SlotClosedError(slot_id=slot.id)
@@ -79,7 +79,7 @@ async def change_booked_count(
     if slot is None:
         raise SlotClosedError(slot_id=slot_id)
     # The default covers a cancellation that committed after the UPDATE.
-    raise find_refusal(slot, delta, is_new_party=is_new_party) or CapacityExceededError(
+    raise find_capacity_error(slot, delta, is_new_party=is_new_party) or CapacityExceededError(
         requested_count=delta,
         available_count=max(slot.capacity - slot.booked_count, 0),
         slot_id=slot_id,

@@ -67,7 +67,7 @@ async def create_slot(context: Context, request: SlotCreate) -> Slot:
     return slot
 
 
-def cancel_slot(slot: Slot) -> None:
+def soft_delete_slot(slot: Slot) -> None:
     """Stands in for deletion when cancelled reservations may still refer to the slot."""
     slot.status = SlotStatus.CANCELLED
     # Like a deleted slot, it must not keep an opening rule from using its start time.
@@ -82,7 +82,7 @@ async def remove_slot(context: Context, slot_id: UUID) -> None:
     if slot.booked_count > 0 or slot.is_generated:
         raise SlotNotRemovableError(slot_id=slot.id)
     if slot.was_booked:
-        cancel_slot(slot)
+        soft_delete_slot(slot)
     else:
         await context.db_session.delete(slot)
     record_audit_entry(
@@ -104,14 +104,14 @@ async def update_slot(context: Context, slot_id: UUID, request: SlotUpdate) -> N
         check_activity_active(await context.get_record(Activity, slot.activity_id))
 
     if request.capacity is not None and request.capacity != slot.capacity:
-        set_capacity(context, slot, request.capacity)
+        set_slot_capacity(context, slot, request.capacity)
     if request.status is not None and SlotStatus(request.status) is not slot.status:
-        set_status(context, slot, SlotStatus(request.status))
+        set_slot_status(context, slot, SlotStatus(request.status))
     slot.version += 1
     context.publish_change(Entity.SLOT, slot.id, slot.location_id)
 
 
-def set_capacity(context: Context, slot: Slot, capacity: int) -> None:
+def set_slot_capacity(context: Context, slot: Slot, capacity: int) -> None:
     if capacity < slot.booked_count:
         raise CapacityBelowBookedError(capacity=capacity, booked_count=slot.booked_count)
     record_audit_entry(
@@ -126,7 +126,7 @@ def set_capacity(context: Context, slot: Slot, capacity: int) -> None:
     slot.has_manual_capacity = True
 
 
-def set_status(context: Context, slot: Slot, status: SlotStatus) -> None:
+def set_slot_status(context: Context, slot: Slot, status: SlotStatus) -> None:
     action = AuditAction.SLOT_OPENED if status is SlotStatus.OPEN else AuditAction.SLOT_CLOSED
     record_audit_entry(context, action, slot.id, slot.location_id)
     slot.status = status

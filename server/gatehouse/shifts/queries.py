@@ -101,11 +101,13 @@ async def get_week_schedule(context: Context, week: Week) -> WeekSchedule:
     has_shift = Member.id.in_(
         select(Shift.member_id).where(Shift.location_id == location.id, is_near_week)
     )
-    sees_team = not context.actor.permissions.isdisjoint(TEAM_VIEW_PERMISSIONS)
+    can_view_team = not context.actor.permissions.isdisjoint(TEAM_VIEW_PERMISSIONS)
     member_result = await context.db_session.execute(
         context.select_records(Member)
         .with_only_columns(Member.id, Member.display_name, is_assignable.label("is_assignable"))
-        .where(or_(is_assignable, has_shift) if sees_team else Member.id == context.actor.member_id)
+        .where(
+            or_(is_assignable, has_shift) if can_view_team else Member.id == context.actor.member_id
+        )
         .order_by(func.normalize_search_text(Member.display_name), Member.id)
     )
     members = member_result.all()

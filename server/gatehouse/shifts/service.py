@@ -19,8 +19,8 @@ from gatehouse.shifts.schemas import ShiftCreate, ShiftFields, ShiftUpdate
 
 
 def match_assignable_members(location_id: UUID) -> ColumnElement[bool]:
-    works_there = or_(Member.role == Role.OWNER, Member.location_ids.contains([location_id]))
-    return and_(Member.active, works_there)
+    has_location = or_(Member.role == Role.OWNER, Member.location_ids.contains([location_id]))
+    return and_(Member.active, has_location)
 
 
 async def check_member_is_assignable(context: Context, member_id: UUID, location_id: UUID) -> None:

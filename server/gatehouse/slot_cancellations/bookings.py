@@ -8,7 +8,8 @@ from uuid import UUID
 
 from sqlalchemy import func
 
-from gatehouse.billing.ledger import Ledger, load_ledger
+from gatehouse.billing.ledger import Ledger
+from gatehouse.billing.loading import load_ledger
 from gatehouse.billing.models import Allocation, Line, Payment
 from gatehouse.core.context import Context
 from gatehouse.customers.models import Customer

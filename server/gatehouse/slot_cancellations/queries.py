@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from gatehouse.billing.ledger import read_ledger
+from gatehouse.billing.loading import read_ledger
 from gatehouse.core.context import Context
 from gatehouse.core.errors import NotFoundError
 from gatehouse.customers.models import Customer

@@ -11,7 +11,8 @@ from uuid import UUID
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.billing.batch import PaymentBatch
-from gatehouse.billing.ledger import Ledger, Share, lock_ledger
+from gatehouse.billing.ledger import Ledger, Share
+from gatehouse.billing.loading import lock_ledger
 from gatehouse.billing.models import (
     AllocationCategory,
     PaymentKind,
@@ -19,7 +20,7 @@ from gatehouse.billing.models import (
     PaymentTargetType,
     ReceiptKind,
 )
-from gatehouse.billing.refunds import get_refund_method, give_back_shares, group_by_payment
+from gatehouse.billing.refunds import get_refund_method, group_by_payment, record_negative_payment
 from gatehouse.core.context import Context
 from gatehouse.gift_cards.service import add_empty_gift_card, compute_expiry_date
 from gatehouse.journal.service import Journal
@@ -57,13 +58,13 @@ async def credit_gift_cards(
         recredited_shares = [row for row in shares if row.payment.gift_card_id]
     kind, method = PaymentKind.REFUND, PaymentMethod.GIFT_CARD
     for payment_shares in group_by_payment(recredited_shares).values():
-        await give_back_shares(batch, payment_shares, kind, method, None)
+        await record_negative_payment(batch, payment_shares, kind, method, None)
     outcome.recredited_cents = sum_shares(recredited_shares)
     if issued_shares:
         gift_card = add_empty_gift_card(batch.ledger.context, expires_on, sum_shares(issued_shares))
         outcome.gift_card_id = gift_card.id
         for payment_shares in group_by_payment(issued_shares).values():
-            await give_back_shares(batch, payment_shares, kind, method, None, gift_card)
+            await record_negative_payment(batch, payment_shares, kind, method, None, gift_card)
     return sum_shares([*issued_shares, *recredited_shares])
 
 

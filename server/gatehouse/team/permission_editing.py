@@ -10,8 +10,7 @@ from gatehouse.core.context import Context
 from gatehouse.core.errors import InvalidFieldError, check_version
 from gatehouse.core.permissions import DEFAULT_PERMISSIONS, Permission, Role, resolve_permissions
 from gatehouse.organizations.models import Organization
-from gatehouse.organizations.service import create_member_actor, get_organization
-from gatehouse.team.guards import lock_organization
+from gatehouse.organizations.service import create_member_actor, get_organization, lock_organization
 from gatehouse.team.schemas import PermissionsUpdate, RoleResponse
 from gatehouse.team.service import lock_managed_member
 

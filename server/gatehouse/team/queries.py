@@ -10,7 +10,6 @@ from gatehouse.core.errors import NotFoundError
 from gatehouse.core.permissions import Role
 from gatehouse.organizations.models import Member
 from gatehouse.organizations.service import create_member_actor, get_organization
-from gatehouse.team.guards import can_grant
 from gatehouse.team.schemas import MemberResponse
 
 
@@ -45,7 +44,7 @@ async def list_members(context: Context, *filters: ColumnElement[bool]) -> list[
                 permissions=sorted(actor.permissions),
                 override_count=len(member.permission_overrides),
                 device_count=device_count,
-                can_manage=can_grant(context.actor, actor),
+                can_manage=context.actor.has_access_of(actor),
             )
         )
     return responses

@@ -13,9 +13,9 @@ from gatehouse.core.context import Context
 from gatehouse.core.errors import InvalidFieldError, check_version
 from gatehouse.core.permissions import Role
 from gatehouse.organizations.models import Member
-from gatehouse.organizations.service import get_location
+from gatehouse.organizations.service import get_location, lock_organization
 from gatehouse.team.errors import LastOwnerError, MemberEmailTakenError
-from gatehouse.team.guards import check_can_manage, lock_organization
+from gatehouse.team.guards import check_can_manage
 from gatehouse.team.invitations import schedule_invitation
 from gatehouse.team.schemas import MemberCreate, MemberUpdate
 
@@ -58,6 +58,7 @@ async def check_has_other_owner(context: Context, member: Member) -> None:
 
 
 async def lock_managed_member(context: Context, member_id: UUID) -> Member:
+    # Serializes team changes, so that two owners cannot remove each other simultaneously.
     await lock_organization(context)
     member = await context.get_record(Member, member_id, lock=True)
     await check_can_manage(context, member)

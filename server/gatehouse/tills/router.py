@@ -28,7 +28,7 @@ from gatehouse.tills.schemas import (
 router = create_router("tills")
 
 ManagerContext = Annotated[Context, require_permission(Permission.TILL_MANAGE)]
-ReaderContext = Annotated[
+ViewerContext = Annotated[
     Context,
     require_permission(
         Permission.PAYMENT_TAKE,
@@ -41,7 +41,7 @@ ReaderContext = Annotated[
 
 @router.get("/tills")
 async def list_tills(
-    query: Annotated[TillQuery, Query()], context: ReaderContext
+    query: Annotated[TillQuery, Query()], context: ViewerContext
 ) -> Page[TillResponse]:
     return Page(items=await service.list_tills(context, query))
 
@@ -52,7 +52,7 @@ async def create_till(body: TillCreate, context: ManagerContext) -> TillResponse
 
 
 @router.get("/tills/{till_id}")
-async def get_till(till_id: UUID, context: ReaderContext) -> TillResponse:
+async def get_till(till_id: UUID, context: ViewerContext) -> TillResponse:
     return await service.describe_till(context, await context.get_record(Till, till_id))
 
 

@@ -7,6 +7,7 @@ from gatehouse.core.updates import apply_update
 from gatehouse.files.models import FileKind
 from gatehouse.files.service import attach_file
 from gatehouse.organizations.models import Location, Member, Organization
+from gatehouse.organizations.service import lock_organization
 from gatehouse.venues.schemas import LocationCreate, OrganizationUpdate
 
 
@@ -27,12 +28,7 @@ async def list_locations(context: Context, *, include_archived: bool = True) -> 
 
 
 async def update_organization(context: Context, request: OrganizationUpdate) -> Organization:
-    organization = await context.db_session.get_one(
-        Organization,
-        context.actor.organization_id,
-        with_for_update={"key_share": True},
-        populate_existing=True,
-    )
+    organization = await lock_organization(context)
     if request.logo_file_id:
         await attach_file(context, request.logo_file_id, FileKind.IMAGE)
     previous_values = apply_update(organization, request)

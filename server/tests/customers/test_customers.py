@@ -103,7 +103,7 @@ async def test_pages_are_ordered_regardless_of_case_and_accents(venue):
 
 
 async def test_search_finds_names_beyond_those_read_in_order(venue, monkeypatch):
-    monkeypatch.setattr("gatehouse.customers.service.ORDERED_SCAN_SIZE", 2)
+    monkeypatch.setattr("gatehouse.customers.queries.ORDERED_SCAN_SIZE", 2)
     for name in ("Zoé Petit", "Alice Petit", "Théo Petit"):
         await create_customer(venue.owner, name=name)
 

@@ -2,7 +2,6 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from gatehouse.core.context import Actor
 from gatehouse.documents.anonymization import anonymize_customer_documents
 from gatehouse.documents.models import Document
 from gatehouse.files.models import StoredFile
@@ -35,7 +34,7 @@ async def has_file(server, file_id):
 async def anonymize_customer(venue, document):
     async def run_anonymization(transaction):
         record = await transaction.db_session.get_one(Document, UUID(document["id"]))
-        context = transaction.bind_actor(Actor.create_system_actor(record.organization_id))
+        context = transaction.bind_system_actor(record.organization_id)
         await anonymize_customer_documents(context, record.customer_id)
 
     await venue.server.run_operation(run_anonymization)

@@ -1,6 +1,5 @@
 from sqlalchemy import delete, update
 
-from gatehouse.core.context import Actor
 from gatehouse.documents.integrity import check_credited_amounts, check_document_numbers
 from gatehouse.documents.models import Document, DocumentLine
 from gatehouse.organizations.models import Location
@@ -10,8 +9,7 @@ from tests.support.documents import issue_document, run_action
 async def run_check(venue, check):
     async def run_as_system(transaction):
         location = await transaction.db_session.get_one(Location, venue.location["id"])
-        actor = Actor.create_system_actor(location.organization_id)
-        return await check(transaction.bind_actor(actor))
+        return await check(transaction.bind_system_actor(location.organization_id))
 
     return await venue.server.run_operation(run_as_system)
 

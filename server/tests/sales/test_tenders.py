@@ -6,7 +6,6 @@ from sqlalchemy import select
 
 from gatehouse.billing.models import Payment
 from gatehouse.billing.receipts import get_receipt_detail
-from gatehouse.core.context import Actor
 from gatehouse.journal.models import JournalEntry
 from tests.support.factories import (
     cancel_reservation,
@@ -52,9 +51,10 @@ async def sale(shop):
 
 async def get_receipt(shop, receipt_id):
     organization_id = UUID((await get_json(shop.owner, "/me"))["organization"]["id"])
-    actor = Actor.create_system_actor(organization_id)
     return await shop.server.run_operation(
-        lambda transaction: get_receipt_detail(transaction.bind_actor(actor), UUID(receipt_id))
+        lambda transaction: get_receipt_detail(
+            transaction.bind_system_actor(organization_id), UUID(receipt_id)
+        )
     )
 
 

@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from gatehouse.core import theme
-from gatehouse.core.context import Actor, Context
+from gatehouse.core.context import Context
 from gatehouse.core.permissions import Role
 from gatehouse.core.signed_ids import build_public_url, parse_signed_id
 from gatehouse.online_booking import booking, links, provider, settings, webhook
@@ -79,9 +79,7 @@ async def book_and_pay(
 async def seed_online_booking(scenario: Scenario) -> None:
     await enable_online_booking(scenario)
     staff_context = scenario.create_context(Role.OWNER, scenario.now - timedelta(hours=2))
-    context = staff_context.bind_actor(
-        Actor.create_system_actor(staff_context.actor.organization_id)
-    )
+    context = staff_context.bind_system_actor(staff_context.actor.organization_id)
     for name, (activity_name, slots) in zip(BUYER_NAMES, scenario.slots.items(), strict=False):
         slot = next(
             slot

@@ -9,7 +9,7 @@ from gatehouse.core.clock import get_current_time
 from gatehouse.core.database import generate_id
 from gatehouse.core.pagination import Page
 from gatehouse.inventory.models import MovementKind
-from gatehouse.inventory.movements import calculate_delta
+from gatehouse.inventory.movements import compute_stock_delta
 from gatehouse.inventory.schemas import (
     InventorySummary,
     ProductCreate,
@@ -98,5 +98,5 @@ async def list_stock_movements(
 async def create_stock_movement(
     body: StockMovementCreate, store: FakeStore
 ) -> StockMovementResponse:
-    qty = calculate_delta(body, store.products[body.product_id].stock_qty)
+    qty = compute_stock_delta(body, store.products[body.product_id].stock_qty)
     return add_movement(store, body.product_id, body.kind, qty, body.note)
