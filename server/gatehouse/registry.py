@@ -12,6 +12,7 @@ from gatehouse.billing.integrity import (
     check_line_amounts,
     check_payment_amounts,
 )
+from gatehouse.booking_reminders import service as reminders
 from gatehouse.cash_reports.integrity import check_journaled_records, check_payments_journaled
 from gatehouse.cash_reports.router import router as cash_reports_router
 from gatehouse.catalog.router import router as catalog_router
@@ -30,7 +31,6 @@ from gatehouse.daily_plan.router import router as daily_plan_router
 from gatehouse.data_requests import deletions, exports
 from gatehouse.data_requests.router import router as data_requests_router
 from gatehouse.documents import mail as document_mail
-from gatehouse.documents import models as document_models  # noqa: F401
 from gatehouse.documents.integrity import check_credited_amounts, check_document_numbers
 from gatehouse.documents.router import router as documents_router
 from gatehouse.files.router import router as files_router
@@ -45,15 +45,19 @@ from gatehouse.jobs.service import JobHandler, enqueue_due_jobs
 from gatehouse.journal.integrity import check_journal_chains
 from gatehouse.live.router import router as live_router
 from gatehouse.location_archive.router import router as location_archive_router
-from gatehouse.online_booking import gift_card_orders, links, reminders
+from gatehouse.online_booking import gift_card_orders
 from gatehouse.online_booking.limits import delete_expired_booking_clients
 from gatehouse.online_booking.pages import router as pages_router
+from gatehouse.online_booking.pay_pages import router as pay_pages_router
 from gatehouse.online_booking.public_router import purchase_router
 from gatehouse.online_booking.public_router import router as public_router
 from gatehouse.online_booking.router import router as online_booking_router
 from gatehouse.online_booking.self_service_router import router as self_service_router
+from gatehouse.online_booking.webhook_router import router as webhook_router
 from gatehouse.opening_hours.generation import extend_generated_slots
 from gatehouse.opening_hours.router import router as opening_hours_router
+from gatehouse.payment_links import links
+from gatehouse.payment_links.router import router as payment_links_router
 from gatehouse.pricing.router import router as pricing_router
 from gatehouse.promotions.router import router as promotions_router
 from gatehouse.receipts import mail as receipt_mail
@@ -113,10 +117,13 @@ ROUTERS = [
     promotions_router,
     imports_router,
     online_booking_router,
+    payment_links_router,
     public_router,
+    webhook_router,
     purchase_router,
     self_service_router,
     pages_router,
+    pay_pages_router,
 ]
 
 JOB_HANDLERS: dict[str, JobHandler] = {

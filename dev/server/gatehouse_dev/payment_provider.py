@@ -17,8 +17,8 @@ from httpx import AsyncClient
 from standardwebhooks import Webhook, WebhookVerificationError
 
 from gatehouse.core.routing import RequestTransaction, create_router
-from gatehouse.online_booking.errors import WebhookSignatureError
-from gatehouse.online_booking.provider import derive_secret, get_enabled_provider
+from gatehouse.payment_links.errors import WebhookSignatureError
+from gatehouse.payment_links.provider import derive_secret, get_enabled_provider
 
 CHECKOUT_PATH = "/dev/provider/checkout"
 OUTCOME_LABELS = {

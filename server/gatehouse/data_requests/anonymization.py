@@ -16,9 +16,10 @@ from gatehouse.data_requests.models import DataRequest
 from gatehouse.documents.anonymization import anonymize_customer_documents
 from gatehouse.documents.models import Document, DocumentBill
 from gatehouse.jobs.models import Job
-from gatehouse.online_booking.models import GiftCardOrder, PaymentLink
+from gatehouse.online_booking.models import GiftCardOrder
 from gatehouse.organizations.models import Member
 from gatehouse.organizations.service import get_organization
+from gatehouse.payment_links.models import PaymentLink
 from gatehouse.reservations.models import Reservation
 from gatehouse.sales.models import Sale
 from gatehouse.shifts.models import Shift

@@ -12,7 +12,6 @@ from gatehouse.files.service import build_image_url
 from gatehouse.online_booking.colors import build_theme
 from gatehouse.online_booking.errors import NotSoldOnlineError
 from gatehouse.online_booking.models import PaymentMode, WidgetSettings
-from gatehouse.online_booking.provider import has_enabled_provider
 from gatehouse.online_booking.public_schemas import (
     MAX_PARTICIPANT_COUNT,
     Availability,
@@ -24,6 +23,7 @@ from gatehouse.online_booking.public_schemas import (
 )
 from gatehouse.online_booking.settings import get_enabled_settings, get_widget_settings
 from gatehouse.organizations.service import get_location
+from gatehouse.payment_links.provider import has_enabled_provider
 from gatehouse.pricing.rules import (
     Tariff,
     compute_ticket_price,

@@ -1,23 +1,15 @@
-"""Books for a visitor, and runs what the holder of a booking's token may do."""
+"""Books for a visitor."""
 
-import math
 from collections.abc import Mapping
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, false
 
-from gatehouse.audit.models import AuditAction
 from gatehouse.billing.ledger import Ledger
-from gatehouse.billing.models import PaymentMethod, PaymentTargetType
-from gatehouse.billing.schemas import Tender
-from gatehouse.billing.tenders import add_tender, compute_payable_amount
 from gatehouse.catalog.models import TicketType
-from gatehouse.checkout.target_types import lock_target
 from gatehouse.core.context import Context
 from gatehouse.core.errors import NotFoundError
-from gatehouse.gift_cards.service import look_up_gift_card
-from gatehouse.online_booking import limits, links
+from gatehouse.online_booking import limits
 from gatehouse.online_booking.availability import (
     IS_ONLINE_ACTIVITY,
     IS_ONLINE_TICKET_TYPE,
@@ -28,90 +20,29 @@ from gatehouse.online_booking.buyers import resolve_buyer
 from gatehouse.online_booking.deposits import apply_deposit_rule
 from gatehouse.online_booking.errors import BookingTooLateError, NotSoldOnlineError
 from gatehouse.online_booking.models import PaymentMode, WidgetSettings
-from gatehouse.online_booking.provider import get_enabled_provider, has_enabled_provider
-from gatehouse.online_booking.public_schemas import (
-    Availability,
-    BookingCreate,
-    PublicBooking,
-    PublicBookingStatus,
-    PublicPayment,
-    PublicTicket,
-)
+from gatehouse.online_booking.payments import add_booking_link
+from gatehouse.online_booking.public_schemas import Availability, BookingCreate, PublicBooking
+from gatehouse.online_booking.queries import describe_booking
 from gatehouse.online_booking.settings import get_enabled_settings
 from gatehouse.organizations.service import get_location
+from gatehouse.payment_links.provider import has_enabled_provider
 from gatehouse.pricing.errors import check_expected_total
-from gatehouse.reservations.aggregate import list_reservation_tickets
-from gatehouse.reservations.attachments import get_reservation_localizer
 from gatehouse.reservations.availability import select_available_count
 from gatehouse.reservations.booking import build_reservation, check_party_size, reserve_capacity
-from gatehouse.reservations.errors import ReservationStatusError
 from gatehouse.reservations.holds import (
     compute_hold_amount,
-    end_holds,
-    release_overdue_holds,
     start_hold,
 )
 from gatehouse.reservations.mail import schedule_tickets_mail
-from gatehouse.reservations.models import Reservation, ReservationSource, ReservationStatus
-from gatehouse.reservations.private_page import create_booking_token
-from gatehouse.reservations.queries import get_lines_by_bill, select_reservation_rows
+from gatehouse.reservations.models import ReservationSource, ReservationStatus
 from gatehouse.reservations.schemas import sum_quantities
 from gatehouse.sales.promo_uses import claim_promo_code
 from gatehouse.scheduling.errors import CapacityExceededError, SlotClosedError
 from gatehouse.scheduling.models import Slot
-from gatehouse.tickets.models import TicketStatus
 
 AVAILABLE_COUNT = select_available_count(
     bindparam("now"), bindparam("except_reservation_id")
 ).label("available_count")
-
-
-def get_public_status(reservation: Reservation, now: datetime) -> PublicBookingStatus:
-    expires_at = reservation.hold_expires_at
-    if reservation.status is ReservationStatus.CANCELLED:
-        return PublicBookingStatus.EXPIRED if expires_at else PublicBookingStatus.CANCELLED
-    if reservation.status is not ReservationStatus.PENDING:
-        return PublicBookingStatus.CONFIRMED
-    if expires_at is None:
-        return PublicBookingStatus.PENDING
-    return PublicBookingStatus.HELD if expires_at > now else PublicBookingStatus.EXPIRED
-
-
-async def describe_booking(context: Context, reservation_id: UUID) -> PublicBooking:
-    result = await context.db_session.execute(
-        select_reservation_rows(context).where(Reservation.id == reservation_id)
-    )
-    row = result.one()
-    reservation, bill = row.Reservation, row.Bill
-    lines = (await get_lines_by_bill(context, [row]))[bill.id]
-    labels = {line.id: line.label for line in lines}
-    status = get_public_status(reservation, context.now)
-    is_held = status is PublicBookingStatus.HELD
-    remaining_seconds = (
-        (reservation.hold_expires_at - context.now).total_seconds() if is_held else 0
-    )
-    return PublicBooking(
-        token=create_booking_token(context.settings, reservation_id),
-        ref=reservation.ref,
-        status=status,
-        hold_remaining_min=math.ceil(remaining_seconds / 60),
-        activity_name=row.activity_name,
-        starts_at=row.Slot.starts_at,
-        ends_at=row.Slot.ends_at,
-        business_date=row.Slot.business_date,
-        lines=[line for line in lines if line.qty > 0],
-        total_cents=bill.total_cents,
-        paid_cents=bill.paid_cents,
-        balance_cents=bill.balance_cents,
-        deposit_cents=reservation.deposit_cents,
-        keeps_deposit=reservation.keeps_deposit,
-        payment=await links.find_visitor_payment(context, reservation_id) if is_held else None,
-        tickets=[
-            PublicTicket.from_record(ticket, label=labels[ticket.line_id])
-            for ticket in await list_reservation_tickets(context, reservation_id)
-            if ticket.status is not TicketStatus.VOID
-        ],
-    )
 
 
 async def get_bookable_slot(
@@ -203,69 +134,3 @@ async def create_booking(
     booking = await describe_booking(context, reservation.id)
     await reserve_capacity(aggregate, reservation.participant_count)
     return booking
-
-
-async def add_booking_link(
-    context: Context, reservation: Reservation, amount_cents: int
-) -> PublicPayment:
-    link = await links.add_link(
-        context,
-        location_id=reservation.location_id,
-        target_type=PaymentTargetType.RESERVATION,
-        target_id=reservation.id,
-        amount_cents=amount_cents,
-        customer_id=reservation.customer_id,
-        language=(await get_reservation_localizer(context, reservation)).language,
-        expires_at=reservation.hold_expires_at,
-    )
-    return links.describe_visitor_payment(context, link)
-
-
-def check_payable_online(reservation: Reservation, now: datetime) -> None:
-    status = get_public_status(reservation, now)
-    if status not in (PublicBookingStatus.HELD, PublicBookingStatus.CONFIRMED):
-        raise ReservationStatusError(status=status)
-
-
-async def create_balance_link(context: Context, reservation_id: UUID) -> PublicPayment:
-    await get_enabled_provider(context)
-    target = await lock_target(context, PaymentTargetType.RESERVATION, reservation_id)
-    reservation = await context.get_record(Reservation, reservation_id)
-    check_payable_online(reservation, context.now)
-    hold_cents = compute_hold_amount(target.reservations[0]) if reservation.is_online_hold else None
-    return await add_booking_link(context, reservation, links.resolve_amount(target, hold_cents))
-
-
-async def redeem_gift_card(context: Context, reservation: Reservation, code: str) -> None:
-    """Pay as much of the balance as the card holds."""
-    target = await lock_target(context, PaymentTargetType.RESERVATION, reservation.id)
-    check_payable_online(reservation, context.now)
-    # An overdue hold may still hold this card's money.
-    await release_overdue_holds(context, Reservation.location_id == reservation.location_id)
-    ledger = target.ledger
-    payable_cents = compute_payable_amount(
-        ledger, PaymentMethod.GIFT_CARD, links.resolve_amount(target, None)
-    )
-    gift_card = await look_up_gift_card(context, code)
-    tender = Tender(
-        method=PaymentMethod.GIFT_CARD,
-        # An empty card is refused by the debit.
-        amount_cents=max(min(gift_card.balance_cents, payable_cents), 1),
-        gift_card_code=code,
-    )
-    batch = target.create_batch(None)
-    await target.settle(await add_tender(batch, tender))
-    await links.cancel_pending_links(context, reservation.id)
-    if reservation.status is ReservationStatus.PENDING:
-        await add_booking_link(context, reservation, compute_hold_amount(target.reservations[0]))
-    await batch.close()
-
-
-async def abandon_hold(context: Context, reservation_id: UUID) -> None:
-    """Free the capacity of a hold. A booking in any other state is left as it is."""
-    reservation = await context.get_record(Reservation, reservation_id, lock=True)
-    if reservation.is_online_hold and reservation.hold_expires_at:
-        # Without its deadline, a late payment does not restore it beside the visitor's next one.
-        reservation.hold_expires_at = None
-        await links.cancel_pending_links(context, reservation_id)
-        await end_holds(context, [reservation_id], AuditAction.RESERVATION_HOLD_ABANDONED)

@@ -15,9 +15,10 @@ from gatehouse.core.routing import RequestTransaction, get_client_address
 from gatehouse.core.signed_ids import parse_signed_id
 from gatehouse.online_booking.gift_card_orders import ORDER_TOKEN_PURPOSE
 from gatehouse.online_booking.limits import REQUESTS_PER_CLIENT, identify_client
-from gatehouse.online_booking.links import LINK_TOKEN_PURPOSE
-from gatehouse.online_booking.models import GiftCardOrder, PaymentLink
+from gatehouse.online_booking.models import GiftCardOrder
 from gatehouse.organizations.models import Location
+from gatehouse.payment_links.links import LINK_TOKEN_PURPOSE
+from gatehouse.payment_links.models import PaymentLink
 from gatehouse.reservations.models import Reservation
 from gatehouse.reservations.private_page import BOOKING_TOKEN_PURPOSE
 

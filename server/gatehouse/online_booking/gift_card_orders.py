@@ -11,20 +11,21 @@ from gatehouse.core.codes import format_code
 from gatehouse.core.context import Context
 from gatehouse.core.localization import Localizer
 from gatehouse.core.services import MailRejectedError
+from gatehouse.core.settings import Settings
 from gatehouse.core.signed_ids import sign_id
 from gatehouse.customers.models import Customer
 from gatehouse.gift_cards.models import GiftCard
 from gatehouse.jobs.service import schedule_job
 from gatehouse.mail.service import Attachment, send_mail
-from gatehouse.online_booking import links
 from gatehouse.online_booking.buyers import resolve_buyer
 from gatehouse.online_booking.errors import NotSoldOnlineError
 from gatehouse.online_booking.gift_card_pdf import PrintedGiftCard, render_gift_card_pdf
 from gatehouse.online_booking.models import GiftCardOrder
-from gatehouse.online_booking.provider import get_enabled_provider
 from gatehouse.online_booking.public_schemas import GiftCardOrderCreate, PublicGiftCardOrder
 from gatehouse.online_booking.settings import get_enabled_settings
 from gatehouse.organizations.service import get_location, get_organization
+from gatehouse.payment_links import links
+from gatehouse.payment_links.provider import get_enabled_provider
 from gatehouse.sales.building import build_sale
 from gatehouse.sales.models import Sale
 from gatehouse.sales.pricing import price_basket
@@ -32,6 +33,10 @@ from gatehouse.sales.schemas import Basket, SaleLineInput
 
 ORDER_TOKEN_PURPOSE = "gift_card_order"
 SEND_GIFT_CARD_JOB = "online_booking.send_gift_card"
+
+
+def create_order_token(settings: Settings, order_id: UUID) -> str:
+    return sign_id(settings, ORDER_TOKEN_PURPOSE, order_id)
 
 
 async def create_order(
@@ -88,7 +93,7 @@ async def find_gift_card(context: Context, order: GiftCardOrder) -> GiftCard | N
 
 async def describe_order(context: Context, order: GiftCardOrder) -> PublicGiftCardOrder:
     return PublicGiftCardOrder(
-        token=sign_id(context.settings, ORDER_TOKEN_PURPOSE, order.id),
+        token=create_order_token(context.settings, order.id),
         amount_cents=order.amount_cents,
         payment=await links.find_visitor_payment(context, order.sale_id),
         gift_card=await find_gift_card(context, order),

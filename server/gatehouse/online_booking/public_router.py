@@ -1,4 +1,4 @@
-"""The routes of the widget and of the provider. None takes a bearer token or a cookie."""
+"""The routes of the widget. None takes a bearer token or a cookie."""
 
 from typing import Annotated
 from urllib.parse import quote
@@ -7,22 +7,19 @@ from uuid import UUID
 from fastapi import Query, Request, Response
 from fastapi.concurrency import run_in_threadpool
 
-from gatehouse.core.errors import InvalidFieldError, NotFoundError
+from gatehouse.core.errors import NotFoundError
 from gatehouse.core.pagination import Page
-from gatehouse.core.routing import QueuedRoute, RequestTransaction, create_router
+from gatehouse.core.routing import QueuedRoute, create_router
 from gatehouse.core.schemas import LocalDate
 from gatehouse.gift_cards.models import GiftCard
 from gatehouse.mail.service import Attachment
-from gatehouse.online_booking import availability, booking, gift_card_orders, provider, webhook
+from gatehouse.online_booking import availability, booking, gift_card_orders, payments
 from gatehouse.online_booking.dependencies import (
     BookingAccess,
     LocationAccess,
     OrderAccess,
     admit_request,
 )
-from gatehouse.online_booking.models import PaymentProvider
-from gatehouse.online_booking.prices import quote_public_booking
-from gatehouse.online_booking.promo_codes import quote_public_promo_code
 from gatehouse.online_booking.public_schemas import (
     BookingCreate,
     GiftCardOrderCreate,
@@ -31,20 +28,20 @@ from gatehouse.online_booking.public_schemas import (
     PublicDay,
     PublicGiftCardOrder,
     PublicLocation,
-    PublicPayment,
     PublicPriceQuote,
     PublicPromoQuote,
     PublicSlot,
 )
 from gatehouse.online_booking.qr_code import render_qr_code_svg
+from gatehouse.online_booking.queries import describe_booking
+from gatehouse.online_booking.quotes import quote_public_booking, quote_public_promo_code
+from gatehouse.payment_links.schemas import PublicPayment
 from gatehouse.promotions.schemas import PromoQuoteRequest
 from gatehouse.reservations import attachments
 from gatehouse.reservations.errors import ReservationStatusError
 from gatehouse.reservations.mail import STATUSES_WITHOUT_TICKETS
 from gatehouse.reservations.schemas import PriceQuoteRequest
 from gatehouse.tickets.models import Ticket
-
-MAX_WEBHOOK_BYTES = 64 * 1024
 
 router = create_router("public")
 purchase_router = create_router("public", QueuedRoute)
@@ -116,7 +113,7 @@ async def create_public_promo_quote(
 
 @router.get("/public/bookings/{token}")
 async def get_public_booking(access: BookingAccess) -> PublicBooking:
-    return await booking.describe_booking(access.context, access.record.id)
+    return await describe_booking(access.context, access.record.id)
 
 
 @router.post("/public/bookings/{token}/gift-card")
@@ -124,20 +121,20 @@ async def redeem_public_gift_card(
     request: Request, access: BookingAccess, body: GiftCardRedemption
 ) -> PublicBooking:
     await admit_request(request, access.context, access.record.location_id)
-    await booking.redeem_gift_card(access.context, access.record, body.code)
-    return await booking.describe_booking(access.context, access.record.id)
+    await payments.redeem_gift_card(access.context, access.record, body.code)
+    return await describe_booking(access.context, access.record.id)
 
 
 @router.post("/public/bookings/{token}/release")
 async def release_public_hold(access: BookingAccess) -> PublicBooking:
-    await booking.abandon_hold(access.context, access.record.id)
-    return await booking.describe_booking(access.context, access.record.id)
+    await payments.abandon_hold(access.context, access.record.id)
+    return await describe_booking(access.context, access.record.id)
 
 
 @router.post("/public/bookings/{token}/payment-link", status_code=201)
 async def create_public_payment_link(request: Request, access: BookingAccess) -> PublicPayment:
     await admit_request(request, access.context, access.record.location_id)
-    return await booking.create_balance_link(access.context, access.record.id)
+    return await payments.create_balance_link(access.context, access.record.id)
 
 
 @router.get("/public/bookings/{token}/tickets.pdf", response_class=Response)
@@ -188,26 +185,3 @@ async def download_gift_card(request: Request, access: OrderAccess) -> Response:
         raise NotFoundError(entity=GiftCard.__name__, id=order.id)
     card = await gift_card_orders.build_printed_card(context, order, gift_card)
     return create_download_response(await gift_card_orders.render_gift_card_file(order, card))
-
-
-async def read_webhook_body(request: Request) -> bytes:
-    body = b""
-    async for chunk in request.stream():
-        body += chunk
-        if len(body) > MAX_WEBHOOK_BYTES:
-            raise InvalidFieldError(field="body", message=f"exceeds {MAX_WEBHOOK_BYTES} bytes")
-    return body
-
-
-@router.post("/payments/webhook/{organization_id}", status_code=204)
-async def receive_payment_webhook(
-    organization_id: UUID, request: Request, transaction: RequestTransaction
-) -> None:
-    """A `payment.succeeded` or `payment.failed` event, signed as Standard Webhooks specifies."""
-    body = await read_webhook_body(request)
-    context = transaction.bind_system_actor(organization_id)
-    record = await provider.find_provider(context)
-    if record is None:
-        raise NotFoundError(entity=PaymentProvider.__name__, id=organization_id)
-    event = provider.verify_webhook(context.settings, record, body, request.headers)
-    await webhook.apply_event(context, event)

@@ -18,6 +18,7 @@ from gatehouse.core.schemas import (
     ResponseModel,
     SingleLineText,
 )
+from gatehouse.payment_links.schemas import PublicPayment
 from gatehouse.pricing.schemas import ExpectedTotal, PriceQuote
 from gatehouse.promotions.schemas import PromoQuote
 from gatehouse.reservations.schemas import LineQuantity, Participants
@@ -158,12 +159,6 @@ class PublicPromoQuote(PromoQuote):
 
 class GiftCardRedemption(RequestModel):
     code: Name
-
-
-class PublicPayment(ResponseModel):
-    checkout_url: str
-    amount_cents: int
-    has_failed: bool
 
 
 class PublicLine(ResponseModel):

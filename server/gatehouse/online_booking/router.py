@@ -3,36 +3,16 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Query
-
-from gatehouse.auth.dependencies import MemberContext, require_permission
+from gatehouse.auth.dependencies import require_permission
 from gatehouse.core.context import Context
-from gatehouse.core.pagination import Page
 from gatehouse.core.permissions import Permission
 from gatehouse.core.routing import create_router
-from gatehouse.online_booking import links, provider, refunds, settings
-from gatehouse.online_booking.models import PaymentLink
-from gatehouse.online_booking.schemas import (
-    LinkRefund,
-    LinkRefundCompletion,
-    LinkRefundQuery,
-    PaymentLinkAvailability,
-    PaymentLinkCreate,
-    PaymentLinkMail,
-    PaymentLinkQuery,
-    PaymentLinkResponse,
-    PaymentProviderResponse,
-    PaymentProviderUpdate,
-    WidgetSettingsResponse,
-    WidgetSettingsUpdate,
-)
+from gatehouse.online_booking import settings
+from gatehouse.online_booking.schemas import WidgetSettingsResponse, WidgetSettingsUpdate
 
 router = create_router("online_booking")
 
 SettingsContext = Annotated[Context, require_permission(Permission.ONLINE_BOOKING_MANAGE)]
-ProviderContext = Annotated[Context, require_permission(Permission.PAYMENT_PROVIDER_MANAGE)]
-CashierContext = Annotated[Context, require_permission(Permission.PAYMENT_TAKE)]
-RefundContext = Annotated[Context, require_permission(Permission.PAYMENT_REFUND)]
 
 
 @router.get("/locations/{location_id}/online-booking")
@@ -48,69 +28,3 @@ async def update_widget_settings(
 ) -> WidgetSettingsResponse:
     await settings.update_settings(context, location_id, body)
     return await settings.describe_settings(context, location_id)
-
-
-@router.get("/payment-provider")
-async def get_payment_provider(context: ProviderContext) -> PaymentProviderResponse:
-    return await provider.describe_provider(context)
-
-
-@router.put("/payment-provider")
-async def update_payment_provider(
-    body: PaymentProviderUpdate, context: ProviderContext
-) -> PaymentProviderResponse:
-    return await provider.update_provider(context, body)
-
-
-@router.get("/payment-provider/availability")
-async def get_payment_link_availability(context: MemberContext) -> PaymentLinkAvailability:
-    return PaymentLinkAvailability(is_available=await provider.has_enabled_provider(context))
-
-
-@router.post("/payments/link", status_code=201)
-async def create_payment_link(
-    body: PaymentLinkCreate, context: CashierContext
-) -> PaymentLinkResponse:
-    """Replaces the target's unpaid link, if it has one."""
-    return links.describe_link(context, await links.create_link(context, body))
-
-
-@router.get("/payment-links")
-async def list_payment_links(
-    query: Annotated[PaymentLinkQuery, Query()], context: CashierContext
-) -> Page[PaymentLinkResponse]:
-    """The target's pending or expired link; there is at most one."""
-    return Page(items=await links.list_unpaid_links(context, query.target_id))
-
-
-@router.get("/payment-links/{link_id}")
-async def get_payment_link(link_id: UUID, context: CashierContext) -> PaymentLinkResponse:
-    return links.describe_link(context, await context.get_record(PaymentLink, link_id))
-
-
-@router.post("/payment-links/{link_id}/cancel")
-async def cancel_payment_link(link_id: UUID, context: CashierContext) -> PaymentLinkResponse:
-    return links.describe_link(context, await links.cancel_link(context, link_id))
-
-
-@router.post("/payment-links/{link_id}/email", status_code=202)
-async def email_payment_link(
-    link_id: UUID, body: PaymentLinkMail, context: CashierContext
-) -> PaymentLinkResponse:
-    link = await links.schedule_link_mail(context, link_id, body.email)
-    return links.describe_link(context, link)
-
-
-@router.get("/link-refunds")
-async def list_link_refunds(
-    query: Annotated[LinkRefundQuery, Query()], context: RefundContext
-) -> Page[LinkRefund]:
-    """What is still to be refunded at the provider, oldest first."""
-    return Page(items=await refunds.list_refunds(context, query.location_id))
-
-
-@router.post("/link-refunds/{payment_id}/complete", status_code=204)
-async def complete_link_refund(
-    payment_id: UUID, body: LinkRefundCompletion, context: RefundContext
-) -> None:
-    await refunds.complete_refund(context, payment_id, body.amount_cents)

@@ -8,7 +8,7 @@ from fastapi import Query, Request
 from gatehouse.core.pagination import Page
 from gatehouse.core.routing import create_router
 from gatehouse.core.schemas import LocalDate
-from gatehouse.online_booking import availability, booking, self_service
+from gatehouse.online_booking import availability, self_service
 from gatehouse.online_booking.dependencies import BookingAccess, admit_request
 from gatehouse.online_booking.public_schemas import (
     BookingCancellation,
@@ -19,6 +19,7 @@ from gatehouse.online_booking.public_schemas import (
     PublicSlot,
     SelfServiceOptions,
 )
+from gatehouse.online_booking.queries import describe_booking
 from gatehouse.scheduling.models import Slot
 
 router = create_router("public")
@@ -68,7 +69,7 @@ async def move_public_booking(
 ) -> PublicBooking:
     await admit_request(request, access.context, access.record.location_id)
     await self_service.move_booking(access.context, access.record.id, body)
-    return await booking.describe_booking(access.context, access.record.id)
+    return await describe_booking(access.context, access.record.id)
 
 
 @router.post("/public/bookings/{token}/cancel")
@@ -77,4 +78,4 @@ async def cancel_public_booking(
 ) -> PublicBooking:
     await admit_request(request, access.context, access.record.location_id)
     await self_service.cancel_booking(access.context, access.record.id, body)
-    return await booking.describe_booking(access.context, access.record.id)
+    return await describe_booking(access.context, access.record.id)

@@ -9,11 +9,11 @@ from gatehouse.checkout.target_types import lock_target
 from gatehouse.checkout.targets import SaleTarget
 from gatehouse.core.context import Context
 from gatehouse.core.database import generate_id
-from gatehouse.online_booking.errors import WebhookAmountError
 from gatehouse.online_booking.gift_card_orders import schedule_gift_card_mail
-from gatehouse.online_booking.links import publish_link_change
-from gatehouse.online_booking.models import PaymentAttempt, PaymentLink, PaymentLinkStatus
-from gatehouse.online_booking.schemas import WebhookEvent
+from gatehouse.payment_links.errors import WebhookAmountError
+from gatehouse.payment_links.links import publish_link_change
+from gatehouse.payment_links.models import PaymentAttempt, PaymentLink, PaymentLinkStatus
+from gatehouse.payment_links.schemas import WebhookEvent
 from gatehouse.promo_codes.errors import PromoCodeUsedUpError
 from gatehouse.reservations.aggregate import ReservationAggregate
 from gatehouse.reservations.booking import reserve_capacity

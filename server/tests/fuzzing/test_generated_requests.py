@@ -8,12 +8,15 @@ import pytest
 
 from gatehouse.application import create_app
 from gatehouse.online_booking.pages import router as pages_router
+from gatehouse.online_booking.pay_pages import router as pay_pages_router
 from gatehouse_dev.fakes import FakeJobQueue
 from tests.fuzzing.fuzzer import Fuzzer, Route
 from tests.fuzzing.generation import RequestGenerator
 from tests.fuzzing.records import get_organization_id, load_records, populate_venue
 from tests.support.factories import create_venue
 from tests.support.server import InProcessServer
+
+PAGE_ROUTES = [*pages_router.routes, *pay_pages_router.routes]
 
 SEEDS = [int(seed) for seed in os.environ.get("FUZZ_SEEDS", "1").split(",")]
 ROUND_COUNT = int(os.environ.get("FUZZ_ROUND_COUNT", "1"))
@@ -39,7 +42,7 @@ def list_routes(document):
         Route(method.upper(), path, operation)
         for path, operations in document["paths"].items()
         for method, operation in operations.items()
-    ] + [describe_page(page) for page in pages_router.routes if page.param_convertors]
+    ] + [describe_page(page) for page in PAGE_ROUTES if page.param_convertors]
 
 
 @pytest.fixture

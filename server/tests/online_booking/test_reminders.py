@@ -3,7 +3,7 @@ from datetime import datetime
 
 import pytest
 
-from gatehouse.online_booking.reminders import delete_past_reminders, schedule_reminders
+from gatehouse.booking_reminders.service import delete_past_reminders, schedule_reminders
 from tests.support.factories import (
     cancel_reservation,
     create_customer,

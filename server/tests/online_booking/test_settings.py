@@ -3,7 +3,7 @@ from pydantic import HttpUrl
 
 from gatehouse.core.errors import InvalidFieldError
 from gatehouse.online_booking.colors import build_theme, compute_contrast_ratio
-from gatehouse.online_booking.provider import check_checkout_url
+from gatehouse.payment_links.provider import check_checkout_url
 from tests.support.factories import create_venue, get_json, read_json
 from tests.support.online_booking import put_provider, put_settings, send_webhook
 

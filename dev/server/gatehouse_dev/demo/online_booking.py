@@ -7,15 +7,11 @@ from gatehouse.core import theme
 from gatehouse.core.context import Context
 from gatehouse.core.permissions import Role
 from gatehouse.core.signed_ids import build_public_url, parse_signed_id
-from gatehouse.online_booking import booking, links, provider, settings, webhook
+from gatehouse.online_booking import booking, settings, webhook
 from gatehouse.online_booking.public_schemas import BookingCreate, PublicBuyer
-from gatehouse.online_booking.schemas import (
-    DepositRuleUpdate,
-    PaymentProviderUpdate,
-    WebhookData,
-    WebhookEvent,
-    WidgetSettingsUpdate,
-)
+from gatehouse.online_booking.schemas import DepositRuleUpdate, WidgetSettingsUpdate
+from gatehouse.payment_links import links, provider
+from gatehouse.payment_links.schemas import PaymentProviderUpdate, WebhookData, WebhookEvent
 from gatehouse.reservations.private_page import BOOKING_TOKEN_PURPOSE
 from gatehouse.reservations.schemas import LineQuantity
 from gatehouse.scheduling.models import Slot, SlotStatus

@@ -11,8 +11,8 @@
 {% endif %}
 <p>{{ t("online_booking.%s_text" % state) }}</p>
 {% if state in ("ready", "failed") %}
-<a class="button" href="{{ checkout_url }}">{{ t("online_booking.pay", amount=amount) }}</a>
-<p class="note">{{ t("online_booking.link_validity", time=localizer.format_time(link.expires_at, location.timezone)) }}</p>
+<a class="button" href="{{ checkout_url }}">{{ t("payment_links.pay", amount=amount) }}</a>
+<p class="note">{{ t("payment_links.link_validity", time=localizer.format_time(link.expires_at, location.timezone)) }}</p>
 {% endif %}
 {% if location.phone or location.email %}
 <p class="note">{{ [location.phone, location.email] | select | join(" · ") }}</p>

@@ -23,18 +23,18 @@ from gatehouse.core.signed_ids import build_public_url, sign_id
 from gatehouse.customers.models import Customer
 from gatehouse.jobs.service import schedule_job
 from gatehouse.mail.service import send_mail
-from gatehouse.online_booking.errors import PaymentLinkStatusError
-from gatehouse.online_booking.models import PaymentLink, PaymentLinkStatus
-from gatehouse.online_booking.provider import get_enabled_provider
-from gatehouse.online_booking.public_schemas import PublicPayment
-from gatehouse.online_booking.schemas import PaymentLinkCreate, PaymentLinkResponse
 from gatehouse.organizations.service import get_location, get_organization
+from gatehouse.payment_links.errors import PaymentLinkStatusError
+from gatehouse.payment_links.models import PaymentLink, PaymentLinkStatus
+from gatehouse.payment_links.provider import get_enabled_provider
+from gatehouse.payment_links.schemas import PaymentLinkCreate, PaymentLinkResponse, PublicPayment
 from gatehouse.reservations.aggregate import record_reservation_event
 from gatehouse.reservations.holds import start_hold
 from gatehouse.reservations.models import Reservation
 
 LINK_LIFETIME = timedelta(minutes=30)
 LINK_TOKEN_PURPOSE = "payment_link"
+# Stored in queued jobs, so it does not follow the name of the package.
 SEND_LINK_JOB = "online_booking.send_link"
 MAILS_PER_LINK = RateLimit("mails_per_link", 5, LINK_LIFETIME)
 
@@ -197,11 +197,11 @@ async def deliver_link(context: Context, link: PaymentLink, recipient: str) -> N
         context,
         recipient=recipient,
         subject=localizer.translate_text(
-            "online_booking.link_subject", amount=amount, location=location.name
+            "payment_links.link_subject", amount=amount, location=location.name
         ),
         reply_to=location.email,
         localizer=localizer,
-        template_name="online_booking/templates/payment_link",
+        template_name="payment_links/templates/payment_link",
         variables={
             "amount": amount,
             "location": location,

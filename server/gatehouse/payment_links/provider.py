@@ -19,14 +19,14 @@ from gatehouse.core.errors import InvalidFieldError, check_version
 from gatehouse.core.settings import LOOPBACK_HOSTS, Settings
 from gatehouse.core.signed_ids import build_public_url
 from gatehouse.core.signing import compute_signature
-from gatehouse.online_booking.errors import PaymentProviderMissingError, WebhookSignatureError
-from gatehouse.online_booking.models import PaymentProvider
-from gatehouse.online_booking.schemas import (
+from gatehouse.organizations.service import lock_organization
+from gatehouse.payment_links.errors import PaymentProviderMissingError, WebhookSignatureError
+from gatehouse.payment_links.models import PaymentProvider
+from gatehouse.payment_links.schemas import (
     PaymentProviderResponse,
     PaymentProviderUpdate,
     WebhookEvent,
 )
-from gatehouse.organizations.service import lock_organization
 
 
 def derive_secret(settings: Settings, provider: PaymentProvider) -> str:

@@ -12,18 +12,20 @@ from sqlalchemy import Select, delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from gatehouse.audit.models import AuditAction, AuditEntry
+from gatehouse.booking_reminders.models import BookingReminder
 from gatehouse.core.clock import get_start_of_day
 from gatehouse.core.context import Context, Transaction
 from gatehouse.core.database import generate_id
 from gatehouse.customers.models import Customer
 from gatehouse.jobs.service import schedule_job
-from gatehouse.online_booking.models import BookingReminder, WidgetSettings
+from gatehouse.online_booking.models import WidgetSettings
 from gatehouse.organizations.models import Location
 from gatehouse.organizations.service import get_location
 from gatehouse.reservations.mail import MAX_DELIVERY_DELAY, MailKind, send_reservation_mail
 from gatehouse.reservations.models import Reservation, ReservationStatus
 from gatehouse.scheduling.models import Slot, SlotStatus
 
+# Stored in queued jobs, so it does not follow the name of the package.
 SEND_REMINDER_JOB = "online_booking.send_reminder"
 # Local times. The hours after the first let the worker catch up after an outage.
 SEND_START_TIME = time(10)

@@ -22,10 +22,10 @@ from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
 from gatehouse.core.errors import NotFoundError
 from gatehouse.customers.models import Customer
-from gatehouse.online_booking.errors import RefundChangedError
-from gatehouse.online_booking.models import CompletedLinkRefund, PaymentLink
-from gatehouse.online_booking.schemas import LinkRefund, LinkRefundKind
 from gatehouse.organizations.service import get_location
+from gatehouse.payment_links.errors import LinkRefundChangedError
+from gatehouse.payment_links.models import CompletedLinkRefund, PaymentLink
+from gatehouse.payment_links.schemas import LinkRefund, LinkRefundKind
 
 IS_COMPLETED = exists().where(CompletedLinkRefund.payment_id == Payment.id)
 CUSTOMER_NAME = (
@@ -98,7 +98,7 @@ async def list_refunds(context: Context, location_id: UUID) -> list[LinkRefund]:
 
 def check_outstanding_amount(amount_cents: int, outstanding_cents: int) -> None:
     if amount_cents != outstanding_cents:
-        raise RefundChangedError(amount_cents=amount_cents, outstanding_cents=outstanding_cents)
+        raise LinkRefundChangedError(amount_cents=amount_cents, outstanding_cents=outstanding_cents)
 
 
 async def complete_refund(context: Context, payment_id: UUID, amount_cents: int) -> None:
