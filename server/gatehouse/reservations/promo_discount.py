@@ -15,7 +15,12 @@ Amounts = Mapping[UUID, int]
 
 
 def get_list_amounts(lines: Sequence[Line]) -> Amounts:
-    return {line.id: line.qty * line.unit_cents for line in lines if line.qty}
+    """Leaves out negotiated prices, which replace the code's discount."""
+    return {
+        line.id: line.qty * line.unit_cents
+        for line in lines
+        if line.qty and not line.has_negotiated_price
+    }
 
 
 def set_promo_shares(

@@ -149,3 +149,17 @@ async def test_negotiated_price_replaces_the_code(shop):
     )
 
     assert (quote["totalCents"], await get_usage(shop)) == (4000, (0, 0))
+
+
+async def test_change_of_party_does_not_discount_a_negotiated_price(shop):
+    await create_promo_code(shop)
+    reservation = await create_reservation(shop, 2, 1, promoCode="SUMMER")
+    [adult_line] = [line for line in reservation["lines"] if line["label"] == "Adult"]
+    prices = [{"lineId": adult_line["id"], "unitCents": 2000}]
+    await issue_document(shop, "quote", reservationIds=[reservation["id"]], negotiatedPrices=prices)
+
+    response = await patch_reservation(
+        shop, await get_reservation(shop, reservation), lines=build_lines(shop, 2, 2)
+    )
+
+    assert read_json(response)["totalCents"] == 4000 + 3150
