@@ -23,6 +23,7 @@ from gatehouse.payment_links.models import PaymentLink
 from gatehouse.reservations.models import Reservation
 from gatehouse.sales.models import Sale
 from gatehouse.shifts.models import Shift
+from gatehouse.slot_cancellations.models import CancellationOutcome, MailStatus
 
 
 async def translate_placeholder(context: Context, key: str) -> str:
@@ -62,6 +63,15 @@ async def delete_queued_mail(context: Context, customer: Customer) -> None:
             Job.payload.contains({"customer_id": str(customer.id)})
             | (Job.payload["email"].as_string() == (customer.email or "")),
         )
+    )
+    await context.db_session.execute(
+        update(CancellationOutcome)
+        .where(
+            CancellationOutcome.reservation_id == Reservation.id,
+            Reservation.customer_id == customer.id,
+            CancellationOutcome.mail_status == MailStatus.QUEUED,
+        )
+        .values(mail_status=MailStatus.NO_ADDRESS)
     )
 
 

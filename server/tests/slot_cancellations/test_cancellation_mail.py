@@ -1,8 +1,13 @@
+from datetime import timedelta
+
 import pytest
+from sqlalchemy import update
 
 from gatehouse.core.codes import format_code
 from gatehouse.core.services import MailRejectedError
+from gatehouse.jobs.models import Job
 from tests.support.factories import create_customer, create_payment, create_reservation
+from tests.support.reports import complete_deletion, request_deletion
 from tests.support.slot_cancellations import cancel_slot, get_outcomes
 
 
@@ -115,3 +120,14 @@ async def test_customer_without_an_address_is_listed_with_their_phone(venue):
     [outcome] = await cancel_slot(venue)
 
     assert (outcome["mailStatus"], outcome["phone"]) == ("no_address", "06 12 34 56 78")
+
+
+async def test_deleting_a_customer_ends_the_wait_for_their_mail(venue, clock):
+    customer = await create_customer(venue.owner, email="zoe@example.org")
+    await create_reservation(venue, customerId=customer["id"])
+    await cancel_slot(venue)
+    await venue.server.execute_sql(update(Job).values(run_at=clock.now + timedelta(minutes=5)))
+
+    await complete_deletion(venue, await request_deletion(venue.owner, customerId=customer["id"]))
+
+    assert [outcome["mailStatus"] for outcome in await get_outcomes(venue)] == ["no_address"]
