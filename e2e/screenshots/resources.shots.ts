@@ -60,6 +60,8 @@ test('booking private sessions and resources', async ({ app, page }) => {
   await page.waitForURL(/reservations/);
 
   await page.goto('/schedule');
+  await app.press('schedule.tabs.activities', 'tab');
+  await app.capture('private-schedule');
   await app.press('schedule.tabs.resources', 'tab');
   await app.capture('resources-schedule');
   await getControl(page, /^Arena · /).click();

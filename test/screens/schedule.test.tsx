@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { expectNoText, expectText, pressControl, renderApp, typeText } from '../support/app';
-import { createMember, createVenue, getInstantAt } from '../support/venue';
+import { createMember, createReservation, createVenue, getInstantAt } from '../support/venue';
 
 const HOURS_PER_WEEK = 168;
 
@@ -117,6 +117,16 @@ test('staff see their own shifts and the activity plan, and cannot plan', async 
   await pressControl('Activities', 'tab');
 
   await expectText('0 / 10');
+});
+
+test('the activity plan shows a taken private activity as full', async () => {
+  await venue.owner.patch(`/activities/${venue.activity.id}`, { version: 1, isPrivate: true });
+  await createReservation(venue);
+  await renderApp(venue.owner, { path: 'schedule' });
+
+  await pressControl('Activities', 'tab');
+
+  await expectText('Full');
 });
 
 test('a slot names its guide', async () => {

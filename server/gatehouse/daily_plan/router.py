@@ -13,7 +13,7 @@ from gatehouse.daily_plan.schemas import DayQuery, DaySummary, SlotQuery, SlotRe
 from gatehouse.reservations.holds import release_slot_holds
 from gatehouse.scheduling import service as scheduling
 from gatehouse.scheduling.models import Slot
-from gatehouse.scheduling.schemas import SlotCreate, SlotUpdate
+from gatehouse.scheduling.schemas import SlotUpdate
 
 router = create_router("slots")
 
@@ -26,14 +26,6 @@ async def list_slots(
 ) -> Page[SlotResponse]:
     """All slots that start on one of the location's calendar days."""
     return Page(items=await service.list_slots(context, query))
-
-
-@router.post("/slots", status_code=201)
-async def create_slot(
-    body: SlotCreate, context: Annotated[Context, require_permission(Permission.SLOT_MANAGE)]
-) -> SlotResponse:
-    slot = await scheduling.create_slot(context, body)
-    return await service.get_slot(context, slot.id)
 
 
 @router.get("/slots/{slot_id}")

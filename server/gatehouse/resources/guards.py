@@ -8,6 +8,8 @@ from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry
 from gatehouse.core.context import Context
 from gatehouse.core.permissions import Permission
+from gatehouse.reservations.holds import release_overdue_holds
+from gatehouse.reservations.models import Reservation
 from gatehouse.reservations.resources import lock_location_resources
 from gatehouse.resources.errors import ResourceOverbookedError
 from gatehouse.resources.queries import fetch_upcoming_usage
@@ -27,6 +29,8 @@ async def guard_bookings(
     context: Context, resource: Resource, *, allow_conflicts: bool
 ) -> AsyncIterator[None]:
     """Refuse the block's edit if it creates or worsens a conflict. `resource` is locked."""
+    # Usage leaves out overdue holds, which a late payment would confirm without any check.
+    await release_overdue_holds(context, Reservation.location_id == resource.location_id)
     previous_usage = await fetch_upcoming_usage(context, resource)
     yield
     usage = await fetch_upcoming_usage(context, resource)

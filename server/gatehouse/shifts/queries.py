@@ -152,6 +152,8 @@ async def list_activity_days(context: Context, week: Week) -> list[ActivityDay]:
             func.max(Slot.ends_at).label("ends_at"),
             func.count().label("slot_count"),
             func.count().filter(Slot.status == SlotStatus.OPEN).label("open_slot_count"),
+            func.count().filter(Slot.booked_count > 0).label("booked_slot_count"),
+            func.bool_and(Slot.is_private).label("is_private"),
             func.sum(Slot.booked_count).label("booked_count"),
             func.sum(Slot.capacity).label("capacity"),
         )

@@ -110,6 +110,8 @@ class ActivityDay(ResponseModel):
     ends_at: datetime
     slot_count: int
     open_slot_count: int
+    booked_slot_count: int
+    is_private: bool
     booked_count: int
     capacity: int
 

@@ -86,6 +86,8 @@ def move_reservation(aggregate: ReservationAggregate, destination: Slot) -> None
     if aggregate.reservation.status is ReservationStatus.CHECKED_IN:
         aggregate.reservation.status = ReservationStatus.CONFIRMED
         aggregate.record_event(AuditAction.RESERVATION_CHECK_IN_UNDONE, count=len(used_tickets))
+    # The customer accepted a non-refundable deposit only for the time that they chose.
+    aggregate.reservation.keeps_deposit = False
     assign_slot(aggregate, destination)
 
 

@@ -9,7 +9,9 @@ from tests.support.factories import (
     create_reservation,
     get_json,
     post_json,
+    read_json,
 )
+from tests.support.online_booking import create_booking, get_booking, open_checkout, send_webhook
 from tests.support.opening_hours import patch_record
 from tests.support.resources import (
     add_activity,
@@ -132,3 +134,15 @@ async def test_shifts_conflict_only_when_they_outnumber_the_units(venue):
         conflict_counts.append(len((await get_json(venue.owner, "/schedule", **week))["conflicts"]))
 
     assert conflict_counts == [0, 0, 1]
+
+
+async def test_late_payment_does_not_exceed_a_quantity_lowered_since(river, canoes, clock):
+    booking = await create_booking(river, 5)
+    checkout = await open_checkout(river, booking["payment"])
+    clock.advance_time(minutes=30)
+    body = {"version": canoes["version"], "quantity": 3}
+    read_json(await river.owner.patch(f"/resources/{canoes['id']}", json=body))
+
+    await send_webhook(river, checkout)
+
+    assert (await get_booking(river, booking))["status"] == "expired"

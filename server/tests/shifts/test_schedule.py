@@ -14,6 +14,7 @@ from tests.support.factories import (
     get_json,
     post_json,
 )
+from tests.support.resources import make_private
 from tests.support.team import patch_member
 
 MONDAY = "2027-07-05"
@@ -246,3 +247,16 @@ async def test_activity_plan_sums_the_slots_of_a_day(venue):
 
     [day] = page["items"]
     assert (day["slotCount"], day["bookedCount"], day["capacity"]) == (2, 3, 20)
+
+
+async def test_activity_plan_counts_the_taken_slots_of_a_private_activity(venue):
+    await make_private(venue)
+    await create_slot(venue.owner, venue.activity, "2027-07-10T16:00:00+02:00")
+    await create_reservation(venue, adult_count=3)
+
+    page = await get_json(
+        venue.owner, "/schedule/activities", locationId=venue.location["id"], startDate=MONDAY
+    )
+
+    [day] = page["items"]
+    assert (day["isPrivate"], day["bookedSlotCount"], day["slotCount"]) == (True, 1, 2)

@@ -2,8 +2,15 @@
 
 import pytest
 
-from tests.support.factories import create_reservation, get_reservation, get_slot, scan_ticket
+from tests.support.factories import (
+    create_reservation,
+    get_json,
+    get_reservation,
+    get_slot,
+    scan_ticket,
+)
 from tests.support.imports import import_reservation
+from tests.support.online_booking import create_booking, pay_online, put_settings
 from tests.support.pricing import build_rule, set_rules
 from tests.support.reports import get_dashboard
 from tests.support.resources import (
@@ -86,3 +93,32 @@ async def test_imported_prepayment_goes_on_a_gift_card_without_lowering_revenue(
 
     assert outcome["giftCard"]["initialCents"] == 2000
     assert (await get_dashboard(venue.owner))["revenueCents"] == 0
+
+
+@pytest.mark.parametrize(
+    ("other_count", "expected_code"), [(3, None), (4, "resource_overbooked")], ids=["fits", "short"]
+)
+async def test_slot_added_again_needs_the_resources_of_its_kept_party(
+    venue, overlapping, other_count, expected_code
+):
+    reservation = await create_reservation(venue, 5)
+    await scan_ticket(venue, reservation["tickets"][0]["code"])
+    await cancel_slot(venue, "keep")
+    await create_reservation(overlapping, other_count)
+
+    body = {"activityId": venue.activity["id"], "startsAt": venue.slot["startsAt"]}
+    response = await venue.owner.post("/slots", json=body)
+
+    assert response.json().get("code") == expected_code
+
+
+async def test_customer_moved_by_the_venue_can_cancel_without_losing_the_deposit(online, next_slot):
+    deposit = {"percent": 30, "isRefundable": False}
+    await put_settings(online, deposit=deposit, cancelCutoffHours=1)
+    booking = await create_booking(online)
+    await pay_online(online, booking["payment"])
+
+    await cancel_slot(online, "move", next_slot)
+
+    options = await get_json(online.visitor, f"/public/bookings/{booking['token']}/options")
+    assert (options["keptCents"], options["refundCents"]) == (0, 1500)

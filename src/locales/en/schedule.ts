@@ -64,6 +64,8 @@ export const schedule = {
     saved: 'Shift saved',
     start: 'Start',
   },
+  takenSlotCount_one: '{{count}} / {{total}} taken',
+  takenSlotCount_other: '{{count}} / {{total}} taken',
   slotCount_one: '{{count}} session',
   slotCount_other: '{{count}} sessions',
   tabs: {

@@ -64,6 +64,8 @@ export const schedule = {
     saved: 'Service enregistré',
     start: 'Début',
   },
+  takenSlotCount_one: '{{count}} / {{total}} prise',
+  takenSlotCount_other: '{{count}} / {{total}} prises',
   slotCount_one: '{{count}} séance',
   slotCount_other: '{{count}} séances',
   tabs: {

@@ -31,7 +31,9 @@ export function ActivityDaySheet(props: { day: ActivityDay; onClose(): void }): 
                   title={formatTimeRange(slot)}
                   subtitle={joinDetails(
                     t('slots.bookedCount', { count: slot.bookedCount }),
-                    t('slots.placeCount', { count: slot.capacity }),
+                    slot.isPrivate
+                      ? t('slots.private')
+                      : t('slots.placeCount', { count: slot.capacity }),
                   )}
                   trailing={<Badge {...getSlotStatus(slot, now)} />}
                   onPress={() => {

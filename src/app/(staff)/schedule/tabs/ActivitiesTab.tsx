@@ -24,10 +24,16 @@ export function ActivitiesTab({ startDate }: { startDate: LocalDate }): ReactEle
     listActivityDaysOptions({ query: { locationId: location.id, startDate } }),
   );
 
+  function describeOccupancy(day: ActivityDay): string {
+    if (!day.isPrivate) return `${day.bookedCount} / ${day.capacity}`;
+    if (day.bookedSlotCount === day.slotCount) return t('slots.status.full');
+    return t('schedule.takenSlotCount', { count: day.bookedSlotCount, total: day.slotCount });
+  }
+
   function buildTile(day: ActivityDay): Tile {
     const isClosed = day.openSlotCount === 0;
     const title = formatShortInterval(day, location.timezone);
-    const subtitle = isClosed ? t('slots.status.closed') : `${day.bookedCount} / ${day.capacity}`;
+    const subtitle = isClosed ? t('slots.status.closed') : describeOccupancy(day);
     const date = formatDate(day.businessDate, 'long');
     return {
       id: day.businessDate,
