@@ -1,29 +1,30 @@
 import type { DetailParams, SectionParams } from '@/constants/routes';
 
-import { ActivityPage } from './(staff)/activities/detail';
-import { ActivityEditorPage } from './(staff)/activities/editor';
 import { ActivitiesPage } from './(staff)/activities/page';
-import { TicketTypePage } from './(staff)/activities/ticketType';
+import { ActivityPage } from './(staff)/activity/page';
+import { ActivityEditorPage } from './(staff)/activity-editor/page';
 import { AuditLogPage } from './(staff)/audit-log/page';
 import { CancelSlotPage } from './(staff)/cancel-slot/page';
 import { CashSessionPage } from './(staff)/cash-session/page';
-import { NewClosurePage } from './(staff)/closures/newClosure';
 import { ClosuresPage } from './(staff)/closures/page';
-import { SlotRangePage } from './(staff)/closures/slotRange';
-import { CustomerPage } from './(staff)/customers/detail/page';
-import { CustomerEditPage } from './(staff)/customers/edit/page';
+import { CustomerPage } from './(staff)/customer/page';
+import { CustomerEditorPage } from './(staff)/customer-editor/page';
 import { DeletionsPage } from './(staff)/deletions/page';
 import { DocumentPage } from './(staff)/document/page';
-import { DocumentEditPage } from './(staff)/document-edit/page';
+import { DocumentEditorPage } from './(staff)/document-editor/page';
 import { DocumentSettingsPage } from './(staff)/document-settings/page';
 import { ExportsPage } from './(staff)/exports/page';
 import { GiftCardSettingsPage } from './(staff)/gift-card-settings/page';
-import { ImportPage } from './(staff)/imports/page';
+import { ImportsPage } from './(staff)/imports/page';
 import { JournalPage } from './(staff)/journal/page';
 import { LinkRefundsPage } from './(staff)/link-refunds/page';
-import { LocationEditorPage } from './(staff)/locations/editor';
+import { LocationEditorPage } from './(staff)/location-editor/page';
 import { LocationsPage } from './(staff)/locations/page';
+import { MemberPage } from './(staff)/member/page';
+import { MemberEditorPage } from './(staff)/member-editor/page';
+import { MemberPermissionsPage } from './(staff)/member-permissions/page';
 import { NewBookingPage } from './(staff)/new-booking/page';
+import { NewClosurePage } from './(staff)/new-closure/page';
 import { NewSlotPage } from './(staff)/new-slot/page';
 import { OnlineBookingPage } from './(staff)/online-booking/page';
 import { OpeningRulePage } from './(staff)/opening-rule/page';
@@ -31,23 +32,20 @@ import { OrganizationPage } from './(staff)/organization/page';
 import { OverpaymentsPage } from './(staff)/overpayments/page';
 import { OwnPinPage } from './(staff)/own-pin/page';
 import { PaymentProviderPage } from './(staff)/payment-provider/page';
-import { PriceRulePage } from './(staff)/price-rules/page';
-import { PricePreviewPage } from './(staff)/price-rules/preview';
+import { PricePreviewPage } from './(staff)/price-preview/page';
+import { PriceRulePage } from './(staff)/price-rule/page';
 import { ProductPage } from './(staff)/product/page';
-import { ProductEditPage } from './(staff)/product-edit/page';
-import { PromoCodeEditorPage } from './(staff)/promo-codes/editor';
+import { ProductEditorPage } from './(staff)/product-editor/page';
+import { PromoCodeEditorPage } from './(staff)/promo-code-editor/page';
 import { PromoCodesPage } from './(staff)/promo-codes/page';
 import { ReservationPage } from './(staff)/reservation/page';
+import { RolePermissionsPage } from './(staff)/role-permissions/page';
+import { RolesPage } from './(staff)/roles/page';
 import { SalePage } from './(staff)/sale/page';
 import { SlotPage } from './(staff)/slot/page';
-import { MemberEditPage } from './(staff)/team/edit/page';
-import { MemberPage } from './(staff)/team/member/page';
+import { SlotRangePage } from './(staff)/slot-range/page';
 import { TeamPage } from './(staff)/team/page';
-import {
-  MemberPermissionsPage,
-  RolePermissionsPage,
-  RolesPage,
-} from './(staff)/team/permissions/pages';
+import { TicketTypePage } from './(staff)/ticket-type/page';
 import { TillEditorPage } from './(staff)/till-editor/page';
 import { TillsPage } from './(staff)/tills/page';
 import type { ScreenDefinition } from './screenDefinition';
@@ -76,8 +74,8 @@ export const DETAILS: { [Name in keyof DetailParams]: DetailDefinition<Name> } =
     path: 'team/:memberId',
     permissions: ['member.manage', 'permission.manage'],
   },
-  MemberEdit: {
-    page: MemberEditPage,
+  MemberEditor: {
+    page: MemberEditorPage,
     section: 'Settings',
     path: 'edit-member',
     permissions: ['member.manage'],
@@ -112,8 +110,8 @@ export const DETAILS: { [Name in keyof DetailParams]: DetailDefinition<Name> } =
     path: 'customers/:customerId',
     permissions: ['customer.view'],
   },
-  CustomerEdit: {
-    page: CustomerEditPage,
+  CustomerEditor: {
+    page: CustomerEditorPage,
     section: 'Customers',
     path: 'edit-customer',
     permissions: ['customer.edit'],
@@ -154,8 +152,8 @@ export const DETAILS: { [Name in keyof DetailParams]: DetailDefinition<Name> } =
     path: 'overpayments',
     permissions: ['payment.refund'],
   },
-  Import: {
-    page: ImportPage,
+  Imports: {
+    page: ImportsPage,
     section: 'Settings',
     path: 'settings/import',
     permissions: ['data.import'],
@@ -276,8 +274,8 @@ export const DETAILS: { [Name in keyof DetailParams]: DetailDefinition<Name> } =
     path: 'documents/:documentId',
     permissions: ['document.manage'],
   },
-  DocumentEdit: {
-    page: DocumentEditPage,
+  DocumentEditor: {
+    page: DocumentEditorPage,
     section: 'Documents',
     path: 'draft',
     permissions: ['document.manage'],
@@ -307,8 +305,8 @@ export const DETAILS: { [Name in keyof DetailParams]: DetailDefinition<Name> } =
     path: 'products/:productId',
     permissions: ['inventory.view', 'inventory.manage'],
   },
-  ProductEdit: {
-    page: ProductEditPage,
+  ProductEditor: {
+    page: ProductEditorPage,
     section: 'Inventory',
     path: 'product-editor',
     permissions: ['inventory.manage'],

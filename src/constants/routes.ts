@@ -18,18 +18,19 @@ export type SectionParams = {
 /** The screens that are pushed above a section. */
 export type DetailParams = {
   Document: { documentId: string };
-  DocumentEdit: { documentId?: string; type?: 'quote' | 'purchase_order' | 'invoice' } | undefined;
+  DocumentEditor:
+    { documentId?: string; type?: 'quote' | 'purchase_order' | 'invoice' } | undefined;
   DocumentSettings: undefined;
   Organization: undefined;
   Team: undefined;
   Member: { memberId: string };
-  MemberEdit: { memberId?: string } | undefined;
+  MemberEditor: { memberId?: string } | undefined;
   MemberPermissions: { memberId: string };
   Roles: undefined;
   RolePermissions: { role: 'manager' | 'cashier' | 'staff' };
   AuditLog: { memberId?: string } | undefined;
   Customer: { customerId: string };
-  CustomerEdit: { customerId?: string } | undefined;
+  CustomerEditor: { customerId?: string } | undefined;
   CashSession: { cashSessionId: string };
   Journal: undefined;
   OnlineBooking: undefined;
@@ -38,7 +39,7 @@ export type DetailParams = {
   Overpayments: undefined;
   OwnPin: undefined;
   Exports: undefined;
-  Import: undefined;
+  Imports: undefined;
   Deletions: undefined;
   Tills: undefined;
   TillEditor: { tillId?: string } | undefined;
@@ -63,7 +64,7 @@ export type DetailParams = {
   Sale: { saleId: string };
   GiftCardSettings: undefined;
   Product: { productId: string };
-  ProductEdit: { productId?: string; barcode?: string } | undefined;
+  ProductEditor: { productId?: string; barcode?: string } | undefined;
   NewBooking: { date?: string; slotId?: string; customerId?: string } | undefined;
 };
 

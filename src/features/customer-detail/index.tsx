@@ -64,7 +64,7 @@ function LoadedCustomer({ customer }: { customer: CustomerResponse }): ReactElem
                 label={t('common.edit')}
                 variant={canBook ? 'secondary' : 'primary'}
                 grow={!canBook}
-                onPress={() => navigation.navigate('CustomerEdit', { customerId: customer.id })}
+                onPress={() => navigation.navigate('CustomerEditor', { customerId: customer.id })}
               />
             </>
           )}

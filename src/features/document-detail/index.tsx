@@ -54,7 +54,7 @@ function DocumentFooter({ document, openSheet }: SectionProps): ReactElement {
         <Button
           label={t('common.edit')}
           variant="secondary"
-          onPress={() => navigation.navigate('DocumentEdit', { documentId: document.id })}
+          onPress={() => navigation.navigate('DocumentEditor', { documentId: document.id })}
         />
       ) : (
         <Button

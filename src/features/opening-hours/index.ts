@@ -1,4 +1,5 @@
 export * from './ActivityQueryPage';
+export * from './DateRangeFields';
 export * from './formatting';
 export * from './KeptSlots';
 export * from './queries';

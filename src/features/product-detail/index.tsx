@@ -47,7 +47,7 @@ function LoadedProduct({ product }: { product: ProductResponse }): ReactElement 
             variant={product.tracksStock ? 'secondary' : 'primary'}
             grow={!product.tracksStock}
             requiresConnection
-            onPress={() => navigation.navigate('ProductEdit', { productId: product.id })}
+            onPress={() => navigation.navigate('ProductEditor', { productId: product.id })}
           />
           {product.tracksStock && (
             <Button

@@ -6,7 +6,7 @@ import { Column, ListRow, Message, Text, TextButton } from '@/components';
 import { WelcomeScreen } from '@/features/shell';
 import { selectLocation, useSignOut } from '@/features/workspace';
 
-import { FirstLocationForm } from './FirstLocationForm';
+import { FirstLocationForm } from './components/FirstLocationForm';
 
 type LocationPickerPageProps = { member: CurrentMember; locations: LocationResponse[] };
 

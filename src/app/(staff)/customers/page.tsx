@@ -111,7 +111,7 @@ export function CustomersPage({ navigation }: PageProps<'Customers'>): ReactElem
             label={t('customers.add')}
             icon="plus"
             requiresConnection
-            onPress={() => navigation.navigate('CustomerEdit')}
+            onPress={() => navigation.navigate('CustomerEditor')}
           />
         )}
       </SplitView>

@@ -15,7 +15,7 @@ import { useImportFlow } from './useImportFlow';
 
 const STEPS = ['file', 'columns', 'preview'] as const;
 
-export function ImportPage({ navigation }: PageProps<'Import'>): ReactElement {
+export function ImportsPage({ navigation }: PageProps<'Imports'>): ReactElement {
   const { t } = useTranslation();
   const [kind, setKind] = useState<ImportKind>('customers');
   const flow = useImportFlow();

@@ -9,7 +9,7 @@ import { DetailScreen } from '@/features/shell';
 import { useWorkspace } from '@/features/workspace';
 import type { PageProps } from '@/lib/navigation';
 
-import { RestoreSheet } from './RestoreSheet';
+import { RestoreSheet } from './components/RestoreSheet';
 
 function ArchivedLocations(props: { onSelect(location: LocationResponse): void }): ReactElement {
   const { t } = useTranslation();

@@ -23,8 +23,8 @@ import { ColorPreview } from './components/ColorPreview';
 import { DepositFields } from './components/DepositFields';
 import { ProviderNotice } from './components/ProviderNotice';
 import { PublishingFields, PublishingPage } from './components/Publishing';
-import { buildUpdate, createFormValues, SCHEMA } from './formValues';
 import { describeLeadTime, listChoices } from './leadTimes';
+import { buildUpdate, createFormValues, SCHEMA } from './values';
 
 const LEAD_TIMES_MIN = [0, 15, 30, 60, 120, 240, 720, 1440, 2880, 10_080];
 const PAYMENT_MODES = ['online', 'on_site'] as const;

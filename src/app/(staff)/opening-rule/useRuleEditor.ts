@@ -16,7 +16,7 @@ import { getProblem } from '@/api/errors';
 import { showFieldErrors, useWrite } from '@/features/data';
 import { useToday } from '@/features/workspace';
 
-import { createRuleValues, RULE_SCHEMA, type RuleValues, toRuleFields } from './ruleValues';
+import { createRuleValues, RULE_SCHEMA, type RuleValues, toRuleFields } from './values';
 
 /** A previewed change that awaits confirmation. Without `fields`, it is a deletion. */
 type Draft = { preview: OpeningRulePreview; fields?: OpeningRuleFields | null };

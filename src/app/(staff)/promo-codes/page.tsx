@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList, EmptyState, FloatingButton } from '@/components';
 import { QueryPlaceholder, useRefresh } from '@/features/data';
+import { PromoCodeCard, usePromoCodesQuery } from '@/features/promo-codes';
 import { DetailScreen } from '@/features/shell';
 import type { PageProps } from '@/lib/navigation';
-
-import { PromoCodeCard } from './components/PromoCodeCard';
-import { usePromoCodesQuery } from './queries';
 
 export function PromoCodesPage({ navigation }: PageProps<'PromoCodes'>): ReactElement {
   const { t } = useTranslation();

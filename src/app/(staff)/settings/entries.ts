@@ -37,7 +37,7 @@ export const SETTINGS_ENTRIES: SettingsEntry[] = [
   { group: 'sales', icon: 'corner-up-left', title: 'overpayments.title', hint: 'overpayments.settingsHint', permissions: ['payment.refund'], route: 'Overpayments' },
   { group: 'sales', icon: 'rotate-ccw', title: 'linkRefunds.title', hint: 'linkRefunds.settingsHint', permissions: ['payment.refund'], route: 'LinkRefunds' },
   { group: 'sales', icon: 'gift', title: 'shell.sections.GiftCards', hint: 'giftCards.settings.hint', permissions: ['catalog.manage'], route: 'GiftCardSettings' },
-  { group: 'data', icon: 'upload', title: 'imports.title', hint: 'imports.hint', permissions: ['data.import'], route: 'Import' },
+  { group: 'data', icon: 'upload', title: 'imports.title', hint: 'imports.hint', permissions: ['data.import'], route: 'Imports' },
   { group: 'data', icon: 'download', title: 'dataRequests.exports.title', hint: 'dataRequests.exports.hint', permissions: ['data.export'], route: 'Exports' },
   { group: 'data', icon: 'trash-2', title: 'dataRequests.deletions.title', hint: 'dataRequests.deletions.hint', route: 'Deletions' },
   { group: 'account', icon: 'key', title: 'pin.own.title', hint: 'pin.own.hint', route: 'OwnPin' },

@@ -21,11 +21,10 @@ import {
 } from '@/components';
 import { QueryPage, useRefresh } from '@/features/data';
 import { DetailScreen } from '@/features/shell';
+import { MemberLabels, useLocationNames } from '@/features/team';
 import { useHasPermission } from '@/features/workspace';
 import type { PageProps } from '@/lib/navigation';
 import { matchesSearch } from '@/lib/text';
-
-import { MemberLabels, useLocationNames } from './components/MemberLabels';
 
 function filterMembers(members: MemberResponse[], search: string): MemberResponse[] {
   return members.filter(({ displayName, email }) =>
@@ -108,7 +107,7 @@ export function TeamPage({ navigation }: PageProps<'Team'>): ReactElement {
           label={t('team.invite')}
           icon="user-plus"
           requiresConnection
-          onPress={() => navigation.navigate('MemberEdit')}
+          onPress={() => navigation.navigate('MemberEditor')}
         />
       )}
     </DetailScreen>

@@ -74,7 +74,7 @@ export function BuyerCard({ document, openSheet }: SectionProps): ReactElement {
       {canEditBuyer && (
         <TextButton
           label={t('documents.editBuyer')}
-          onPress={() => navigation.navigate('CustomerEdit', { customerId })}
+          onPress={() => navigation.navigate('CustomerEditor', { customerId })}
         />
       )}
     </Card>

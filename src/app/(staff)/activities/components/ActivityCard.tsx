@@ -5,10 +5,9 @@ import { Image, StyleSheet, View } from 'react-native';
 import type { ActivityResponse } from '@/api';
 import { Badge, Card, Column, Icon, Row, Tag, Text } from '@/components';
 import { colors, radii } from '@/constants/theme';
+import { describeActivity } from '@/features/activities';
 import { useImageUrl } from '@/features/files';
 import { useFormatter } from '@/features/workspace';
-
-import { describeActivity } from '../describeActivity';
 
 export function ActivityCard(props: { activity: ActivityResponse; onPress(): void }): ReactElement {
   const { activity } = props;

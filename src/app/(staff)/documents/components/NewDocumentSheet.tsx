@@ -24,7 +24,7 @@ export function NewDocumentSheet({ onClose }: { onClose(): void }): ReactElement
             subtitle={t(`documents.typeHints.${type}`)}
             onPress={() => {
               onClose();
-              navigation.navigate('DocumentEdit', { type });
+              navigation.navigate('DocumentEditor', { type });
             }}
           />
         ))}

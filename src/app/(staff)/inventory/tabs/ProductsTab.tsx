@@ -65,7 +65,7 @@ export function ProductsTab({ selectedId, onOpenProduct }: ProductsTabProps): Re
     setIsScanning(false);
     const addAction = {
       label: t('inventory.addProduct'),
-      onPress: () => navigation.navigate('ProductEdit', { barcode }),
+      onPress: () => navigation.navigate('ProductEditor', { barcode }),
     };
     const isFound = await openBarcode(barcode, () =>
       showToast('error', t('inventory.unknownBarcode'), canManage ? addAction : undefined),
@@ -82,7 +82,7 @@ export function ProductsTab({ selectedId, onOpenProduct }: ProductsTabProps): Re
     label: t('inventory.addProduct'),
     icon: 'plus',
     requiresConnection: true,
-    onPress: () => navigation.navigate('ProductEdit'),
+    onPress: () => navigation.navigate('ProductEditor'),
   };
   const emptyState = isEmpty ? (
     <EmptyState

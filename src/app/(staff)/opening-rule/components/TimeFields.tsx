@@ -17,7 +17,7 @@ import {
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { parseClockTime } from '@/lib/numbers';
 
-import { mergeStartTimes, type RuleValues } from '../ruleValues';
+import { mergeStartTimes, type RuleValues } from '../values';
 
 const TIMED_MODES = ['interval', 'list'] as const;
 

@@ -18,7 +18,7 @@ export function EmptyCatalog(): ReactElement {
           label: t('inventory.addProduct'),
           icon: 'plus',
           requiresConnection: true,
-          onPress: () => navigation.navigate('ProductEdit'),
+          onPress: () => navigation.navigate('ProductEditor'),
         }
       }
     />

@@ -1,0 +1,2 @@
+export * from './describeActivity';
+export * from './SetupSteps';

@@ -1,0 +1,3 @@
+export * from './MemberLabels';
+export * from './PermissionForm';
+export * from './queries';
