@@ -1,7 +1,7 @@
 """A payment provider that moves no money, and the example of an adapter.
 
 A real adapter has the same two halves: it verifies the checkout request and starts a payment at
-the provider, then turns the provider's verdict into a signed webhook.
+the provider, then turns the provider's result into a signed webhook.
 """
 
 import asyncio

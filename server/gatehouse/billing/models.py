@@ -7,7 +7,16 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ColumnElement, Index, Numeric, Uuid, false, literal, select
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    Index,
+    Numeric,
+    Uuid,
+    false,
+    literal,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
@@ -33,6 +42,9 @@ class AllocationCategory(StrEnum):
     OVERPAYMENT = "overpayment"
     # The part of a holiday voucher that paid nothing. It is kept, and is not on the bill.
     VOUCHER_EXCESS = "voucher_excess"
+
+
+REVENUE_CATEGORIES = (AllocationCategory.GOODS, AllocationCategory.SERVICE)
 
 
 class PaymentMethod(StrEnum):

@@ -25,16 +25,16 @@ from gatehouse.organizations.models import Member
 from gatehouse.organizations.service import get_location
 from gatehouse.tills.models import CashMovement, CashSession, Till
 
-ID_ADAPTER = TypeAdapter(UUID)
+CURSOR_ADAPTER = TypeAdapter(UUID)
 
-SESSION_TOTAL_CENTS = (
+CASH_SESSION_TOTAL_CENTS = (
     select(func.coalesce(func.sum(Payment.amount_cents), 0))
     .where(Payment.cash_session_id == CashSession.id, Payment.status == PaymentStatus.SUCCEEDED)
     .scalar_subquery()
 )
 
 
-def summarize_session(
+def summarize_cash_session(
     cash_session: CashSession, till_name: str, total_cents: int
 ) -> CashSessionSummary:
     variance_cents = None
@@ -53,7 +53,7 @@ async def list_cash_sessions(context: Context, query: CashSessionQuery) -> Page[
     is_open = CashSession.closed_at.is_(None)
     statement = (
         context.select_records(CashSession)
-        .add_columns(Till.name, case((is_open, SESSION_TOTAL_CENTS), else_=0))
+        .add_columns(Till.name, case((is_open, CASH_SESSION_TOTAL_CENTS), else_=0))
         .join(Till, Till.id == CashSession.till_id)
         .where(CashSession.location_id == location.id)
         .order_by(CashSession.id.desc())
@@ -66,9 +66,11 @@ async def list_cash_sessions(context: Context, query: CashSessionQuery) -> Page[
     if query.status:
         statement = statement.where(is_open if query.status == "open" else ~is_open)
     if query.cursor:
-        statement = statement.where(CashSession.id < decode_cursor(query.cursor, ID_ADAPTER))
+        statement = statement.where(CashSession.id < decode_cursor(query.cursor, CURSOR_ADAPTER))
     result = await context.db_session.execute(statement)
-    return create_page([summarize_session(*row) for row in result], query.limit, lambda row: row.id)
+    return create_page(
+        [summarize_cash_session(*row) for row in result], query.limit, lambda row: row.id
+    )
 
 
 async def list_pending_payments(context: Context, cash_session: CashSession) -> Sequence[Payment]:
@@ -106,7 +108,7 @@ async def get_cash_report(context: Context, cash_session_id: UUID) -> CashReport
     till = await context.get_record(Till, cash_session.till_id)
     return CashReport.from_record(
         totals,
-        **dict(summarize_session(cash_session, till.name, totals.takings.total_cents)),
+        **dict(summarize_cash_session(cash_session, till.name, totals.takings.total_cents)),
         opened_by_name=await get_member_name(context, cash_session.opened_by),
         closed_by_name=await get_member_name(context, cash_session.closed_by),
         movements=await list_movements(context, cash_session),
@@ -126,7 +128,7 @@ async def list_journal_entries(context: Context, query: JournalQuery) -> Page[Jo
         .limit(query.limit + 1)
     )
     if query.cursor:
-        statement = statement.where(JournalEntry.id < decode_cursor(query.cursor, ID_ADAPTER))
+        statement = statement.where(JournalEntry.id < decode_cursor(query.cursor, CURSOR_ADAPTER))
     entries = [
         JournalEntryResponse.from_record(entry, till_name=till_name, member_name=member_name)
         for entry, till_name, member_name in await context.db_session.execute(statement)

@@ -20,7 +20,7 @@ from gatehouse.organizations.service import get_location
 from gatehouse.tills.models import CashMovement, CashSession
 
 
-async def lock_drawer(context: Context, cash_session_id: UUID) -> CashSession:
+async def lock_cash_session(context: Context, cash_session_id: UUID) -> CashSession:
     """Wait for the session's payments in progress, and keep new ones out until the commit."""
     cash_session = await context.get_record(CashSession, cash_session_id, lock=True)
     if cash_session.closed_at is not None:
@@ -30,7 +30,7 @@ async def lock_drawer(context: Context, cash_session_id: UUID) -> CashSession:
 
 
 async def move_cash(context: Context, cash_session_id: UUID, request: CashMovementCreate) -> None:
-    cash_session = await lock_drawer(context, cash_session_id)
+    cash_session = await lock_cash_session(context, cash_session_id)
     is_withdrawal = request.direction == "out"
     if is_withdrawal:
         expected_cents = (await compute_totals(context, cash_session)).expected_cents
@@ -69,7 +69,7 @@ async def move_cash(context: Context, cash_session_id: UUID, request: CashMoveme
 async def close_cash_session(
     context: Context, cash_session_id: UUID, request: CashSessionClose
 ) -> None:
-    cash_session = await lock_drawer(context, cash_session_id)
+    cash_session = await lock_cash_session(context, cash_session_id)
     if await list_pending_payments(context, cash_session):
         raise CashSessionHasPendingPaymentError(cash_session_id=cash_session.id)
     totals = await compute_totals(context, cash_session)

@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, func, select
 
 from gatehouse.billing.models import (
     IS_COLLECTED_PAYMENT,
+    REVENUE_CATEGORIES,
     Allocation,
     AllocationCategory,
     Payment,
@@ -25,8 +26,6 @@ from gatehouse.cash_reports.schemas import (
 )
 from gatehouse.core.context import Context
 from gatehouse.organizations.service import get_location
-
-REVENUE_CATEGORIES = (AllocationCategory.GOODS, AllocationCategory.SERVICE)
 
 
 async def sum_allocations(

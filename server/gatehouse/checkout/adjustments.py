@@ -1,4 +1,4 @@
-"""Changes to what is owed after the fact."""
+"""Changes to the line totals of existing bills."""
 
 from uuid import UUID
 

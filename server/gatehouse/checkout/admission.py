@@ -3,25 +3,17 @@
 from collections import Counter
 from collections.abc import Sequence
 from datetime import datetime
-from typing import Annotated
 from uuid import UUID
-
-from pydantic import Field
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.billing.models import PaymentTargetType
+from gatehouse.checkout.schemas import AdmissionResponse
 from gatehouse.checkout.target_types import load_target
 from gatehouse.checkout.targets import PaymentTarget
 from gatehouse.core.context import Context
-from gatehouse.core.schemas import ResponseModel
 from gatehouse.reservations.models import ReservationStatus
 from gatehouse.tickets.models import Ticket, TicketStatus
 from gatehouse.tickets.service import is_valid_at, mark_ticket_used
-
-
-class AdmissionResponse(ResponseModel):
-    admissible_count: Annotated[int, Field(description="Unused tickets that are valid now.")]
-    used_count: int
 
 
 async def list_current_tickets(

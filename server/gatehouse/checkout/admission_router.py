@@ -4,7 +4,7 @@ from uuid import UUID
 from gatehouse.auth.dependencies import require_permission
 from gatehouse.billing.models import PaymentTargetType
 from gatehouse.checkout import admission
-from gatehouse.checkout.admission import AdmissionResponse
+from gatehouse.checkout.schemas import AdmissionResponse
 from gatehouse.core.context import Context
 from gatehouse.core.permissions import Permission
 from gatehouse.core.routing import create_router

@@ -10,9 +10,9 @@ from gatehouse.checkout.targets import PaymentTarget
 from gatehouse.core.context import Context
 from gatehouse.core.errors import ApiError, NotFoundError
 from gatehouse.documents.aggregate import load_aggregate
-from gatehouse.documents.credit_notes import list_document_lines
 from gatehouse.documents.errors import DocumentStatusError
 from gatehouse.documents.events import record_document_event
+from gatehouse.documents.lines import list_document_lines
 from gatehouse.documents.models import Document, DocumentStatus, DocumentType
 from gatehouse.documents.offsetting import add_invoiced_amounts
 

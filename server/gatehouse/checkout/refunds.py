@@ -1,4 +1,4 @@
-"""Refunds lines or an amount, and takes back the tickets, capacity, stock and gift cards."""
+"""Refunds lines or an amount, and reverses the tickets, capacity, stock and gift cards."""
 
 from collections import Counter
 from collections.abc import Sequence
@@ -120,7 +120,7 @@ async def preview_refund(context: Context, request: RefundPreviewRequest) -> Ref
     return RefundPreview(amount_cents=refund.plan.amount_cents, tenders=refund.tenders)
 
 
-async def take_back_items(context: Context, refund: Refund, *, restock: bool) -> None:
+async def reverse_fulfillment(context: Context, refund: Refund, *, restock: bool) -> None:
     target = refund.target
     stock_changes: Counter[UUID] = Counter()
     for reduction in refund.plan.reductions:
@@ -177,7 +177,7 @@ async def create_refund(context: Context, request: RefundCreate) -> RefundRespon
 
     batch = target.create_reversal_batch(cash_session, ReceiptKind.REFUND)
     payments = await apply_refund(batch, refund.plan, request.reason, refund.method)
-    await take_back_items(context, refund, restock=request.restock)
+    await reverse_fulfillment(context, refund, restock=request.restock)
     await update_reservations(refund)
     if isinstance(target, SaleTarget):
         record_audit_entry(

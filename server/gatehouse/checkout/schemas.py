@@ -134,3 +134,8 @@ class Overpayment(ResponseModel):
     customer_name: str | None
     amount_cents: int
     business_date: Annotated[date, Field(description="The day on which the amount last changed.")]
+
+
+class AdmissionResponse(ResponseModel):
+    admissible_count: Annotated[int, Field(description="Unused tickets that are valid now.")]
+    used_count: int

@@ -103,7 +103,7 @@ async def create_sale(context: Context, request: SaleCreate) -> SaleDetail:
 
 
 async def cancel_sale(context: Context, sale_id: UUID, request: SaleCancel) -> None:
-    """Hand every tender back as it came, and free the capacity."""
+    """Reverse every payment on its own tender, and release the capacity."""
     target = await SaleTarget.load(context, sale_id, lock=True)
     aggregate, ledger = target.aggregate, target.ledger
     sale = aggregate.sale

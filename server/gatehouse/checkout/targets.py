@@ -149,8 +149,8 @@ class ReservationTarget(PaymentTarget):
         if not reservation.is_online_hold:
             return
         is_covered = compute_hold_amount(aggregate) == 0
-        is_decisive = is_covered or payment.method is not PaymentMethod.GIFT_CARD
-        if payment.status is PaymentStatus.SUCCEEDED and is_decisive:
+        confirms_hold = is_covered or payment.method is not PaymentMethod.GIFT_CARD
+        if payment.status is PaymentStatus.SUCCEEDED and confirms_hold:
             confirm_hold(aggregate)
         elif self.ledger.pending_cents:
             # The card reader may have taken the money, so the hold waits for its answer.

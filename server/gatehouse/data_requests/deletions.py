@@ -35,7 +35,7 @@ async def request_deletion(context: Context, request: DeletionCreate) -> DataReq
     if request.customer_id:
         context.actor.check_permission(Permission.CUSTOMER_EDIT)
         await context.get_record(Customer, request.customer_id)
-    waiting_request = await context.db_session.scalar(
+    pending_deletion = await context.db_session.scalar(
         context.select_records(DataRequest).filter_by(
             kind=DataRequestKind.DELETION,
             status=DataRequestStatus.REQUESTED,
@@ -43,8 +43,8 @@ async def request_deletion(context: Context, request: DeletionCreate) -> DataReq
             member_id=member_id,
         )
     )
-    if waiting_request:
-        return waiting_request
+    if pending_deletion:
+        return pending_deletion
     deletion = context.add_record(
         DataRequest(
             kind=DataRequestKind.DELETION,
@@ -88,7 +88,7 @@ async def preview_deletion(context: Context, data_request_id: UUID) -> DeletionP
     )
 
 
-async def lock_waiting_deletion(context: Context, data_request_id: UUID) -> DataRequest:
+async def lock_pending_deletion(context: Context, data_request_id: UUID) -> DataRequest:
     deletion = await get_deletion(context, data_request_id, lock=True)
     if deletion.status is not DataRequestStatus.REQUESTED:
         raise DataRequestStatusError(status=deletion.status)
@@ -96,7 +96,7 @@ async def lock_waiting_deletion(context: Context, data_request_id: UUID) -> Data
 
 
 async def confirm_deletion(context: Context, data_request_id: UUID) -> None:
-    deletion = await lock_waiting_deletion(context, data_request_id)
+    deletion = await lock_pending_deletion(context, data_request_id)
     if deletion.member_id:
         # Deactivating here rather than in the job lets the request refuse the last owner.
         await deactivate_member(context, await lock_managed_member(context, deletion.member_id))
@@ -106,7 +106,7 @@ async def confirm_deletion(context: Context, data_request_id: UUID) -> None:
 
 
 async def decline_deletion(context: Context, data_request_id: UUID) -> None:
-    deletion = await lock_waiting_deletion(context, data_request_id)
+    deletion = await lock_pending_deletion(context, data_request_id)
     deletion.status = DataRequestStatus.DECLINED
     deletion.completed_at = context.now
     record_event(context, deletion, AuditAction.DATA_REQUEST_DELETION_DECLINED)

@@ -8,9 +8,9 @@ from sqlalchemy import select
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.billing.ledger import Ledger
-from gatehouse.core.context import Context
 from gatehouse.core.money import split_amount
 from gatehouse.documents.events import record_document_event
+from gatehouse.documents.lines import list_document_lines
 from gatehouse.documents.models import Document, DocumentLine, DocumentStatus, DocumentType
 from gatehouse.documents.numbering import allocate_number
 from gatehouse.documents.totals import (
@@ -19,16 +19,6 @@ from gatehouse.documents.totals import (
     store_totals,
     sum_by_rate,
 )
-
-
-async def list_document_lines(context: Context, document_id: UUID) -> list[DocumentLine]:
-    lines = await context.db_session.scalars(
-        context.select_records(DocumentLine)
-        .where(DocumentLine.document_id == document_id)
-        .order_by(DocumentLine.is_shared.desc(), DocumentLine.id)
-        .execution_options(populate_existing=True)
-    )
-    return list(lines)
 
 
 def build_credit_line(invoice_line: DocumentLine, total_cents: int) -> DocumentLine:

@@ -90,12 +90,14 @@ async def build_links(
     await check_records(context, draft, Reservation, content.reservation_ids)
     await check_records(context, draft, Sale, [content.sale_id])
     links = []
-    is_covered = [Reservation.id.in_(content.reservation_ids)]
+    coverage_conditions = [Reservation.id.in_(content.reservation_ids)]
     if content.sale_id:
         links.append(await link_sale(context, draft, content.sale_id))
-        is_covered.append(Reservation.sale_id.in_([content.sale_id]))
+        coverage_conditions.append(Reservation.sale_id.in_([content.sale_id]))
     for reservation in await context.db_session.scalars(
-        context.select_records(Reservation).where(or_(*is_covered)).order_by(Reservation.id)
+        context.select_records(Reservation)
+        .where(or_(*coverage_conditions))
+        .order_by(Reservation.id)
     ):
         links.append(link_reservation(draft, reservation, content.sale_id))
     if links and not content.prices_include_vat:

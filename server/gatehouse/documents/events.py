@@ -8,6 +8,6 @@ from gatehouse.documents.models import Document
 def record_document_event(
     context: Context, document: Document, action: AuditAction, **details: object
 ) -> None:
-    """Add to the document's history, and tell the other devices."""
+    """Add to the document's history, and publish the change."""
     record_audit_entry(context, action, document.id, document.location_id, **details)
     context.publish_change(Entity.DOCUMENT, document.id, document.location_id)

@@ -1,4 +1,4 @@
-"""Builds a draft's lines from its own and from its reservations and sale, as they are now."""
+"""Reads a document's lines. A draft's also come from its reservations and sale, as they are now."""
 
 from collections import defaultdict
 from collections.abc import Sequence
@@ -11,8 +11,14 @@ from gatehouse.billing.amounts import compute_negotiated_total
 from gatehouse.billing.models import Line
 from gatehouse.catalog.models import Activity, TicketType
 from gatehouse.core.context import Context
-from gatehouse.documents.models import Document, DocumentBill, DocumentLine
-from gatehouse.documents.totals import set_line_totals
+from gatehouse.documents.models import (
+    Document,
+    DocumentBill,
+    DocumentLine,
+)
+from gatehouse.documents.totals import (
+    set_line_totals,
+)
 from gatehouse.reservations.models import Reservation, ReservationStatus
 from gatehouse.scheduling.models import Slot
 
@@ -78,3 +84,13 @@ async def build_draft_lines(
     for draft in drafts:
         set_line_totals(lines[draft.id], prices_include_vat=draft.prices_include_vat)
     return lines
+
+
+async def list_document_lines(context: Context, document_id: UUID) -> list[DocumentLine]:
+    lines = await context.db_session.scalars(
+        context.select_records(DocumentLine)
+        .where(DocumentLine.document_id == document_id)
+        .order_by(DocumentLine.is_shared.desc(), DocumentLine.id)
+        .execution_options(populate_existing=True)
+    )
+    return list(lines)

@@ -9,7 +9,7 @@ from gatehouse.billing.loading import lock_ledger
 from gatehouse.billing.models import Bill
 from gatehouse.core.changes import Entity
 from gatehouse.documents.balances import IS_CREDITED_IN_FULL, IS_SENT_INVOICE
-from gatehouse.documents.credit_notes import list_document_lines
+from gatehouse.documents.lines import list_document_lines
 from gatehouse.documents.models import Document, DocumentBill, DocumentLine
 
 

@@ -26,8 +26,7 @@ from gatehouse.documents.balances import (
     IS_SENT_INVOICE,
     sum_cents,
 )
-from gatehouse.documents.credit_notes import list_document_lines
-from gatehouse.documents.lines import build_draft_lines
+from gatehouse.documents.lines import build_draft_lines, list_document_lines
 from gatehouse.documents.models import (
     Document,
     DocumentBill,

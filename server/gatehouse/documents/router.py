@@ -10,6 +10,7 @@ from gatehouse.core.permissions import Permission
 from gatehouse.core.routing import create_router
 from gatehouse.documents import (
     attachments,
+    crediting,
     drafting,
     mail,
     printing,
@@ -131,7 +132,7 @@ async def create_credit_note(
     document_id: UUID, body: CreditNoteCreate, context: ManagerContext
 ) -> DocumentDetail:
     """Returns the credit note, which is numbered at once. It moves no money."""
-    credit_note = await workflow.credit_invoice(context, document_id, body)
+    credit_note = await crediting.credit_invoice(context, document_id, body)
     return await queries.get_document_detail(context, credit_note.id)
 
 

@@ -82,7 +82,7 @@ def count_products(lines: Sequence[DocumentLine]) -> Counter[UUID]:
     return quantities
 
 
-async def make_lines_owed(aggregate: DocumentAggregate, lines: Sequence[DocumentLine]) -> None:
+async def post_invoice_lines(aggregate: DocumentAggregate, lines: Sequence[DocumentLine]) -> None:
     for line in lines:
         if not line.is_shared:
             await add_billing_line(aggregate, line)
@@ -136,7 +136,7 @@ async def send_document(context: Context, document_id: UUID, request: DocumentSe
     for line in lines:
         context.add_record(line)
     if document.type is DocumentType.INVOICE:
-        await make_lines_owed(aggregate, lines)
+        await post_invoice_lines(aggregate, lines)
     aggregate.ledger.rebalance_allocations()
     store_totals(document, compute_vat_totals(lines))
 

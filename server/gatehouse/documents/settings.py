@@ -1,4 +1,4 @@
-"""The organization's default delays and legal wording."""
+"""The organization's default payment term, quote validity and legal wording."""
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry

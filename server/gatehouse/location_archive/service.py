@@ -35,7 +35,7 @@ async def lock_active_location_ids(context: Context) -> set[UUID]:
     return {location.id for location in locations}
 
 
-async def stop_selling(context: Context, location_id: UUID) -> None:
+async def disable_sales(context: Context, location_id: UUID) -> None:
     for activity in await lock_activities(context, location_id):
         if not activity.archived:
             request = ActivityUpdate(version=activity.version, archived=True)
@@ -75,8 +75,8 @@ async def archive_location(context: Context, location_id: UUID) -> Location:
         return location
     if active_ids == {location_id}:
         raise LastLocationError(location_id=location_id)
-    # The check follows `stop_selling`, which locks the slots, so it sees a concurrent booking.
-    await stop_selling(context, location_id)
+    # The check follows `disable_sales`, which locks the slots, so it sees a concurrent booking.
+    await disable_sales(context, location_id)
     await check_location_unused(context, location_id)
     set_archived(context, location, archived=True)
     return location

@@ -188,10 +188,10 @@ async def list_days(
         PublicDay(
             business_date=business_date,
             status=Availability.AVAILABLE
-            if has_place
+            if is_available_day
             else next(status for status in Availability if status in statuses),
         )
-        for business_date, statuses, has_place in rows
+        for business_date, statuses, is_available_day in rows
     ]
 
 

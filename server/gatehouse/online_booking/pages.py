@@ -107,7 +107,7 @@ def get_widget_script(request: Request) -> Response:
 
 
 @router.get("/book/{location_id}")
-async def show_shop(
+async def show_widget_page(
     request: Request, access: LocationAccess, language: Language | None = None
 ) -> HTMLResponse:
     return await render_page(

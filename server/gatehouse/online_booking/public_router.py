@@ -1,11 +1,11 @@
 """The routes of the widget. None takes a bearer token or a cookie."""
 
+import asyncio
 from typing import Annotated
 from urllib.parse import quote
 from uuid import UUID
 
 from fastapi import Query, Request, Response
-from fastapi.concurrency import run_in_threadpool
 
 from gatehouse.core.errors import NotFoundError
 from gatehouse.core.pagination import Page
@@ -156,7 +156,7 @@ async def get_public_qr_code(access: BookingAccess, ticket_id: UUID) -> Response
     if ticket.reservation_id != access.record.id:
         raise NotFoundError(entity=Ticket.__name__, id=ticket_id)
     return Response(
-        await run_in_threadpool(render_qr_code_svg, ticket.code),
+        await asyncio.to_thread(render_qr_code_svg, ticket.code),
         media_type="image/svg+xml",
         headers={"Cache-Control": "private, max-age=86400"},
     )

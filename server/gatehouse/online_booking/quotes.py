@@ -20,8 +20,8 @@ from gatehouse.scheduling.models import Slot
 
 async def quote_deposit(context: Context, settings: WidgetSettings, total_cents: int) -> int | None:
     deposit_cents = compute_deposit(settings, total_cents)
-    is_asked = deposit_cents is not None and await is_paid_online(context, settings, total_cents)
-    return deposit_cents if is_asked else None
+    is_required = deposit_cents is not None and await is_paid_online(context, settings, total_cents)
+    return deposit_cents if is_required else None
 
 
 async def quote_public_booking(

@@ -1,4 +1,4 @@
-"""Applies the provider's verdict on a payment link."""
+"""Applies the provider's result on a payment link."""
 
 from sqlalchemy.dialects.postgresql import insert
 
@@ -33,7 +33,7 @@ EVENT_STATUSES = {
 async def claim_attempt(
     context: Context, link: PaymentLink, external_ref: str, status: PaymentStatus
 ) -> bool:
-    """Return False for a verdict that is already recorded. Only a failure can be overturned.
+    """Return False for a result that is already recorded. Only a failure can be overturned.
 
     A simultaneous delivery waits on the unique index, and is applied if this one rolls back.
     """

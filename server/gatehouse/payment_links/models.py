@@ -53,7 +53,7 @@ class PaymentLink(LocationRecord):
 
 
 class PaymentAttempt(OrganizationRecord):
-    """The provider's verdict on one transaction, kept so that a repeated webhook is ignored."""
+    """The provider's result on one transaction, kept so that a repeated webhook is ignored."""
 
     __tablename__ = "payment_attempts"
     __table_args__ = (UniqueConstraint("organization_id", "external_ref"),)

@@ -68,7 +68,7 @@ async def check_activities(context: Context, location_id: UUID, activity_ids: li
             )
 
 
-async def check_code_free(context: Context, location_id: UUID, code: str) -> None:
+async def check_code_unique(context: Context, location_id: UUID, code: str) -> None:
     # The lock serializes two requests for the same `code`.
     await context.get_record(Location, location_id, lock=True)
     if await context.db_session.scalar(
@@ -92,7 +92,7 @@ async def record_change(
 async def create_promo_code(context: Context, request: PromoCodeCreate) -> PromoCodeResponse:
     location = await get_location(context, request.location_id)
     await check_activities(context, location.id, request.activity_ids)
-    await check_code_free(context, location.id, request.code)
+    await check_code_unique(context, location.id, request.code)
     promo_code = context.add_record(PromoCode(**request.model_dump()))
     return await record_change(context, location, promo_code, AuditAction.PROMO_CODE_CREATED)
 
@@ -105,7 +105,7 @@ async def update_promo_code(
     location = await get_location(context, promo_code.location_id)
     await check_activities(context, location.id, request.activity_ids)
     if promo_code.archived and not request.archived:
-        await check_code_free(context, location.id, promo_code.code)
+        await check_code_unique(context, location.id, promo_code.code)
     action = (
         AuditAction.PROMO_CODE_ARCHIVED
         if request.archived and not promo_code.archived

@@ -35,8 +35,8 @@ from sqlalchemy.orm import aliased
 
 from gatehouse.billing.models import (
     IS_COLLECTED_PAYMENT,
+    REVENUE_CATEGORIES,
     Allocation,
-    AllocationCategory,
     Line,
     Payment,
 )
@@ -47,8 +47,6 @@ from gatehouse.reservations.models import Reservation
 from gatehouse.sales.models import Sale
 from gatehouse.scheduling.models import Slot, SlotStatus
 from gatehouse.tickets.models import IS_USED_TICKET, Ticket
-
-REVENUE_CATEGORIES = [AllocationCategory.GOODS, AllocationCategory.SERVICE]
 
 LocationDay = tuple[UUID, date]
 # Builds the condition on a table's location and date columns.

@@ -63,7 +63,7 @@ async def refresh_report_totals(transaction: Transaction) -> None:
     )
     if not (days := result.tuples().all()):
         return
-    # The marks go first: a write that commits after this statement keeps its own.
+    # Deleted first, so that a write that commits after this statement keeps its stale row.
     await db_session.execute(
         delete(stale_report_days).where(match_listed_days(*columns)), build_day_parameters(days)
     )

@@ -46,7 +46,7 @@ async def prepare_new_sale(
 
 
 async def describe_new_sale(new_sale: NewSale, receipt: Receipt | None) -> SaleDetail:
-    """Give what `get_sale_detail` would."""
+    """Return the same value as `get_sale_detail`."""
     aggregate, priced_lines = new_sale.aggregate, new_sale.priced_lines
     ledger = aggregate.ledger
     activity_names = {

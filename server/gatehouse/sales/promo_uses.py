@@ -89,7 +89,7 @@ async def close_overdue_uses(context: Context, promo_code: PromoCode) -> None:
     await release_overdue_holds(context, Reservation.id.in_(use_ids))
 
 
-async def has_free_use(context: Context, promo_code: PromoCode) -> bool:
+async def has_remaining_use(context: Context, promo_code: PromoCode) -> bool:
     select_count = select_used_lines([promo_code.id], func.count(distinct(USE_ID)))
     return not is_used_up(promo_code, (await context.db_session.execute(select_count)).scalar_one())
 
@@ -104,10 +104,10 @@ async def claim_use(context: Context, promo_code: PromoCode) -> None:
     if promo_code.max_use_count is None:
         return
     await context.get_record(PromoCode, promo_code.id, lock=True)
-    if await has_free_use(context, promo_code):
+    if await has_remaining_use(context, promo_code):
         return
     await close_overdue_uses(context, promo_code)
-    if not await has_free_use(context, promo_code):
+    if not await has_remaining_use(context, promo_code):
         raise PromoCodeUsedUpError(promo_code=promo_code.code)
 
 

@@ -15,7 +15,7 @@ from gatehouse.slot_cancellations.schemas import (
 )
 
 # With `slot.close`: cancelling a slot does, or shows, what each of these protects.
-FURTHER_PERMISSIONS = (
+ADDITIONAL_PERMISSIONS = (
     Permission.RESERVATION_EDIT,
     Permission.RESERVATION_CANCEL,
     Permission.PAYMENT_REFUND,
@@ -29,7 +29,7 @@ router = create_router("reservations")
 async def authorize_cancellation(
     context: Annotated[Context, require_permission(Permission.SLOT_CLOSE)],
 ) -> Context:
-    for permission in FURTHER_PERMISSIONS:
+    for permission in ADDITIONAL_PERMISSIONS:
         context.actor.check_permission(permission)
     return context
 

@@ -13,9 +13,9 @@ from gatehouse.core.permissions import Role
 from gatehouse.customers.models import Customer
 from gatehouse.customers.schemas import CustomerCreate
 from gatehouse.customers.service import create_customer
-from gatehouse.documents import workflow
-from gatehouse.documents.credit_notes import list_document_lines
+from gatehouse.documents import crediting, workflow
 from gatehouse.documents.drafting import create_draft
+from gatehouse.documents.lines import list_document_lines
 from gatehouse.documents.models import Document, DocumentType
 from gatehouse.documents.schemas import (
     CreditedLine,
@@ -45,7 +45,7 @@ PICNICS = [("Picnic", 14, 650, "5.5")]
 
 
 @dataclass
-class DemoDesk:
+class DocumentFactory:
     """Acts as the manager, on the day `day_offset` from today."""
 
     scenario: Scenario
@@ -100,9 +100,9 @@ class DemoDesk:
         line = (await list_document_lines(self.context, invoice.id))[-1]
         lines = [CreditedLine(id=line.id, amount_cents=amount_cents)]
         request = CreditNoteCreate(version=invoice.version, lines=lines, note=note)
-        await workflow.credit_invoice(self.context, invoice.id, request)
+        await crediting.credit_invoice(self.context, invoice.id, request)
 
-    async def hold_class(self, customer_id: UUID) -> ReservationDetail:
+    async def create_school_reservation(self, customer_id: UUID) -> ReservationDetail:
         adult, _, school_rate = self.scenario.ticket_types["Treetop course"]
         slot = next(
             slot
@@ -119,7 +119,7 @@ class DemoDesk:
         return await create_staff_reservation(self.context, request)
 
 
-async def add_company(desk: DemoDesk) -> Customer:
+async def add_company(factory: DocumentFactory) -> Customer:
     request = CustomerCreate(
         name="Agathe Delmas",
         company="Ateliers Montignac",
@@ -128,19 +128,21 @@ async def add_company(desk: DemoDesk) -> Customer:
         siren="987654324",
         vat_number="FR14987654324",
     )
-    return await create_customer(desk.context, request)
+    return await create_customer(factory.context, request)
 
 
 async def seed_documents(scenario: Scenario) -> None:
     school, studio, college, club = scenario.groups
-    desk = DemoDesk(scenario, -44)
-    company = await add_company(desk)
-    await desk.send_draft(await desk.add_draft(INVOICE, club, OUTING))
+    factory = DocumentFactory(scenario, -44)
+    company = await add_company(factory)
+    await factory.send_draft(await factory.add_draft(INVOICE, club, OUTING))
 
-    desk = DemoDesk(scenario, -21)
-    refused = await desk.send_draft(await desk.add_draft(QUOTE, studio, SEMINAR[:2]))
-    reception = await desk.send_draft(await desk.add_draft(INVOICE, studio, RECEPTION, CASTLE))
-    quote = await desk.add_draft(
+    factory = DocumentFactory(scenario, -21)
+    refused = await factory.send_draft(await factory.add_draft(QUOTE, studio, SEMINAR[:2]))
+    reception = await factory.send_draft(
+        await factory.add_draft(INVOICE, studio, RECEPTION, CASTLE)
+    )
+    quote = await factory.add_draft(
         QUOTE,
         company,
         SEMINAR,
@@ -149,29 +151,29 @@ async def seed_documents(scenario: Scenario) -> None:
         customer_reference="CDE-4471",
         note="Welcome at the lodge from 9:00. Closed shoes are required.",
     )
-    await desk.send_draft(quote)
+    await factory.send_draft(quote)
 
-    desk = DemoDesk(scenario, -12)
+    factory = DocumentFactory(scenario, -12)
     await workflow.refuse_document(
-        desk.context, refused.id, DocumentRefuse(version=refused.version)
+        factory.context, refused.id, DocumentRefuse(version=refused.version)
     )
-    order = await desk.convert_and_send(quote, ORDER)
-    outing = await desk.send_draft(await desk.add_draft(INVOICE, college, OUTING))
-    await desk.record_transfer(reception, reception.total_cents)
+    order = await factory.convert_and_send(quote, ORDER)
+    outing = await factory.send_draft(await factory.add_draft(INVOICE, college, OUTING))
+    await factory.record_transfer(reception, reception.total_cents)
 
-    desk = DemoDesk(scenario, -5)
-    seminar = await desk.convert_and_send(order, INVOICE)
-    await desk.record_transfer(outing, outing.total_cents)
+    factory = DocumentFactory(scenario, -5)
+    seminar = await factory.convert_and_send(order, INVOICE)
+    await factory.record_transfer(outing, outing.total_cents)
 
-    desk = DemoDesk(scenario, -2)
-    await desk.credit_last_line(seminar, 2794, "Two picnic baskets were not delivered.")
-    await desk.record_transfer(seminar, 60000)
-    reservation = await desk.hold_class(school.id)
-    await desk.send_draft(
-        await desk.add_draft(QUOTE, school, PICNICS, reservation_ids=[reservation.id])
+    factory = DocumentFactory(scenario, -2)
+    await factory.credit_last_line(seminar, 2794, "Two picnic baskets were not delivered.")
+    await factory.record_transfer(seminar, 60000)
+    reservation = await factory.create_school_reservation(school.id)
+    await factory.send_draft(
+        await factory.add_draft(QUOTE, school, PICNICS, reservation_ids=[reservation.id])
     )
 
-    desk = DemoDesk(scenario, -1)
-    accepted = await desk.send_draft(await desk.add_draft(QUOTE, club, OUTING))
-    await workflow.accept_document(desk.context, accepted.id, accepted.version)
-    await desk.add_draft(INVOICE, studio, SEMINAR[1:])
+    factory = DocumentFactory(scenario, -1)
+    accepted = await factory.send_draft(await factory.add_draft(QUOTE, club, OUTING))
+    await workflow.accept_document(factory.context, accepted.id, accepted.version)
+    await factory.add_draft(INVOICE, studio, SEMINAR[1:])

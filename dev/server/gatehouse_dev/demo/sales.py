@@ -44,7 +44,7 @@ class DemoTill:
     gift_card_codes: list[str] = field(default_factory=list)
 
 
-def draw_basket(demo: DemoTill, event: str, *, has_tickets: bool) -> Basket:
+def generate_basket(demo: DemoTill, event: str, *, has_tickets: bool) -> Basket:
     random = demo.scenario.random
     if event == "gift_card_sale":
         return Basket(lines=[SaleLineInput(gift_card_amount_cents=GIFT_CARD_CENTS)])
@@ -80,11 +80,11 @@ def choose_tenders(demo: DemoTill, event: str, lines: Sequence[PricedLine]) -> l
 
 async def sell_basket(demo: DemoTill, context: Context, event: str) -> SaleDetail:
     location = await get_location(context, demo.till.location_id)
-    basket = draw_basket(demo, event, has_tickets=event not in ("cash", "refund"))
+    basket = generate_basket(demo, event, has_tickets=event not in ("cash", "refund"))
     try:
         lines = await price_basket(context, location, basket)
     except NoSlotAvailableError:
-        basket = draw_basket(demo, event, has_tickets=False)
+        basket = generate_basket(demo, event, has_tickets=False)
         lines = await price_basket(context, location, basket)
     has_customer = event in ("gift_card_sale", "discount")
     request = SaleCreate(

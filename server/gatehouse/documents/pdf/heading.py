@@ -100,14 +100,14 @@ def build_dates(printout: Printout) -> Table:
         "valid_until": document.valid_until,
         "due_date": document.due_date,
     }
-    facts = {"issue_date": "—"} | {
+    texts_by_name = {"issue_date": "—"} | {
         name: printout.format_date(value) for name, value in dates.items() if value
     }
     if document.customer_reference:
-        facts["customer_reference"] = document.customer_reference
+        texts_by_name["customer_reference"] = document.customer_reference
     cells = [
         [create_text(printout.translate_text(name), OVERLINE), create_text(text, STRONG)]
-        for name, text in facts.items()
+        for name, text in texts_by_name.items()
     ]
     return create_table(
         [cells],

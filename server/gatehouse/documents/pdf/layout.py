@@ -26,7 +26,7 @@ FOOTER_BASELINE = 32
 PAGE_LABEL_WIDTH = 150
 
 
-def draw_draft_mark(canvas: Canvas, text: str) -> None:
+def draw_draft_watermark(canvas: Canvas, text: str) -> None:
     canvas.saveState()
     canvas.translate(PAGE_WIDTH / 2, PAGE_HEIGHT / 2)
     canvas.rotate(35)
@@ -59,7 +59,7 @@ def draw_page_frame(
     labels = filter(None, [printout.document.number, page_label])
     canvas.drawRightString(PAGE_WIDTH - MARGIN, FOOTER_BASELINE, " · ".join(labels))
     if printout.document.number is None:
-        draw_draft_mark(canvas, printout.translate_text("draft"))
+        draw_draft_watermark(canvas, printout.translate_text("draft"))
 
 
 def render_pages(printout: Printout, page_count: int) -> tuple[bytes, int]:
