@@ -19,6 +19,11 @@ from tests.support.server import InProcessServer
 MAX_BASELINE_ATTEMPT_COUNT = 30
 # Keeping their edits could take the owner's permissions away.
 ACCESS_PATHS = ("/members", "/roles")
+CURRENT_VALUE_NAMES = {
+    "version": "currentVersion",
+    "expectedTotalCents": "totalCents",
+    "expectedRefundCents": "refundCents",
+}
 STREAMING_PATH = "/data-requests/{data_request_id}/files/{file}"
 
 
@@ -39,7 +44,17 @@ def build_url(path, parts):
 
 def read_problem(response):
     is_problem = response.headers.get("Content-Type") == "application/problem+json"
-    return response.json() if is_problem else {"code": None, "errors": []}
+    return response.json() if is_problem else {"values": {}, "errors": []}
+
+
+def find_corrections(request, response):
+    """Take the current values that a conflict reports for the request's stale fields."""
+    values = read_problem(response)["values"]
+    return {
+        keys: values[CURRENT_VALUE_NAMES[keys[-1]]]
+        for keys in request.schemas
+        if CURRENT_VALUE_NAMES.get(keys[-1]) in values
+    }
 
 
 @dataclass(frozen=True)
@@ -93,11 +108,8 @@ class Fuzzer:
             optional_share = [0, 0.3][attempt_index % 2]
             request = self.generator.generate_request(route.operation, optional_share)
             response = await self._send_request(route, request)
-            if response and read_problem(response)["code"] == "version_conflict":
-                version = response.json()["values"]["currentVersion"]
-                request = request.replace_values(
-                    {keys: version for keys in request.schemas if keys[-1] == "version"}
-                )
+            if corrections := response and find_corrections(request, response):
+                request = request.replace_values(corrections)
                 response = await self._send_request(route, request)
             if not response or not response.is_error or not request.schemas:
                 break
