@@ -68,6 +68,9 @@ class Simulation:
             ]
         )
 
+    def draw_sale_options(self):
+        return {"discount": self.draw_discount()}
+
     def draw_method(self):
         method = self.random.choice(METHODS)
         code = self.random.choice(self.gift_card_codes) if method == "giftcard" else None
@@ -94,7 +97,7 @@ class Simulation:
 
     async def sell_basket(self):
         lines = [self.draw_line() for _ in range(self.random.randint(1, 4))]
-        response = await post_sale(self.shop, lines, discount=self.draw_discount())
+        response = await post_sale(self.shop, lines, **self.draw_sale_options())
         if response.is_success:
             self.records.append(response.json())
             await self.pay_in_parts(response.json(), self.random.choice([1, 6, 6, 6]))
@@ -171,8 +174,8 @@ class Simulation:
         assert response.status_code in (200, 201, 409, 422), response.text
         self.success_counts[action_name] += response.is_success
 
-    async def run_actions(self, action_count):
-        weights = {
+    def get_action_weights(self):
+        return {
             self.sell_basket: 5,
             self.book_reservation: 1,
             self.edit_reservation: 3,
@@ -182,7 +185,13 @@ class Simulation:
             self.refund_amount: 2,
             self.correct_tender: 3,
         }
+
+    async def run_action(self, action):
+        if response := await action():
+            self.record_outcome(action.__name__, response)
+
+    async def run_actions(self, action_count):
+        weights = self.get_action_weights()
         actions = self.random.choices(list(weights), list(weights.values()), k=action_count)
         for action in [self.book_reservation, *actions]:
-            if response := await action():
-                self.record_outcome(action.__name__, response)
+            await self.run_action(action)
