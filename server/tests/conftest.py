@@ -13,8 +13,11 @@ from gatehouse.jobs.models import Job
 from gatehouse_dev.databases import create_temporary_database
 from gatehouse_dev.environment import create_environment
 from gatehouse_dev.fakes import FakeClock, FakeJobQueue, FakeMailer
-from tests.support.factories import create_venue
+from tests.support.factories import create_location, create_venue
+from tests.support.integrity import find_violations
+from tests.support.online_booking import create_online_venue
 from tests.support.processes import run_api_processes
+from tests.support.sales import create_shop
 from tests.support.server import InProcessServer
 
 # Saturday 10 July 2027, 10:00 in Paris.
@@ -61,6 +64,35 @@ async def server(app, clock, mailer):
 @pytest.fixture
 async def venue(server):
     return await create_venue(server)
+
+
+@pytest.fixture
+async def other_venue(server):
+    """A venue of another organization."""
+    return await create_venue(server)
+
+
+@pytest.fixture
+async def castle(venue):
+    """A second location of the venue's organization."""
+    return await create_location(venue.owner, name="Castle")
+
+
+@pytest.fixture
+async def assert_integrity(venue):
+    """Runs the integrity checks after the test."""
+    yield
+    assert await find_violations(venue) == []
+
+
+@pytest.fixture
+async def shop(venue, assert_integrity):
+    return await create_shop(venue)
+
+
+@pytest.fixture
+async def online(venue, assert_integrity):
+    return await create_online_venue(venue)
 
 
 @pytest.fixture(scope="session")

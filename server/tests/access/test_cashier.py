@@ -3,7 +3,6 @@
 import pytest
 
 from tests.support.factories import (
-    create_location,
     create_member_client,
     create_reservation,
     get_json,
@@ -31,8 +30,7 @@ async def test_cashier_cannot_change_the_permissions_of_their_role(venue):
 
 
 @pytest.fixture
-async def castle_cashier(venue):
-    castle = await create_location(venue.owner, name="Castle")
+async def castle_cashier(venue, castle):
     return await create_member_client(venue, "cashier", locationIds=[castle["id"]])
 
 

@@ -1,27 +1,17 @@
 import pytest
-from sqlalchemy import update
 
-from gatehouse.organizations.models import Member
 from tests.support.factories import (
-    authenticate_member,
     build_lines,
     build_payment,
     build_reservation,
     create_location,
-    create_member,
     create_member_client,
     create_payment,
     create_reservation,
-    create_venue,
-    generate_email,
     get_json,
+    post_reservation,
     scan_ticket,
 )
-
-
-@pytest.fixture
-async def other_venue(server):
-    return await create_venue(server)
 
 
 async def test_reservation_of_another_organization_is_not_found(venue, other_venue):
@@ -36,8 +26,7 @@ async def test_reservation_of_another_organization_is_not_found(venue, other_ven
 async def test_id_of_another_organization_in_a_body_is_not_found(venue, other_venue, field):
     foreign_values = build_reservation(other_venue) | {"lines": build_lines(other_venue, 1)}
 
-    body = build_reservation(venue, **{field: foreign_values[field]})
-    response = await venue.owner.post("/reservations", json=body)
+    response = await post_reservation(venue, **{field: foreign_values[field]})
 
     assert response.status_code == 404
 
@@ -64,8 +53,7 @@ async def test_customer_list_excludes_other_organizations(venue, other_venue):
     assert [customer["id"] for customer in page["items"]] == [venue.customer["id"]]
 
 
-async def test_member_cannot_read_a_slot_of_another_location(venue):
-    castle = await create_location(venue.owner, name="Castle")
+async def test_member_cannot_read_a_slot_of_another_location(venue, castle):
     cashier = await create_member_client(venue, "cashier", locationIds=[castle["id"]])
 
     response = await cashier.get(f"/slots/{venue.slot['id']}")
@@ -91,18 +79,3 @@ async def test_staff_receive_no_amounts(venue):
 
     assert (detail["totalCents"], detail["lines"][0]["unitCents"]) == (None, None)
     assert (detail["payments"], detail["history"][0]["details"]) == ([], {"method": "cash"})
-
-
-async def test_member_cannot_grant_a_permission_that_they_lack(venue, server):
-    member = await create_member(venue, "cashier")
-    await server.execute_sql(
-        update(Member)
-        .where(Member.id == member["id"])
-        .values(permission_overrides={"member.manage": True})
-    )
-    cashier = await authenticate_member(server, member)
-
-    body = {"displayName": "Léa", "email": generate_email(), "role": "manager", "locationIds": []}
-    response = await cashier.post("/members", json=body)
-
-    assert response.status_code == 403

@@ -10,6 +10,7 @@ from tests.support.factories import (
     get_json,
     read_json,
 )
+from tests.support.integrity import find_violations
 from tests.support.processes import post_concurrently
 from tests.support.sales import (
     build_family_lines,
@@ -25,7 +26,6 @@ from tests.support.tills import (
     close_cash_session,
     create_open_till,
     create_till,
-    find_violations,
     get_cash_report,
     get_session_path,
     open_cash_session,

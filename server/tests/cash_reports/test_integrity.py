@@ -7,6 +7,7 @@ from sqlalchemy.exc import DBAPIError
 from gatehouse.application import create_app
 from gatehouse_dev.databases import create_temporary_database
 from tests.support.factories import create_venue, get_json
+from tests.support.integrity import find_violations
 from tests.support.processes import post_concurrently, run_python
 from tests.support.sales import (
     build_family_lines,
@@ -18,9 +19,15 @@ from tests.support.sales import (
     post_sale,
 )
 from tests.support.server import InProcessServer
-from tests.support.tills import close_cash_session, find_violations, post_cash_movement
+from tests.support.tills import close_cash_session, post_cash_movement
 
 IMMUTABLE_TABLES = ["journal_entries", "payments", "cash_sessions"]
+
+
+@pytest.fixture
+async def shop(venue):
+    """Omits `assert_integrity`, because these tests corrupt rows on purpose."""
+    return await create_shop(venue)
 
 
 async def work_a_day(shop):

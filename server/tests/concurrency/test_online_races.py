@@ -6,6 +6,7 @@ import pytest
 from httpx import URL, AsyncClient, Limits
 
 from tests.support.factories import create_slot, create_ticket_type, get_slot
+from tests.support.integrity import find_violations
 from tests.support.online_booking import (
     BUYER,
     build_booking,
@@ -16,7 +17,6 @@ from tests.support.online_booking import (
     open_checkout,
 )
 from tests.support.processes import post_concurrently
-from tests.support.tills import find_violations
 
 
 @pytest.fixture

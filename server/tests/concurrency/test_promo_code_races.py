@@ -5,11 +5,11 @@ from datetime import timedelta
 import pytest
 
 from tests.support.factories import build_reservation, create_slot
+from tests.support.integrity import find_violations
 from tests.support.online_booking import build_booking, create_booking, create_online_venue
 from tests.support.processes import post_concurrently
 from tests.support.promo_codes import create_promo_code, get_usage
 from tests.support.sales import build_sale, build_ticket_line, create_shop
-from tests.support.tills import find_violations
 
 
 @pytest.mark.parametrize("has_overdue_hold", [False, True])

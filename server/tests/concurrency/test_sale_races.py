@@ -3,6 +3,7 @@ from collections import Counter
 import pytest
 
 from tests.support.factories import get_json, get_slot
+from tests.support.integrity import find_violations
 from tests.support.inventory import create_product, get_product
 from tests.support.processes import post_concurrently
 from tests.support.sales import (
@@ -20,7 +21,7 @@ from tests.support.sales import (
     get_gift_card,
     get_sale,
 )
-from tests.support.tills import create_open_till, find_violations
+from tests.support.tills import create_open_till
 
 
 @pytest.fixture

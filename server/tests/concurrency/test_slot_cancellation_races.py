@@ -5,6 +5,7 @@ from sqlalchemy import select, text
 
 from gatehouse.reservations.models import Reservation
 from tests.support.factories import create_payment, create_reservation, get_slot
+from tests.support.integrity import find_violations
 from tests.support.processes import post_concurrently
 from tests.support.slot_cancellations import (
     build_cancellation,
@@ -12,7 +13,6 @@ from tests.support.slot_cancellations import (
     get_preview,
     post_cancellation,
 )
-from tests.support.tills import find_violations
 
 SELECT_IS_BLOCKING = text(
     "SELECT EXISTS (SELECT FROM pg_locks"

@@ -13,5 +13,5 @@ def test_included_vat_rounds_half_up(gross_cents, vat_rate, expected_vat_cents):
     assert compute_included_vat(gross_cents, Decimal(vat_rate)) == expected_vat_cents
 
 
-def test_split_gives_spare_cents_to_the_largest_remainders():
+def test_split_gives_remaining_cents_to_the_largest_remainders():
     assert split_amount(100, [1, 2, 4]) == [14, 29, 57]

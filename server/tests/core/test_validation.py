@@ -1,22 +1,23 @@
 import pytest
 
-from tests.support.factories import build_reservation, create_activity, create_ticket_type, get_slot
-
-
-def get_invalid_fields(response):
-    assert response.status_code == 422
-    return [error["field"] for error in response.json()["errors"]]
+from tests.support.factories import (
+    create_activity,
+    create_ticket_type,
+    get_invalid_fields,
+    get_slot,
+    post_reservation,
+)
 
 
 @pytest.mark.parametrize("qty", [-1, 1.5, "2", True, 10**20, None])
 async def test_invalid_quantity_names_the_field(venue, qty):
-    response = await venue.owner.post("/reservations", json=build_reservation(venue, qty))
+    response = await post_reservation(venue, qty)
 
     assert get_invalid_fields(response) == ["lines.0.qty"]
 
 
 async def test_reservation_needs_a_participant(venue):
-    response = await venue.owner.post("/reservations", json=build_reservation(venue, 0))
+    response = await post_reservation(venue, 0)
 
     assert get_invalid_fields(response) == ["lines"]
 
@@ -25,7 +26,7 @@ async def test_ticket_type_of_another_activity_writes_nothing(venue):
     canoe = await create_activity(venue.owner, venue.location, name="Canoe")
     lines = [{"ticketTypeId": (await create_ticket_type(venue.owner, canoe))["id"], "qty": 1}]
 
-    response = await venue.owner.post("/reservations", json=build_reservation(venue, lines=lines))
+    response = await post_reservation(venue, lines=lines)
 
     assert get_invalid_fields(response) == ["lines"]
     assert (await get_slot(venue))["bookedCount"] == 0

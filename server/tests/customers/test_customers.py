@@ -1,11 +1,16 @@
 import pytest
 
-from tests.support.factories import create_customer, create_venue, get_json, read_json
+from tests.support.factories import (
+    create_customer,
+    get_invalid_fields,
+    get_json,
+    patch_record,
+    read_json,
+)
 
 
 async def patch_customer(venue, customer, **values):
-    body = {"version": customer["version"]} | values
-    return await venue.owner.patch(f"/customers/{customer['id']}", json=body)
+    return await patch_record(venue, "customers", customer, **values)
 
 
 async def list_duplicate_names(venue, **parameters):
@@ -48,7 +53,7 @@ async def test_identifiers_are_stored_without_separators(venue):
 async def test_update_names_the_invalid_field(venue, field, value):
     response = await patch_customer(venue, venue.customer, **{field: value})
 
-    assert [error["field"] for error in response.json()["errors"]] == [field]
+    assert get_invalid_fields(response) == [field]
 
 
 async def test_update_rejects_a_stale_version(venue):
@@ -59,9 +64,7 @@ async def test_update_rejects_a_stale_version(venue):
     assert response.json()["code"] == "version_conflict"
 
 
-async def test_customer_of_another_organization_is_not_found(venue, server):
-    other_venue = await create_venue(server)
-
+async def test_customer_of_another_organization_is_not_found(venue, other_venue):
     response = await patch_customer(venue, other_venue.customer, name="Camille Petit")
 
     assert response.status_code == 404

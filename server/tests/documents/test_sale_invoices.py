@@ -6,16 +6,10 @@ from tests.support.sales import (
     build_tender,
     build_ticket_line,
     create_sale,
-    create_shop,
     refund_all_lines,
     sell_gift_card,
     sum_by_category,
 )
-
-
-@pytest.fixture
-async def shop(venue):
-    return await create_shop(venue)
 
 
 @pytest.fixture

@@ -17,8 +17,8 @@ from tests.support.factories import (
     patch_reservation,
     read_json,
 )
+from tests.support.integrity import find_violations
 from tests.support.sales import post_refund, sum_vat
-from tests.support.tills import find_violations
 
 
 async def invoice_two_reservations(venue, adult_count=2):

@@ -1,11 +1,10 @@
-from datetime import timedelta
 from io import BytesIO
 
 import pytest
 from PIL import ExifTags, Image
 
 from gatehouse.files.service import delete_unattached_files
-from tests.support.factories import create_venue, read_json
+from tests.support.factories import create_venue, get_invalid_fields, read_json
 
 PDF_BYTES = b"%PDF-1.4\n%%EOF\n"
 
@@ -77,13 +76,18 @@ async def test_small_file_with_too_many_pixels_is_refused(venue):
 async def test_request_without_a_file_names_the_field(venue):
     response = await venue.owner.post("/files", params={"kind": "image"}, json={})
 
-    assert response.json()["errors"][0]["field"] == "file"
+    assert get_invalid_fields(response) == ["file"]
 
 
 async def test_attachment_takes_its_media_type_from_its_content(venue):
-    response = await upload_file(venue, PDF_BYTES, "attachment", name="orders/42.png")
+    response = await upload_file(venue, PDF_BYTES, "attachment", name="order.png")
 
     assert read_json(response)["mediaType"] == "application/pdf"
+
+
+async def test_path_separator_is_removed_from_the_file_name(venue):
+    response = await upload_file(venue, PDF_BYTES, "attachment", name="orders/42.png")
+
     assert read_json(response)["name"] == "orders_42.png"
 
 
@@ -102,7 +106,7 @@ async def test_image_of_another_organization_cannot_become_the_logo(venue, serve
 async def test_cleanup_deletes_only_the_uploads_that_were_never_used(venue, server, clock):
     logo, unused_file = [read_json(await upload_file(venue, build_image())) for _ in range(2)]
     await set_logo(venue, logo)
-    clock.now += timedelta(days=2)
+    clock.advance_time(days=2)
 
     await server.run_operation(delete_unattached_files)
 

@@ -1,8 +1,8 @@
 from sqlalchemy import update
 
 from gatehouse.inventory.models import Product
+from tests.support.integrity import find_violations
 from tests.support.inventory import create_product, post_movement
-from tests.support.tills import find_violations
 
 
 async def test_stock_that_equals_its_movements_passes(venue):

@@ -2,7 +2,13 @@ import asyncio
 
 import pytest
 
-from tests.support.factories import create_location, create_member_client, get_json, read_json
+from tests.support.factories import (
+    create_location,
+    create_member_client,
+    get_invalid_fields,
+    get_json,
+    read_json,
+)
 from tests.support.inventory import create_product, get_product, list_movements, post_movement
 
 
@@ -48,7 +54,7 @@ async def test_counted_quantity_logs_the_difference(venue):
 async def test_create_movement_names_the_invalid_field(venue, kind, values, expected_field):
     response = await post_movement(venue, await create_product(venue), kind, **values)
 
-    assert (response.status_code, response.json()["errors"][0]["field"]) == (422, expected_field)
+    assert get_invalid_fields(response) == [expected_field]
 
 
 async def test_create_movement_rejects_an_untracked_product(venue):

@@ -8,6 +8,7 @@ from tests.support.factories import (
     create_location,
     create_member_client,
     create_venue,
+    get_invalid_fields,
     get_json,
     post_json,
     read_json,
@@ -44,7 +45,7 @@ async def get_till_catalog(venue):
 async def test_create_product_names_the_invalid_field(venue, values, expected_field):
     response = await venue.owner.post("/products", json=build_product(venue, **values))
 
-    assert (response.status_code, response.json()["errors"][0]["field"]) == (422, expected_field)
+    assert get_invalid_fields(response) == [expected_field]
 
 
 async def test_create_product_rejects_a_supplier_of_another_organization(server, venue):

@@ -1,17 +1,6 @@
 import pytest
 
-from tests.support.online_booking import create_booking, create_online_venue, open_checkout
-from tests.support.sales import create_shop
-
-
-@pytest.fixture
-async def online(venue):
-    return await create_online_venue(venue)
-
-
-@pytest.fixture
-async def shop(venue):
-    return await create_shop(venue)
+from tests.support.online_booking import create_booking, open_checkout
 
 
 @pytest.fixture

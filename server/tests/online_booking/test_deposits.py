@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.factories import build_lines, get_json, post_json, read_json, scan_ticket
+from tests.support.integrity import find_violations
 from tests.support.online_booking import (
     create_booking,
     get_booking,
@@ -11,7 +12,6 @@ from tests.support.online_booking import (
     send_webhook,
 )
 from tests.support.sales import create_gift_card
-from tests.support.tills import find_violations
 
 
 @pytest.fixture

@@ -4,6 +4,7 @@ from pypdf import PdfReader
 
 from tests.support.factories import get_json, read_json
 from tests.support.imports import import_csv
+from tests.support.integrity import find_violations
 from tests.support.online_booking import (
     BUYER,
     get_booking,
@@ -12,7 +13,6 @@ from tests.support.online_booking import (
     redeem_gift_card,
 )
 from tests.support.sales import create_gift_card, get_gift_card
-from tests.support.tills import find_violations
 
 
 async def post_order(venue, **values):

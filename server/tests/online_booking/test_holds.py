@@ -13,6 +13,7 @@ from tests.support.factories import (
     patch_slot,
     post_json,
 )
+from tests.support.integrity import find_violations
 from tests.support.online_booking import (
     create_booking,
     create_link,
@@ -24,7 +25,6 @@ from tests.support.online_booking import (
     send_webhook,
 )
 from tests.support.sales import resolve_payment
-from tests.support.tills import find_violations
 
 
 async def test_overdue_hold_is_on_sale_again_without_the_worker(online, clock):

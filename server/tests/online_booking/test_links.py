@@ -11,6 +11,7 @@ from tests.support.factories import (
     get_reservation,
     post_json,
 )
+from tests.support.integrity import find_violations
 from tests.support.online_booking import (
     create_link,
     list_link_refunds,
@@ -20,7 +21,6 @@ from tests.support.online_booking import (
     send_webhook,
 )
 from tests.support.sales import build_family_lines, build_target, create_sale, get_sale, post_refund
-from tests.support.tills import find_violations
 
 
 @pytest.fixture

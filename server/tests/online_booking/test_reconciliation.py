@@ -3,9 +3,9 @@
 from random import Random
 
 from tests.support.factories import create_slot, get_json, post_json, read_json
+from tests.support.integrity import find_violations
 from tests.support.online_booking import get_booking, pay_online, post_booking, put_settings
 from tests.support.reports import get_dashboard
-from tests.support.tills import find_violations
 
 
 async def move_booking(online, path, slot):

@@ -12,6 +12,7 @@ from tests.support.factories import (
     read_json,
     scan_ticket,
 )
+from tests.support.integrity import find_violations
 from tests.support.online_booking import (
     create_booking,
     find_reservation,
@@ -19,9 +20,8 @@ from tests.support.online_booking import (
     pay_online,
     put_settings,
 )
-from tests.support.pricing import build_rule, set_rules
+from tests.support.pricing import build_price_rule, set_rules
 from tests.support.resources import add_slot, create_resource, create_use
-from tests.support.tills import find_violations
 
 POLICY = {"moveCutoffHours": 2, "cancelCutoffHours": 3}
 
@@ -107,7 +107,7 @@ async def test_move_is_mailed(online, booking, later_slot, server, mailer):
 async def test_price_difference_becomes_a_balance_or_an_overpayment(
     online, booking, later_slot, price_cents, expected_difference_cents, expected_overpayments
 ):
-    await set_rules(online, build_rule(online.adult, price_cents, weekdays=[7]))
+    await set_rules(online, build_price_rule(online.adult, price_cents, weekdays=[7]))
     preview = await get_move_preview(online, booking, later_slot)
 
     moved = read_json(await post_move(online, booking, later_slot, preview["totalCents"]))
@@ -155,7 +155,7 @@ async def test_move_at_another_total_than_shown_changes_nothing(online, booking,
 
 
 async def test_reading_the_options_and_a_preview_changes_nothing(online, booking, later_slot):
-    await set_rules(online, build_rule(online.adult, 3000, weekdays=[7]))
+    await set_rules(online, build_price_rule(online.adult, 3000, weekdays=[7]))
     reservation = await find_reservation(online, booking)
 
     await get_options(online, booking)

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 from standardwebhooks import Webhook
 
 from tests.support.factories import create_venue
+from tests.support.integrity import find_violations
 from tests.support.online_booking import (
     build_webhook,
     create_online_venue,
@@ -16,7 +17,6 @@ from tests.support.online_booking import (
     put_provider,
     send_webhook,
 )
-from tests.support.tills import find_violations
 
 
 async def test_confirmation_issues_the_tickets(online, booking, checkout):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.factories import create_activity, post_json
+from tests.support.factories import create_activity, get_invalid_fields, patch_record, post_json
 from tests.support.opening_hours import (
     MONDAY,
     book_first_slot,
@@ -8,7 +8,6 @@ from tests.support.opening_hours import (
     create_rule,
     list_slots,
     list_start_times,
-    patch_record,
 )
 
 
@@ -81,7 +80,7 @@ async def test_closure_that_ends_before_it_starts_is_refused(venue):
 
     response = await venue.owner.post("/closures", json=body)
 
-    assert response.json()["errors"][0]["field"] == "endDate"
+    assert get_invalid_fields(response) == ["endDate"]
 
 
 async def test_closing_a_range_closes_its_slots_and_counts_their_bookings(venue):

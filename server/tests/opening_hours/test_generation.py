@@ -3,10 +3,10 @@ from datetime import UTC, datetime
 import pytest
 
 from gatehouse.opening_hours.generation import extend_generated_slots
-from tests.support.factories import create_activity, post_json
+from tests.support.factories import create_activity, get_invalid_fields, post_json
 from tests.support.opening_hours import (
     MONDAY,
-    build_rule,
+    build_opening_rule,
     create_rule,
     list_slots,
     list_start_times,
@@ -112,7 +112,7 @@ async def test_periodic_task_adds_the_days_that_come_within_a_year(venue, server
 
 
 async def test_preview_shows_the_slots_and_writes_nothing(venue):
-    rule = build_rule(weekdays=[1])
+    rule = build_opening_rule(weekdays=[1])
 
     preview = await post_json(
         venue.owner, "/opening-rules/preview", activityId=venue.activity["id"], rule=rule
@@ -139,8 +139,8 @@ async def test_preview_shows_the_slots_and_writes_nothing(venue):
     ],
 )
 async def test_invalid_rule_is_refused_with_its_field(venue, values, expected_field):
-    body = build_rule(activityId=venue.activity["id"], **values)
+    body = build_opening_rule(activityId=venue.activity["id"], **values)
 
     response = await venue.owner.post("/opening-rules", json=body)
 
-    assert (response.status_code, response.json()["errors"][0]["field"]) == (422, expected_field)
+    assert get_invalid_fields(response) == [expected_field]

@@ -11,7 +11,7 @@ from gatehouse.pricing.rules import (
     list_upcoming_prices,
 )
 from gatehouse.pricing.schemas import PriceRule
-from tests.support.pricing import build_party_rule, build_rule
+from tests.support.pricing import build_party_rule, build_price_rule
 
 ADULT = TicketType(price_cents=2500)
 ADULT_JSON = {"id": ADULT.id}
@@ -53,27 +53,27 @@ def compute_tiers(*rules):
     ],
 )
 def test_rule_is_active_within_its_conditions(conditions, local_start, expected):
-    rule = PriceRule.model_validate(build_rule(ADULT_JSON, 3000, **conditions))
+    rule = PriceRule.model_validate(build_price_rule(ADULT_JSON, 3000, **conditions))
 
     assert is_rule_active(rule, datetime.fromisoformat(local_start)) is expected
 
 
 def test_first_active_rule_wins():
     rules = [
-        build_rule(ADULT_JSON, 4000, **EVENING),
-        build_rule(ADULT_JSON, 3000),
-        build_rule(ADULT_JSON, 2000, **SUMMER),
+        build_price_rule(ADULT_JSON, 4000, **EVENING),
+        build_price_rule(ADULT_JSON, 3000),
+        build_price_rule(ADULT_JSON, 2000, **SUMMER),
     ]
 
     assert compute_tiers(*rules) == [[1, 3000]]
 
 
 def test_rule_without_a_price_for_the_ticket_type_is_skipped():
-    assert compute_tiers(build_rule({"id": TicketType().id}, 100)) == [[1, 2500]]
+    assert compute_tiers(build_price_rule({"id": TicketType().id}, 100)) == [[1, 2500]]
 
 
 def test_party_below_a_rules_tiers_takes_the_next_rule():
-    rules = [build_party_rule(ADULT_JSON, {6: 1800, 4: 2000}), build_rule(ADULT_JSON, 3000)]
+    rules = [build_party_rule(ADULT_JSON, {6: 1800, 4: 2000}), build_price_rule(ADULT_JSON, 3000)]
 
     assert compute_tiers(*rules) == [[1, 3000], [4, 2000], [6, 1800]]
 
@@ -81,10 +81,10 @@ def test_party_below_a_rules_tiers_takes_the_next_rule():
 @pytest.mark.parametrize(
     ("rule", "expected_cents"),
     [
-        (build_rule(ADULT_JSON, 1500, **WINTERS), 1500),
-        (build_rule(ADULT_JSON, 1500, endDate="2027-07-09"), 2500),
-        (build_rule(ADULT_JSON, 3000), 3000),
-        (build_rule(ADULT_JSON, 0, weekdays=[7]), 2500),
+        (build_price_rule(ADULT_JSON, 1500, **WINTERS), 1500),
+        (build_price_rule(ADULT_JSON, 1500, endDate="2027-07-09"), 2500),
+        (build_price_rule(ADULT_JSON, 3000), 3000),
+        (build_price_rule(ADULT_JSON, 0, weekdays=[7]), 2500),
         (build_party_rule(ADULT_JSON, {4: 2000, 11: 1000}), 2000),
     ],
 )

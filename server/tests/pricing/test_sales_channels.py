@@ -3,14 +3,14 @@ import pytest
 from tests.support import online_booking
 from tests.support.factories import (
     build_lines,
-    build_reservation,
     create_reservation,
     create_slot,
     create_ticket_type,
     get_json,
     post_json,
+    post_reservation,
 )
-from tests.support.pricing import build_party_rule, build_rule, set_rules
+from tests.support.pricing import build_party_rule, build_price_rule, set_rules
 from tests.support.sales import build_ticket_line, create_sale
 
 
@@ -45,7 +45,7 @@ async def test_hours_follow_the_wall_clock_in_winter(online):
 
 
 async def test_open_ticket_takes_the_price_of_the_local_day(shop, clock):
-    rule = build_rule(shop.garden, 1400, weekdays=[7])
+    rule = build_price_rule(shop.garden, 1400, weekdays=[7])
     await set_rules(shop, rule, activity_id=shop.garden["activityId"])
     saturday_sale = await create_sale(shop, [build_ticket_line(shop.garden)])
     # Sunday 00:30 in Paris, and still Saturday in UTC.
@@ -57,9 +57,7 @@ async def test_open_ticket_takes_the_price_of_the_local_day(shop, clock):
 
 
 async def test_staff_booking_is_refused_at_another_total(online):
-    body = build_reservation(online, 2, expectedTotalCents=5000)
-
-    response = await online.owner.post("/reservations", json=body)
+    response = await post_reservation(online, 2, expectedTotalCents=5000)
 
     assert response.json()["values"] == {"expectedTotalCents": 5000, "totalCents": 6000}
 
@@ -72,7 +70,9 @@ async def test_online_booking_is_refused_at_another_total(online):
 
 async def test_widget_shows_the_lowest_prices(online):
     await set_rules(
-        online, build_rule(online.child, 900, weekdays=[1]), build_rule(online.child, 1900)
+        online,
+        build_price_rule(online.child, 900, weekdays=[1]),
+        build_price_rule(online.child, 1900),
     )
 
     [activity] = (await get_json(online.visitor, online.public_path))["activities"]

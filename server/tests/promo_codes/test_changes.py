@@ -15,7 +15,7 @@ from tests.support.factories import (
     post_json,
     read_json,
 )
-from tests.support.pricing import build_party_rule, build_rule, set_rules
+from tests.support.pricing import build_party_rule, build_price_rule, set_rules
 from tests.support.promo_codes import create_promo_code, get_usage, put_promo_code
 from tests.support.sales import refund_line
 
@@ -118,7 +118,7 @@ async def test_removing_a_manual_discount_keeps_the_code(shop):
 @pytest.mark.parametrize(("keep_price", "expected_cents"), [(True, 4500), (False, 5400)])
 async def test_percentage_follows_the_price_of_a_move(shop, keep_price, expected_cents):
     await create_promo_code(shop)
-    await set_rules(shop, build_rule(shop.adult, 3000, weekdays=[1]))
+    await set_rules(shop, build_price_rule(shop.adult, 3000, weekdays=[1]))
     reservation = await create_reservation(shop, promoCode="SUMMER")
     slot = await create_slot(shop.owner, shop.activity, LATER_START)
     move = {"slotId": slot["id"], "keepPrice": keep_price}

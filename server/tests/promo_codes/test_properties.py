@@ -1,4 +1,4 @@
-"""Random trading with promo codes keeps the books whole and the limits respected."""
+"""Random operations with promo codes preserve the integrity checks and `maxUseCount`."""
 
 from dataclasses import dataclass
 from random import Random
@@ -40,7 +40,7 @@ class PromoSimulation(Simulation):
         return await self.add_purchase(await self.shop.owner.post("/reservations", json=body))
 
 
-async def test_random_trading_keeps_discounts_and_uses_consistent(shop):
+async def test_random_operations_keep_discounts_and_uses_consistent(shop):
     await patch_slot(shop, capacity=1000)
     for code, terms in TERMS_BY_CODE.items():
         await create_promo_code(shop, code=code, **terms)

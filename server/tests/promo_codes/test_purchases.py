@@ -4,12 +4,12 @@ import pytest
 
 from tests.support.factories import (
     build_lines,
-    build_reservation,
     create_location,
     create_member_client,
     create_reservation,
     get_reservation,
     post_json,
+    post_reservation,
 )
 from tests.support.online_booking import create_booking, post_booking
 from tests.support.promo_codes import create_promo_code, get_usage
@@ -28,10 +28,6 @@ from tests.support.sales import (
 
 def build_quote_request(venue, code="SUMMER"):
     return {"promoCode": code, "slotId": venue.slot["id"], "lines": build_lines(venue, 1, 1)}
-
-
-async def post_reservation(venue, code="SUMMER"):
-    return await venue.owner.post("/reservations", json=build_reservation(venue, promoCode=code))
 
 
 @pytest.mark.parametrize(
@@ -62,11 +58,11 @@ async def test_every_channel_and_quote_gives_the_same_total(shop, online, size, 
         ({"endsOn": "2027-07-09"}, "promo_code_ended"),
     ],
 )
-async def test_every_channel_says_why_it_refuses(shop, online, values, expected_code):
+async def test_every_channel_refuses_with_the_same_error_code(shop, online, values, expected_code):
     await create_promo_code(shop, **values)
 
     responses = [
-        await post_reservation(shop),
+        await post_reservation(shop, promoCode="SUMMER"),
         await post_booking(online, promoCode="SUMMER"),
         await post_sale(shop, build_family_lines(shop), promoCode="SUMMER"),
     ]
@@ -79,19 +75,23 @@ async def test_last_day_ends_at_local_midnight(venue, clock, hour, minute, expec
     await create_promo_code(venue, endsOn="2027-07-10")
     clock.now = datetime(2027, 7, 10, hour, minute, tzinfo=UTC)
 
-    assert (await post_reservation(venue)).status_code == expected_status
+    assert (await post_reservation(venue, promoCode="SUMMER")).status_code == expected_status
 
 
 async def test_code_of_another_location_is_unknown(venue):
     await create_promo_code(venue, locationId=(await create_location(venue.owner))["id"])
 
-    assert (await post_reservation(venue)).json()["code"] == "promo_code_unknown"
+    assert (await post_reservation(venue, promoCode="SUMMER")).json()[
+        "code"
+    ] == "promo_code_unknown"
 
 
 async def test_code_for_another_activity_is_refused(shop):
     await create_promo_code(shop, activityIds=[shop.garden["activityId"]])
 
-    assert (await post_reservation(shop)).json()["code"] == "promo_code_not_applicable"
+    assert (await post_reservation(shop, promoCode="SUMMER")).json()[
+        "code"
+    ] == "promo_code_not_applicable"
 
 
 async def test_code_discounts_only_the_tickets_of_its_activities(shop):

@@ -66,7 +66,7 @@ async def test_stale_edit_is_refused(venue):
     assert (await put_promo_code(venue, promo_code)).json()["code"] == "version_conflict"
 
 
-async def test_list_gives_status_uses_and_amount_given_away(venue):
+async def test_list_gives_status_uses_and_total_discount(venue):
     await create_promo_code(venue, maxUseCount=2)
     await create_reservation(venue, 2, 1, promoCode="SUMMER")
     await create_reservation(venue, 1, promoCode="SUMMER")

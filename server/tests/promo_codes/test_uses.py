@@ -1,12 +1,12 @@
-"""When a use of a limited code is taken, and when it comes back."""
+"""When a use of a code with `maxUseCount` is claimed, and when it is released."""
 
 import pytest
 
 from tests.support.factories import (
-    build_reservation,
     cancel_reservation,
     create_reservation,
     post_json,
+    post_reservation,
 )
 from tests.support.online_booking import (
     create_booking,
@@ -32,9 +32,7 @@ async def promo_code(venue):
 
 
 async def post_competing_reservation(venue):
-    return await venue.owner.post(
-        "/reservations", json=build_reservation(venue, promoCode="SUMMER")
-    )
+    return await post_reservation(venue, promoCode="SUMMER")
 
 
 async def test_running_hold_takes_a_use(online):
@@ -44,7 +42,7 @@ async def test_running_hold_takes_a_use(online):
 
 
 async def test_refused_booking_takes_no_use(venue):
-    await venue.owner.post("/reservations", json=build_reservation(venue, 11, promoCode="SUMMER"))
+    await post_reservation(venue, 11, promoCode="SUMMER")
 
     assert await get_usage(venue) == (0, 0)
 

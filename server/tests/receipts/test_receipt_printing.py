@@ -15,8 +15,8 @@ from tests.support.factories import (
     read_json,
     scan_ticket,
 )
+from tests.support.integrity import find_violations
 from tests.support.receipts import print_pages, read_page, sell_for_cash
-from tests.support.tills import find_violations
 
 
 async def list_reprint_chain_ids(server, sale):

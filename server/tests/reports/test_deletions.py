@@ -18,6 +18,7 @@ from tests.support.factories import (
     post_json,
     read_json,
 )
+from tests.support.integrity import find_violations
 from tests.support.reports import (
     complete_deletion,
     download_export,
@@ -25,7 +26,6 @@ from tests.support.reports import (
     request_deletion,
 )
 from tests.support.sales import post_refund
-from tests.support.tills import find_violations
 
 NAME, EMAIL, PHONE = "Ottilie Quatrefages", "ottilie.q@example.org", "06 39 98 77 01"
 

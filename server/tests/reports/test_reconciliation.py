@@ -14,9 +14,9 @@ from tests.support.documents import (
     post_action,
 )
 from tests.support.factories import get_json, patch_slot
+from tests.support.integrity import find_violations
 from tests.support.reports import TODAY, get_dashboard, read_export_rows
 from tests.support.sales import sell_gift_card
-from tests.support.tills import find_violations
 
 DATES = [str(date.fromisoformat(TODAY) + timedelta(days=offset)) for offset in range(0, 29, 4)]
 

@@ -15,10 +15,10 @@ from tests.support.factories import (
     post_json,
     scan_ticket,
 )
+from tests.support.integrity import find_violations
 from tests.support.reports import TODAY, get_dashboard
 from tests.support.resources import make_private
 from tests.support.sales import build_product_line, build_tender, create_sale
-from tests.support.tills import find_violations
 
 # Two whole months and parts of two others.
 SUMMER = ("2027-05-20", "2027-08-10")

@@ -17,3 +17,8 @@ async def test_used_reference_is_drawn_again(venue, monkeypatch):
     await create_reservation(venue)
 
     assert (await create_reservation(venue))["ref"] == "HJKNPR"
+
+
+@pytest.mark.parametrize(("adult_count", "is_group"), [(9, False), (10, True)])
+async def test_ten_participants_make_a_group(venue, adult_count, is_group):
+    assert (await create_reservation(venue, adult_count))["isGroup"] is is_group

@@ -58,3 +58,21 @@ async def test_undoing_every_check_in_confirms_the_reservation_again(venue):
     undone = await post_json(venue.owner, f"/reservations/{reservation['id']}/undo-check-in")
 
     assert (undone["status"], undone["tickets"]) == ("confirmed", reservation["tickets"])
+
+
+async def mark_no_show(venue, reservation):
+    return await venue.owner.post(f"/reservations/{reservation['id']}/no-show", json={"version": 1})
+
+
+async def test_no_show_is_refused_before_the_slot_starts(venue):
+    response = await mark_no_show(venue, await create_reservation(venue))
+
+    assert response.json()["code"] == "slot_not_started"
+
+
+async def test_no_show_is_recorded_once_the_slot_has_started(venue, clock):
+    clock.advance_time(hours=4)
+
+    response = await mark_no_show(venue, await create_reservation(venue))
+
+    assert response.json()["status"] == "no_show"

@@ -8,6 +8,7 @@ from tests.support.factories import (
     create_payment,
     create_reservation,
     create_slot,
+    get_invalid_fields,
     get_reservation,
     get_slot,
     patch_reservation,
@@ -32,12 +33,7 @@ async def test_unpaid_staff_booking_is_confirmed_with_its_tickets(venue):
     assert get_ticket_statuses(reservation) == ["valid"] * 3
 
 
-@pytest.mark.parametrize(("adult_count", "is_group"), [(9, False), (10, True)])
-async def test_ten_participants_make_a_group(venue, adult_count, is_group):
-    assert (await create_reservation(venue, adult_count))["isGroup"] is is_group
-
-
-async def test_price_change_alters_nothing_sold(venue, server):
+async def test_resize_keeps_the_sold_price_of_existing_lines(venue, server):
     reservation = await create_reservation(venue, 2)
     await server.execute_sql(
         update(TicketType).where(TicketType.id == venue.adult["id"]).values(price_cents=9900)
@@ -148,22 +144,4 @@ async def test_cancellation_sets_the_total_to_the_kept_amount(venue):
 async def test_cancellation_cannot_keep_more_than_was_paid(venue):
     response = await cancel_reservation(venue, await create_reservation(venue), keptCents=1)
 
-    assert response.json()["errors"][0]["field"] == "keptCents"
-
-
-async def mark_no_show(venue, reservation):
-    return await venue.owner.post(f"/reservations/{reservation['id']}/no-show", json={"version": 1})
-
-
-async def test_no_show_is_refused_before_the_slot_starts(venue):
-    response = await mark_no_show(venue, await create_reservation(venue))
-
-    assert response.json()["code"] == "slot_not_started"
-
-
-async def test_no_show_is_recorded_once_the_slot_has_started(venue, clock):
-    clock.advance_time(hours=4)
-
-    response = await mark_no_show(venue, await create_reservation(venue))
-
-    assert response.json()["status"] == "no_show"
+    assert get_invalid_fields(response) == ["keptCents"]

@@ -7,7 +7,6 @@ from gatehouse.core.codes import format_code, generate_code
 from gatehouse.tickets.models import Ticket
 from tests.support.factories import (
     cancel_reservation,
-    create_location,
     create_reservation,
     create_slot,
     get_reservation,
@@ -68,9 +67,7 @@ async def test_unissued_code_is_unknown(venue):
     assert (await scan_ticket(venue, generate_code()))["result"] == "unknown"
 
 
-async def test_ticket_is_refused_at_another_location(venue, code):
-    castle = await create_location(venue.owner, name="Castle")
-
+async def test_ticket_is_refused_at_another_location(venue, code, castle):
     scan = await post_json(venue.owner, "/tickets/scan", code=code, locationId=castle["id"])
 
     assert (scan["result"], scan["locationName"]) == ("wrong_location", "Parc des Cimes")

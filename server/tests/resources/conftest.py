@@ -1,15 +1,6 @@
 import pytest
 
-from tests.support.online_booking import create_online_venue
 from tests.support.resources import add_activity, add_slot, create_resource, create_use
-from tests.support.tills import find_violations
-
-
-@pytest.fixture
-async def online(venue):
-    """Whatever a test does, the integrity checks hold at its end."""
-    yield await create_online_venue(venue)
-    assert await find_violations(venue) == []
 
 
 @pytest.fixture

@@ -7,17 +7,12 @@ from tests.support.factories import (
     get_json,
     get_reservation,
     patch_reservation,
+    post_reservation,
 )
 from tests.support.online_booking import create_booking, get_public_slot, post_booking
 from tests.support.opening_hours import create_rule
 from tests.support.reports import get_dashboard
-from tests.support.resources import (
-    add_slot,
-    get_available_count,
-    make_private,
-    open_till,
-    post_reservation,
-)
+from tests.support.resources import add_slot, get_available_count, make_private, open_till
 from tests.support.sales import build_ticket_line, create_sale, post_sale
 
 

@@ -8,11 +8,12 @@ from tests.support.factories import (
     create_member,
     create_reservation,
     get_json,
+    patch_record,
     post_json,
     read_json,
 )
+from tests.support.integrity import find_violations
 from tests.support.online_booking import create_booking, get_booking, open_checkout, send_webhook
-from tests.support.opening_hours import patch_record
 from tests.support.resources import (
     add_activity,
     add_slot,
@@ -22,7 +23,6 @@ from tests.support.resources import (
     list_resource_days,
     post_use,
 )
-from tests.support.tills import find_violations
 
 
 async def test_quantity_cannot_fall_below_what_bookings_need(river, canoes):

@@ -14,6 +14,7 @@ from tests.support.factories import (
     get_json,
     get_slot,
     patch_reservation,
+    post_reservation,
 )
 from tests.support.online_booking import (
     create_booking,
@@ -31,7 +32,6 @@ from tests.support.resources import (
     get_available_count,
     list_resource_days,
     open_till,
-    post_reservation,
 )
 from tests.support.sales import build_ticket_line, create_sale, post_sale
 

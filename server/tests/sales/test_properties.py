@@ -10,10 +10,10 @@ import pytest
 from gatehouse.core.money import compute_included_vat
 from tests.sales.simulation import Simulation
 from tests.support.factories import get_reservation, patch_slot
+from tests.support.integrity import find_violations
 from tests.support.inventory import create_product
 from tests.support.pricing import build_party_rule, set_rules
 from tests.support.sales import get_target, sell_gift_card
-from tests.support.tills import find_violations
 
 SEED_COUNT = int(os.environ.get("PROPERTY_SEED_COUNT", "3"))
 CASH_SESSION_COUNT = 3

@@ -6,16 +6,19 @@ from tests.support.factories import (
     create_reservation,
     create_slot,
     get_json,
+    get_reservation,
     get_slot,
     patch_reservation,
     patch_slot,
+    post_reservation,
 )
+from tests.support.opening_hours import list_slots
 
 
 async def test_booking_above_capacity_is_refused_with_the_available_count(venue):
     await create_reservation(venue, 8)
 
-    response = await venue.owner.post("/reservations", json=build_reservation(venue, 3))
+    response = await post_reservation(venue, 3)
 
     assert response.json()["code"] == "capacity_exceeded"
     assert response.json()["values"]["availableCount"] == 2
@@ -30,7 +33,7 @@ async def test_booking_can_fill_the_slot_exactly(venue):
 async def test_override_books_above_capacity_and_is_recorded(venue):
     reservation = await create_reservation(venue, 12, overrideCapacity=True)
 
-    detail = await get_json(venue.owner, f"/reservations/{reservation['id']}")
+    detail = await get_reservation(venue, reservation)
     assert detail["history"][0]["details"] == {"capacity": 10, "bookedCount": 12}
 
 
@@ -46,8 +49,7 @@ async def test_cashier_cannot_override_capacity(venue):
 async def test_closed_slot_cannot_be_overridden(venue):
     await patch_slot(venue, status="closed")
 
-    body = build_reservation(venue, overrideCapacity=True)
-    response = await venue.owner.post("/reservations", json=body)
+    response = await post_reservation(venue, overrideCapacity=True)
 
     assert response.json()["code"] == "slot_closed"
 
@@ -108,3 +110,17 @@ async def test_day_summary_counts_only_open_slots(venue):
     assert page["items"] == [
         {"businessDate": "2027-07-10", "openSlotCount": 1, "availableCount": 4}
     ]
+
+
+async def test_one_off_slot_can_be_removed(venue):
+    await venue.owner.delete(f"/slots/{venue.slot['id']}")
+
+    assert await list_slots(venue, "2027-07-10") == []
+
+
+async def test_booked_one_off_slot_cannot_be_removed(venue):
+    await create_reservation(venue)
+
+    response = await venue.owner.delete(f"/slots/{venue.slot['id']}")
+
+    assert response.json()["code"] == "slot_not_removable"

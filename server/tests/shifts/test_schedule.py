@@ -5,12 +5,12 @@ import pytest
 from tests.support.factories import (
     authenticate_member,
     create_activity,
-    create_location,
     create_member,
     create_member_client,
     create_reservation,
     create_slot,
     create_venue,
+    get_invalid_fields,
     get_json,
     post_json,
 )
@@ -18,11 +18,6 @@ from tests.support.resources import make_private
 from tests.support.team import patch_member
 
 MONDAY = "2027-07-05"
-
-
-@pytest.fixture
-async def castle(venue):
-    return await create_location(venue.owner, name="Castle")
 
 
 @pytest.fixture
@@ -153,7 +148,7 @@ async def test_staff_see_only_their_own_shifts(venue, server, hugo):
 async def test_shift_ends_within_25_hours_after_its_start(venue, hugo, end):
     response = await post_shift(venue, hugo, "07-09T09:00", end)
 
-    assert [error["field"] for error in response.json()["errors"]] == ["endsAt"]
+    assert get_invalid_fields(response) == ["endsAt"]
 
 
 async def test_shift_refuses_a_member_of_another_location(venue, castle):

@@ -11,7 +11,7 @@ from tests.support.factories import (
 )
 from tests.support.imports import import_reservation
 from tests.support.online_booking import create_booking, pay_online, put_settings
-from tests.support.pricing import build_rule, set_rules
+from tests.support.pricing import build_price_rule, set_rules
 from tests.support.reports import get_dashboard
 from tests.support.resources import (
     add_slot,
@@ -71,7 +71,7 @@ async def test_two_parties_cannot_move_into_one_private_slot(venue, next_slot):
 
 async def test_move_to_a_dearer_slot_keeps_the_price(venue, next_slot):
     reservation = await create_reservation(venue, 2)
-    await set_rules(venue, build_rule(venue.adult, 4000, weekdays=[7]))
+    await set_rules(venue, build_price_rule(venue.adult, 4000, weekdays=[7]))
 
     await cancel_slot(venue, "move", next_slot)
 

@@ -44,6 +44,16 @@ async def get_json(client, path, **parameters):
     return read_json(await client.get(path, params=parameters))
 
 
+async def patch_record(venue, path, record, **values):
+    body = {"version": record["version"]} | values
+    return await venue.owner.patch(f"/{path}/{record['id']}", json=body)
+
+
+def get_invalid_fields(response):
+    assert response.status_code == 422, response.text
+    return [error["field"] for error in response.json()["errors"]]
+
+
 async def create_owner_client(server, email, organization_name="Vallée Aventures"):
     async def add_organization(transaction):
         request = OrganizationCreate(name=organization_name, owner_name="Claire", owner_email=email)
@@ -131,9 +141,13 @@ def build_reservation(venue, adult_count=2, child_count=0, **values):
     } | values
 
 
-async def create_reservation(venue, adult_count=2, child_count=0, **values):
+async def post_reservation(venue, adult_count=2, child_count=0, **values):
     body = build_reservation(venue, adult_count, child_count, **values)
-    return await post_json(venue.owner, "/reservations", **body)
+    return await venue.owner.post("/reservations", json=body)
+
+
+async def create_reservation(venue, adult_count=2, child_count=0, **values):
+    return read_json(await post_reservation(venue, adult_count, child_count, **values))
 
 
 async def get_reservation(venue, reservation):
@@ -141,8 +155,7 @@ async def get_reservation(venue, reservation):
 
 
 async def patch_reservation(venue, reservation, **values):
-    body = {"version": reservation["version"]} | values
-    return await venue.owner.patch(f"/reservations/{reservation['id']}", json=body)
+    return await patch_record(venue, "reservations", reservation, **values)
 
 
 async def cancel_reservation(venue, reservation, **values):

@@ -1,6 +1,6 @@
 """Creates inventory records through the API, and returns their JSON."""
 
-from tests.support.factories import get_json, post_json
+from tests.support.factories import get_json, patch_record, post_json
 
 
 def build_product(venue, **values):
@@ -17,8 +17,7 @@ async def get_product(venue, product):
 
 
 async def patch_product(venue, product, **values):
-    body = {"version": product["version"]} | values
-    return await venue.owner.patch(f"/products/{product['id']}", json=body)
+    return await patch_record(venue, "products", product, **values)
 
 
 async def list_product_names(venue, **parameters):

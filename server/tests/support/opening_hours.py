@@ -8,7 +8,7 @@ EVERY_DAY = [1, 2, 3, 4, 5, 6, 7]
 MONDAY = "2027-07-12"
 
 
-def build_rule(**values):
+def build_opening_rule(**values):
     """Two slots a day in the week of MONDAY, unless `values` set an opening time."""
     times = {} if "openingTime" in values else {"startTimes": ["10:00", "15:00"]}
     return {"startDate": MONDAY, "endDate": "2027-07-18", "weekdays": EVERY_DAY} | times | values
@@ -16,18 +16,13 @@ def build_rule(**values):
 
 async def create_rule(venue, activity=None, **values):
     activity_id = (activity or venue.activity)["id"]
-    body = build_rule(**values)
+    body = build_opening_rule(**values)
     return await post_json(venue.owner, "/opening-rules", activityId=activity_id, **body)
 
 
 async def replace_rule(venue, rule, **values):
-    body = build_rule(**{"version": rule["version"]} | values)
+    body = build_opening_rule(**{"version": rule["version"]} | values)
     return await venue.owner.put(f"/opening-rules/{rule['id']}", json=body)
-
-
-async def patch_record(venue, path, record, **values):
-    body = {"version": record["version"]} | values
-    return await venue.owner.patch(f"/{path}/{record['id']}", json=body)
 
 
 async def create_closure(venue, **values):

@@ -9,7 +9,7 @@ def build_price(ticket_type, price_cents, min_party_size=1):
     }
 
 
-def build_rule(ticket_type, price_cents, name="Peak", **conditions):
+def build_price_rule(ticket_type, price_cents, name="Peak", **conditions):
     return {"name": name, "prices": [build_price(ticket_type, price_cents)]} | conditions
 
 

@@ -4,7 +4,6 @@ from dataclasses import replace
 from types import SimpleNamespace
 
 from tests.support.factories import (
-    build_reservation,
     create_activity,
     create_slot,
     create_ticket_type,
@@ -61,10 +60,6 @@ async def get_available_count(venue):
 async def list_resource_days(venue):
     week = {"locationId": venue.location["id"], "startDate": "2027-07-05"}
     return (await get_json(venue.owner, "/schedule/resources", **week))["items"]
-
-
-async def post_reservation(venue, count, **values):
-    return await venue.owner.post("/reservations", json=build_reservation(venue, count, **values))
 
 
 async def open_till(venue):

@@ -1,10 +1,5 @@
 """Factories for tills, cash sessions, PINs and approvals."""
 
-from functools import partial
-from uuid import UUID
-
-from gatehouse.core.integrity import run_integrity_checks
-from gatehouse.registry import INTEGRITY_CHECKS
 from tests.support.factories import create_member, get_json, post_json, read_json
 
 PIN = "4827"
@@ -67,10 +62,3 @@ async def create_approval(venue, client, permission):
         locationId=venue.location["id"],
     )
     return {"Approval-Id": approval["id"]}
-
-
-async def find_violations(venue):
-    organization_id = UUID((await get_json(venue.owner, "/me"))["organization"]["id"])
-    return await venue.server.run_operation(
-        partial(run_integrity_checks, checks=INTEGRITY_CHECKS, organization_id=organization_id)
-    )

@@ -4,7 +4,6 @@ import pytest
 
 from tests.support.factories import (
     authenticate_member,
-    create_location,
     create_member,
     create_member_client,
     create_venue,
@@ -117,7 +116,7 @@ async def test_last_owner_cannot_be_removed(venue, values):
     assert response.json()["code"] == "last_owner"
 
 
-async def test_two_owners_stepping_down_simultaneously_leave_one(venue, server):
+async def test_simultaneous_demotions_of_two_owners_leave_one(venue, server):
     first_owner, second_owner = await get_owner(venue), await create_member(venue, "owner")
     second_client = await authenticate_member(server, second_owner)
 
@@ -127,6 +126,15 @@ async def test_two_owners_stepping_down_simultaneously_leave_one(venue, server):
     )
 
     assert sorted(response.status_code for response in responses) == [200, 409]
+
+
+async def test_delegate_cannot_add_a_member_above_their_own_permissions(venue):
+    delegate = await create_delegate_client(venue, "cashier", "member.manage")
+    body = {"displayName": "Léa", "email": generate_email(), "role": "manager", "locationIds": []}
+
+    response = await delegate.post("/members", json=body)
+
+    assert response.status_code == 403
 
 
 async def test_delegate_cannot_promote_above_their_own_permissions(venue):
@@ -139,7 +147,7 @@ async def test_delegate_cannot_promote_above_their_own_permissions(venue):
     assert (await get_json(venue.owner, f"/members/{member['id']}"))["role"] == "staff"
 
 
-async def test_delegate_cannot_take_over_an_owner(venue):
+async def test_delegate_cannot_change_the_email_of_an_owner(venue):
     delegate = await create_delegate_client(venue, "manager", "member.manage")
 
     response = await patch_member(delegate, await get_owner(venue), email=generate_email())
@@ -147,8 +155,7 @@ async def test_delegate_cannot_take_over_an_owner(venue):
     assert response.status_code == 403
 
 
-async def test_delegate_cannot_grant_a_location_that_they_lack(venue):
-    castle = await create_location(venue.owner, name="Castle")
+async def test_delegate_cannot_grant_a_location_that_they_lack(venue, castle):
     delegate = await create_delegate_client(venue, "manager", "member.manage")
     member = await create_member(venue, "staff")
 
@@ -157,8 +164,7 @@ async def test_delegate_cannot_grant_a_location_that_they_lack(venue):
     assert response.json()["code"] == "location_denied"
 
 
-async def test_delegate_lists_only_the_team_of_their_locations(venue):
-    castle = await create_location(venue.owner, name="Castle")
+async def test_delegate_lists_only_the_team_of_their_locations(venue, castle):
     await create_member(venue, "staff", locationIds=[castle["id"]])
     delegate = await create_delegate_client(venue, "manager", "member.manage")
 

@@ -8,7 +8,7 @@ from tests.support.tills import PIN, create_pin_member, create_till
 
 
 @dataclass
-class SharedTill:
+class Workstation:
     """A till with two members, and a device on which the cashier signed in."""
 
     till: dict
@@ -28,8 +28,8 @@ class SharedTill:
 
 
 @pytest.fixture
-async def shared(venue, server):
+async def workstation(venue, server):
     cashier = await create_pin_member(venue, "cashier")
     manager = await create_pin_member(venue, "manager")
     till = await create_till(venue, memberIds=[cashier["id"], manager["id"]])
-    return SharedTill(till, cashier, manager, await authenticate_member(server, cashier))
+    return Workstation(till, cashier, manager, await authenticate_member(server, cashier))

@@ -20,132 +20,134 @@ async def set_staff(venue, till, *members):
     return await venue.owner.patch(f"/tills/{till['id']}", json=body)
 
 
-async def test_locked_device_is_refused_on_every_route_but_sign_out(shared):
+async def test_locked_device_is_refused_on_every_route_but_sign_out(workstation):
     routes = [
         (method, path)
         for path, operations in create_openapi_document()["paths"].items()
         for method, operation in operations.items()
         if "security" in operation and path != "/auth/sign-out"
     ]
-    await shared.lock()
+    await workstation.lock()
 
     codes = set()
     for method, path in routes:
         url = re.sub(r"\{\w+\}", str(uuid4()), path)
-        body = {"memberId": shared.cashier["id"], "pin": PIN}
-        codes.add((await shared.device.request(method, url, json=body)).json()["code"])
+        body = {"memberId": workstation.cashier["id"], "pin": PIN}
+        codes.add((await workstation.device.request(method, url, json=body)).json()["code"])
 
     assert codes == {"till_locked"}
 
 
-async def test_locked_device_lists_the_staff_of_its_till(shared):
-    await shared.lock()
+async def test_locked_device_lists_the_staff_of_its_till(workstation):
+    await workstation.lock()
 
-    staff = await get_json(shared.device, f"/tills/{shared.till['id']}/staff")
+    staff = await get_json(workstation.device, f"/tills/{workstation.till['id']}/staff")
 
     assert [member["displayName"] for member in staff["items"]] == ["Cashier", "Manager"]
 
 
-async def test_locked_device_can_sign_out(shared):
-    await shared.lock()
+async def test_locked_device_can_sign_out(workstation):
+    await workstation.lock()
 
-    await shared.device.post("/auth/sign-out")
+    await workstation.device.post("/auth/sign-out")
 
-    assert (await shared.device.get("/me")).status_code == 401
+    assert (await workstation.device.get("/me")).status_code == 401
 
 
-async def test_lock_leaves_other_devices_working(shared, venue):
-    await shared.lock()
+async def test_lock_leaves_other_devices_working(workstation, venue):
+    await workstation.lock()
 
-    till = await get_json(venue.owner, f"/tills/{shared.till['id']}")
+    till = await get_json(venue.owner, f"/tills/{workstation.till['id']}")
 
     assert (till["lockedAt"], till["currentMemberId"]) == ("2027-07-10T08:00:00Z", None)
 
 
-async def test_unlocked_device_acts_as_the_unlocking_member(shared):
-    await shared.lock()
+async def test_unlocked_device_acts_as_the_unlocking_member(workstation):
+    await workstation.lock()
 
-    await shared.unlock(shared.manager)
+    await workstation.unlock(workstation.manager)
 
-    member = await get_json(shared.device, "/me")
-    assert (member["id"], member["isDelegated"]) == (shared.manager["id"], True)
+    member = await get_json(workstation.device, "/me")
+    assert (member["id"], member["isDelegated"]) == (workstation.manager["id"], True)
     assert "slot.close" in member["permissions"]
 
 
-async def test_pin_of_an_owner_reaches_only_the_location_of_the_till(shared, venue):
+async def test_pin_of_an_owner_reaches_only_the_location_of_the_till(workstation, venue):
     await create_location(venue.owner, name="Castle")
     owner = await create_pin_member(venue, "owner")
-    await set_staff(venue, shared.till, owner)
+    await set_staff(venue, workstation.till, owner)
 
-    await shared.unlock(owner)
+    await workstation.unlock(owner)
 
-    locations = await get_json(shared.device, "/locations")
+    locations = await get_json(workstation.device, "/locations")
     assert [location["name"] for location in locations["items"]] == ["Parc des Cimes"]
 
 
-async def test_pin_of_an_owner_grants_no_staff_permission_export_or_deletion_right(shared, venue):
+async def test_pin_of_an_owner_grants_no_staff_permission_export_or_deletion_right(
+    workstation, venue
+):
     owner = await create_pin_member(venue, "owner")
-    await set_staff(venue, shared.till, owner)
+    await set_staff(venue, workstation.till, owner)
 
-    await shared.unlock(owner)
+    await workstation.unlock(owner)
 
-    permissions = set((await get_json(shared.device, "/me"))["permissions"])
+    permissions = set((await get_json(workstation.device, "/me"))["permissions"])
     assert permissions.isdisjoint(
         {"member.manage", "permission.manage", "data.export", "data.delete"}
     )
 
 
-async def test_member_who_is_not_on_the_staff_cannot_unlock(shared, venue):
-    response = await shared.unlock(await create_pin_member(venue, "manager"))
+async def test_member_who_is_not_on_the_staff_cannot_unlock(workstation, venue):
+    response = await workstation.unlock(await create_pin_member(venue, "manager"))
 
     assert response.json()["code"] == "till_staff_required"
 
 
-async def test_removal_from_the_staff_locks_the_device(shared, venue):
-    await shared.unlock(shared.manager)
+async def test_removal_from_the_staff_locks_the_device(workstation, venue):
+    await workstation.unlock(workstation.manager)
 
-    await set_staff(venue, shared.till, shared.cashier)
+    await set_staff(venue, workstation.till, workstation.cashier)
 
-    assert (await shared.device.get("/me")).json()["code"] == "till_locked"
+    assert (await workstation.device.get("/me")).json()["code"] == "till_locked"
 
 
-async def test_deactivation_of_the_acting_member_locks_the_device(shared, server):
-    await shared.unlock(shared.manager)
+async def test_deactivation_of_the_acting_member_locks_the_device(workstation, server):
+    await workstation.unlock(workstation.manager)
 
     await server.execute_sql(
-        update(Member).where(Member.id == shared.manager["id"]).values(active=False)
+        update(Member).where(Member.id == workstation.manager["id"]).values(active=False)
     )
 
-    assert (await shared.device.get("/me")).json()["code"] == "till_locked"
+    assert (await workstation.device.get("/me")).json()["code"] == "till_locked"
 
 
-async def test_member_who_signed_in_leaves_the_till(shared):
-    await shared.unlock(shared.cashier)
+async def test_member_who_signed_in_leaves_the_till(workstation):
+    await workstation.unlock(workstation.cashier)
 
-    await post_json(shared.device, "/auth/leave-till")
+    await post_json(workstation.device, "/auth/leave-till")
 
-    assert (await get_json(shared.device, "/me"))["tillId"] is None
-
-
-async def test_leaving_signs_out_for_any_other_member(shared):
-    await shared.unlock(shared.manager)
-
-    await post_json(shared.device, "/auth/leave-till")
-
-    assert (await shared.device.get("/me")).status_code == 401
+    assert (await get_json(workstation.device, "/me"))["tillId"] is None
 
 
-async def test_guide_cannot_bind_a_device_to_a_till(shared, venue):
+async def test_leaving_signs_out_for_any_other_member(workstation):
+    await workstation.unlock(workstation.manager)
+
+    await post_json(workstation.device, "/auth/leave-till")
+
+    assert (await workstation.device.get("/me")).status_code == 401
+
+
+async def test_guide_cannot_bind_a_device_to_a_till(workstation, venue):
     guide = await create_member_client(venue, "staff")
 
-    response = await guide.post(f"/tills/{shared.till['id']}/lock")
+    response = await guide.post(f"/tills/{workstation.till['id']}/lock")
 
     assert response.json()["code"] == "permission_denied"
 
 
-async def test_till_of_another_organization_is_not_found(shared, server):
+async def test_till_of_another_organization_is_not_found(workstation, server):
     till = await create_till(await create_venue(server))
 
-    response = await shared.device.post(f"/tills/{till['id']}/lock")
+    response = await workstation.device.post(f"/tills/{till['id']}/lock")
 
     assert response.status_code == 404

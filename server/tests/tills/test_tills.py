@@ -1,18 +1,24 @@
 import pytest
 
-from tests.support.factories import create_member, get_json, read_json
+from tests.support.factories import (
+    create_member,
+    get_invalid_fields,
+    get_json,
+    patch_record,
+    read_json,
+)
 from tests.support.tills import create_open_till, create_till
 
 
 async def patch_till(venue, till, **values):
-    return await venue.owner.patch(f"/tills/{till['id']}", json={"version": 1} | values)
+    return await patch_record(venue, "tills", till, **values)
 
 
 @pytest.mark.parametrize("address", ["http://printer", "printer:0", "printer:70000", "a b", ""])
 async def test_printer_address_must_be_a_host_and_port(venue, address):
     response = await patch_till(venue, await create_till(venue), printerAddress=address)
 
-    assert [error["field"] for error in response.json()["errors"]] == ["printerAddress"]
+    assert get_invalid_fields(response) == ["printerAddress"]
 
 
 async def test_null_removes_the_printer_address(venue):
@@ -28,7 +34,7 @@ async def test_staff_must_work_at_the_location(venue):
 
     response = await patch_till(venue, await create_till(venue), memberIds=[member["id"]])
 
-    assert [error["field"] for error in response.json()["errors"]] == ["memberIds"]
+    assert get_invalid_fields(response) == ["memberIds"]
 
 
 async def test_stale_edit_is_refused(venue):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.factories import create_member_client, get_json, read_json
+from tests.support.factories import create_member_client, get_invalid_fields, get_json, read_json
 
 
 async def patch_organization(venue, **values):
@@ -35,7 +35,7 @@ async def test_identifier_is_stored_without_separators(venue, field, text, expec
 async def test_mistyped_identifier_is_refused(venue, field, text):
     response = await patch_organization(venue, **{field: text})
 
-    assert [error["field"] for error in response.json()["errors"]] == [field]
+    assert get_invalid_fields(response) == [field]
 
 
 async def test_omitted_and_null_fields_are_unchanged(venue):

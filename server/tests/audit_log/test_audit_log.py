@@ -1,5 +1,3 @@
-from datetime import timedelta
-
 from tests.support.factories import (
     authenticate_member,
     create_activity,
@@ -12,7 +10,7 @@ from tests.support.factories import (
     get_json,
     patch_slot,
 )
-from tests.support.sales import build_product_line, build_tender, create_sale, create_shop
+from tests.support.sales import build_product_line, build_tender, create_sale
 from tests.support.team import create_delegate_client, get_role, put_role_permissions
 
 
@@ -56,9 +54,9 @@ async def test_filter_by_member(venue, server):
 
 
 async def test_filter_by_period_excludes_its_end(venue, clock):
-    clock.now += timedelta(hours=1)
+    clock.advance_time(hours=1)
     await patch_slot(venue, status="closed")
-    clock.now += timedelta(hours=1)
+    clock.advance_time(hours=1)
     await create_activity(venue.owner, venue.location)
 
     entries = await list_entries(
@@ -104,8 +102,7 @@ async def test_unknown_subject_type_is_refused(venue):
     assert response.status_code == 422
 
 
-async def test_sale_is_named_by_its_receipt_number(venue):
-    shop = await create_shop(venue)
+async def test_sale_is_named_by_its_receipt_number(venue, shop):
     discount = {"percent": "50", "reason": "Chipped"}
     lines = [build_product_line(shop.mug)]
     await create_sale(shop, lines, build_tender("cash", 600), discount=discount)
