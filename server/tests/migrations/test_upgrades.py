@@ -50,6 +50,9 @@ def read_rows(database_url):
 
 def list_differences(expected, actual, path=""):
     """List the values of `expected` that `actual` lacks. It may have more fields."""
+    if path.endswith(".permissions"):
+        # A release can add a permission to a role.
+        return [f"{path}: lost {name}" for name in expected if name not in actual]
     if isinstance(expected, dict) and isinstance(actual, dict):
         pairs = [(key, value, actual.get(key, "<missing>")) for key, value in expected.items()]
     elif isinstance(expected, list) and isinstance(actual, list) and len(expected) == len(actual):
