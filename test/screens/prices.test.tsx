@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { useBasketStore } from '@/stores/basketStore';
 
-import { expectNoText, expectText, pressControl, renderApp, typeText } from '../support/app';
+import {
+  blockResponses,
+  expectNoText,
+  expectText,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../support/app';
 import { buildPriceRule, setPriceRules } from '../support/pricing';
 import { createOpenTill } from '../support/tills';
 import { createLaterSlot, createReservation, createVenue } from '../support/venue';
@@ -21,6 +28,12 @@ beforeEach(async () => {
 
 function openActivity() {
   return renderApp(venue.owner, { path: `activities/${venue.activity.id}` });
+}
+
+async function openTill() {
+  useBasketStore.setState(useBasketStore.getInitialState(), true);
+  const till = await createOpenTill(venue);
+  await renderApp(venue.owner, { path: 'till', tillId: till.id, width: 1000 });
 }
 
 async function listRules() {
@@ -130,10 +143,19 @@ test('the catalogue of a document offers each price of the day', async () => {
   await expectText('Team · 3 people or more');
 });
 
+test('a basket with price rules cannot be paid until the server has priced it', async () => {
+  await openTill();
+  const unblockResponses = blockResponses('/sales/preview');
+
+  await pressControl(/Adult, €20.00 – €25.00/);
+
+  expect(screen.getByRole('button', { name: 'Pay' })).toBeDisabled();
+  unblockResponses();
+  expect(await screen.findByRole('button', { name: 'Pay', disabled: false })).toBeOnTheScreen();
+});
+
 test('the basket follows the party size', async () => {
-  useBasketStore.setState(useBasketStore.getInitialState(), true);
-  const till = await createOpenTill(venue);
-  await renderApp(venue.owner, { path: 'till', tillId: till.id, width: 1000 });
+  await openTill();
 
   for (let count = 0; count < 3; count += 1) await pressControl(/Adult, €20.00 – €25.00/);
 

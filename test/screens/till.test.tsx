@@ -5,6 +5,7 @@ import { Touchable } from '@/components/Touchable';
 import { useBasketStore } from '@/stores/basketStore';
 
 import {
+  blockResponses,
   expectNoText,
   expectText,
   openSection,
@@ -132,6 +133,22 @@ test('a typed quantity is priced by the server, with its VAT', async () => {
   await typeText('Quantity: Treetop course · Adult', '8');
 
   await expectText('€18.18');
+});
+
+test('paying before the preview arrives is refused if the displayed total is stale', async () => {
+  await openTill();
+  transformResponses('/till-catalog', (catalog) => ({
+    ...catalog,
+    products: catalog.products.map((product) => ({ ...product, priceCents: 900 })),
+  }));
+  await createProduct(venue, { priceCents: 1200 });
+  blockResponses('/sales/preview');
+  await pressControl(/^Mug, €9.00/);
+
+  await pressControl('Pay');
+
+  await expectText(/The total is now €12.00/);
+  expect(await listSales('open')).toEqual([]);
 });
 
 test('a barcode that stays in front of the camera is added once', async () => {

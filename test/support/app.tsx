@@ -105,3 +105,14 @@ export function transformResponses(path, transformBody) {
     return { ...response, data: transformBody(response.data) };
   });
 }
+
+/** Delays the responses from `path` until the returned function is called. */
+export function blockResponses(path) {
+  let unblockResponses;
+  const unblocked = new Promise((resolve) => (unblockResponses = resolve));
+  client.instance.interceptors.response.use(async (response) => {
+    if (response.config.url.endsWith(path)) await unblocked;
+    return response;
+  });
+  return unblockResponses;
+}

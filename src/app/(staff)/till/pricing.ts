@@ -68,8 +68,11 @@ function computeProvisionalTotal({ lines, discount }: BasketContent): number {
 type BasketTotals = {
   /** Undefined while price rules or a code may change it and the server has not priced the basket. */
   totalCents?: number;
-  /** The total once it is the server's. */
-  pricedTotalCents?: number;
+  /**
+   * The total that a sale must match: `totalCents`, or the provisional one after a failed preview.
+   * Undefined while the preview that `totalCents` needs is pending.
+   */
+  expectedTotalCents?: number;
   /** The manual discounts, without the promo code's. */
   discountCents: number;
   promoCents: number;
@@ -109,9 +112,10 @@ export function useBasketTotals(): BasketTotals {
   }, [preview, saleContent]);
 
   const totalCents = preview?.totalCents ?? computeProvisionalTotal(content);
+  const isTotalKnown = preview !== undefined || !needsServerPrice;
   return {
-    totalCents: preview || !needsServerPrice ? totalCents : undefined,
-    pricedTotalCents: preview?.totalCents,
+    totalCents: isTotalKnown ? totalCents : undefined,
+    expectedTotalCents: isTotalKnown || error ? totalCents : undefined,
     discountCents: preview ? getManualDiscount(preview) : computeTotal(lines) - totalCents,
     promoCents: preview?.promoCents ?? 0,
     promoShares: Object.fromEntries(

@@ -12,4 +12,4 @@ export type BasketActions = {
   addBarcode(barcode: string): void;
 };
 
-export type PaymentAction = { isPaying: boolean; onPay(expectedTotalCents?: number): void };
+export type PaymentAction = { isPaying: boolean; onPay(expectedTotalCents: number): void };

@@ -9,7 +9,7 @@ import { useBasketStore } from '@/stores/basketStore';
 import { toSaleContent } from './pricing';
 
 type BasketPayment = {
-  startPayment(expectedTotalCents?: number): void;
+  startPayment(expectedTotalCents: number): void;
   isPending: boolean;
   /** Render them: they appear for a discount to approve, or a slot without room. */
   sheets: ReactElement;
@@ -25,7 +25,7 @@ export function useBasketPayment(tillId: string): BasketPayment {
       useBasketStore.setState({ checkout: { saleId: sale.id, isResumed: false } }),
   });
 
-  function startPayment(expectedTotalCents?: number): void {
+  function startPayment(expectedTotalCents: number): void {
     const basket = useBasketStore.getState();
     const body = {
       tillId,

@@ -14,15 +14,15 @@ import type { BasketActions, PaymentAction } from '../types';
 export function PayButton({ isPaying, onPay }: PaymentAction): ReactElement {
   const { t } = useTranslation();
   const isEmpty = useBasketStore((basket) => basket.lines.length === 0);
-  const { pricedTotalCents } = useBasketTotals();
+  const { expectedTotalCents } = useBasketTotals();
   return (
     <Button
       label={t('selling.pay')}
-      disabled={isEmpty}
+      disabled={isEmpty || expectedTotalCents === undefined}
       isBusy={isPaying}
       requiresConnection
       grow
-      onPress={() => onPay(pricedTotalCents)}
+      onPress={() => expectedTotalCents !== undefined && onPay(expectedTotalCents)}
     />
   );
 }

@@ -49,7 +49,7 @@ export function Register({ tillId, catalog }: { tillId: string; catalog: Catalog
     addBasketItem({ ...item, slot: { id: slot.id, activityId, startsAt: slot.startsAt } });
   });
 
-  function startPayment(expectedTotalCents?: number): void {
+  function startPayment(expectedTotalCents: number): void {
     setIsBasketOpen(false);
     payment.startPayment(expectedTotalCents);
   }
