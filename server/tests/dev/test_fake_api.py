@@ -88,6 +88,31 @@ async def test_switch_sets_the_status_of_writes(client, switch, expected_status)
     assert response.status_code == expected_status
 
 
+@pytest.mark.parametrize("switch", ["conflict", "forbidden"])
+async def test_switch_leaves_price_quotes_alone(client, reservation, switch):
+    lines = [{"ticketTypeId": reservation["lines"][0]["ticketTypeId"], "qty": 1}]
+    await client.post("/dev/switches", data={switch: "on"})
+
+    quote = await post_json(client, "/price-quotes", slotId=reservation["slotId"], lines=lines)
+
+    assert quote["totalCents"] == 2500
+
+
+async def test_check_in_counts_the_party_on_its_slot(client, reservation):
+    await post_json(client, f"/reservations/{reservation['id']}/check-in")
+
+    assert (await get_json(client, f"/slots/{reservation['slotId']}"))["checkedInCount"] == 2
+
+
+def test_every_route_exists_in_the_real_api(app):
+    def list_operations(document):
+        return {(method, path) for path, item in document["paths"].items() for method in item}
+
+    extra_operations = list_operations(create_fake_app().openapi()) - list_operations(app.openapi())
+
+    assert extra_operations == {("get", "/dev/switches"), ("post", "/dev/switches")}
+
+
 async def test_dashboard_sums_the_payments(client, reservation):
     payment = await post_json(client, "/payments", **build_payment(reservation, 2000))
 

@@ -8,9 +8,29 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from gatehouse.core.problems import add_exception_handlers
 from gatehouse.live.schemas import LiveMessage
-from gatehouse_dev.fake_api import documents, front_desk, inventory, payments, reports, sales
+from gatehouse_dev.fake_api import (
+    disabled_features,
+    documents,
+    front_desk,
+    inventory,
+    payments,
+    reports,
+    reservations,
+    sales,
+)
 from gatehouse_dev.fake_api.store import create_store
 from gatehouse_dev.fake_api.switches import add_switches
+
+ROUTER_MODULES = [
+    disabled_features,
+    documents,
+    front_desk,
+    inventory,
+    payments,
+    reports,
+    reservations,
+    sales,
+]
 
 
 async def send_heartbeats(websocket: WebSocket) -> None:
@@ -30,7 +50,7 @@ def create_fake_app() -> FastAPI:
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
     )
-    for module in (documents, front_desk, inventory, payments, reports, sales):
+    for module in ROUTER_MODULES:
         app.include_router(module.router)
     app.add_api_websocket_route("/live", send_heartbeats)
     return app

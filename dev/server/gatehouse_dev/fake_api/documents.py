@@ -19,8 +19,7 @@ from gatehouse.documents.schemas import (
     Receivables,
 )
 from gatehouse.documents.totals import compute_vat_totals, set_line_totals
-from gatehouse_dev.fake_api.front_desk import FakeStore
-from gatehouse_dev.fake_api.store import TIMEZONE
+from gatehouse_dev.fake_api.store import TIMEZONE, FakeStore
 
 router = APIRouter()
 

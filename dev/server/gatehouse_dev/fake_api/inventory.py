@@ -18,11 +18,9 @@ from gatehouse.inventory.schemas import (
     StockMovementCreate,
     StockMovementQuery,
     StockMovementResponse,
-    SupplierResponse,
     TillCatalog,
 )
-from gatehouse_dev.fake_api.front_desk import FakeStore
-from gatehouse_dev.fake_api.store import Store, build_product
+from gatehouse_dev.fake_api.store import FakeStore, Store, build_product
 
 router = APIRouter()
 
@@ -74,11 +72,6 @@ async def get_product(product_id: UUID, store: FakeStore) -> ProductResponse:
 async def get_inventory_summary(store: FakeStore) -> InventorySummary:
     low_stock_count = sum(product.is_low_stock for product in store.products.values())
     return InventorySummary(low_stock_count=low_stock_count, archived_count=0, categories=[])
-
-
-@router.get("/suppliers")
-async def list_suppliers() -> Page[SupplierResponse]:
-    return Page(items=[])
 
 
 @router.get("/till-catalog")

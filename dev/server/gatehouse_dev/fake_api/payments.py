@@ -15,9 +15,8 @@ from gatehouse.inventory.models import MovementKind
 from gatehouse.reservations.schemas import ReservationDetail
 from gatehouse.sales.models import SaleStatus
 from gatehouse.sales.schemas import SaleDetail
-from gatehouse_dev.fake_api.front_desk import FakeStore
 from gatehouse_dev.fake_api.inventory import add_movement
-from gatehouse_dev.fake_api.store import TIMEZONE, Store
+from gatehouse_dev.fake_api.store import TIMEZONE, FakeStore, Store
 
 router = APIRouter()
 

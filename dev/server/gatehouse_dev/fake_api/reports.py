@@ -24,7 +24,7 @@ from gatehouse.reports.schemas import (
     TenderRevenue,
 )
 from gatehouse.reports.scope import ReportScope
-from gatehouse_dev.fake_api.front_desk import FakeStore
+from gatehouse_dev.fake_api.store import FakeStore
 
 router = APIRouter()
 

@@ -12,7 +12,6 @@ from gatehouse.checkout.schemas import PaymentCreate
 from gatehouse.core.clock import get_current_time, to_business_date
 from gatehouse.core.database import generate_id
 from gatehouse.core.pagination import Page
-from gatehouse.promotions.schemas import PromoCodeAvailability
 from gatehouse.sales.models import SaleStatus
 from gatehouse.sales.schemas import (
     SaleCreate,
@@ -23,10 +22,9 @@ from gatehouse.sales.schemas import (
     SalePreviewRequest,
     SaleQuery,
 )
-from gatehouse.tills.schemas import TillResponse
-from gatehouse_dev.fake_api.front_desk import FakeStore
+from gatehouse.tills.schemas import TillResponse, TillStaff
 from gatehouse_dev.fake_api.payments import create_payment, settle_sale
-from gatehouse_dev.fake_api.store import TIMEZONE, Store
+from gatehouse_dev.fake_api.store import TIMEZONE, FakeStore, Store
 
 router = APIRouter()
 
@@ -67,6 +65,15 @@ async def list_tills(store: FakeStore) -> Page[TillResponse]:
     return Page(items=[store.till])
 
 
+@router.get("/tills/{till_id}/staff")
+async def get_till_staff(store: FakeStore) -> TillStaff:
+    """No member has a PIN, so the till never locks."""
+    location = store.location
+    return TillStaff(
+        till_name=store.till.name, location_id=location.id, location_name=location.name, items=[]
+    )
+
+
 @router.post("/sales/preview")
 async def preview_sale(body: SalePreviewRequest, store: FakeStore) -> SalePreview:
     lines = [
@@ -83,11 +90,6 @@ async def preview_sale(body: SalePreviewRequest, store: FakeStore) -> SalePrevie
         total_cents=total_cents,
         vat=[],
     )
-
-
-@router.get("/promo-code-availability")
-async def get_promo_code_availability() -> PromoCodeAvailability:
-    return PromoCodeAvailability(has_live_code=False)
 
 
 @router.post("/sales", status_code=201)

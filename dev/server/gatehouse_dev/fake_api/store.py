@@ -2,7 +2,10 @@
 
 from dataclasses import dataclass, field
 from datetime import timedelta
+from typing import Annotated
 from uuid import UUID
+
+from fastapi import Depends, Request
 
 from gatehouse.auth.schemas import CurrentMember, OrganizationSummary
 from gatehouse.catalog.schemas import ActivityResponse, TicketTypeResponse
@@ -156,3 +159,11 @@ def create_store() -> Store:
         till=build_till(location.id),
         products={product.id: product},
     )
+
+
+async def get_store(request: Request) -> Store:
+    store: Store = request.app.state.store
+    return store
+
+
+FakeStore = Annotated[Store, Depends(get_store)]

@@ -1,6 +1,7 @@
 """Switches that make the in-memory API slow, refuse writes or appear offline."""
 
 import asyncio
+import re
 from collections.abc import Awaitable, Callable
 from typing import Annotated
 
@@ -19,6 +20,10 @@ PAGE = """<!doctype html><title>Switches</title><meta name="viewport" content="w
 <label><input name="forbidden" type="checkbox" {forbidden}> Answer writes with 403</label><br>
 <label><input name="offline" type="checkbox" {offline}> Offline</label><br>
 <button>Apply</button></form>"""
+
+
+# The POST routes that write no business data. Refusing a quote would keep a screen from its write.
+EXEMPT_PATH_PATTERN = re.compile(r"/auth/.*|.*/(preview|price-quotes?)")
 
 
 class Switches(BaseModel):
@@ -55,7 +60,7 @@ def add_switches(app: FastAPI) -> None:
             # What a proxy answers when it cannot reach the server.
             return Response(status_code=502)
         await asyncio.sleep(switches.latency_ms / 1000)
-        if request.method != "GET" and not request.url.path.startswith("/auth/"):
+        if request.method != "GET" and not EXEMPT_PATH_PATTERN.fullmatch(request.url.path):
             if switches.conflict:
                 return create_problem_response(VersionConflictError(version=1, current_version=2))
             if switches.forbidden:
