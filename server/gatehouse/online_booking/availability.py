@@ -1,9 +1,11 @@
 """What a location offers online, and when."""
 
+from collections.abc import Collection
 from datetime import date, datetime, timedelta
+from itertools import pairwise
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, case, func, select, true
+from sqlalchemy import ColumnElement, Select, any_, bindparam, case, func, select, true
 
 from gatehouse.catalog.models import Activity, Admission, TicketType
 from gatehouse.core.clock import to_business_date, to_local_time
@@ -32,36 +34,67 @@ from gatehouse.pricing.rules import (
 )
 from gatehouse.pricing.tariffs import list_tariffs_by_activity
 from gatehouse.promotions.service import has_live_promo_code
-from gatehouse.reservations.availability import select_available_count
+from gatehouse.reservations.availability import IS_ACTIVITY_IN_DATE_RANGE, select_availability
 from gatehouse.scheduling.models import Slot, SlotStatus
 
 IS_ONLINE_ACTIVITY = Activity.online_sellable & ~Activity.archived
 IS_ONLINE_TICKET_TYPE = ~TicketType.staff_only & ~TicketType.archived
 # The lead time counts back from this: open admission can be bought for a day that has begun.
 LAST_ENTRY_AT = case((Activity.admission == Admission.OPEN, Slot.ends_at), else_=Slot.starts_at)
+IS_IN_SEARCH_WINDOW = (
+    (Slot.activity_id == any_(bindparam("activity_ids")))
+    & (Slot.starts_at > bindparam("window_start"))
+    & (Slot.starts_at <= bindparam("window_end"))
+)
+# In days from now. Resource usage is computed for a whole window, so the first one is short.
+SEARCH_WINDOW_BOUNDS = (-1, 3, 31, 36_500)
 
 
 def select_status(
-    now: datetime,
-    settings: WidgetSettings,
-    except_reservation_id: UUID | None = None,
-    *,
-    is_full: ColumnElement[bool] | None = None,
+    now: datetime, settings: WidgetSettings, *, is_full: ColumnElement[bool]
 ) -> ColumnElement[str]:
-    """The availability of the enclosing query's `Slot` of its `Activity`.
-
-    `is_full` replaces the count of its available places.
-    """
+    """The availability of the enclosing query's `Slot` of its `Activity`."""
     earliest_entry_at = now + timedelta(minutes=settings.lead_time_min)
     return case(
         (Slot.status != SlotStatus.OPEN, Availability.CLOSED.value),
         (earliest_entry_at > LAST_ENTRY_AT, Availability.TOO_LATE.value),
-        (
-            select_available_count(now, except_reservation_id) == 0 if is_full is None else is_full,
-            Availability.SOLD_OUT.value,
-        ),
+        (is_full, Availability.SOLD_OUT.value),
         else_=Availability.AVAILABLE.value,
     )
+
+
+async def find_next_available_dates(
+    context: Context, settings: WidgetSettings, activity_ids: Collection[UUID]
+) -> dict[UUID, date]:
+    is_full = select_availability(IS_IN_SEARCH_WINDOW).available_count == 0
+    status = select_status(context.now, settings, is_full=is_full)
+    first_date = (
+        select(Slot.business_date)
+        .where(Slot.activity_id == Activity.id, IS_IN_SEARCH_WINDOW)
+        .where(status == Availability.AVAILABLE.value)
+        .order_by(Slot.starts_at)
+        .limit(1)
+        .scalar_subquery()
+    )
+    statement = select(Activity.id, first_date).where(
+        Activity.id == any_(bindparam("activity_ids"))
+    )
+    dates_by_activity: dict[UUID, date] = {}
+    bounds = [context.now + timedelta(days=day_count) for day_count in SEARCH_WINDOW_BOUNDS]
+    for window_start, window_end in pairwise(bounds):
+        if not (pending_ids := set(activity_ids) - dates_by_activity.keys()):
+            break
+        rows = await context.db_session.execute(
+            statement,
+            {
+                "now": context.now,
+                "activity_ids": list(pending_ids),
+                "window_start": window_start,
+                "window_end": window_end,
+            },
+        )
+        dates_by_activity |= {activity_id: day for activity_id, day in rows if day}
+    return dates_by_activity
 
 
 async def list_public_activities(
@@ -70,25 +103,18 @@ async def list_public_activities(
     tariffs_by_activity = await list_tariffs_by_activity(
         context, TicketType.location_id == settings.location_id, IS_ONLINE_TICKET_TYPE
     )
-    next_available_date = (
-        select(Slot.business_date)
-        .where(Slot.activity_id == Activity.id, Slot.starts_at > context.now - timedelta(days=1))
-        .where(select_status(context.now, settings) == Availability.AVAILABLE.value)
-        .order_by(Slot.starts_at)
-        .limit(1)
-        .scalar_subquery()
-    )
-    rows = await context.db_session.execute(
+    result = await context.db_session.scalars(
         context.select_records(Activity)
-        .add_columns(next_available_date)
         .where(Activity.id.in_(tariffs_by_activity), IS_ONLINE_ACTIVITY)
         .order_by(Activity.id)
     )
+    activities = result.all()
+    next_dates = await find_next_available_dates(context, settings, [row.id for row in activities])
     return [
         PublicActivity.from_record(
             activity,
             photo_url=build_image_url(context.settings, activity.photo_file_id),
-            next_available_date=business_date,
+            next_available_date=next_dates.get(activity.id),
             ticket_types=[tariff.ticket_type for tariff in tariffs_by_activity[activity.id]],
             from_price_cents=find_lowest_price(
                 [
@@ -99,7 +125,7 @@ async def list_public_activities(
                 min(activity.capacity, MAX_PARTICIPANT_COUNT),
             ),
         )
-        for activity, business_date in rows
+        for activity in activities
     ]
 
 
@@ -149,6 +175,31 @@ def select_slots(context: Context, settings: WidgetSettings) -> Select[tuple[Slo
     )
 
 
+def select_available_count(except_reservation_id: UUID | None) -> ColumnElement[int]:
+    """For a statement that is executed with `build_range_parameters`."""
+    return select_availability(
+        IS_ACTIVITY_IN_DATE_RANGE, excludes_reservation=except_reservation_id is not None
+    ).available_count
+
+
+def build_range_parameters(
+    context: Context,
+    location_id: UUID,
+    activity_id: UUID,
+    first_date: date,
+    last_date: date,
+    except_reservation_id: UUID | None,
+) -> dict[str, object]:
+    return {
+        "now": context.now,
+        "location_id": location_id,
+        "activity_id": activity_id,
+        "first_date": first_date,
+        "last_date": last_date,
+        "except_reservation_id": except_reservation_id,
+    }
+
+
 async def list_days(
     context: Context,
     location_id: UUID,
@@ -158,8 +209,8 @@ async def list_days(
 ) -> list[PublicDay]:
     settings = await get_enabled_settings(context, location_id)
     await check_online_activity(context, location_id, activity_id)
-    start_date = month.replace(day=1)
-    end_date = (start_date + timedelta(days=31)).replace(day=1)
+    first_date = month.replace(day=1)
+    last_date = (first_date + timedelta(days=31)).replace(day=1) - timedelta(days=1)
     slots = select_slots(context, settings).where(
         Slot.activity_id == activity_id, Slot.status != SlotStatus.CANCELLED
     )
@@ -169,11 +220,12 @@ async def list_days(
         slots.with_only_columns(
             Slot.business_date, func.array_agg(status_if_full.distinct()).label("statuses")
         )
-        .where(Slot.business_date >= start_date, Slot.business_date < end_date)
+        .where(Slot.business_date.between(first_date, last_date))
         .group_by(Slot.business_date)
         .subquery()
     )
-    slot_status = select_status(context.now, settings, except_reservation_id)
+    is_full = select_available_count(except_reservation_id) == 0
+    slot_status = select_status(context.now, settings, is_full=is_full)
     is_available = slot_status == Availability.AVAILABLE.value
     available_id = (
         slots.with_only_columns(Slot.id)
@@ -182,7 +234,10 @@ async def list_days(
         .scalar_subquery()
     )
     rows = await context.db_session.execute(
-        select(days, available_id.is_not(None)).order_by(days.c.business_date)
+        select(days, available_id.is_not(None)).order_by(days.c.business_date),
+        build_range_parameters(
+            context, location_id, activity_id, first_date, last_date, except_reservation_id
+        ),
     )
     return [
         PublicDay(
@@ -212,13 +267,15 @@ async def list_slots(
 ) -> list[PublicSlot]:
     settings = await get_enabled_settings(context, location_id)
     await check_online_activity(context, location_id, activity_id)
+    count = select_available_count(except_reservation_id)
     rows = await context.db_session.execute(
         select_slots(context, settings)
-        .add_columns(select_status(context.now, settings, except_reservation_id))
-        .add_columns(select_available_count(context.now, except_reservation_id))
-        .where(Slot.activity_id == activity_id, Slot.status != SlotStatus.CANCELLED)
-        .where(Slot.business_date == business_date)
-        .order_by(Slot.starts_at)
+        .add_columns(select_status(context.now, settings, is_full=count == 0), count)
+        .where(IS_ACTIVITY_IN_DATE_RANGE, Slot.status != SlotStatus.CANCELLED)
+        .order_by(Slot.starts_at),
+        build_range_parameters(
+            context, location_id, activity_id, business_date, business_date, except_reservation_id
+        ),
     )
     timezone = (await get_location(context, location_id)).timezone
     tariffs_by_activity = await list_tariffs_by_activity(

@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 from uuid import UUID
 
-from sqlalchemy import bindparam, false
+from sqlalchemy import false
 
 from gatehouse.billing.ledger import Ledger
 from gatehouse.catalog.models import TicketType
@@ -27,7 +27,7 @@ from gatehouse.online_booking.settings import get_enabled_settings
 from gatehouse.organizations.service import get_location
 from gatehouse.payment_links.provider import has_enabled_provider
 from gatehouse.pricing.errors import check_expected_total
-from gatehouse.reservations.availability import select_available_count
+from gatehouse.reservations.availability import IS_REQUESTED_SLOT, select_availability
 from gatehouse.reservations.booking import build_reservation, check_party_size, reserve_capacity
 from gatehouse.reservations.holds import (
     compute_hold_amount,
@@ -40,10 +40,6 @@ from gatehouse.sales.promo_uses import claim_promo_code
 from gatehouse.scheduling.errors import CapacityExceededError, SlotClosedError
 from gatehouse.scheduling.models import Slot
 
-AVAILABLE_COUNT = select_available_count(
-    bindparam("now"), bindparam("except_reservation_id")
-).label("available_count")
-
 
 async def get_bookable_slot(
     context: Context,
@@ -53,12 +49,15 @@ async def get_bookable_slot(
     except_reservation_id: UUID | None = None,
 ) -> Slot:
     """Refuses early what `reserve_capacity` would refuse last; only that check is atomic."""
+    excludes_reservation = except_reservation_id is not None
+    columns = select_availability(IS_REQUESTED_SLOT, excludes_reservation=excludes_reservation)
     result = await context.db_session.execute(
         select_slots(context, settings)
         .add_columns(select_status(context.now, settings, is_full=false()).label("status"))
-        .add_columns(AVAILABLE_COUNT, IS_ONLINE_ACTIVITY.label("is_sold_online"))
-        .where(Slot.id == slot_id),
-        {"now": context.now, "except_reservation_id": except_reservation_id},
+        .add_columns(columns.available_count.label("available_count"))
+        .add_columns(IS_ONLINE_ACTIVITY.label("is_sold_online"))
+        .where(IS_REQUESTED_SLOT),
+        {"now": context.now, "slot_id": slot_id, "except_reservation_id": except_reservation_id},
     )
     row = result.one_or_none()
     if row is None:

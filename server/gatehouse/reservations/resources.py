@@ -8,7 +8,7 @@ from sqlalchemy import bindparam, select, true
 from gatehouse.audit.models import AuditAction
 from gatehouse.core.context import Context
 from gatehouse.reservations.aggregate import ReservationAggregate
-from gatehouse.reservations.availability import select_resource_limit
+from gatehouse.reservations.availability import IS_REQUESTED_SLOT, select_resource_limit
 from gatehouse.reservations.holds import match_overdue_hold, release_overdue_holds
 from gatehouse.reservations.models import Reservation
 from gatehouse.scheduling.capacity import find_capacity_error
@@ -37,15 +37,12 @@ LOCK_SLOTS = (
 )
 # A hold that could not be released is being paid, so here the whole booked count applies.
 RESOURCE_LIMIT = (
-    select_resource_limit(lambda slot: slot.booked_count.expression)
+    select_resource_limit(IS_REQUESTED_SLOT, lambda slot: slot.booked_count.expression)
     .add_columns(Resource.name)
     .lateral()
 )
 SELECT_RESOURCE_LIMIT = (
-    select(RESOURCE_LIMIT)
-    .select_from(Slot)
-    .join(RESOURCE_LIMIT, true())
-    .where(Slot.id == bindparam("slot_id"))
+    select(RESOURCE_LIMIT).select_from(Slot).join(RESOURCE_LIMIT, true()).where(IS_REQUESTED_SLOT)
 )
 
 

@@ -2,12 +2,17 @@ from collections import defaultdict
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, bindparam, literal_column, select
 
 from gatehouse.catalog.models import MAX_RESET_MIN, Activity, ResourceUse
 from gatehouse.core.context import Context
 from gatehouse.organizations.service import get_location
-from gatehouse.reservations.availability import select_booked_count, select_unit_count
+from gatehouse.reservations.availability import (
+    NOW,
+    select_booked_count,
+    select_unit_count,
+    select_usage_steps,
+)
 from gatehouse.resources.schemas import ResourceDay, ResourceWithUses, SlotUse
 from gatehouse.resources.usage import Usage, compute_usage, find_conflicts
 from gatehouse.scheduling.models import MAX_SLOT_DURATION, Slot, SlotStatus
@@ -16,6 +21,14 @@ from gatehouse.shifts.models import Resource
 from gatehouse.shifts.schemas import ResourceResponse, Week
 
 MAX_USE_DURATION = MAX_SLOT_DURATION + timedelta(minutes=MAX_RESET_MIN)
+UPCOMING_PERIOD = select(
+    Resource.id.label("resource_id"),
+    NOW.label("starts_at"),
+    literal_column("timestamptz 'infinity'").label("ends_at"),
+).where(Resource.id == bindparam("resource_id"))
+SELECT_UPCOMING_STEPS = select_usage_steps(
+    UPCOMING_PERIOD.subquery(), select_booked_count
+).order_by("instant")
 
 
 async def list_resources(context: Context, location_id: UUID) -> list[ResourceWithUses]:
@@ -44,24 +57,26 @@ async def fetch_slot_uses(context: Context, *filters: ColumnElement[bool]) -> li
             Slot.starts_at,
             Slot.ends_at,
             (Slot.ends_at + ResourceUse.reset_duration).label("released_at"),
-            select_unit_count(ResourceUse, select_booked_count(context.now)).label("unit_count"),
+            select_unit_count(ResourceUse, select_booked_count()).label("unit_count"),
         )
         .select_from(ResourceUse)
         .join(Activity, Activity.id == ResourceUse.activity_id)
         .join(Slot, Slot.activity_id == ResourceUse.activity_id)
         .where(Slot.booked_count > 0, Slot.status != SlotStatus.CANCELLED, *filters)
-        .order_by(Slot.starts_at, Activity.id)
+        .order_by(Slot.starts_at, Activity.id),
+        {"now": context.now},
     )
-    return [SlotUse.from_record(row) for row in rows if row.unit_count]
+    return [SlotUse(**row) for row in rows.mappings() if row["unit_count"]]
 
 
 async def fetch_upcoming_usage(context: Context, resource: Resource) -> Usage:
-    uses = await fetch_slot_uses(
-        context,
-        ResourceUse.resource_id == resource.id,
-        Slot.starts_at > context.now - MAX_USE_DURATION,
+    result = await context.db_session.execute(
+        SELECT_UPCOMING_STEPS, {"resource_id": resource.id, "now": context.now}
     )
-    return compute_usage(resource.quantity, uses)
+    steps = result.all()
+    return Usage(
+        resource.quantity, [step.instant for step in steps], [step.unit_count for step in steps]
+    )
 
 
 def describe_days(resource: ResourceResponse, uses: list[SlotUse]) -> list[ResourceDay]:

@@ -25,7 +25,7 @@ from gatehouse.pricing.rules import Tariff, compute_ticket_price
 from gatehouse.pricing.tariffs import get_tariffs
 from gatehouse.promo_codes.discounts import compute_promo_shares
 from gatehouse.promo_codes.models import PromoCode
-from gatehouse.reservations.availability import select_available_count
+from gatehouse.reservations.availability import IS_ACTIVITY_IN_DATE_RANGE, NOW, select_availability
 from gatehouse.sales.errors import NoSlotAvailableError
 from gatehouse.sales.promo_uses import get_live_promo_code
 from gatehouse.sales.schemas import (
@@ -39,16 +39,14 @@ from gatehouse.scheduling.models import Slot, SlotStatus
 
 RecordT = TypeVar("RecordT", bound=LocationRecord)
 
-NOW = bindparam("now", type_=Slot.starts_at.type)
+AVAILABLE_COUNT = select_availability(IS_ACTIVITY_IN_DATE_RANGE).available_count
 SELECT_NEXT_SLOT = (
     select(Slot)
     .where(
-        Slot.location_id == bindparam("location_id"),
-        Slot.business_date == bindparam("business_date"),
-        Slot.activity_id == bindparam("activity_id"),
+        IS_ACTIVITY_IN_DATE_RANGE,
         Slot.status == SlotStatus.OPEN,
         Slot.ends_at > NOW,
-        select_available_count(NOW) >= bindparam("requested_count"),
+        bindparam("requested_count") <= AVAILABLE_COUNT,
     )
     .order_by(Slot.starts_at < NOW, Slot.starts_at)
     .limit(1)
@@ -161,11 +159,13 @@ async def find_next_slot(
     context: Context, location: Location, activity: Activity, requested_count: int
 ) -> Slot:
     """Return today's next slot with room, or else the one in progress."""
+    today = to_business_date(context.now, location.timezone)
     slot = await context.db_session.scalar(
         SELECT_NEXT_SLOT,
         {
             "location_id": location.id,
-            "business_date": to_business_date(context.now, location.timezone),
+            "first_date": today,
+            "last_date": today,
             "activity_id": activity.id,
             "now": context.now,
             "requested_count": requested_count,

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from random import Random
 from uuid import UUID
 
@@ -11,6 +12,7 @@ from tests.support.factories import (
     cancel_reservation,
     create_member_client,
     create_reservation,
+    create_slot,
     get_json,
     get_slot,
     patch_reservation,
@@ -82,6 +84,31 @@ async def test_widget_month_reflects_the_resource(laser_tag, archery):
     days = await get_json(archery.visitor, path, month="2027-07-01")
 
     assert days["items"] == [{"businessDate": "2027-07-10", "status": "sold_out"}]
+
+
+@pytest.mark.parametrize("month", ["07", "08", "12"])
+async def test_next_available_date_skips_slots_without_the_resource(laser_tag, archery, month):
+    await create_reservation(laser_tag)
+    later_slot = await create_slot(laser_tag.owner, laser_tag.activity, f"2027-{month}-20T09:00Z")
+    await create_reservation(replace(laser_tag, slot=later_slot))
+    for day in (20, 21):
+        await create_slot(archery.owner, archery.activity, f"2027-{month}-{day}T09:00Z")
+
+    activities = (await get_json(laser_tag.visitor, laser_tag.public_path))["activities"]
+
+    dates = [activity["nextAvailableDate"] for activity in activities]
+    assert dates == ["2027-07-10", f"2027-{month}-21"]
+
+
+async def test_use_from_the_previous_day_limits_the_day_strip(river):
+    await create_reservation(await add_slot(river, "23:30"), 5)
+    await create_slot(river.owner, river.activity, "2027-07-11T00:30:00+02:00")
+
+    days = await get_json(
+        river.owner, "/days", locationId=river.location["id"], startDate="2027-07-11", dayCount=1
+    )
+
+    assert [day["availableCount"] for day in days["items"]] == [3]
 
 
 async def test_cancellation_frees_the_resource(laser_tag, archery):
