@@ -56,8 +56,10 @@ def create_worker(settings: Settings, services: Services) -> Celery:
             logger.exception("task failed; beat will start it again")
 
     @celery.task(name=RUN_JOB_TASK)
-    def run_job_task(job_id: str) -> None:
-        run_operation(partial(run_job, handlers=JOB_HANDLERS, job_id=UUID(job_id)), job_id=job_id)
+    def run_job_task(*job_ids: str) -> None:
+        for job_id in job_ids:
+            operation = partial(run_job, handlers=JOB_HANDLERS, job_id=UUID(job_id))
+            run_operation(operation, job_id=job_id)
 
     operations_by_name = {operation.__name__: operation for operation in PERIODIC_TASKS}
 

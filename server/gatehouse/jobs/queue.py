@@ -1,8 +1,10 @@
 """Hands job ids to Celery."""
 
 import logging
+import time
 from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
+from threading import Lock
 from uuid import UUID
 
 from celery import Celery
@@ -16,6 +18,9 @@ from gatehouse.core.database import NETWORK_TIMEOUTS
 from gatehouse.core.settings import Settings
 
 RUN_JOB_TASK = "run_job"
+COALESCE_SECONDS = 0.1
+# One thread of a worker runs a message's jobs in turn.
+JOBS_PER_MESSAGE = 10
 # kombu sets none, and would wait forever on a server that went silent.
 REDIS_TIMEOUTS = {"socket_connect_timeout": 10, "socket_timeout": 30}
 
@@ -45,20 +50,31 @@ def create_celery(settings: Settings) -> Celery:
 
 
 class CeleryJobQueue:
+    """A message costs a fifth of a booking's CPU time, so the jobs of a burst share messages."""
+
     def __init__(self, settings: Settings) -> None:
         self._celery = create_celery(settings)
         # Celery's producer blocks, so it runs off the event loop.
         self._executor = ThreadPoolExecutor(max_workers=1)
+        self._lock = Lock()
+        self._pending_ids: list[UUID] = []
 
     def enqueue_jobs(self, job_ids: Sequence[UUID]) -> None:
-        for job_id in job_ids:
-            self._executor.submit(self._send_task, job_id)
+        with self._lock:
+            if job_ids and not self._pending_ids:
+                self._executor.submit(self._send_pending_jobs)
+            self._pending_ids.extend(job_ids)
 
-    def _send_task(self, job_id: UUID) -> None:
-        try:
-            self._celery.send_task(RUN_JOB_TASK, args=[str(job_id)])
-        except Exception:
-            logger.warning("broker refused job_id=%s; beat will enqueue it again", job_id)
+    def _send_pending_jobs(self) -> None:
+        with self._lock:
+            job_ids, self._pending_ids = self._pending_ids, []
+        for index in range(0, len(job_ids), JOBS_PER_MESSAGE):
+            batch = [str(job_id) for job_id in job_ids[index : index + JOBS_PER_MESSAGE]]
+            try:
+                self._celery.send_task(RUN_JOB_TASK, args=batch)
+            except Exception:
+                logger.warning("broker refused job_ids=%s; beat will enqueue them again", batch)
+        time.sleep(COALESCE_SECONDS)
 
 
 async def delete_consumed_broker_messages(transaction: Transaction) -> None:
