@@ -1,3 +1,4 @@
+import re
 from datetime import timedelta
 
 import pytest
@@ -12,6 +13,7 @@ from tests.support.sales import (
     refund_line,
     sell_gift_card,
 )
+from tests.support.statements import record_statements
 
 
 @pytest.fixture
@@ -50,6 +52,15 @@ async def test_search_finds_a_ticket_reference_or_gift_card_code(shop, sales):
     ]
 
     assert [await list_receipt_numbers(shop, search=code) for code in codes] == [[2], [2], [3]]
+
+
+async def test_search_names_each_of_its_common_table_expressions(shop):
+    """Two anonymous ones can get the same name, depending on memory addresses, and then fail."""
+    with record_statements(shop.server) as statements:
+        await list_receipt_numbers(shop, search="mug")
+
+    names = re.findall(r"(\w+) AS (?:MATERIALIZED )?\s*\(SELECT", "\n".join(statements))
+    assert names == ["sale_lines", "labels"]
 
 
 @pytest.mark.usefixtures("sales")

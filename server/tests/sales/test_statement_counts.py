@@ -3,27 +3,9 @@
 These requests have no idempotency key, which adds one.
 """
 
-from contextlib import contextmanager
-
-from sqlalchemy import event
-
 from tests.support.factories import create_reservation
 from tests.support.sales import build_family_lines, build_product_line, build_tender, create_sale
-
-
-@contextmanager
-def record_statements(server):
-    statements = []
-
-    def record_statement(statement, **_arguments):
-        # The change publisher shares the engine.
-        if "pg_notify" not in statement:
-            statements.append(statement)
-
-    engine = server.app.state.engine.sync_engine
-    event.listen(engine, "before_cursor_execute", record_statement, named=True)
-    yield statements
-    event.remove(engine, "before_cursor_execute", record_statement)
+from tests.support.statements import record_statements
 
 
 def count_statements_from(statements, prefix):
