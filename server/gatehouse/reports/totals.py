@@ -37,6 +37,8 @@ from gatehouse.reports.scope import ReportScope
 
 DateRange = tuple[Span, date, date]
 
+# Their keys are catalog ids.
+CATALOG_MEASURES = {Measure.ACTIVITY_REVENUE, Measure.PRODUCT_REVENUE}
 LOCATION_IDS = any_(bindparam("location_ids"))
 IS_REQUESTED = (ReportTotal.location_id == LOCATION_IDS) & (
     ReportTotal.measure == any_(bindparam("measures", type_=ARRAY(Text)))
@@ -137,7 +139,9 @@ async def sum_by_key(
     context: Context, scope: ReportScope, stale: StaleTotals, measures: Collection[Measure]
 ) -> defaultdict[str, Counter[str]]:
     """Return the period's value of each measure and key, with names in place of catalog ids."""
-    statement = sum_by_name(sum_stored_rows(split_period(scope, stale.days), "key"))
+    statement = sum_stored_rows(split_period(scope, stale.days), "key")
+    if not CATALOG_MEASURES.isdisjoint(measures):
+        statement = sum_by_name(statement)
     totals: defaultdict[str, Counter[str]] = defaultdict(Counter)
     for measure, key, value in await context.db_session.execute(
         statement, build_parameters(scope, stale.days, measures)
