@@ -3,10 +3,12 @@
 import gc
 
 from gatehouse.application import create_app
+from gatehouse.core.allocator import configure_allocator
 from gatehouse.core.logs import configure_logging
 from gatehouse.core.settings import Settings
 from gatehouse.production import create_services
 
+configure_allocator()
 settings = Settings()
 configure_logging(settings.log_level)
 app = create_app(settings, create_services(settings))

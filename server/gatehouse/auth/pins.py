@@ -7,7 +7,7 @@ from uuid import UUID
 
 from argon2 import PasswordHasher
 from argon2.exceptions import VerifyMismatchError
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from gatehouse.audit.models import AuditAction
@@ -31,8 +31,8 @@ MAX_FAILED_ATTEMPT_COUNT = 5
 LOCKOUT_DURATION = timedelta(minutes=5)
 PIN_MANAGER_PERMISSIONS = {Permission.MEMBER_MANAGE, Permission.TILL_MANAGE}
 
-# Argon2id with 19 MiB and two passes.
-password_hasher = PasswordHasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)
+# Of the equivalent Argon2id settings that OWASP recommends, the one with the least memory.
+password_hasher = PasswordHasher(time_cost=5, memory_cost=7 * 1024, parallelism=1)
 
 
 def derive_password(context: Context, member: Member, pin: str) -> str:
@@ -114,6 +114,17 @@ def record_failed_attempt(
     )
 
 
+async def upgrade_pin_hash(context: Context, member: Member, password: str) -> None:
+    """Hash the verified `password` with the current settings, unless the PIN was just changed."""
+    pin_hash = await run_memory_intensive_call(password_hasher.hash, password)
+    await context.db_session.execute(
+        update(Member)
+        .where(Member.id == member.id, Member.pin_hash == member.pin_hash)
+        .values(pin_hash=pin_hash)
+        .execution_options(synchronize_session=False)
+    )
+
+
 async def verify_pin(context: Context, member: Member, pin: str, *, workstation_id: UUID) -> None:
     """Count the attempt against the member, and against the till or device `workstation_id`.
 
@@ -133,5 +144,7 @@ async def verify_pin(context: Context, member: Member, pin: str, *, workstation_
         await run_memory_intensive_call(password_hasher.verify, member.pin_hash, password)
     except VerifyMismatchError as error:
         raise record_failed_attempt(context, member, counters) from error
+    if password_hasher.check_needs_rehash(member.pin_hash):
+        await upgrade_pin_hash(context, member, password)
     for counter in counters:
         counter.failed_attempt_count = 0

@@ -1,4 +1,4 @@
-"""Runs work that needs tens of megabytes, such as a PIN hash or a photo, off the event loop."""
+"""Runs memory-intensive work, such as a PIN hash, off the event loop and one call at a time."""
 
 import asyncio
 from collections.abc import Callable

@@ -1,17 +1,14 @@
 """Validates uploaded bytes. The client's file name and media type are never trusted."""
 
-import math
-from io import BytesIO
-from typing import NamedTuple
+import subprocess
+import sys
+from typing import Literal, NamedTuple
 
-from PIL import Image, ImageOps
-
+from gatehouse.files import decoder
 from gatehouse.files.errors import AttachmentInvalidError, ImageInvalidError, ImageTooLargeError
 
-IMAGE_FORMATS = ("JPEG", "PNG", "WEBP")
-MAX_MEGAPIXELS = 50
-MAX_IMAGE_SIZE = (1600, 1600)
 PDF_SIGNATURE = b"%PDF-"
+DECODER_TIMEOUT_SECONDS = 60
 
 
 class FileContent(NamedTuple):
@@ -19,36 +16,27 @@ class FileContent(NamedTuple):
     media_type: str
 
 
-def decode_image(data: bytes, max_size: tuple[int, int]) -> Image.Image:
-    """To save memory, a JPEG is decoded no larger than a thumbnail of `max_size` needs."""
-    try:
-        image = Image.open(BytesIO(data), formats=IMAGE_FORMATS)
-        # The header gives the size; a small file can decode to gigabytes.
-        if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
-            raise ImageTooLargeError(max_megapixels=MAX_MEGAPIXELS)
-        scale = max(image.width / max_size[0], image.height / max_size[1])
-        image.draft(None, (math.ceil(image.width / scale), math.ceil(image.height / scale)))
-        image.load()
-    except Image.DecompressionBombError as error:
-        raise ImageTooLargeError(max_megapixels=MAX_MEGAPIXELS) from error
-    except (OSError, SyntaxError, ValueError) as error:
-        raise ImageInvalidError() from error
-    return image
+def run_decoder(operation: Literal["normalize", "identify"], data: bytes) -> FileContent:
+    """In a child process, because an image's pixels can take more memory than the whole API."""
+    process = subprocess.run(
+        # -P keeps the script's directory out of the import path.
+        [sys.executable, "-P", decoder.__file__, operation],
+        input=data,
+        capture_output=True,
+        timeout=DECODER_TIMEOUT_SECONDS,
+        check=False,
+    )
+    if process.returncode == decoder.TOO_LARGE_EXIT_CODE:
+        raise ImageTooLargeError(max_megapixels=decoder.MAX_MEGAPIXELS)
+    if process.returncode == decoder.INVALID_EXIT_CODE:
+        raise ImageInvalidError()
+    process.check_returncode()
+    media_type, _, content = process.stdout.partition(b"\n")
+    return FileContent(content, media_type.decode())
 
 
 def normalize_image(data: bytes) -> FileContent:
-    """Re-encode upright, within MAX_IMAGE_SIZE, and without metadata such as GPS coordinates."""
-    source = decode_image(data, MAX_IMAGE_SIZE)
-    is_lossless = source.format == "PNG" or source.has_transparency_data
-    mode = "RGBA" if is_lossless else "RGB"
-    image = source if source.mode == mode else source.convert(mode)
-    image.thumbnail(MAX_IMAGE_SIZE)
-    ImageOps.exif_transpose(image, in_place=True)
-    image.info.clear()
-    image_format = "png" if is_lossless else "jpeg"
-    output = BytesIO()
-    image.save(output, image_format, quality=85)
-    return FileContent(output.getvalue(), f"image/{image_format}")
+    return run_decoder("normalize", data)
 
 
 def validate_attachment(data: bytes) -> FileContent:
@@ -56,9 +44,6 @@ def validate_attachment(data: bytes) -> FileContent:
     if data.startswith(PDF_SIGNATURE):
         return FileContent(data, "application/pdf")
     try:
-        image = decode_image(data, max_size=(1, 1))
+        return FileContent(data, run_decoder("identify", data).media_type)
     except ImageInvalidError as error:
         raise AttachmentInvalidError() from error
-    # Pillow reports a camera's JPEG with embedded previews as MPO.
-    image_format = "JPEG" if image.format == "MPO" else str(image.format)
-    return FileContent(data, Image.MIME[image_format])

@@ -1,6 +1,7 @@
 from io import BytesIO
 
 import pytest
+from PIL import Image
 from pypdf import PdfReader
 
 from gatehouse.documents.transfer_code import build_transfer_code
@@ -81,6 +82,20 @@ async def test_long_document_repeats_its_columns_and_numbers_its_pages(venue):
 
     assert "Page 2 of 3" in pages[1]
     assert "Description" in pages[1]
+
+
+@pytest.mark.parametrize(("image_format", "mode"), [("jpeg", "RGB"), ("png", "RGBA")])
+async def test_logo_is_embedded_at_print_resolution(venue, image_format, mode):
+    logo = BytesIO()
+    Image.new(mode, (1600, 800)).save(logo, image_format)
+    files = {"file": ("logo", logo.getvalue())}
+    stored_file = read_json(await venue.owner.post("/files?kind=image", files=files))
+    await patch_organization(venue, logoFileId=stored_file["id"])
+
+    response = await venue.owner.get(f"/documents/{(await create_draft(venue))['id']}/pdf")
+
+    [embedded] = PdfReader(BytesIO(response.content)).pages[0].images
+    assert embedded.image.size == (400, 200)
 
 
 async def test_markup_is_printed_as_text(venue):

@@ -1,6 +1,7 @@
 from collections import Counter
 
 import pytest
+from argon2 import PasswordHasher, extract_parameters
 from argon2.exceptions import VerifyMismatchError
 from sqlalchemy import func, select
 
@@ -99,6 +100,22 @@ async def test_stored_hash_cannot_be_checked_without_the_secret_key(workstation,
 
     with pytest.raises(VerifyMismatchError):
         password_hasher.verify(result.scalar_one(), PIN)
+
+
+async def test_hash_with_earlier_settings_unlocks_and_is_upgraded(workstation, server, monkeypatch):
+    with monkeypatch.context() as patch:
+        earlier_hasher = PasswordHasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)
+        patch.setattr("gatehouse.auth.pins.password_hasher", earlier_hasher)
+        await put_pin(workstation.device, workstation.cashier, "135790")
+
+    responses = [await workstation.unlock(workstation.cashier, "135790") for _ in range(2)]
+
+    result = await server.execute_sql(
+        select(Member.pin_hash).where(Member.id == workstation.cashier["id"])
+    )
+    parameters = extract_parameters(result.scalar_one())
+    assert [response.is_success for response in responses] == [True, True]
+    assert (parameters.memory_cost, parameters.time_cost) == (7168, 5)
 
 
 async def test_unlock_stores_no_hash_of_its_body(workstation, server):

@@ -2,6 +2,7 @@
 
 from io import BytesIO
 
+import PIL.Image
 from reportlab.platypus import Flowable, Image, Table
 
 from gatehouse.core import theme
@@ -23,7 +24,19 @@ from gatehouse.documents.pdf.styles import (
 from gatehouse.documents.printout import Printout
 
 LOGO_SIZE = (120, 48)
+# LOGO_SIZE at 300 dpi.
+LOGO_SIZE_PIXELS = (500, 200)
 TITLE_WIDTH = 225
+
+
+def reduce_logo(content: bytes) -> BytesIO:
+    """reportlab makes several copies of an image's pixels, and embeds all of them."""
+    image = PIL.Image.open(BytesIO(content))
+    image.draft(None, LOGO_SIZE_PIXELS)
+    image.thumbnail(LOGO_SIZE_PIXELS)
+    output = BytesIO()
+    image.save(output, "png", compress_level=0)
+    return output
 
 
 def build_title(printout: Printout) -> Table:
@@ -45,7 +58,7 @@ def build_title(printout: Printout) -> Table:
         names.append(create_text(seller.location_name))
     if printout.logo is None:
         return create_table([[names, title]], [CONTENT_WIDTH - TITLE_WIDTH, TITLE_WIDTH])
-    logo = Image(BytesIO(printout.logo), *LOGO_SIZE, kind="proportional")
+    logo = Image(reduce_logo(printout.logo), *LOGO_SIZE, kind="proportional")
     logo_width = logo.drawWidth + 12
     return create_table(
         [[logo, names, title]],
