@@ -1,4 +1,4 @@
-"""Gives money back: refunds, reversals and corrected tenders."""
+"""Records negative payments: refunds, reversals and corrected tenders."""
 
 from collections import defaultdict
 from collections.abc import Iterable, Mapping, Sequence

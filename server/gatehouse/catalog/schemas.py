@@ -33,6 +33,8 @@ class ActivityCreate(RequestModel):
 
 
 class ActivityUpdate(UpdateRequest):
+    clearable_fields = frozenset({"photo_file_id"})
+
     name: Name | None = None
     duration_min: DurationMinutes | None = None
     capacity: Capacity | None = None

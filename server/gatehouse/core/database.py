@@ -18,9 +18,9 @@ from gatehouse.core.settings import Settings
 
 # The `info` of a constraint on a random value, which a retry of the request draws again.
 RETRYABLE = {"is_retryable": True}
-# With a random suffix, it tells one process's connections from another's.
+# With a random suffix, it identifies the connections of one process.
 APPLICATION_NAME_PREFIX = "gatehouse:"
-# By default, TCP takes from 15 minutes to 2 hours to give up on a host that went silent.
+# By default, TCP takes from 15 minutes to 2 hours to time out on an unresponsive host.
 NETWORK_TIMEOUTS: dict[str, Any] = {
     "connect_timeout": 10,
     "keepalives_idle": 10,

@@ -4,10 +4,11 @@ from collections.abc import Awaitable, Callable, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, select, text
+from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, func, select, text
+from sqlalchemy.orm import InstrumentedAttribute
 
 from gatehouse.core.context import Context, Transaction
-from gatehouse.core.database import materialize_rows
+from gatehouse.core.database import OrganizationRecord, materialize_rows
 
 # Describes the first bad record of the context's organization, or returns None.
 IntegrityCheck = Callable[[Context], Awaitable[str | None]]
@@ -31,6 +32,36 @@ async def find_first_row(context: Context, statement: Select[Any]) -> Row[Any] |
     """
     rows = materialize_rows(statement, "all_rows")
     return (await context.db_session.execute(select(rows).limit(1))).first()
+
+
+async def find_sum_mismatch(
+    context: Context,
+    model: type[OrganizationRecord],
+    stored_total: SQLColumnExpression[int],
+    foreign_key: InstrumentedAttribute[Any],
+    summed_column: SQLColumnExpression[int],
+    *conditions: ColumnElement[bool],
+) -> Row[Any] | None:
+    """Return (id, stored total, sum) of the first `model` record whose two figures differ.
+
+    The sum is of `summed_column`, over the rows that match `conditions` and refer to the record
+    by `foreign_key`.
+    """
+    organization_id = context.actor.organization_id
+    sums = (
+        select(foreign_key.label("parent_id"), func.sum(summed_column).label("total"))
+        .where(foreign_key.class_.organization_id == organization_id, *conditions)
+        .group_by(foreign_key)
+        .subquery()
+    )
+    summed_total = func.coalesce(sums.c.total, 0)
+    return await find_first_row(
+        context,
+        select(model.id, stored_total, summed_total)
+        .outerjoin(sums, sums.c.parent_id == model.id)
+        .where(model.organization_id == organization_id, summed_total != stored_total)
+        .order_by(model.id),
+    )
 
 
 async def run_integrity_checks(

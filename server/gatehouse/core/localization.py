@@ -7,10 +7,10 @@ from decimal import Decimal
 from functools import cache
 from pathlib import Path
 from typing import Any
-from zoneinfo import ZoneInfo
 
 from babel import Locale, dates, numbers
 
+from gatehouse.core.clock import to_local_time
 from gatehouse.core.schemas import Language
 
 LOCALES = {Language.ENGLISH: Locale("en", "GB"), Language.FRENCH: Locale("fr", "FR")}
@@ -40,4 +40,4 @@ class Localizer:
         return dates.format_date(business_date, "full", locale=LOCALES[self.language])
 
     def format_time(self, instant: datetime, timezone: str) -> str:
-        return instant.astimezone(ZoneInfo(timezone)).strftime("%H:%M")
+        return to_local_time(instant, timezone).strftime("%H:%M")

@@ -48,7 +48,7 @@ class TransactionalRoute(APIRoute):
 
 
 class QueuedRoute(TransactionalRoute):
-    """For bursts of anonymous writes, which wait their turn here rather than in the pool.
+    """For bursts of anonymous writes, which wait on a semaphore rather than in the pool.
 
     They then neither time out waiting for a connection nor leave the staff without one.
     """

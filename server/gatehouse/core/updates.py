@@ -1,7 +1,7 @@
 """Partial updates of versioned records."""
 
 from collections.abc import Set
-from typing import Any, Protocol
+from typing import Any, ClassVar, Protocol
 
 from gatehouse.core.errors import check_version
 from gatehouse.core.schemas import RequestModel, Version
@@ -12,7 +12,9 @@ class VersionedRecord(Protocol):
 
 
 class UpdateRequest(RequestModel):
-    """An omitted or null field is unchanged, except that null clears a `*_file_id`."""
+    """An omitted or null field is unchanged, except that null clears the `clearable_fields`."""
+
+    clearable_fields: ClassVar[Set[str]] = frozenset()
 
     version: Version
 
@@ -25,7 +27,8 @@ def apply_update(
     previous_values = {}
     for name in request.model_fields_set - exclude:
         value = getattr(request, name)
-        if (value is not None or name.endswith("_file_id")) and value != getattr(record, name):
+        is_set = value is not None or name in request.clearable_fields
+        if is_set and value != getattr(record, name):
             previous_values[name] = getattr(record, name)
             setattr(record, name, value)
     record.version += 1

@@ -72,7 +72,7 @@ async def find_first_matches(
     """Return the first of `candidates` by name that match `search`.
 
     A common term fills the page from the first few names. Any other goes through the search index:
-    left to itself, PostgreSQL would read the names from A to find "Zoé".
+    without `materialize_rows`, PostgreSQL would scan every name to find "Zoé".
     """
     candidates = candidates.with_only_columns(Customer.id, Customer.sort_name, Customer.search_text)
     first = candidates.order_by(Customer.sort_name, Customer.id).limit(ORDERED_SCAN_SIZE).subquery()

@@ -4,12 +4,11 @@ from typing import Any
 from uuid import UUID
 
 from gatehouse.audit.models import AuditAction
-from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
 from gatehouse.core.errors import InvalidFieldError
-from gatehouse.core.permissions import Permission
 from gatehouse.core.services import MailRejectedError
 from gatehouse.customers.models import Customer
+from gatehouse.customers.service import save_customer_email
 from gatehouse.documents.errors import DocumentStatusError
 from gatehouse.documents.events import record_document_event
 from gatehouse.documents.models import Document, DocumentStatus
@@ -22,15 +21,6 @@ SEND_DOCUMENT_JOB = "documents.send_document"
 
 def schedule_document_mail(context: Context, document: Document) -> None:
     schedule_job(context, SEND_DOCUMENT_JOB, {"document_id": document.id})
-
-
-async def save_customer_email(context: Context, customer_id: UUID, email: str) -> None:
-    customer = await context.get_record(Customer, customer_id, lock=True)
-    if email != customer.email:
-        context.actor.check_permission(Permission.CUSTOMER_EDIT)
-        customer.email = email
-        customer.version += 1
-        context.publish_change(Entity.CUSTOMER, customer.id, None)
 
 
 async def request_document_mail(context: Context, document_id: UUID, email: str | None) -> None:

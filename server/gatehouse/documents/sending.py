@@ -11,6 +11,7 @@ from gatehouse.billing.models import Line, LineKind
 from gatehouse.catalog.models import TicketType
 from gatehouse.core.context import Context
 from gatehouse.customers.models import Customer
+from gatehouse.customers.service import save_customer_email
 from gatehouse.documents.aggregate import (
     DocumentAggregate,
     check_not_invoiced,
@@ -20,7 +21,7 @@ from gatehouse.documents.aggregate import (
 )
 from gatehouse.documents.errors import DocumentDatePassedError, DocumentEmptyError
 from gatehouse.documents.lines import build_draft_lines
-from gatehouse.documents.mail import save_customer_email, schedule_document_mail
+from gatehouse.documents.mail import schedule_document_mail
 from gatehouse.documents.models import DocumentLine, DocumentSettings, DocumentStatus, DocumentType
 from gatehouse.documents.numbering import allocate_number
 from gatehouse.documents.parties import build_parties

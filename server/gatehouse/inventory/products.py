@@ -7,10 +7,11 @@ from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
-from gatehouse.core.errors import InvalidFieldError, check_version
+from gatehouse.core.errors import InvalidFieldError
 from gatehouse.core.pagination import Page, create_page, decode_cursor
 from gatehouse.core.schemas import Name
 from gatehouse.core.search import match_all_words
+from gatehouse.core.updates import apply_update
 from gatehouse.inventory.barcodes import create_barcode_key
 from gatehouse.inventory.errors import BarcodeInUseError
 from gatehouse.inventory.models import MovementKind, Product, Supplier
@@ -25,7 +26,6 @@ from gatehouse.inventory.stock import move_stock
 from gatehouse.organizations.service import get_location
 
 CURSOR_ADAPTER = TypeAdapter(tuple[Name, UUID])
-NULLABLE_FIELDS = {"category", "barcode", "supplier_id"}
 
 
 async def claim_barcode(context: Context, product: Product) -> None:
@@ -79,24 +79,19 @@ async def create_product(context: Context, request: ProductCreate) -> Product:
 async def update_product(context: Context, product_id: UUID, request: ProductUpdate) -> Product:
     await check_supplier(context, request.supplier_id)
     product = await context.get_record(Product, product_id, lock=True)
-    check_version(product.version, request.version)
-    previous_price = (product.price_cents, product.vat_rate)
-    for name, value in request.model_dump(exclude_unset=True, exclude={"version"}).items():
-        if value is not None or name in NULLABLE_FIELDS:
-            setattr(product, name, value)
+    previous_values = apply_update(product, request)
     await claim_barcode(context, product)
-    if (product.price_cents, product.vat_rate) != previous_price:
+    if previous_values.keys() & {"price_cents", "vat_rate"}:
         record_audit_entry(
             context,
             AuditAction.PRODUCT_PRICE_CHANGED,
             product.id,
             product.location_id,
-            previous_price_cents=previous_price[0],
+            previous_price_cents=previous_values.get("price_cents", product.price_cents),
             price_cents=product.price_cents,
-            previous_vat_rate=previous_price[1],
+            previous_vat_rate=previous_values.get("vat_rate", product.vat_rate),
             vat_rate=product.vat_rate,
         )
-    product.version += 1
     context.publish_change(Entity.PRODUCT, product.id, product.location_id)
     await context.db_session.flush()
     return product

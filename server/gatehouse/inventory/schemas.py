@@ -16,6 +16,7 @@ from gatehouse.core.schemas import (
     VatRate,
     Version,
 )
+from gatehouse.core.updates import UpdateRequest
 from gatehouse.inventory.barcodes import clean_barcode
 from gatehouse.inventory.models import MovementKind, ProductIcon
 
@@ -44,10 +45,11 @@ class ProductCreate(RequestModel):
     stock_qty: Annotated[StockCount, Field(description="Opening stock, logged as a receipt.")] = 0
 
 
-class ProductUpdate(RequestModel):
+class ProductUpdate(UpdateRequest):
     """An omitted field is unchanged. Null clears `category`, `barcode` and `supplierId`."""
 
-    version: Version
+    clearable_fields = frozenset({"category", "barcode", "supplier_id"})
+
     name: Name | None = None
     price_cents: Cents | None = None
     vat_rate: VatRate | None = None

@@ -1,4 +1,4 @@
-"""Keeps the stored slots in line with the timetable. The activity's row lock serializes this."""
+"""Synchronizes the stored slots with the timetable. The activity's row lock serializes this."""
 
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta

@@ -37,7 +37,7 @@ def get_keep_reason(slot: Slot) -> KeepReason | None:
 
 
 def plan_alignment(plan: SlotPlan, slot: Slot, occurrence: Occurrence) -> dict[str, object]:
-    """Return the values that bring a generated slot in line with its occurrence."""
+    """Return the values that make a generated slot match its occurrence."""
     values: dict[str, object] = {}
     is_moved = (slot.starts_at, slot.ends_at) != (occurrence.starts_at, occurrence.ends_at)
     if is_moved and slot.booked_count == 0:

@@ -124,7 +124,11 @@ async def preview_rule(context: Context, request: OpeningRulePreviewRequest) -> 
     days = [
         PreviewDay(
             business_date=day,
-            slots=[o for o in occurrences if o.business_date == day and o.ends_at > context.now],
+            slots=[
+                slot
+                for slot in occurrences
+                if slot.business_date == day and slot.ends_at > context.now
+            ],
         )
         for day in list_dates(start_date, end_date)
     ]

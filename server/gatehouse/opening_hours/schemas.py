@@ -31,6 +31,7 @@ ClockTime = Annotated[
 ]
 Weekday = Annotated[int, Field(strict=True, ge=1, le=7, description="Monday is 1.")]
 SortedUnique = AfterValidator(lambda values: sorted(set(values)))
+Weekdays = Annotated[list[Weekday], Field(min_length=1, max_length=7), SortedUnique]
 
 
 class OpeningRuleFields(RequestModel):
@@ -43,7 +44,7 @@ class OpeningRuleFields(RequestModel):
     is_season: StrictBool = False
     start_date: LocalDate
     end_date: LocalDate | None = None
-    weekdays: Annotated[list[Weekday], Field(min_length=1, max_length=7), SortedUnique]
+    weekdays: Weekdays
     start_times: Annotated[list[ClockTime], Field(max_length=144), SortedUnique] = Field([])
     opening_time: ClockTime | None = None
     closing_time: ClockTime | None = None

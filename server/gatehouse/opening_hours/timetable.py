@@ -67,13 +67,16 @@ class Timetable:
         return sorted(occurrences)
 
     def _expand_day(self, day: date) -> list[Occurrence]:
-        current_rules = [r for r in self.rules if r.start_date <= day <= (r.end_date or date.max)]
+        current_rules = [
+            rule for rule in self.rules if rule.start_date <= day <= (rule.end_date or date.max)
+        ]
         seasons = [rule for rule in current_rules if rule.is_season]
         rules = [rule for rule in seasons or current_rules if day.isoweekday() in rule.weekdays]
         if not rules:
             return []
         if self.activity.admission is Admission.OPEN:
-            openings, closings = zip(*(get_opening_window(r, day) for r in rules), strict=True)
+            windows = [get_opening_window(rule, day) for rule in rules]
+            openings, closings = zip(*windows, strict=True)
             starts_at, ends_at = self._to_instant(min(openings)), self._to_instant(max(closings))
             return [Occurrence(starts_at, ends_at, day)] if starts_at < ends_at else []
         duration = timedelta(minutes=self.activity.duration_min)

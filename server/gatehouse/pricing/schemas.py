@@ -12,7 +12,7 @@ from gatehouse.core.schemas import (
     ResponseModel,
     Version,
 )
-from gatehouse.opening_hours.schemas import ClockTime, SortedUnique, Weekday
+from gatehouse.opening_hours.schemas import ClockTime, Weekdays
 
 MAX_RULE_COUNT = 30
 MAX_RULE_PRICE_COUNT = 100
@@ -37,9 +37,7 @@ class PriceRule(RequestModel):
     repeats_yearly: Annotated[
         StrictBool, Field(description="Also applies on the same dates of every later year.")
     ] = False
-    weekdays: Annotated[list[Weekday], Field(min_length=1, max_length=7), SortedUnique] = Field(
-        [1, 2, 3, 4, 5, 6, 7]
-    )
+    weekdays: Weekdays = Field([1, 2, 3, 4, 5, 6, 7])
     start_time: ClockTime | None = None
     end_time: Annotated[
         ClockTime | None, Field(description="Exclusive. Before startTime, it is on the next day.")

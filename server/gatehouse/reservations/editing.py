@@ -122,7 +122,7 @@ async def update_reservation(
     if request.note is not None and request.note != aggregate.reservation.note:
         aggregate.reservation.note = request.note
         aggregate.record_event(AuditAction.RESERVATION_NOTE_CHANGED)
-    previous_booking = (aggregate.slot.id, aggregate.quantities)
+    previous_slot_id, previous_quantities = aggregate.slot.id, aggregate.quantities
     if request.slot_id or request.lines:
         await change_booking(
             aggregate,
@@ -132,9 +132,10 @@ async def update_reservation(
             keep_price=request.keep_price,
         )
     check_expected_total(request.expected_total_cents, aggregate.bill.total_cents)
-    if aggregate.quantities != previous_booking[1]:
+    is_resized = aggregate.quantities != previous_quantities
+    if is_resized:
         check_party_size(aggregate, override_capacity=request.override_capacity)
-    if (aggregate.slot.id, aggregate.quantities) != previous_booking:
+    if is_resized or aggregate.slot.id != previous_slot_id:
         notify_customer(aggregate, MailKind.CHANGE)
     return aggregate
 

@@ -1,23 +1,19 @@
-from sqlalchemy import func
-
 from gatehouse.core.context import Context
+from gatehouse.core.integrity import find_sum_mismatch
 from gatehouse.reservations.models import Reservation, ReservationStatus
 from gatehouse.scheduling.models import Slot
 
 
 async def check_booked_counts(context: Context) -> str | None:
-    participants = func.coalesce(func.sum(Reservation.participant_count), 0)
-    result = await context.db_session.execute(
-        context.select_records(Slot)
-        .add_columns(participants)
-        .outerjoin(
-            Reservation,
-            (Reservation.slot_id == Slot.id) & (Reservation.status != ReservationStatus.CANCELLED),
-        )
-        .group_by(Slot.id)
-        .having(Slot.booked_count != participants)
-        .limit(1)
-    )
-    for slot, participant_count in result:
-        return f"slot id={slot.id} has booked_count={slot.booked_count} but {participant_count=!s}"
+    is_active = Reservation.status != ReservationStatus.CANCELLED
+    if row := await find_sum_mismatch(
+        context,
+        Slot,
+        Slot.booked_count,
+        Reservation.slot_id,
+        Reservation.participant_count,
+        is_active,
+    ):
+        slot_id, booked_count, participant_count = row
+        return f"slot id={slot_id} has {booked_count=} but {participant_count=!s}"
     return None

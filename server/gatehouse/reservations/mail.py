@@ -6,11 +6,10 @@ from typing import Any
 from uuid import UUID
 
 from gatehouse.audit.models import AuditAction
-from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
-from gatehouse.core.permissions import Permission
 from gatehouse.core.services import MailRejectedError
 from gatehouse.customers.models import Customer
+from gatehouse.customers.service import save_customer_email
 from gatehouse.jobs.service import schedule_job
 from gatehouse.mail.service import send_mail
 from gatehouse.reservations.aggregate import record_reservation_event
@@ -62,13 +61,9 @@ async def resend_tickets(context: Context, reservation_id: UUID, email: str | No
         raise ReservationStatusError(status=reservation.status)
     if reservation.customer_id is None:
         raise CustomerEmailMissingError(reservation_id=reservation_id)
-    customer = await context.get_record(Customer, reservation.customer_id, lock=True)
-    if email and email != customer.email:
-        context.actor.check_permission(Permission.CUSTOMER_EDIT)
-        customer.email = email
-        customer.version += 1
-        context.publish_change(Entity.CUSTOMER, customer.id, None)
-    if customer.email is None:
+    if email:
+        await save_customer_email(context, reservation.customer_id, email)
+    elif (await context.get_record(Customer, reservation.customer_id)).email is None:
         raise CustomerEmailMissingError(reservation_id=reservation_id)
     schedule_tickets_mail(context, reservation_id)
 

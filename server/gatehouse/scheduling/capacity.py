@@ -50,9 +50,9 @@ async def change_booked_count(
     is_new_party: bool = False,
     override_capacity: bool = False,
 ) -> Slot:
-    """Add `delta` to the slot's booked count. An increase needs an open slot with room.
+    """Add `delta` to the slot's booked count. An increase needs an open slot with capacity.
 
-    A private slot has room for a new party only while it is empty.
+    A private slot accepts a new party only while it is empty.
     The check and the write are one UPDATE, so concurrent bookings cannot oversell. The row stays
     locked until the commit: call this last, and by ascending `slot_id` for several slots.
     """

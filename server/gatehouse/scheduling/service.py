@@ -68,7 +68,7 @@ async def create_slot(context: Context, request: SlotCreate) -> Slot:
 
 
 def soft_delete_slot(slot: Slot) -> None:
-    """Stands in for deletion when cancelled reservations may still refer to the slot."""
+    """Keep the row, to which cancelled reservations still refer."""
     slot.status = SlotStatus.CANCELLED
     # Like a deleted slot, it must not keep an opening rule from using its start time.
     slot.is_generated = True

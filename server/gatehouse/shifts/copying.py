@@ -1,13 +1,12 @@
 """Copies the previous week's shifts into a week."""
 
 from datetime import UTC, datetime, timedelta
-from zoneinfo import ZoneInfo
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.audit.service import record_audit_entry
 from gatehouse.catalog.models import Activity
 from gatehouse.core.changes import Entity
-from gatehouse.core.clock import get_start_of_day
+from gatehouse.core.clock import get_start_of_day, to_local_time
 from gatehouse.core.context import Context
 from gatehouse.organizations.models import Location, Member
 from gatehouse.shifts.models import MAX_SHIFT_DURATION, Resource, Shift
@@ -19,7 +18,7 @@ WEEK = timedelta(weeks=1)
 
 def add_local_week(instant: datetime, timezone: str) -> datetime:
     """Keep the wall-clock time, also across a change of UTC offset."""
-    return (instant.astimezone(ZoneInfo(timezone)) + WEEK).astimezone(UTC)
+    return (to_local_time(instant, timezone) + WEEK).astimezone(UTC)
 
 
 async def copy_previous_week(context: Context, week: Week) -> WeekCopyResult:

@@ -53,7 +53,7 @@ def record_shift_event(context: Context, shift: Shift, action: AuditAction) -> N
         starts_at=shift.starts_at,
         ends_at=shift.ends_at,
     )
-    # Every location is told, because its schedule shows when this member is busy elsewhere.
+    # Published to every location, because each schedule shows the member's shifts elsewhere.
     context.publish_change(Entity.SHIFT, shift.id, None)
 
 

@@ -5,7 +5,8 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, StrictBool, StringConstraints
 
 from gatehouse.auth.schemas import Pin, PinHolder
-from gatehouse.core.schemas import Cents, Name, RequestModel, ResponseModel, Version
+from gatehouse.core.schemas import Cents, Name, RequestModel, ResponseModel
+from gatehouse.core.updates import UpdateRequest
 
 MAX_PORT = 65_535
 
@@ -40,8 +41,9 @@ class TillCreate(RequestModel):
     checks_in_by_default: StrictBool = False
 
 
-class TillUpdate(RequestModel):
-    version: Version
+class TillUpdate(UpdateRequest):
+    clearable_fields = frozenset({"printer_address"})
+
     name: Name | None = None
     member_ids: MemberIds | None = None
     printer_address: Annotated[PrinterAddress | None, Field(description="null removes it.")] = None

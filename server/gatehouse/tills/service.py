@@ -9,7 +9,8 @@ from gatehouse.auth.pins import can_set_pin, list_location_members
 from gatehouse.auth.sessions import lock_devices_of_former_staff
 from gatehouse.core.changes import Entity
 from gatehouse.core.context import Context
-from gatehouse.core.errors import InvalidFieldError, check_version
+from gatehouse.core.errors import InvalidFieldError
+from gatehouse.core.updates import apply_update
 from gatehouse.organizations.models import Member
 from gatehouse.organizations.service import create_member_actor, get_location, get_organization
 from gatehouse.tills.cash_sessions import select_open_cash_sessions
@@ -58,10 +59,7 @@ async def create_till(context: Context, request: TillCreate) -> Till:
 
 async def update_till(context: Context, till_id: UUID, request: TillUpdate) -> Till:
     till = await context.get_record(Till, till_id, lock=True)
-    check_version(till.version, request.version)
-    changes = request.model_dump(exclude={"version"}, exclude_none=True)
-    if "printer_address" in request.model_fields_set:
-        changes["printer_address"] = request.printer_address
+    apply_update(till, request, exclude={"member_ids"})
     if request.active is False and await context.db_session.scalar(
         select_open_cash_sessions(context).where(CashSession.till_id == till.id)
     ):
@@ -70,10 +68,7 @@ async def update_till(context: Context, till_id: UUID, request: TillUpdate) -> T
         member_ids = set(request.member_ids)
         await check_staff(context, till.location_id, member_ids - set(till.member_ids))
         await lock_devices_of_former_staff(context, till.id, set(till.member_ids) - member_ids)
-        changes["member_ids"] = sorted(member_ids)
-    for name, value in changes.items():
-        setattr(till, name, value)
-    till.version += 1
+        till.member_ids = sorted(member_ids)
     record_audit_entry(context, AuditAction.TILL_UPDATED, till.id, till.location_id)
     context.publish_change(Entity.TILL, till.id, till.location_id)
     return till

@@ -68,6 +68,8 @@ class LocationUpdate(UpdateRequest):
 
 
 class OrganizationUpdate(UpdateRequest):
+    clearable_fields = frozenset({"logo_file_id"})
+
     name: Name | None = None
     language: Language | None = None
     legal_name: SingleLineText | None = None

@@ -4,7 +4,13 @@ import pytest
 from PIL import ExifTags, Image
 
 from gatehouse.files.service import delete_unattached_files
-from tests.support.factories import create_venue, get_invalid_fields, read_json
+from tests.support.factories import (
+    create_activity,
+    create_venue,
+    get_invalid_fields,
+    patch_record,
+    read_json,
+)
 
 PDF_BYTES = b"%PDF-1.4\n%%EOF\n"
 
@@ -112,3 +118,20 @@ async def test_cleanup_deletes_only_the_uploads_that_were_never_used(venue, serv
 
     assert (await fetch_image(server, logo)).status_code == 200
     assert (await fetch_image(server, unused_file)).status_code == 404
+
+
+async def test_null_clears_the_logo(venue):
+    await set_logo(venue, read_json(await upload_file(venue, build_image())))
+
+    response = await venue.owner.patch("/organization", json={"version": 2, "logoFileId": None})
+
+    assert read_json(response)["logoFileId"] is None
+
+
+async def test_null_clears_the_photo_of_an_activity(venue):
+    photo = read_json(await upload_file(venue, build_image()))
+    activity = await create_activity(venue.owner, venue.location, photoFileId=photo["id"])
+
+    response = await patch_record(venue, "activities", activity, photoFileId=None)
+
+    assert read_json(response)["photoFileId"] is None

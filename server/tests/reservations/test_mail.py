@@ -11,6 +11,7 @@ from tests.support.factories import (
     create_customer,
     create_payment,
     create_reservation,
+    get_json,
     get_reservation,
     patch_reservation,
 )
@@ -123,3 +124,12 @@ async def test_resend_uses_the_given_address(venue, server, mailer):
     await server.run_due_jobs()
 
     assert [message["To"] for message in mailer.messages] == ["camille@example.org"]
+
+
+async def test_address_saved_by_a_resend_is_audited(venue):
+    path = f"/reservations/{(await create_reservation(venue))['id']}/resend-tickets"
+
+    await venue.owner.post(path, json={"email": "camille@example.org"})
+
+    page = await get_json(venue.owner, "/audit-entries", subjectType="customer")
+    assert [entry["action"] for entry in page["items"]] == ["customer.updated"]
