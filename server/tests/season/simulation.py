@@ -73,14 +73,23 @@ class SeasonSimulation(Simulation):
         settings = self.shop.server.app.state.settings
         return f"/public/bookings/{create_booking_token(settings, UUID(reservation['id']))}"
 
-    async def book_reservation(self):
-        counts = self.random.randint(2, 4), self.random.randint(0, 2)
-        body = build_reservation(self.draw_venue(), *counts, promoCode=self.draw_promo_code())
+    async def book_party(self, venue, *counts):
+        body = build_reservation(venue, *counts, promoCode=self.draw_promo_code())
         response = await self.shop.owner.post("/reservations", json=body)
         if response.is_success:
             self.add_reservation(response.json())
             await self.pay_in_parts(response.json(), 2)
         return response
+
+    async def book_reservation(self):
+        counts = self.random.randint(2, 4), self.random.randint(0, 2)
+        return await self.book_party(self.draw_venue(), *counts)
+
+    async def book_private_slot_twice(self):
+        """Both parties would fit its capacity."""
+        venue = self.random.choice([venue for venue in self.venues if venue.activity["isPrivate"]])
+        for _ in range(2):
+            self.record_outcome("book_private_slot", await self.book_party(venue, 2))
 
     async def edit_reservation(self):
         """Resizes or moves, possibly to another activity, for the total that was quoted."""
@@ -204,7 +213,8 @@ class SeasonSimulation(Simulation):
 
     def get_action_weights(self):
         return super().get_action_weights() | {
-            self.book_reservation: 3,
+            self.book_reservation: 2,
+            self.book_private_slot_twice: 2,
             self.book_online: 6,
             self.confirm_checkout: 2,
             self.expire_holds: 1,

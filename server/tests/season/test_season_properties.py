@@ -15,13 +15,13 @@ from tests.sales.test_properties import (
 )
 from tests.season.simulation import TERMS_BY_CODE, SeasonSimulation
 from tests.support.factories import create_reservation, create_slot, get_json, read_json
+from tests.support.integrity import find_violations
 from tests.support.online_booking import create_online_venue, put_settings
 from tests.support.pricing import build_party_rule, set_rules
 from tests.support.promo_codes import create_promo_code, list_promo_codes
 from tests.support.reports import TODAY, get_dashboard, read_export_rows
 from tests.support.resources import add_activity, create_resource, create_use
 from tests.support.sales import create_shop, get_target, sell_gift_card
-from tests.support.tills import find_violations
 
 SEED_COUNT = int(os.environ.get("PROPERTY_SEED_COUNT", "2"))
 ACTION_COUNT = 100
