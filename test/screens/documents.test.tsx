@@ -172,6 +172,26 @@ test('the PDF is handed to the share sheet', async () => {
   ]);
 });
 
+test('a failure of the share sheet is not reported as a server error', async () => {
+  const { fileSharing } = await openDocument(await issueDocument('invoice'));
+  fileSharing.shareFile.mockRejectedValue(new Error('ERR_SHARING_IN_PROGRESS'));
+
+  await pressControl('PDF');
+
+  await expectText('This device could not save or share the file.');
+});
+
+test('a refused download shows the text of its error code', async () => {
+  const draft = await createDraft('invoice');
+  await openDocument(draft);
+  await pressControl('More actions');
+  await venue.owner.delete(`/documents/${draft.id}`);
+
+  await pressControl(/PDF/);
+
+  await expectText('This no longer exists.');
+});
+
 test('a partial credit note cannot exceed its line, and lowers the balance', async () => {
   await openDocument(await issueDocument('invoice'));
   await pressControl('More actions');

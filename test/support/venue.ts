@@ -27,6 +27,7 @@ export function createApiClient(token?: string) {
     post: (url, data = {}) => sendRequest('POST', url, { data }),
     put: (url, data) => sendRequest('PUT', url, { data }),
     patch: (url, data) => sendRequest('PATCH', url, { data }),
+    delete: (url) => sendRequest('DELETE', url, {}),
   };
 }
 
