@@ -27,6 +27,10 @@ test('French has the same keys and placeholders as English', () => {
   expect(getPlaceholdersByKey(fr)).toEqual(getPlaceholdersByKey(en));
 });
 
+test('French has no breaking space beside double punctuation', () => {
+  expect(flattenCatalogue(fr).filter(([, text]) => / [?!:;»]|« /.test(text))).toEqual([]);
+});
+
 test('every error code of the API has a text', () => {
   expect(findMissingKeys(schemas.Problem.properties.code.enum, en.errors)).toEqual([]);
 });
@@ -39,7 +43,7 @@ describe.each([
   ['English', en],
   ['French', fr],
 ])('in %s', (_, catalogue) => {
-  test('every permission of the API has plain words', () => {
+  test('every permission of the API has a label', () => {
     expect(findMissingKeys(schemas.Permission.enum, catalogue.permissions.labels)).toEqual([]);
   });
 

@@ -34,7 +34,7 @@ export const activities = {
   openOnlineBooking: 'Ouvrir la vente en ligne',
   openOnlineBookingHint: 'Vos visiteurs ne peuvent pas encore réserver',
   minAboveMax: 'Ne peut pas dépasser le maximum.',
-  minPartySize: 'Groupe minimum',
+  minPartySize: 'Effectif minimum',
   photo: 'Photo',
   private: 'Séances privées',
   privateHint: 'La première réservation prend toute la séance.',

@@ -1,9 +1,9 @@
 export const audit = {
   activity: {
     archived: 'Activité archivée',
-    resource_added: 'Utilise désormais « {{resource}} »',
-    resource_changed: 'Utilisation de « {{resource}} » modifiée',
-    resource_removed: 'N’utilise plus « {{resource}} »',
+    resource_added: 'Utilise désormais «\u00a0{{resource}}\u00a0»',
+    resource_changed: 'Utilisation de «\u00a0{{resource}}\u00a0» modifiée',
+    resource_removed: 'N’utilise plus «\u00a0{{resource}}\u00a0»',
     opening_hours_changed: 'Horaires modifiés',
     price_rules_changed: 'Règles de prix modifiées : {{ruleNames}}',
     updated: 'Activité modifiée',
@@ -102,12 +102,12 @@ export const audit = {
     cancelled: 'Annulée',
     party_size_overridden: 'Réservée pour {{partySize}}, sous le minimum de {{minPartySize}}',
     private_slot_overridden: 'Ajoutée à la séance privée d’un autre groupe',
-    resource_overridden: 'Réservée alors que « {{resource}} » n’était pas disponible',
+    resource_overridden: 'Réservée alors que «\u00a0{{resource}}\u00a0» n’était pas disponible',
     capacity_overridden: 'Capacité dépassée ({{bookedCount}} pour {{capacity}} places)',
     check_in_undone: 'Entrée annulée',
     checked_in: 'Entrée enregistrée',
     created: 'Réservation créée',
-    change_requested: 'Changement fait en ligne par le client',
+    change_requested: 'Modification faite en ligne par le client',
     reminder_mailed: 'Rappel envoyé par e-mail',
     cancellation_mailed: 'Annulation envoyée par e-mail',
     change_mailed: 'Modification envoyée par e-mail',
@@ -131,7 +131,7 @@ export const audit = {
     created: 'Ressource « {{name}} » ajoutée',
     deleted: 'Ressource « {{name}} » supprimée',
     overbooked:
-      '« {{name}} » enregistrée malgré un conflit (besoin : {{unitCount}}, quantité : {{quantity}})',
+      '«\u00a0{{name}}\u00a0» enregistrée malgré un conflit (besoin\u00a0: {{unitCount}}, quantité\u00a0: {{quantity}})',
     updated: 'Ressource « {{name}} » modifiée',
   },
   role: {
@@ -164,7 +164,7 @@ export const audit = {
   },
   slot: {
     cancelled:
-      'Séance annulée (réservations reportées : {{movedCount}}, annulées : {{cancelledCount}})',
+      'Séance annulée (réservations reportées\u00a0: {{movedCount}}, annulées\u00a0: {{cancelledCount}})',
     removed: 'Séance supprimée',
     capacity_changed: 'Capacité passée de {{previousCapacity}} à {{capacity}}',
     closed: 'Séance fermée',

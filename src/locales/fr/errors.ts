@@ -3,19 +3,20 @@ export const errors = {
   admission_locked:
     'Le type d’entrée ne peut plus changer dès qu’il y a des horaires ou des séances.',
   amount_exceeds_balance: 'Il ne reste que {{balanceCents}} à payer.',
-  barcode_in_use: '« {{name}} » a déjà ce code-barres.',
+  barcode_in_use: '«\u00a0{{name}}\u00a0» a déjà ce code-barres.',
   capacity_below_booked:
     'La capacité ne peut pas être inférieure aux places déjà réservées ({{bookedCount}}).',
   party_too_small: 'Cette séance se réserve à partir de {{minPartySize}} personnes.',
   party_too_large: 'Cette séance est limitée à {{maxPartySize}} pers.',
   private_slot_taken: 'Un autre groupe a déjà privatisé cette séance.',
-  resource_short_zero: '{{resourceName}} : indisponible à cette heure.',
-  resource_short_one: '{{resourceName}} : il en reste pour {{count}} personne à cette heure.',
-  resource_short_other: '{{resourceName}} : il en reste pour {{count}} personnes à cette heure.',
+  resource_short_zero: '{{resourceName}}\u00a0: indisponible à cette heure.',
+  resource_short_one: '{{resourceName}}\u00a0: il en reste pour {{count}} personne à cette heure.',
+  resource_short_other:
+    '{{resourceName}}\u00a0: il en reste pour {{count}} personnes à cette heure.',
   resource_in_use:
     '{{activityName}} utilise cette ressource. Retirez-la d’abord de cette activité.',
   resource_overbooked:
-    'Les réservations existantes demandent {{unitCount}} « {{resourceName}} » à la fois.',
+    'Les réservations existantes demandent {{unitCount}} «\u00a0{{resourceName}}\u00a0» à la fois.',
   resource_use_exists: 'Cette activité utilise déjà cette ressource.',
   capacity_exceeded_zero: 'Cette séance est complète.',
   capacity_exceeded_one: 'Il reste seulement {{count}} place pour cette séance.',
@@ -42,7 +43,8 @@ export const errors = {
   image_invalid: 'Ce fichier n’est pas une image. Choisissez un JPEG, PNG ou WebP.',
   image_too_large:
     'Cette image est trop grande. Choisissez-en une de moins de {{maxMegapixels}} mégapixels.',
-  already_invoiced: 'Ceci figure déjà sur la facture {{number}}. Annulez-la d’abord par un avoir.',
+  already_invoiced:
+    'Cet élément figure déjà sur la facture {{number}}. Annulez-la d’abord par un avoir.',
   attachment_limit_reached: 'Un document accepte {{maxCount}} fichiers au plus.',
   awaiting_payment:
     'Cette vente ou cette réservation en ligne doit être réglée avant de figurer sur un document.',
@@ -59,7 +61,7 @@ export const errors = {
     'Le serveur n’a pas compris la demande. L’application doit peut-être être mise à jour.',
   last_owner: 'L’équipe doit garder un propriétaire. Donnez d’abord ce rôle à quelqu’un d’autre.',
   last_location: 'Votre seul site ne peut pas être archivé.',
-  location_archived: 'Ce site est archivé. Restaurez-le d’abord.',
+  location_archived: 'Ce site est archivé. Rétablissez-le d’abord.',
   location_has_bookings: 'Ce site a des réservations à venir. Annulez-les ou attendez leur date.',
   location_has_open_till: 'Une caisse est encore ouverte sur ce site. Clôturez-la d’abord.',
   location_denied: 'Vous n’avez pas accès à ce site.',
@@ -113,11 +115,11 @@ export const errors = {
   discount_exceeds_total: 'La remise ne peut pas dépasser {{totalCents}}.',
   gift_card_expired: 'Cette carte cadeau a expiré.',
   gift_card_insufficient: 'Il ne reste que {{balanceCents}} sur cette carte cadeau.',
-  gift_card_spent: 'Cette carte cadeau a été dépensée : elle ne peut pas être remboursée.',
+  gift_card_spent: 'Cette carte cadeau a été dépensée\u00a0: elle ne peut pas être remboursée.',
   gift_card_unknown: 'Aucune carte cadeau ne porte ce code.',
   no_slot_available: 'Plus aucune séance de {{activityName}} n’a assez de places aujourd’hui.',
   payment_pending:
-    'Un paiement par carte de {{pendingCents}} est en attente. Indiquez d’abord ce qu’affiche le lecteur.',
+    'Un paiement par carte de {{pendingCents}} est en attente. Indiquez d’abord ce qu’affiche le TPE.',
   payment_status_conflict: 'Ce paiement ne peut plus être modifié.',
   refund_exceeds_paid: 'Le remboursement ne peut pas dépasser {{refundableCents}}.',
   refund_exceeds_quantity: 'C’est plus que la quantité encore remboursable ({{refundableQty}}).',

@@ -1,5 +1,5 @@
 export const imports = {
-  alreadyDone: 'Ce fichier est importé',
+  alreadyDone: 'Ce fichier a été importé',
   chooseAnother: 'Importer un autre fichier',
   columns: {
     check: 'Vérifier les lignes',
@@ -140,9 +140,9 @@ export const imports = {
       '« {{value}} » : milliers ou décimales ? Retirez le séparateur, ou gardez deux décimales.',
     ambiguous_rate: '« {{value}} » : fraction ou pourcentage ? Écrivez par exemple 20 %.',
     ambiguous_time: '« {{value}} » correspond à plusieurs séances. Précisez l’heure.',
-    capacity_exceeded: 'Pas assez de place le {{value}} (places restantes : {{availableCount}}).',
+    capacity_exceeded: 'Pas assez de places le {{value}} (places restantes : {{availableCount}}).',
     conflicting_row:
-      'La ligne {{otherRowNumber}} a les mêmes code, référence ou nom, mais pas « {{value}} » ici.',
+      'La ligne {{otherRowNumber}} a le même code, la même référence ou le même nom, mais n’indique pas « {{value}} ».',
     extra_cells:
       'Cette ligne a plus de cellules que d’en-têtes. Mettez entre guillemets les valeurs contenant un séparateur.',
     invalid_date: '« {{value}} » n’est pas une date. Écrivez par exemple 24/07/2027.',
@@ -153,7 +153,7 @@ export const imports = {
     out_of_range: '« {{value}} » est hors limites.',
     prepaid_exceeds_total: 'Avec « {{value}} », le montant réglé dépasse le total.',
     repeated_amount:
-      '« {{value}} » figure aussi ligne {{otherRowNumber}}. Indiquez sur chaque ligne sa seule part.',
+      '« {{value}} » figure aussi ligne {{otherRowNumber}}. N’indiquez sur chaque ligne que sa part.',
     repeated_ticket_type:
       '« {{value}} » figure déjà ligne {{otherRowNumber}} de cette réservation. Regroupez les deux lignes.',
     scientific_notation:

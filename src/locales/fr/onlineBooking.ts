@@ -10,7 +10,7 @@ export const onlineBooking = {
   depositAmount: 'Montant par réservation',
   depositHint: 'Il confirme la réservation. Le solde s’affiche à l’arrivée.',
   depositKinds: {
-    none: 'Aucun\u00a0: la totalité',
+    none: 'Aucun\u00a0: paiement intégral',
     percent: 'Un pourcentage',
     amount: 'Un montant fixe',
   },
@@ -36,7 +36,7 @@ export const onlineBooking = {
   connectProvider: 'Configurer le paiement en ligne',
   enabled: 'Accepter les réservations en ligne',
   enabledHint: 'Sur votre site web et votre page de réservation',
-  holdNotice: 'En attente du paiement en ligne. Les places sont gardées jusqu’à {{time}}.',
+  holdNotice: 'En attente du paiement en ligne. Les places sont retenues jusqu’à {{time}}.',
   keptDeposit: 'Acompte de {{amount}}, non remboursable si le client annule.',
   leadTime: 'Clôture des réservations',
   leadTimeDays_one: '{{count}} jour avant',
@@ -55,7 +55,7 @@ export const onlineBooking = {
   pageHint: 'Pas de site web\u00a0? Partagez cette adresse.',
   paymentMode: 'Les visiteurs paient',
   paymentModeHints: {
-    online: 'Les places sont gardées 30 minutes, le temps de payer.',
+    online: 'Les places sont retenues 30 minutes, le temps de payer.',
     on_site: 'La réservation est confirmée aussitôt.',
   },
   paymentModes: { online: 'En ligne, en réservant', on_site: 'Sur place, à l’arrivée' },

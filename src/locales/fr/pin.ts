@@ -40,7 +40,7 @@ export const pin = {
     lockout: 'Trop d’erreurs. Réessayez dans {{time}}',
     noPin: 'Pas de code. Demandez à un responsable.',
     offline: 'Connexion requise pour déverrouiller.',
-    title: 'Caisse verrouillée : {{name}}',
+    title: 'Caisse verrouillée\u00a0: {{name}}',
     titleWithoutName: 'Caisse verrouillée',
     unlock: 'Déverrouiller',
   },

@@ -1,7 +1,7 @@
 export const promoCodes = {
   apply: 'Appliquer le code',
   code: 'Code',
-  emptyMessage: 'Offrez une remise avec un code valable en ligne, en réservation et en caisse.',
+  emptyMessage: 'Offrez une remise avec un code valable en ligne, à l’accueil et en caisse.',
   emptyTitle: 'Aucun code promo',
   enter: 'Ajouter un code promo',
   form: {
@@ -11,7 +11,7 @@ export const promoCodes = {
       'Déduit une fois par réservation ou vente. Le code et le montant ne seront plus modifiables.',
     archive: 'Archivé',
     archiveHint:
-      'Il ne peut plus être saisi, et son nom est libre pour un nouveau code. Les réservations gardent leur remise.',
+      'Il ne peut plus être saisi, et son nom redevient disponible. Les réservations gardent leur remise.',
     codeHint: 'Majuscules, espaces et accents sont sans importance.',
     dateHint: 'Le jour de l’achat, pas celui de la visite.',
     endsOn: 'Dernier jour',
@@ -22,7 +22,7 @@ export const promoCodes = {
     invalidPercent:
       'Saisissez un pourcentage supérieur à 0, jusqu’à 100, à deux décimales au plus.',
     limits: 'Limites',
-    maxUseCount: 'Utilisations au maximum',
+    maxUseCount: 'Nombre maximal d’utilisations',
     maxUseCountHint: 'Une par réservation ou vente. Une annulation la restitue.',
     noActivity: 'Choisissez au moins une activité.',
     percentHint: 'Déduit des billets. Le code et le pourcentage ne seront plus modifiables.',

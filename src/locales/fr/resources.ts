@@ -2,7 +2,7 @@ export const resources = {
   conflict: 'Conflit',
   day: {
     overbooked: '{{name}}\u00a0: surréservation {{date}}',
-    peak: '{{peakCount}} sur {{quantity}} au plus fort',
+    peak: '{{peakCount}} sur {{quantity}} en pointe',
     readyAt: 'libre à {{time}}',
     shortage:
       '{{time}}\u00a0: il en faut {{peakCount}} et vous en avez {{quantity}}. Déplacez ou réduisez une réservation.',
@@ -18,7 +18,7 @@ export const resources = {
     title: 'Quantité insuffisante',
   },
   quantity: 'Quantité',
-  quantityHint: 'Le nombre que vous avez, par exemple 8 canoës.',
+  quantityHint: 'Le nombre dont vous disposez, par exemple 8 canoës.',
   title: 'Ressources partagées',
   total: '{{quantity}} en tout',
   use: {
@@ -41,8 +41,8 @@ export const resources = {
     removeMessage:
       'Cette ressource ne limitera plus les réservations de l’activité et ne leur sera plus réservée.',
     removeTitle: 'Retirer «\u00a0{{name}}\u00a0»\u00a0?',
-    reset: 'Pause de remise en état',
-    resetHint: 'Temps d’indisponibilité après une séance réservée.',
+    reset: 'Temps de remise en état',
+    resetHint: 'Durée d’indisponibilité après une séance réservée.',
     summary: {
       person: '{{quantity}} par personne',
       reset: '{{resetMin}}\u00a0min de pause',

@@ -1,7 +1,8 @@
 export const slotCancellation = {
   action: 'Annuler cette séance',
   actionHints: {
-    gift_card: 'Le montant payé va sur une nouvelle carte cadeau, dont le code est dans l’e-mail.',
+    gift_card:
+      'Le montant payé est crédité sur une nouvelle carte cadeau, dont le code est dans l’e-mail.',
     keep: 'Rien ne change et aucun e-mail n’est envoyé.',
     move: 'Le prix et les billets restent les mêmes.',
     refund:
@@ -22,7 +23,7 @@ export const slotCancellation = {
   bookingCount_one: '{{count}} réservation',
   bookingCount_other: '{{count}} réservations',
   cancelledFor: {
-    breakdown: 'Annulée pour une panne',
+    breakdown: 'Annulée en raison d’une panne',
     other: 'Annulée par l’équipe',
     staffing: 'Annulée faute de personnel',
     weather: 'Annulée en raison de la météo',
@@ -48,17 +49,18 @@ export const slotCancellation = {
   destination: 'Nouvelle séance',
   forAll: 'Pour toutes les réservations',
   hold: 'Paiement en ligne en cours : report impossible',
-  invoiced: 'Un avoir est émis sur {{invoiceNumber}}. Le montant payé en couvre d’abord le reste.',
+  invoiced:
+    'Un avoir est émis sur {{invoiceNumber}}. Le montant payé règle d’abord le reste de cette facture.',
   keepCheckedIn: 'Ne rien changer pour les clients déjà arrivés',
   message: 'Message (facultatif)',
-  messageHint: 'Ajouté tel quel à chaque e-mail, rédigé dans la langue du client.',
+  messageHint: 'Ajouté sans traduction à chaque e-mail, envoyé dans la langue du client.',
   noBookings: 'Personne n’a réservé cette séance.',
   noEmail: 'Pas d’adresse e-mail',
   perBooking: 'Ou au cas par cas',
   placesNeeded_one: 'Il vous faut {{count}} place.',
   placesNeeded_other: 'Il vous faut {{count}} places.',
   reason: 'Motif',
-  reasons: { breakdown: 'Panne', other: 'Autre', staffing: 'Équipe', weather: 'Météo' },
+  reasons: { breakdown: 'Panne', other: 'Autre', staffing: 'Effectif', weather: 'Météo' },
   result: {
     another: 'Annuler une autre',
     atProvider: 'Chez le prestataire de paiement',

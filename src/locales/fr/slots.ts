@@ -20,7 +20,7 @@ export const slots = {
   noReservationsHint: 'Les réservations de cette séance s’afficheront ici.',
   openForBooking: 'Ouverte à la réservation',
   limitedBy: 'Limitée par\u00a0: {{name}}',
-  maxPartySize: 'Groupe maximum',
+  maxPartySize: 'Effectif maximum',
   partyRange: '{{min}} à {{max}} pers.',
   partySize_one: '{{count}} pers.',
   partySize_other: '{{count}} pers.',

@@ -37,10 +37,10 @@ export const tills = {
     action: 'Quitter cette caisse',
     andSignOut: 'Quitter et se déconnecter',
     delegatedMessage:
-      'Une autre personne s’est connectée sur cet appareil : quitter la caisse le déconnecte.',
+      'Une autre personne s’est connectée sur cet appareil\u00a0: quitter la caisse le déconnecte.',
     hint: 'Ne plus l’utiliser sur cet appareil',
     message: 'Cet appareil ne se verrouillera plus. Quitter la caisse ne la clôture pas.',
-    title: 'Quitter cette caisse ?',
+    title: 'Quitter cette caisse\u00a0?',
   },
   menu: 'Menu de la caisse',
   noPrinter: 'Fenêtre d’impression du système',
