@@ -12,13 +12,13 @@ const REQUEST_TIMEOUT_MS = 10_000;
 const HEALTH_TIMEOUT_MS = 4000;
 const GATEWAY_STATUSES = [502, 503, 504];
 
-/** One failed request proves little, so only this probe marks the server unreachable. */
+/** Only this probe marks the server unreachable, because other failures can be transient. */
 export async function probeServer(): Promise<void> {
   const result = await getHealth({ timeout: HEALTH_TIMEOUT_MS, throwOnError: false });
   useConnectionStore.setState({ isServerReachable: result.status === 200 });
 }
 
-export function expireToken(token: string): void {
+function expireToken(token: string): void {
   // A late refusal of a previous token must not end the current auth session.
   if (useAuthStore.getState().token === token) {
     useAuthStore.setState({ token: null, hasExpired: true });

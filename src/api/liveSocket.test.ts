@@ -51,7 +51,7 @@ test('the reconnect delay doubles up to 15 seconds', () => {
   expect(delays).toEqual([500, 1000, 2000, 4000, 8000, 15000, 15000]);
 });
 
-test('a silent socket is replaced', () => {
+test('the socket reconnects after the heartbeat timeout', () => {
   jest.advanceTimersByTime(25_500);
 
   expect(sockets).toHaveLength(2);

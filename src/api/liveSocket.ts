@@ -3,7 +3,7 @@ import type { LiveMessage } from './generated/types.gen';
 const FIRST_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 15_000;
 /** The server sends at least one message every 10 seconds. */
-const SILENCE_TIMEOUT_MS = 25_000;
+const HEARTBEAT_TIMEOUT_MS = 25_000;
 /** The token was revoked, or its till is locked. */
 const REFUSAL_CLOSE_CODES = [4401, 4403];
 
@@ -29,14 +29,14 @@ export function openLiveSocket(options: LiveSocketOptions): () => void {
   function scheduleReconnect(): void {
     closeSocket();
     options.onDisconnect();
-    // Jitter keeps a venue's devices from reconnecting in step after an outage.
+    // Jitter keeps a venue's devices from reconnecting simultaneously after an outage.
     timer = setTimeout(connectSocket, reconnectDelayMs * (0.5 + Math.random() / 2));
     reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
   }
 
-  function restartSilenceTimer(): void {
+  function restartHeartbeatTimer(): void {
     clearTimeout(timer);
-    timer = setTimeout(scheduleReconnect, SILENCE_TIMEOUT_MS);
+    timer = setTimeout(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);
   }
 
   function connectSocket(): void {
@@ -44,7 +44,7 @@ export function openLiveSocket(options: LiveSocketOptions): () => void {
     socket.onopen = () => socket.send(JSON.stringify({ token: options.token }));
     socket.onmessage = (event: MessageEvent<string>) => {
       reconnectDelayMs = FIRST_RECONNECT_DELAY_MS;
-      restartSilenceTimer();
+      restartHeartbeatTimer();
       options.onMessage(JSON.parse(event.data) as LiveMessage);
     };
     // An error is always followed by a close event.
@@ -56,7 +56,7 @@ export function openLiveSocket(options: LiveSocketOptions): () => void {
         options.onMessage({ type: 'refetch', changes: [] });
       }
     };
-    restartSilenceTimer();
+    restartHeartbeatTimer();
   }
 
   connectSocket();

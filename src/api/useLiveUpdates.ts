@@ -58,7 +58,7 @@ export function useLiveUpdates(token: string): void {
       },
     });
     const pollTimer = setInterval(() => {
-      // A request still in flight is left to finish, or a slow server would never be heard.
+      // Cancelling in-flight requests would starve any that takes longer than the interval.
       if (!isLive) void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
     }, POLL_INTERVAL_MS);
 

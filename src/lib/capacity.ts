@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
 /** The values of a `capacity_exceeded` problem. */
-export type CapacityLimit = {
+type CapacityLimit = {
   availableCount?: number;
   isTaken?: boolean;
   maxPartySize?: number;

@@ -1,6 +1,7 @@
 import BigNumber from 'bignumber.js';
 
 import type { Language } from './language';
+import { formatDecimal } from './numbers';
 
 const BANKNOTE_CENTS = [500, 1000, 2000, 5000, 10000];
 const MAX_SUGGESTION_COUNT = 3;
@@ -38,8 +39,7 @@ export function formatShortMoney(amountCents: number, language: Language): strin
 
 /** The editable text of an amount, which `parseMoney` reads back. */
 export function formatMoneyInput(amountCents: number, language: Language): string {
-  const text = new BigNumber(amountCents).shiftedBy(-2).toFixed(2);
-  return language === 'fr' ? text.replace('.', ',') : text;
+  return formatDecimal(new BigNumber(amountCents).shiftedBy(-2).toFixed(2), language);
 }
 
 /** Returns the cents in `text`, or null unless it has at most two decimals after a point or comma. */

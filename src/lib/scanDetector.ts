@@ -1,4 +1,4 @@
-// A scanner types a character every few milliseconds; a person needs longer to pick it up.
+// The gap that separates manual input from a scan, whose characters are milliseconds apart.
 export const PAUSE_MS = 300;
 const MIN_BARCODE_LENGTH = 5;
 

@@ -1,7 +1,7 @@
 const REPEAT_WINDOW_MS = 2000;
 
 /**
- * Returns a predicate that rejects a code seen within the last 2 seconds. Each sighting restarts
+ * Returns a predicate that rejects a code seen within the last 2 seconds. Each detection restarts
  * its window, so a ticket held in front of the camera is read once.
  */
 export function createScanFilter(): (code: string, nowMs: number) => boolean {

@@ -9,7 +9,7 @@ const STATUS_REQUEST = Uint8Array.of(0x10, 0x04, 0x01);
 const OFFLINE_BIT = 0x08;
 
 /** The part of Node's `net.Socket` that react-native-tcp-socket also implements. */
-export type TcpSocket = {
+type TcpSocket = {
   on(event: 'connect' | 'close', listener: () => void): unknown;
   on(event: 'data', listener: (data: Uint8Array | string) => void): unknown;
   on(event: 'error', listener: (error: Error) => void): unknown;

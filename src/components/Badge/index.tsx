@@ -17,7 +17,7 @@ export function Badge({ label, tone }: Status): ReactElement {
   );
 }
 
-/** A quiet label for a category, as opposed to a status. */
+/** A low-emphasis label for a category, as opposed to a status. */
 export function Tag({ label }: { label: string }): ReactElement {
   return (
     <View style={styles.tag}>

@@ -73,7 +73,7 @@ export function Button(props: ButtonProps): ReactElement {
   );
 }
 
-/** The room that a list leaves after its last row for a `FloatingButton`. */
+/** The bottom padding that a list needs for a `FloatingButton`. */
 export const FLOATING_BUTTON_CLEARANCE = sizes.control + spacing.xl;
 
 export function FloatingButton(props: ButtonProps): ReactElement {

@@ -120,7 +120,7 @@ export function PinKeypad(props: PinKeypadProps): ReactElement {
 const styles = StyleSheet.create({
   keypad: { alignItems: 'center' },
   dot: { width: 16, height: 16, borderWidth: 2, borderRadius: radii.pill },
-  // Keeps its line while empty, so that the keys stay under the fingers.
+  // Reserves one line while empty, so that an error does not shift the keys.
   error: { minHeight: 21 },
   keys: { gap: spacing.lg + spacing.xs },
   key: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },

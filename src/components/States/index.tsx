@@ -16,7 +16,7 @@ const EMBLEM_PALETTES = {
   success: { background: 'successContainer', foreground: 'success' },
 } as const;
 
-export type MessageProps = {
+type MessageProps = {
   icon: IconName;
   title: string;
   message?: string;

@@ -3,7 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 
 import { type ColorName, colors, fonts, typography } from '@/constants/theme';
 
-export type TextVariant = keyof typeof typography;
+type TextVariant = keyof typeof typography;
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;

@@ -19,14 +19,20 @@ const VISIBLE_MS = { success: 2500, error: 5000, withAction: 15_000 };
 
 let visibleToast: ToastShowParams | null = null;
 
-function forgetToast(): void {
+function clearVisibleToast(): void {
   visibleToast = null;
 }
 
 export function showToast(type: 'success' | 'error', message: string, action?: ToastAction): void {
   AccessibilityInfo.announceForAccessibility(message);
   const visibilityTime = VISIBLE_MS[action ? 'withAction' : type];
-  visibleToast = { type, text1: message, visibilityTime, props: { action }, onHide: forgetToast };
+  visibleToast = {
+    type,
+    text1: message,
+    visibilityTime,
+    props: { action },
+    onHide: clearVisibleToast,
+  };
   Toast.show(visibleToast);
 }
 

@@ -8,7 +8,7 @@ import { Column } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-export type ToggleRowProps = {
+type ToggleRowProps = {
   label: string;
   hint?: string;
   value: boolean;

@@ -6,7 +6,7 @@ import { useFormatter } from '@/features/workspace';
 
 type AuditEvent = Pick<HistoryEntry, 'action' | 'details'>;
 
-/** Returns a function that puts an audit entry into words. */
+/** Returns a function that formats an audit entry as localized text. */
 export function useAuditDescription(): (entry: AuditEvent) => string {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { Status } from '@/components';
 import type { Formatter } from '@/features/workspace';
 
-/** Counted minus expected cash, in words. */
+/** `varianceCents` is the counted cash minus the expected cash. */
 export function describeVariance(varianceCents: number, formatter: Formatter): Status {
   if (varianceCents === 0) return { label: t('drawers.variance.none'), tone: 'success' };
   const amount = formatter.formatMoney(Math.abs(varianceCents));

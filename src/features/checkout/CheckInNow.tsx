@@ -8,10 +8,10 @@ import { useWrite } from '@/features/data';
 
 import type { CheckoutTarget } from './types';
 
-type CheckInNowProps = { target: CheckoutTarget; startsAtOnce: boolean };
+type CheckInNowProps = { target: CheckoutTarget; startsAutomatically: boolean };
 
 /** Admits the holders of the target's tickets for today, without a scan. */
-export function CheckInNow({ target, startsAtOnce }: CheckInNowProps): ReactElement | null {
+export function CheckInNow({ target, startsAutomatically }: CheckInNowProps): ReactElement | null {
   const { t } = useTranslation();
   const request = { path: { target_type: target.targetType, target_id: target.targetId } };
   const admission = useQuery({ ...getAdmissionOptions(request), staleTime: 0 }).data;
@@ -21,8 +21,8 @@ export function CheckInNow({ target, startsAtOnce }: CheckInNowProps): ReactElem
 
   const startCheckIn = useEffectEvent(() => checkIn.submit(request));
   useEffect(() => {
-    if (startsAtOnce) startCheckIn();
-  }, [startsAtOnce]);
+    if (startsAutomatically) startCheckIn();
+  }, [startsAutomatically]);
 
   if (!admission) return null;
   if (admission.admissibleCount > 0) {

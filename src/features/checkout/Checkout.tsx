@@ -32,11 +32,11 @@ export function Checkout({ ref, target, onClose }: CheckoutProps): ReactElement 
   const controls = usePayment(target);
   const isLinkPending = useUnpaidLink(target.targetId)?.status === 'pending';
   const [isLeaving, setIsLeaving] = useState(false);
-  const [earlierIds] = useState(() =>
+  const [initialPaymentIds] = useState(() =>
     target.payments.filter(({ status }) => status !== 'pending').map(({ id }) => id),
   );
 
-  const newPayments = target.payments.filter(({ id }) => !earlierIds.includes(id));
+  const newPayments = target.payments.filter(({ id }) => !initialPaymentIds.includes(id));
   const takenPayments = newPayments.filter(({ status }) => status === 'succeeded');
   const isSale = target.targetType === 'sale';
   const hasPendingCharge = target.payments.some(isReaderPending);

@@ -71,7 +71,7 @@ export function ReceiptStep(props: ReceiptStepProps): ReactElement {
         <ReceiptActions
           receiptIds={receiptIds}
           customerEmail={target.customer?.email}
-          printsAtOnce={appliesDefaults && till?.printsByDefault}
+          printsAutomatically={appliesDefaults && till?.printsByDefault}
           onDone={props.onDone}
         />
       )}
@@ -79,7 +79,7 @@ export function ReceiptStep(props: ReceiptStepProps): ReactElement {
         // A reservation may be paid before its party arrives, so only a sale is admitted by default.
         <CheckInNow
           target={target}
-          startsAtOnce={appliesDefaults && isSale && Boolean(till?.checksInByDefault)}
+          startsAutomatically={appliesDefaults && isSale && Boolean(till?.checksInByDefault)}
         />
       )}
       {receiptIds.length === 0 && (

@@ -9,6 +9,7 @@ import { useUnpaidLink } from '@/features/payment-link';
 import { useFormatter } from '@/features/workspace';
 import { parseMoney } from '@/lib/money';
 
+import { METHOD_ICONS } from './methodIcons';
 import { useTenders } from './tenders';
 import type { TenderMethod } from './types';
 
@@ -53,7 +54,7 @@ export function TenderForm(props: TenderFormProps): ReactElement {
             <View key={candidate.method} style={[styles.cell, { width: cellWidth }]}>
               <ChoiceTile
                 label={t(`checkout.methods.${candidate.method}`)}
-                icon={candidate.icon}
+                icon={METHOD_ICONS[candidate.method]}
                 isSelected={candidate === tender}
                 onPress={() => setMethod(candidate.method)}
               />

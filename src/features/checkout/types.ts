@@ -1,7 +1,6 @@
 import type { ComponentType } from 'react';
 
 import type { PaymentCreate, PaymentMethod, PaymentTargetResponse, PaymentTargetType } from '@/api';
-import type { IconName } from '@/components';
 
 /** A prepayment comes only from an import. */
 export type TenderMethod = Exclude<PaymentMethod, 'prepaid'>;
@@ -26,7 +25,6 @@ export type TenderProps = {
 
 export type TenderDefinition = {
   method: TenderMethod;
-  icon: IconName;
   Form: ComponentType<TenderProps>;
   /** Set when the form asks for its own amount, in place of a share. */
   asksForAmount?: boolean;

@@ -6,21 +6,17 @@ import {
   type PaymentCreate,
   type PaymentTargetResponse,
   type Tender,
-  type TillResponse,
 } from '@/api';
 import { getProblem, isOutcomeUnknown } from '@/api/errors';
-import { OptionSheet } from '@/components';
 import { useWrite } from '@/features/data';
 import { usePrinter } from '@/features/printing';
-import { useCurrentTill } from '@/features/till';
+import { type TillChoice, TillChoiceSheet, useCurrentTill } from '@/features/till';
 import { playHapticFeedback } from '@/services/haptics';
 
 import { useCheckoutStore } from './checkoutStore';
 import { useTenders } from './tenders';
 
-type TillSummary = Pick<TillResponse, 'id' | 'name'>;
-
-export type PaymentControls = {
+type PaymentControls = {
   submitTender(tender: Tender): void;
   /** True until `target` shows the payment, so that a stale balance is never paid again. */
   isBusy: boolean;
@@ -38,7 +34,7 @@ export function usePayment(target: PaymentTargetResponse): PaymentControls {
   const deviceTill = useCurrentTill();
   const printer = usePrinter();
   const [chosenTillId, setChosenTillId] = useState<string>();
-  const [tillChoice, setTillChoice] = useState<{ tills: TillSummary[]; body: PaymentCreate }>();
+  const [tillPrompt, setTillPrompt] = useState<{ tills: TillChoice[]; body: PaymentCreate }>();
   const [lastPaymentId, setLastPaymentId] = useState<string>();
   const [isUnanswered, setIsUnanswered] = useState(false);
   const isDeviceTillOpen = deviceTill?.cashSession && deviceTill.locationId === target.locationId;
@@ -61,7 +57,7 @@ export function usePayment(target: PaymentTargetResponse): PaymentControls {
       const problem = getProblem(error);
       if (problem?.code === 'cash_session_required') setChosenTillId(undefined);
       if (problem?.code !== 'till_required') return false;
-      setTillChoice({ tills: problem.values.tills as TillSummary[], body });
+      setTillPrompt({ tills: problem.values.tills as TillChoice[], body });
       return true;
     },
   });
@@ -73,20 +69,15 @@ export function usePayment(target: PaymentTargetResponse): PaymentControls {
     isBusy: write.isPending || Boolean(isStale),
     isUnanswered,
     tillId,
-    tillSheet: tillChoice ? (
-      <OptionSheet<string | null>
+    tillSheet: tillPrompt ? (
+      <TillChoiceSheet
         title={t('checkout.chooseTill')}
-        options={tillChoice.tills.map(({ id, name }) => ({
-          value: id,
-          label: name,
-          icon: 'inbox',
-        }))}
-        value={null}
+        tills={tillPrompt.tills}
         onSelect={(id) => {
-          setChosenTillId(id ?? undefined);
-          write.submit({ body: { ...tillChoice.body, tillId: id } });
+          setChosenTillId(id);
+          write.submit({ body: { ...tillPrompt.body, tillId: id } });
         }}
-        onClose={() => setTillChoice(undefined)}
+        onClose={() => setTillPrompt(undefined)}
       />
     ) : null,
   };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CustomerResponse } from '@/api';
 import { AmountRow, Avatar, Card, Column, ListRow, Row, Section, Text } from '@/components';
-import { openDialer, openMailComposer } from '@/features/customer-contact';
+import { openDialer, openMailComposer } from '@/features/contact-links';
 
 export function ContactCard({ customer }: { customer: CustomerResponse }): ReactElement {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ type QueryState<Data> = Pick<UseQueryResult<Data, unknown>, 'data' | 'error'> & 
 
 type PlaceholderProps = { query: QueryState<unknown>; skeleton?: ReactNode };
 
-/** What stands in for a query that has no data: its error with Retry, or a skeleton. */
+/** The placeholder of a query that has no data: its error with Retry, or a skeleton. */
 export function QueryPlaceholder({ query, skeleton = <Skeleton /> }: PlaceholderProps): ReactNode {
   if (!query.error) return skeleton;
   return <ErrorState message={describeError(query.error)} onRetry={() => void query.refetch()} />;

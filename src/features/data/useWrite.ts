@@ -24,7 +24,7 @@ type WriteOptions<Data, Variables> = {
   allowsConcurrency?: boolean;
 };
 
-export type Write<Variables> = {
+type Write<Variables> = {
   submit(variables: Variables): void;
   isPending: boolean;
   isSuccess: boolean;

@@ -20,10 +20,11 @@ import { ActionsSheet } from './sheets/ActionsSheet';
 import { AcceptSheet, DeleteSheet, RefuseSheet, WithdrawSheet } from './sheets/ConfirmSheets';
 import { ConvertSheet } from './sheets/ConvertSheet';
 import { CreditSheet } from './sheets/CreditSheet';
-import { EmailSheet } from './sheets/EmailSheet';
+import { EmailDocumentSheet } from './sheets/EmailDocumentSheet';
 import { SendSheet } from './sheets/SendSheet';
 import type { SectionProps, SheetName, SheetProps } from './types';
-import { useDocumentActions, usePdfSharing } from './useDocumentActions';
+import { useDocumentActions } from './useDocumentActions';
+import { usePdfSharing } from './usePdfSharing';
 
 const SHEETS: Record<SheetName, ComponentType<SheetProps>> = {
   accept: AcceptSheet,
@@ -34,7 +35,7 @@ const SHEETS: Record<SheetName, ComponentType<SheetProps>> = {
   convert: ConvertSheet,
   credit: CreditSheet,
   delete: DeleteSheet,
-  email: EmailSheet,
+  email: EmailDocumentSheet,
   refund: ({ document, onClose }) => (
     <RefundSheet target={{ targetType: 'invoice', targetId: document.id }} onClose={onClose} />
   ),

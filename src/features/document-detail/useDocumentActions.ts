@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { type DocumentDetail, type DocumentSummary, sdk } from '@/api';
+import type { DocumentDetail, DocumentSummary } from '@/api';
 import type { IconName } from '@/components';
-import { useFileDownload } from '@/features/data';
-import { getDocumentTitle, isClosed } from '@/features/documents';
+import { isClosed } from '@/features/documents';
 import { useCanRefund } from '@/features/refunds';
 import { useFormatter, useHasPermission } from '@/features/workspace';
 
 import type { SheetName } from './types';
 
-export type Action = {
+type Action = {
   sheetName: SheetName;
   label: string;
   icon: IconName;
@@ -20,7 +19,7 @@ export type Action = {
 };
 
 /** The document that this one was converted to, unless that was refused or withdrawn. */
-export function findSuccessor(document: DocumentDetail): DocumentSummary | undefined {
+function findSuccessor(document: DocumentDetail): DocumentSummary | undefined {
   return document.chain.find(
     (item) =>
       item.parentId === document.id &&
@@ -106,22 +105,4 @@ export function useDocumentActions(document: DocumentDetail): Action[] {
     },
   ];
   return actions.filter((action) => action.isOffered);
-}
-
-export function usePdfSharing(document: DocumentDetail): { sharePdf(): void; isPending: boolean } {
-  const { downloadFile, isPending } = useFileDownload();
-  return {
-    isPending,
-    sharePdf: () =>
-      downloadFile({
-        name: `${getDocumentTitle(document)}.pdf`,
-        mediaType: 'application/pdf',
-        request: (options) =>
-          sdk.getDocumentPdf({
-            ...options,
-            path: { document_id: document.id },
-            throwOnError: true,
-          }),
-      }),
-  };
 }

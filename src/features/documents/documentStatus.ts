@@ -21,7 +21,7 @@ const TONES: Record<DisplayedStatus, Tone> = {
   credited: 'error',
 };
 
-/** An invoice has its own words for two statuses. */
+/** An invoice has its own labels for two statuses. */
 export const INVOICE_STATUSES: Partial<Record<string, DisplayedStatus>> = {
   sent: 'unpaid',
   cancelled: 'credited',

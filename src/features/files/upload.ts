@@ -19,7 +19,7 @@ type UploadOptions = {
 
 /** The options that make a generated call send `file` as multipart form data. */
 export function createUploadOptions(file: PickedFile): UploadOptions {
-  // The server has the same limit; this spares a long upload that would be refused.
+  // The server has the same limit; this check avoids an upload that would be refused.
   if ((file.sizeBytes ?? 0) > MAX_MEGABYTES * 1024 * 1024) {
     throw new FileTooLargeError(`sizeBytes=${file.sizeBytes} exceeds ${MAX_MEGABYTES} MB`);
   }

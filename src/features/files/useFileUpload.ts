@@ -5,7 +5,7 @@ import { useServices } from '@/services/context';
 
 import { createUploadOptions, describeUploadError } from './upload';
 
-export type FileUpload = {
+type FileUpload = {
   /** Opens the system's picker, and uploads what the user chooses. */
   uploadFile(): void;
   isPending: boolean;

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { listTimezonesOptions, type TimezoneResponse } from '@/api';
 import { Column, Icon, ListRow, PickerField, SearchField, Sheet, Text } from '@/components';
 import { QueryView } from '@/features/data';
+import { matchesSearch } from '@/lib/text';
 import { useLanguage } from '@/lib/useLanguage';
 
 const MAX_RESULT_COUNT = 6;
@@ -17,25 +18,17 @@ function useTimezonesQuery(): UseQueryResult<TimezoneResponse[], unknown> {
   });
 }
 
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[-_]/g, ' ')
-    .toLowerCase();
-}
-
 type TimezoneSearchProps = { value: string; onSelect(name: string): void };
 
 function TimezoneSearch({ value, onSelect }: TimezoneSearchProps): ReactElement {
   const { t } = useTranslation();
   const query = useTimezonesQuery();
   const [search, setSearch] = useState('');
-  const term = normalizeText(search.trim());
+  const term = search.replaceAll('-', ' ').trim();
 
   function renderMatches(timezones: TimezoneResponse[]): ReactElement {
     const matches = timezones.filter(({ name, city, country }) =>
-      term ? normalizeText(`${city} ${country} ${name}`).includes(term) : name === value,
+      term ? matchesSearch(`${city} ${country} ${name}`, term) : name === value,
     );
     return (
       <Column gap="none">

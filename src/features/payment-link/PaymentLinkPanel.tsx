@@ -5,6 +5,7 @@ import { Share, StyleSheet } from 'react-native';
 import {
   cancelPaymentLinkMutation,
   createPaymentLinkMutation,
+  emailPaymentLinkMutation,
   type PaymentLinkResponse,
   type PaymentTargetResponse,
 } from '@/api';
@@ -21,9 +22,9 @@ import {
 } from '@/components';
 import { spacing } from '@/constants/theme';
 import { useWrite } from '@/features/data';
+import { EmailSheet } from '@/features/email-sheet';
 import { useFormatter } from '@/features/workspace';
 
-import { EmailLinkSheet } from './EmailLinkSheet';
 import { useUnpaidLink } from './queries';
 
 const QR_CODE_SIZE = 168;
@@ -75,9 +76,14 @@ function PendingLink(props: { link: PaymentLinkResponse; customerEmail: string }
         onPress={() => cancellation.submit({ path: { link_id: link.id } })}
       />
       {isEmailing && (
-        <EmailLinkSheet
-          linkId={link.id}
+        <EmailSheet
+          title={t('paymentLink.emailTitle')}
+          label={t('printing.address')}
+          submitLabel={t('paymentLink.send')}
           initialEmail={props.customerEmail}
+          mutationOptions={emailPaymentLinkMutation()}
+          buildRequest={(email) => ({ path: { link_id: link.id }, body: { email } })}
+          describeSuccess={({ email }) => t('paymentLink.emailed', { email })}
           onClose={() => setIsEmailing(false)}
         />
       )}

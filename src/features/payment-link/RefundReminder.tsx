@@ -34,7 +34,7 @@ function ReminderCard({ text, onPress }: { text: string; onPress(): void }): Rea
   );
 }
 
-/** Tells a manager that money must go back, since nobody is at the desk to ask for it. */
+/** Links to the outstanding online refunds and overpayments, for members who may refund. */
 export function RefundReminder(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();

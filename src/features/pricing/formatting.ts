@@ -4,7 +4,7 @@ import type { PriceTier } from '@/api';
 import type { Language } from '@/lib/language';
 import { formatMoney } from '@/lib/money';
 
-/** Stands in for an amount that the server has not priced yet. */
+/** The placeholder for an amount that the server has not priced yet. */
 export const UNKNOWN_AMOUNT = '–';
 
 export function formatPriceRange(minCents: number, maxCents: number, language: Language): string {

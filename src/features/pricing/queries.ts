@@ -5,7 +5,7 @@ import { useWorkspace } from '@/features/workspace';
 import type { LocalDate } from '@/lib/dates';
 
 /** By activity id. An activity without price rules has no entry. */
-export type DayPrices = Map<string, ActivityDayPrices['periods']>;
+type DayPrices = Map<string, ActivityDayPrices['periods']>;
 
 function indexByActivity({ items }: { items: ActivityDayPrices[] }): DayPrices {
   return new Map(items.map(({ activityId, periods }) => [activityId, periods]));

@@ -18,14 +18,14 @@ type ReceiptActionsProps = {
   /** Receipts of one sale, reservation or invoice. */
   receiptIds: string[];
   customerEmail?: string | null;
-  printsAtOnce?: boolean;
+  printsAutomatically?: boolean;
   /** Set in a sheet. Its footer then holds Done, and Send while an address is being typed. */
   onDone?(): void;
 };
 
 /** Prints or e-mails receipts, with their tickets and gift cards. */
 export function ReceiptActions(props: ReceiptActionsProps): ReactElement {
-  const { receiptIds, customerEmail, printsAtOnce, onDone } = props;
+  const { receiptIds, customerEmail, printsAutomatically, onDone } = props;
   const { t } = useTranslation();
   const { generateId } = useServices();
   const till = useCurrentTill();
@@ -62,8 +62,8 @@ export function ReceiptActions(props: ReceiptActionsProps): ReactElement {
 
   const startPrint = useEffectEvent(printReceipts);
   useEffect(() => {
-    if (printsAtOnce) startPrint();
-  }, [printsAtOnce]);
+    if (printsAutomatically) startPrint();
+  }, [printsAutomatically]);
 
   const printLabel = t(printer.isSuccess ? 'printing.printAgain' : 'printing.print');
   return (

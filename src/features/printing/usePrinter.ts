@@ -21,7 +21,7 @@ type PrinterOptions = {
   showsOfflineState?: boolean;
 };
 
-export type Printer = {
+type Printer = {
   print(source: PrintoutSource): void;
   /** Repeats the last job, without loading its printout again. */
   retry(): void;

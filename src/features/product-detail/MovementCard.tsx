@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { MovementKind, StockMovementResponse } from '@/api';
-import { Card, Column, type IconName, ListHeading, ListRow, Text } from '@/components';
+import { Card, Column, type IconName, ListRow, Text } from '@/components';
 import { spacing } from '@/constants/theme';
+import { DayHeading } from '@/features/data';
 import { formatStockQuantity } from '@/features/products';
 import { useFormatter, useToday, useWorkspace } from '@/features/workspace';
 import { toBusinessDate } from '@/lib/dates';
@@ -29,7 +30,7 @@ type MovementCardProps = {
 export function MovementCard(props: MovementCardProps): ReactElement {
   const { movement, previous, onOpenProduct } = props;
   const { t } = useTranslation();
-  const { formatDate, formatTime } = useFormatter();
+  const { formatTime } = useFormatter();
   const { timezone } = useWorkspace().location;
   const today = useToday();
   const { qty, resultingStockQty } = movement;
@@ -43,9 +44,7 @@ export function MovementCard(props: MovementCardProps): ReactElement {
   );
   return (
     <>
-      {startsDay && (
-        <ListHeading title={date === today ? t('common.today') : formatDate(date, 'full')} />
-      )}
+      {startsDay && <DayHeading date={date} today={today} />}
       <Card onPress={onOpenProduct && (() => onOpenProduct(movement.productId))}>
         <View style={styles.row}>
           <ListRow

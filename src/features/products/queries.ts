@@ -5,9 +5,9 @@ import {
   type InventorySummary,
   listSuppliersOptions,
   type ProductResponse,
+  sdk,
   type SupplierResponse,
 } from '@/api';
-import { listProducts } from '@/api/generated/sdk.gen';
 import { useWorkspace } from '@/features/workspace';
 
 export function useInventorySummaryQuery(): UseQueryResult<InventorySummary, unknown> {
@@ -24,6 +24,6 @@ export async function findProductByBarcode(
   locationId: string,
   barcode: string,
 ): Promise<ProductResponse | undefined> {
-  const { data } = await listProducts({ query: { locationId, barcode }, throwOnError: true });
+  const { data } = await sdk.listProducts({ query: { locationId, barcode }, throwOnError: true });
   return data.items[0];
 }

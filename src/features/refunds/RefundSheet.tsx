@@ -22,7 +22,7 @@ function RefundSteps(props: { target: PaymentTargetResponse; onClose(): void }):
   const { target, onClose } = props;
   const { t } = useTranslation();
   const [refund, setRefund] = useState<RefundResponse>();
-  // Judged once: a refetch must not remove the form while it retries an unanswered refund.
+  // Evaluated on mount: a refetch must not remove the form while it retries an unanswered refund.
   const [isRefundable] = useState(
     target.refundableCents > 0 || listRefundableLines(target).length > 0,
   );

@@ -1,23 +1,21 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TillResponse } from '@/api';
 import { getProblem } from '@/api/errors';
-import { OptionSheet } from '@/components';
 import {
   type ApprovalHeaders,
+  type TillChoice,
+  TillChoiceSheet,
   toApprovalHeaders,
   useApproval,
   useCurrentTill,
 } from '@/features/till';
 
-type OpenTill = Pick<TillResponse, 'id' | 'name'>;
-
 type Authorization = { tillId: string | undefined; headers: ApprovalHeaders };
 
 type SendRequest = (authorization: Authorization) => void;
 
-export type RefundAuthorization = {
+type RefundAuthorization = {
   /** Calls `sendRequest` once a manager has approved, and again if a till had to be chosen. */
   authorize(sendRequest: SendRequest): void;
   /** For `useWrite`'s `onError`. */
@@ -25,7 +23,7 @@ export type RefundAuthorization = {
   sheets: ReactElement;
 };
 
-/** Gathers what giving money back needs: the permission or its approval, and a till. */
+/** Collects the prerequisites of a refund: the permission or its approval, and a till. */
 export function useRefundAuthorization(): RefundAuthorization {
   const { t } = useTranslation();
   const approval = useApproval();
@@ -34,7 +32,7 @@ export function useRefundAuthorization(): RefundAuthorization {
   const [approvalId, setApprovalId] = useState<string>();
   const [chosenTillId, setChosenTillId] = useState<string>();
   const [lastRequest, setLastRequest] = useState<{ send: SendRequest }>();
-  const [openTills, setOpenTills] = useState<OpenTill[]>();
+  const [openTills, setOpenTills] = useState<TillChoice[]>();
   const tillId = deviceTill?.cashSession ? deviceTill.id : chosenTillId;
 
   function authorize(send: SendRequest): void {
@@ -51,7 +49,7 @@ export function useRefundAuthorization(): RefundAuthorization {
     if (problem?.code === 'approval_invalid') setApprovalId(undefined);
     if (problem?.code === 'cash_session_required') setChosenTillId(undefined);
     if (problem?.code !== 'till_required') return false;
-    setOpenTills(problem.values.tills as OpenTill[]);
+    setOpenTills(problem.values.tills as TillChoice[]);
     return true;
   }
 
@@ -59,10 +57,9 @@ export function useRefundAuthorization(): RefundAuthorization {
     <>
       {approval.sheet}
       {openTills && (
-        <OptionSheet<string>
+        <TillChoiceSheet
           title={t('refunds.chooseTill')}
-          options={openTills.map(({ id, name }) => ({ value: id, label: name, icon: 'inbox' }))}
-          value=""
+          tills={openTills}
           onSelect={(id) => {
             setChosenTillId(id);
             lastRequest?.send({ tillId: id, headers: toApprovalHeaders(approvalId) });

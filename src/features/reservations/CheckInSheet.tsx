@@ -20,15 +20,9 @@ import { QuoteError, useChangeQuote } from '@/features/pricing';
 import { useFormatter, useHasPermission } from '@/features/workspace';
 import { playHapticFeedback } from '@/services/haptics';
 
-import { countParticipants, toLineQuantities, toQuantities } from './ParticipantCounters';
+import { countParticipants, countUsedTickets, toLineQuantities, toQuantities } from './quantities';
 import { getReservationKey, useReservationQuery } from './queries';
 import { getCustomerName } from './reservationStatus';
-
-export function countUsedTickets(reservation: ReservationDetail, ticketTypeId?: string): number {
-  return reservation.tickets.filter(
-    (ticket) => ticket.status === 'used' && (!ticketTypeId || ticket.ticketTypeId === ticketTypeId),
-  ).length;
-}
 
 function CheckInForm(props: { reservation: ReservationDetail; onClose(): void }): ReactElement {
   const { reservation, onClose } = props;

@@ -1,29 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LineQuantity, PriceQuote } from '@/api';
+import type { PriceQuote } from '@/api';
 import { Column, CounterRow } from '@/components';
 import { UNKNOWN_AMOUNT } from '@/features/pricing';
 import { useFormatter } from '@/features/workspace';
 
-/** The quantity for each ticket type id. */
-export type Quantities = Record<string, number>;
+import type { Quantities } from './quantities';
 
 export type Rate = { ticketTypeId: string; label: string; minQty?: number };
-
-export const MIN_GROUP_SIZE = 10;
-
-export function countParticipants(quantities: Quantities): number {
-  return Object.values(quantities).reduce((sum, qty) => sum + qty, 0);
-}
-
-export function toLineQuantities(quantities: Quantities): LineQuantity[] {
-  return Object.entries(quantities).map(([ticketTypeId, qty]) => ({ ticketTypeId, qty }));
-}
-
-export function toQuantities(lines: readonly LineQuantity[]): Quantities {
-  return Object.fromEntries(lines.map((line) => [line.ticketTypeId, line.qty]));
-}
 
 type ParticipantCountersProps = {
   rates: readonly Rate[];

@@ -23,7 +23,7 @@ export function getCustomerName(reservation: { customerName: string | null }): s
   return reservation.customerName ?? t('reservations.walkIn');
 }
 
-export function hasTickets({ status }: ReservationSummary): boolean {
+function hasTickets({ status }: ReservationSummary): boolean {
   return status !== 'pending' && status !== 'cancelled';
 }
 

@@ -1,23 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PaymentMethod, PaymentResponse, SaleDetail } from '@/api';
-import { type IconName, ListRow, Section, Text, TextButton, TotalRow } from '@/components';
+import type { PaymentResponse, SaleDetail } from '@/api';
+import { ListRow, Section, Text, TextButton, TotalRow } from '@/components';
+import { BalanceRow, METHOD_ICONS } from '@/features/checkout';
 import { CorrectTenderSheet, isCorrectable, useCanRefund } from '@/features/refunds';
 import { useFormatter } from '@/features/workspace';
 import { joinDetails } from '@/lib/text';
-
-const METHOD_ICONS: Record<PaymentMethod, IconName> = {
-  card: 'credit-card',
-  cash: 'euro',
-  cheque: 'edit-3',
-  giftcard: 'gift',
-  link: 'link',
-  prepaid: 'upload',
-  terminal: 'tablet',
-  transfer: 'repeat',
-  voucher: 'sun',
-};
 
 function PaymentRow({ payment }: { payment: PaymentResponse }): ReactElement {
   const { t } = useTranslation();
@@ -77,13 +66,7 @@ export function PaymentsSection({ sale }: { sale: SaleDetail }): ReactElement | 
         <PaymentRow key={payment.id} payment={payment} />
       ))}
       {hasRefund && <TotalRow label={t('sales.afterRefunds')} value={formatMoney(netCents)} />}
-      {balanceCents !== 0 && (
-        <TotalRow
-          variant="due"
-          label={t(`reservations.balance.${balanceCents > 0 ? 'dueLabel' : 'toRefundLabel'}`)}
-          value={formatMoney(Math.abs(balanceCents))}
-        />
-      )}
+      {balanceCents !== 0 && <BalanceRow balanceCents={balanceCents} />}
       {isCorrecting && (
         <CorrectTenderSheet payments={sale.payments} onClose={() => setIsCorrecting(false)} />
       )}

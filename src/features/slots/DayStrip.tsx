@@ -36,7 +36,7 @@ export function DayStrip({ date, onChange }: DayStripProps): ReactElement {
   const locationId = useWorkspace().location.id;
   const [isPicking, setIsPicking] = useState(false);
   const [startDate, setStartDate] = useState(() => shiftDate(date, -LEADING_DAY_COUNT));
-  // The strip stays still under the thumb, and moves only when a day at either end is selected.
+  // The range shifts only when a day at either end is selected, so tap targets do not move.
   const selectedIndex = countDaysBetween(startDate, date);
   if (selectedIndex <= 0 || selectedIndex >= DAY_COUNT - 1) {
     setStartDate(shiftDate(date, -LEADING_DAY_COUNT));

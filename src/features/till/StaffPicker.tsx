@@ -17,10 +17,10 @@ function getFirstName({ displayName }: PinHolder): string | undefined {
   return displayName.split(' ')[0];
 }
 
-/** A row of faces. First names are enough, unless two members share one. */
+/** A row of avatars, labelled with first names unless two members share one. */
 export function StaffPicker(props: StaffPickerProps): ReactElement {
   const { members, selectedId, isDark } = props;
-  const hasHomonyms = new Set(members.map(getFirstName)).size < members.length;
+  const hasDuplicateFirstName = new Set(members.map(getFirstName)).size < members.length;
   return (
     <ScrollView
       horizontal
@@ -40,7 +40,7 @@ export function StaffPicker(props: StaffPickerProps): ReactElement {
             style={styles.member}
           >
             <View style={[styles.ring, isSelected && styles.selectedRing]}>
-              <View style={[styles.face, isSelected && styles.selectedFace]}>
+              <View style={[styles.avatar, isSelected && styles.selectedAvatar]}>
                 <Text
                   variant="cardTitle"
                   color={isSelected ? 'onBrand' : 'onColor'}
@@ -54,9 +54,9 @@ export function StaffPicker(props: StaffPickerProps): ReactElement {
               variant="metadataStrong"
               color={isDark ? 'onColor' : 'textHeading'}
               centered
-              numberOfLines={hasHomonyms ? 2 : 1}
+              numberOfLines={hasDuplicateFirstName ? 2 : 1}
             >
-              {hasHomonyms ? member.displayName : getFirstName(member)}
+              {hasDuplicateFirstName ? member.displayName : getFirstName(member)}
             </Text>
           </Touchable>
         );
@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   member: { width: 70, alignItems: 'center', gap: 2 },
   ring: { padding: 3, borderWidth: 2, borderColor: colors.transparent, borderRadius: radii.pill },
   selectedRing: { borderColor: colors.brand },
-  face: {
+  avatar: {
     width: 54,
     height: 54,
     alignItems: 'center',
@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.headerForeground,
   },
-  selectedFace: { backgroundColor: colors.brand },
+  selectedAvatar: { backgroundColor: colors.brand },
 });

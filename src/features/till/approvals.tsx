@@ -18,7 +18,7 @@ const REASON_KEYS = {
   'payment.refund': 'pin.approval.refund',
 } as const;
 
-export type ApprovablePermission = keyof typeof REASON_KEYS;
+type ApprovablePermission = keyof typeof REASON_KEYS;
 
 type ApprovalRequest = { permission: ApprovablePermission; onApproved(approvalId: string): void };
 
@@ -58,7 +58,7 @@ function ApprovalForm(props: ApprovalRequest & { approvers: PinHolder[] }): Reac
   );
 }
 
-export function ApprovalSheet(props: ApprovalRequest & { onClose(): void }): ReactElement {
+function ApprovalSheet(props: ApprovalRequest & { onClose(): void }): ReactElement {
   const { onClose, ...request } = props;
   const { t } = useTranslation();
   const { location } = useWorkspace();
@@ -85,7 +85,7 @@ export function ApprovalSheet(props: ApprovalRequest & { onClose(): void }): Rea
   );
 }
 
-export type Approval = {
+type Approval = {
   /** Calls back at once, without an id, if the member holds the permission. */
   request(permission: ApprovablePermission, onApproved: (approvalId?: string) => void): void;
   /** Render it: it asks for a manager's PIN. */
@@ -115,7 +115,7 @@ export function useApproval(): Approval {
 
 export type ApprovalHeaders = { 'Approval-Id'?: string };
 
-/** The headers with which one request spends the given approvals. */
+/** The headers with which one request consumes the given approvals. */
 export function toApprovalHeaders(...approvalIds: (string | null | undefined)[]): ApprovalHeaders {
   const value = approvalIds.filter(Boolean).join(',');
   return value ? { 'Approval-Id': value } : {};

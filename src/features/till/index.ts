@@ -7,4 +7,5 @@ export * from './queries';
 export * from './SetPinSheet';
 export * from './StaffPicker';
 export * from './TillActions';
+export * from './TillChoiceSheet';
 export * from './TillGate';

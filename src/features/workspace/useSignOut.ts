@@ -4,7 +4,7 @@ import { signOutMutation } from '@/api';
 import { useAuthStore } from '@/stores/authStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
-/** The device forgets its token at once, even if the server cannot be told to revoke it. */
+/** Deletes the local token immediately, even if the request that revokes it fails. */
 export function useSignOut(): () => void {
   const { mutate } = useMutation(signOutMutation());
   return () => {

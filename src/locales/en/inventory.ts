@@ -84,7 +84,6 @@ export const inventory = {
     editNamed: 'Edit {{name}}',
     emptyMessage: 'Keep their contact details at hand for the next order.',
     emptyTitle: 'No suppliers yet',
-    linkFailed: 'No app on this device can do that.',
     phone: 'Phone',
   },
   supply: 'Barcode and stock',

@@ -13,19 +13,14 @@ import { VoucherTender } from './VoucherTender';
 export function useTenders(target: PaymentTargetResponse): TenderDefinition[] {
   const hasPaymentProvider = useHasPaymentProvider() ?? false;
   const tenders: TenderDefinition[] = [
-    { method: 'card', icon: 'credit-card', Form: ReaderTender },
-    { method: 'cash', icon: 'euro', Form: CashTender, opensDrawer: true },
-    { method: 'giftcard', icon: 'gift', Form: GiftCardTender },
-    { method: 'voucher', icon: 'sun', Form: VoucherTender, opensDrawer: true, asksForAmount: true },
-    { method: 'cheque', icon: 'edit-3', Form: ChequeTender, opensDrawer: true },
-    { method: 'terminal', icon: 'tablet', Form: ReaderTender },
-    { method: 'link', icon: 'link', Form: PaymentLinkPanel, isOffered: hasPaymentProvider },
-    {
-      method: 'transfer',
-      icon: 'repeat',
-      Form: TransferTender,
-      isOffered: target.targetType !== 'sale',
-    },
+    { method: 'card', Form: ReaderTender },
+    { method: 'cash', Form: CashTender, opensDrawer: true },
+    { method: 'giftcard', Form: GiftCardTender },
+    { method: 'voucher', Form: VoucherTender, opensDrawer: true, asksForAmount: true },
+    { method: 'cheque', Form: ChequeTender, opensDrawer: true },
+    { method: 'terminal', Form: ReaderTender },
+    { method: 'link', Form: PaymentLinkPanel, isOffered: hasPaymentProvider },
+    { method: 'transfer', Form: TransferTender, isOffered: target.targetType !== 'sale' },
   ];
   return tenders.filter(({ isOffered = true }) => isOffered);
 }

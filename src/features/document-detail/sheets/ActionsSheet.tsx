@@ -6,7 +6,8 @@ import { getDocumentTitle } from '@/features/documents';
 import { useIsOnline } from '@/stores/connectionStore';
 
 import type { SheetProps } from '../types';
-import { useDocumentActions, usePdfSharing } from '../useDocumentActions';
+import { useDocumentActions } from '../useDocumentActions';
+import { usePdfSharing } from '../usePdfSharing';
 
 export function ActionsSheet({ document, openSheet, onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();

@@ -16,14 +16,14 @@ import {
   TextButton,
 } from '@/components';
 import { spacing } from '@/constants/theme';
-import { openDialer, openMailComposer } from '@/features/customer-contact';
+import { openDialer, openMailComposer } from '@/features/contact-links';
 import { getCustomerName, getReservationStatus } from '@/features/reservations';
 import { useHasPermission } from '@/features/workspace';
 import { useStackNavigation } from '@/lib/navigation';
 
 import { OnlineNotices } from './OnlineNotices';
-import { useReservationActions } from '../sheets/ActionsSheet';
 import type { SectionProps } from '../types';
+import { useReservationActions } from '../useReservationActions';
 
 function CustomerContact({ customer }: { customer: CustomerResponse }): ReactElement {
   const { t } = useTranslation();

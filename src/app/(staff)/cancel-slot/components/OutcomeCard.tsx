@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { BookingOutcome } from '@/api';
 import { Button, Card, DetailLine, Row, Text } from '@/components';
-import { openDialer } from '@/features/customer-contact';
+import { openDialer } from '@/features/contact-links';
 import { getCustomerName } from '@/features/reservations';
 import { useFormatter } from '@/features/workspace';
 import { useStackNavigation } from '@/lib/navigation';

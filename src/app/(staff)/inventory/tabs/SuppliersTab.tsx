@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import type { ProductResponse, SupplierResponse } from '@/api';
 import {
@@ -14,9 +13,9 @@ import {
   IconButton,
   ListRow,
   Row,
-  showToast,
   Text,
 } from '@/components';
+import { openDialer, openMailComposer } from '@/features/contact-links';
 import { QueryPage, useRefresh } from '@/features/data';
 import { useSuppliersQuery } from '@/features/products';
 import { useHasPermission } from '@/features/workspace';
@@ -36,10 +35,6 @@ function SupplierCard(props: SupplierCardProps): ReactElement {
   const { t } = useTranslation();
   const { name, email, phone } = props.supplier;
 
-  function openLink(url: string): void {
-    Linking.openURL(url).catch(() => showToast('error', t('inventory.suppliers.linkFailed')));
-  }
-
   return (
     <Card>
       <Column gap="none">
@@ -58,19 +53,14 @@ function SupplierCard(props: SupplierCardProps): ReactElement {
           )}
         </Row>
         {phone && (
-          <ListRow
-            icon="phone"
-            title={phone}
-            trailing={null}
-            onPress={() => openLink(`tel:${phone.replace(/[^\d+]/g, '')}`)}
-          />
+          <ListRow icon="phone" title={phone} trailing={null} onPress={() => openDialer(phone)} />
         )}
         {email && (
           <ListRow
             icon="mail"
             title={email}
             trailing={null}
-            onPress={() => openLink(`mailto:${encodeURIComponent(email).replace('%40', '@')}`)}
+            onPress={() => openMailComposer(email)}
           />
         )}
       </Column>
