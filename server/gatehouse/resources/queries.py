@@ -1,5 +1,6 @@
 from collections import defaultdict
 from datetime import timedelta
+from itertools import groupby
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, literal_column, select
@@ -83,8 +84,9 @@ def describe_days(resource: ResourceResponse, uses: list[SlotUse]) -> list[Resou
     usage = compute_usage(resource.quantity, uses)
     conflicts = find_conflicts(usage, uses)
     days = []
-    for business_date in sorted({use.business_date for use in uses}):
-        day_uses = [use for use in uses if use.business_date == business_date]
+    # `uses` are in the order of their start, and so of their date.
+    for business_date, group in groupby(uses, lambda use: use.business_date):
+        day_uses = list(group)
         slot_ids = {use.slot_id for use in day_uses}
         days.append(
             ResourceDay(
@@ -111,9 +113,12 @@ async def list_resource_days(context: Context, week: Week) -> list[ResourceDay]:
         Slot.location_id == week.location_id,
         Slot.business_date.between(week.start_date - margin, end_date + margin),
     )
+    uses_by_resource: defaultdict[UUID, list[SlotUse]] = defaultdict(list)
+    for use in uses:
+        uses_by_resource[use.resource_id].append(use)
     return [
         day
         for resource in await shift_queries.list_resources(context, week.location_id)
-        for day in describe_days(resource, [use for use in uses if use.resource_id == resource.id])
+        for day in describe_days(resource, uses_by_resource[resource.id])
         if week.start_date <= day.business_date < end_date
     ]
