@@ -8,7 +8,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncEngine
 
@@ -56,6 +56,7 @@ class Change(NamedTuple):
 
 
 CHANGES_ADAPTER = TypeAdapter(list[Change])
+NOTIFY = select(func.pg_notify(CHANNEL, bindparam("payload")))
 
 
 async def notify_changes(engine: AsyncEngine, changes: Collection[Change]) -> None:
@@ -65,7 +66,7 @@ async def notify_changes(engine: AsyncEngine, changes: Collection[Change]) -> No
         for index in range(0, len(change_list), CHANGES_PER_NOTIFICATION):
             batch = change_list[index : index + CHANGES_PER_NOTIFICATION]
             payload = CHANGES_ADAPTER.dump_json(batch).decode()
-            await connection.execute(select(func.pg_notify(CHANNEL, payload)))
+            await connection.execute(NOTIFY, {"payload": payload})
 
 
 class ChangePublisher:

@@ -3,7 +3,7 @@
 from typing import Any
 
 from sqlalchemy import Row, bindparam, func, select
-from sqlalchemy.orm import aliased
+from sqlalchemy.orm import aliased, load_only
 
 from gatehouse.audit.models import AuditAction
 from gatehouse.billing.models import Bill, Line
@@ -33,6 +33,16 @@ PartyTicket = aliased(Ticket)
 
 LOCK_RESERVATION = (
     select(Reservation)
+    .options(
+        load_only(
+            Reservation.location_id,
+            Reservation.ref,
+            Reservation.starts_at,
+            Reservation.participant_count,
+            Reservation.status,
+            raiseload=True,
+        )
+    )
     .join(Ticket, Ticket.reservation_id == Reservation.id)
     .where(IS_SCANNED_TICKET)
     .with_for_update(of=Reservation, key_share=True)
@@ -53,6 +63,11 @@ LOCK_TICKET = (
         .where(PartyTicket.status == TicketStatus.USED)
         .scalar_subquery()
         .label("checked_in_count"),
+    )
+    .options(
+        load_only(
+            Ticket.location_id, Ticket.valid_date, Ticket.status, Ticket.used_at, raiseload=True
+        )
     )
     .join(Line, Line.id == Ticket.line_id)
     .join(Bill, Bill.id == Line.bill_id)
