@@ -17,12 +17,20 @@ from gatehouse.files.models import FileKind, StoredFile
 
 MAX_NAME_LENGTH = 200
 UNATTACHED_RETENTION = timedelta(days=1)
+LARGE_FILE_BYTES = 1024 * 1024
 CONTENT_VALIDATORS = {FileKind.IMAGE: normalize_image, FileKind.ATTACHMENT: validate_attachment}
 
 
 def sanitize_file_name(name: str) -> str:
     """Remove path separators and control characters. Truncation keeps the extension."""
     return re.sub(r"[\x00-\x1f\x7f/\\]", "_", name)[-MAX_NAME_LENGTH:].strip(". ") or "file"
+
+
+async def release_transfer_buffers(transaction: Transaction, size_bytes: int) -> None:
+    """libpq never shrinks a connection's buffers, so the pool replaces it after a large file."""
+    if size_bytes > LARGE_FILE_BYTES:
+        connection = await transaction.db_session.connection()
+        (await connection.get_raw_connection()).invalidate(soft=True)
 
 
 async def store_file(context: Context, name: str, content: bytes, kind: FileKind) -> StoredFile:
@@ -40,6 +48,7 @@ async def store_file(context: Context, name: str, content: bytes, kind: FileKind
         )
     )
     await context.db_session.flush()
+    await release_transfer_buffers(context, len(data))
     return stored_file
 
 
@@ -64,7 +73,9 @@ async def read_file_content(transaction: Transaction, file_id: UUID) -> bytes:
     contents = await transaction.db_session.scalars(
         select(StoredFile.content).where(StoredFile.id == file_id)
     )
-    return contents.one()
+    content = contents.one()
+    await release_transfer_buffers(transaction, len(content))
+    return content
 
 
 async def create_file_response(transaction: Transaction, stored_file: StoredFile) -> Response:

@@ -1,8 +1,11 @@
 from io import BytesIO
+from uuid import UUID
 
 import pytest
 from PIL import ExifTags, Image
+from sqlalchemy import select
 
+from gatehouse.files.models import StoredFile
 from gatehouse.files.service import delete_unattached_files
 from tests.support.factories import (
     create_activity,
@@ -95,6 +98,17 @@ async def test_path_separator_is_removed_from_the_file_name(venue):
     response = await upload_file(venue, PDF_BYTES, "attachment", name="orders/42.png")
 
     assert read_json(response)["name"] == "orders_42.png"
+
+
+async def test_large_file_is_stored_although_its_connection_is_replaced(venue, server):
+    content = PDF_BYTES + bytes(2 * 1024 * 1024)
+    stored_file = read_json(await upload_file(venue, content, "attachment"))
+
+    result = await server.execute_sql(
+        select(StoredFile.content).where(StoredFile.id == UUID(stored_file["id"]))
+    )
+
+    assert result.scalar_one() == content
 
 
 async def test_attachment_is_not_public(venue, server):
