@@ -21,7 +21,7 @@ RUN_JOB_TASK = "run_job"
 COALESCE_SECONDS = 0.1
 # One thread of a worker runs a message's jobs in turn.
 JOBS_PER_MESSAGE = 10
-# kombu sets none, and would wait forever on a server that went silent.
+# kombu sets none, and would block indefinitely on an unresponsive server.
 REDIS_TIMEOUTS = {"socket_connect_timeout": 10, "socket_timeout": 30}
 
 logger = logging.getLogger(__name__)
