@@ -30,7 +30,7 @@ async def shop(venue):
     return await create_shop(venue)
 
 
-async def work_a_day(shop):
+async def run_cash_session(shop):
     """Journal: 1 opening, 2 receipt, 3 payment, 4 cash movement, 5 closing."""
     await create_sale(shop, build_family_lines(shop), build_tender("cash", 4250))
     await post_cash_movement(shop, shop.till, "out", 500)
@@ -60,7 +60,7 @@ def run_verify_integrity(environment):
 
 
 async def test_ordinary_day_has_no_violation(shop):
-    await work_a_day(shop)
+    await run_cash_session(shop)
 
     assert await find_violations(shop) == []
 
@@ -98,7 +98,7 @@ async def test_database_refuses_changes_to_the_journal(shop, server, statement):
     ],
 )
 async def test_altered_row_is_found(shop, statement, expected_text):
-    await work_a_day(shop)
+    await run_cash_session(shop)
 
     await alter_rows(shop, statement)
 
@@ -110,7 +110,7 @@ async def test_command_fails_only_once_a_journal_row_is_altered(server, settings
         own_settings = settings.model_copy(update={"database_url": database_url})
         app = create_app(own_settings, server.app.state.services)
         shop = await create_shop(await create_venue(InProcessServer(app)))
-        await work_a_day(shop)
+        await run_cash_session(shop)
         own_environment = environment | {"DATABASE_URL": database_url}
         first_exit_code, _ = run_verify_integrity(own_environment)
 
@@ -123,7 +123,7 @@ async def test_command_fails_only_once_a_journal_row_is_altered(server, settings
 
 
 async def test_journal_lists_a_day_newest_first(shop):
-    await work_a_day(shop)
+    await run_cash_session(shop)
 
     page = await get_json(shop.owner, "/journal", locationId=shop.location["id"], date="2027-07-10")
 

@@ -7,10 +7,10 @@ from tests.support.factories import (
     build_lines,
     create_payment,
     create_reservation,
-    get_json,
     patch_reservation,
     read_json,
 )
+from tests.support.reports import get_takings_without_till
 from tests.support.sales import (
     build_product_line,
     build_tender,
@@ -20,6 +20,7 @@ from tests.support.sales import (
     post_refund,
     refund_line,
     sell_gift_card,
+    sell_mugs,
 )
 from tests.support.tills import (
     close_cash_session,
@@ -28,11 +29,6 @@ from tests.support.tills import (
     open_cash_session,
     post_cash_movement,
 )
-
-
-async def sell_mugs(shop, qty=1, method="cash"):
-    lines = [build_product_line(shop.mug, qty)]
-    return await create_sale(shop, lines, build_tender(method, 1200 * qty))
 
 
 async def reopen_till(shop):
@@ -136,9 +132,7 @@ async def test_payment_with_no_open_till_is_reported_apart(shop):
     await close_cash_session(shop, shop.till)
     await create_payment(shop, await create_reservation(shop), 5000)
 
-    takings = await get_json(
-        shop.owner, "/takings-without-till", locationId=shop.location["id"], date="2027-07-10"
-    )
+    takings = await get_takings_without_till(shop)
 
     assert (takings["totalCents"], takings["revenueCents"]) == (5000, 5000)
 

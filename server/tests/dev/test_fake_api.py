@@ -89,7 +89,7 @@ async def test_switch_sets_the_status_of_writes(client, switch, expected_status)
 
 
 @pytest.mark.parametrize("switch", ["conflict", "forbidden"])
-async def test_switch_leaves_price_quotes_alone(client, reservation, switch):
+async def test_switch_does_not_refuse_price_quotes(client, reservation, switch):
     lines = [{"ticketTypeId": reservation["lines"][0]["ticketTypeId"], "qty": 1}]
     await client.post("/dev/switches", data={switch: "on"})
 

@@ -2,12 +2,14 @@
 
 from random import Random
 
-from tests.sales.simulation import Simulation
-from tests.support.factories import get_json, patch_slot
+from tests.support.factories import patch_slot
 from tests.support.imports import build_reservations_csv, import_csv, list_reservations
-from tests.support.reports import TODAY, get_dashboard, read_export_rows
-
-PART_NAMES = ["revenueCents", "giftCardCents", "overpaymentCents", "voucherExcessCents"]
+from tests.support.invariants import (
+    assert_reports_reconcile,
+    assert_takings_balance,
+)
+from tests.support.reports import get_takings_without_till
+from tests.support.simulation import Simulation
 
 
 async def simulate_day(shop):
@@ -21,23 +23,15 @@ async def simulate_day(shop):
     simulation.reservations += await list_reservations(shop)
     await simulation.run_actions(40)
     await simulation.close_cash_session()
-    parameters = {"locationId": shop.location["id"], "date": TODAY}
-    return [
-        simulation.z_reports[-1]["takings"],
-        await get_json(shop.owner, "/takings-without-till", **parameters),
-    ]
+    return [simulation.z_reports[-1]["takings"], await get_takings_without_till(shop)]
 
 
-async def test_reports_agree_and_leave_prepayments_out(shop):
+async def test_reports_agree_and_leave_prepayments_out(shop, subtests):
     all_takings = await simulate_day(shop)
 
-    rows = await read_export_rows(shop, "transactions")
-    for takings in all_takings:
-        assert takings["totalCents"] == sum(takings[name] for name in PART_NAMES)
-        assert "prepaid" not in [tender["method"] for tender in takings["tenders"]]
-    assert sum(int(row["Gross"].replace(".", "")) for row in rows) == sum(
-        takings["totalCents"] for takings in all_takings
-    )
-    assert (await get_dashboard(shop.owner))["revenueCents"] == sum(
-        takings["revenueCents"] for takings in all_takings
-    )
+    with subtests.test("each report of takings adds up"):
+        assert_takings_balance(all_takings)
+    with subtests.test("no prepayment is a tender"):
+        assert "prepaid" not in [row["method"] for item in all_takings for row in item["tenders"]]
+    with subtests.test("takings match the export and the dashboard"):
+        await assert_reports_reconcile(shop, all_takings)

@@ -6,7 +6,6 @@ from tests.support.factories import (
     create_payment,
     create_reservation,
     create_slot,
-    get_json,
     get_reservation,
     get_slot,
     patch_reservation,
@@ -24,7 +23,7 @@ from tests.support.imports import (
     post_import,
     preview_csv,
 )
-from tests.support.reports import TODAY, get_dashboard, read_export_rows
+from tests.support.reports import get_dashboard, get_takings_without_till, read_export_rows
 from tests.support.resources import create_resource, create_use, make_private
 from tests.support.sales import (
     build_tender,
@@ -34,11 +33,6 @@ from tests.support.sales import (
     post_tender,
     refund_all_lines,
 )
-
-
-async def get_takings_without_till(venue):
-    location_id = venue.location["id"]
-    return await get_json(venue.owner, "/takings-without-till", locationId=location_id, date=TODAY)
 
 
 def list_line_totals(reservation):

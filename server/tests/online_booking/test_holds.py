@@ -62,13 +62,13 @@ async def test_worker_releases_a_hold_without_mailing(online, booking, clock, se
     assert mailer.messages == []
 
 
-async def test_visitor_can_give_up_a_hold(online, booking):
+async def test_visitor_can_abandon_a_hold(online, booking):
     await post_json(online.visitor, f"/public/bookings/{booking['token']}/release")
 
     assert (await get_slot(online))["bookedCount"] == 0
 
 
-async def test_visitor_cannot_give_up_a_paid_booking(online, booking, checkout):
+async def test_visitor_cannot_abandon_a_paid_booking(online, booking, checkout):
     await send_webhook(online, checkout)
 
     released = await post_json(online.visitor, f"/public/bookings/{booking['token']}/release")
@@ -217,7 +217,7 @@ async def test_declined_card_payment_restarts_the_hold(online, booking, clock):
     assert (held["status"], held["holdRemainingMin"]) == ("held", 30)
 
 
-async def test_visitor_cannot_give_up_a_hold_with_a_pending_card_payment(online, booking):
+async def test_visitor_cannot_abandon_a_hold_with_a_pending_card_payment(online, booking):
     await create_pending_payment(online, booking)
 
     await post_json(online.visitor, f"/public/bookings/{booking['token']}/release")

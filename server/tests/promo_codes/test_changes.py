@@ -17,14 +17,9 @@ from tests.support.factories import (
 )
 from tests.support.pricing import build_party_rule, build_price_rule, set_rules
 from tests.support.promo_codes import create_promo_code, get_usage, put_promo_code
-from tests.support.sales import refund_line
+from tests.support.sales import discount_reservation, refund_line
 
 LATER_START = "2027-07-12T16:00:00+02:00"
-
-
-async def discount_reservation(venue, reservation, discount):
-    path = f"/reservations/{reservation['id']}/discount"
-    return await post_json(venue.owner, path, version=reservation["version"], discount=discount)
 
 
 @pytest.mark.parametrize(

@@ -3,10 +3,10 @@
 from dataclasses import dataclass
 from random import Random
 
-from tests.sales.simulation import Simulation
 from tests.support.factories import build_reservation, patch_slot
 from tests.support.promo_codes import create_promo_code, list_promo_codes
 from tests.support.sales import get_target, post_sale, sell_gift_card
+from tests.support.simulation import Simulation
 
 TERMS_BY_CODE = {
     "THIRD": {"percent": "33.33"},
@@ -40,7 +40,7 @@ class PromoSimulation(Simulation):
         return await self.add_purchase(await self.shop.owner.post("/reservations", json=body))
 
 
-async def test_random_operations_keep_discounts_and_uses_consistent(shop):
+async def test_random_operations_keep_discounts_and_uses_consistent(shop, subtests):
     await patch_slot(shop, capacity=1000)
     for code, terms in TERMS_BY_CODE.items():
         await create_promo_code(shop, code=code, **terms)
@@ -49,11 +49,12 @@ async def test_random_operations_keep_discounts_and_uses_consistent(shop):
 
     await simulation.run_actions(50)
 
-    for record in simulation.records:
-        for line in (await get_target(shop, record))["lines"]:
+    targets = [await get_target(shop, record) for record in simulation.records]
+    with subtests.test("no discount exceeds its line"):
+        for line in [line for target in targets for line in target["lines"]]:
+            discounted_cents = line["qty"] * line["unitCents"] - line["discountCents"]
             assert 0 <= line["promoCents"] <= line["discountCents"]
-            assert (
-                0 <= line["totalCents"] <= line["qty"] * line["unitCents"] - line["discountCents"]
-            )
-    for row in await list_promo_codes(shop):
-        assert row["useCount"] <= (row["maxUseCount"] or len(simulation.records))
+            assert 0 <= line["totalCents"] <= discounted_cents
+    with subtests.test("no code is used beyond its limit, or twice by a purchase"):
+        for row in await list_promo_codes(shop):
+            assert row["useCount"] <= (row["maxUseCount"] or len(simulation.records))

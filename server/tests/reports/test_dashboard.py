@@ -26,13 +26,8 @@ from tests.support.sales import (
     create_sale,
     create_shop,
     refund_line,
+    sell_mugs,
 )
-
-
-async def sell_mugs(shop, qty=1):
-    return await create_sale(
-        shop, [build_product_line(shop.mug, qty)], build_tender("cash", 1200 * qty)
-    )
 
 
 async def create_second_shop(venue):

@@ -18,7 +18,7 @@ from tests.support.factories import (
 from tests.support.integrity import find_violations
 from tests.support.reports import TODAY, get_dashboard
 from tests.support.resources import make_private
-from tests.support.sales import build_product_line, build_tender, create_sale
+from tests.support.sales import sell_mugs
 
 # Two whole months and parts of two others.
 SUMMER = ("2027-05-20", "2027-08-10")
@@ -30,10 +30,6 @@ async def refresh_totals(venue):
         await venue.server.run_operation(refresh_report_totals)
 
 
-async def sell_mug(shop):
-    await create_sale(shop, [build_product_line(shop.mug)], build_tender("cash", 1200))
-
-
 async def admit_visitor(venue):
     reservation = await create_reservation(venue)
     await scan_ticket(venue, reservation["tickets"][0]["code"])
@@ -42,7 +38,7 @@ async def admit_visitor(venue):
 
 @pytest.mark.parametrize("period", [(TODAY, TODAY), SUMMER, ("2027-07-11", "2027-08-31")])
 async def test_refresh_changes_no_figure(shop, period):
-    await sell_mug(shop)
+    await sell_mugs(shop)
     await create_payment(shop, await admit_visitor(shop), 5000)
     await pay_invoice(shop, await issue_document(shop), 10000, receivedOn="2027-05-25")
     expected_dashboard = await get_dashboard(shop.owner, *period)
@@ -53,10 +49,10 @@ async def test_refresh_changes_no_figure(shop, period):
 
 
 async def test_sale_counts_before_the_next_refresh(shop):
-    await sell_mug(shop)
+    await sell_mugs(shop)
     await refresh_totals(shop)
 
-    await sell_mug(shop)
+    await sell_mugs(shop)
 
     assert (await get_dashboard(shop.owner, *SUMMER))["revenueCents"] == 2400
 
@@ -103,7 +99,7 @@ async def test_backdated_transfer_joins_the_stored_basket(venue):
 
 @pytest.mark.parametrize("span", list(Span))
 async def test_integrity_check_finds_a_wrong_total(shop, span):
-    await sell_mug(shop)
+    await sell_mugs(shop)
     await refresh_totals(shop)
     revenue = update(ReportTotal).filter_by(
         location_id=shop.location["id"], span=span, measure=Measure.REVENUE

@@ -16,19 +16,13 @@ from tests.support.sales import (
     build_tender,
     build_ticket_line,
     create_sale,
+    discount_reservation,
     post_sale,
 )
 
 
 def build_discount(**values):
     return {"reason": "Regular customer"} | values
-
-
-async def discount_reservation(shop, reservation, discount, **values):
-    path = f"/reservations/{reservation['id']}/discount"
-    return await post_json(
-        shop.owner, path, version=reservation["version"], discount=discount, **values
-    )
 
 
 async def test_basket_discount_follows_line_discounts_and_skips_gift_cards(shop):

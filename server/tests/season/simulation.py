@@ -6,7 +6,6 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from gatehouse.reservations.private_page import create_booking_token
-from tests.sales.simulation import Simulation
 from tests.season.invariants import assert_nothing_is_oversold
 from tests.support.documents import build_document, post_action
 from tests.support.factories import (
@@ -20,6 +19,7 @@ from tests.support.factories import (
 from tests.support.imports import RESERVATION_HEADER, post_import
 from tests.support.online_booking import find_reservation, open_checkout, post_booking, send_webhook
 from tests.support.sales import build_ticket_line
+from tests.support.simulation import Simulation
 from tests.support.slot_cancellations import build_decision, get_preview, post_cancellation
 
 TERMS_BY_CODE = {

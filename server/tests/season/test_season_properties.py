@@ -1,4 +1,4 @@
-"""With every feature of a season in use, nothing is oversold and the books agree."""
+"""With every feature of a season in use, nothing is oversold and the accounts reconcile."""
 
 import os
 from dataclasses import replace
@@ -8,18 +8,20 @@ import pytest
 from sqlalchemy import select
 
 from gatehouse.jobs.models import Job
-from tests.sales.test_properties import (
-    assert_target_is_consistent,
-    assert_z_report_balances,
-    sum_by_key,
-)
 from tests.season.simulation import TERMS_BY_CODE, SeasonSimulation
-from tests.support.factories import create_reservation, create_slot, get_json, read_json
+from tests.support.factories import create_reservation, create_slot, read_json
 from tests.support.integrity import find_violations
+from tests.support.invariants import (
+    assert_amounts_within_bounds,
+    assert_promo_limits_hold,
+    assert_reports_reconcile,
+    assert_takings_balance,
+    assert_tenders_reconcile,
+)
 from tests.support.online_booking import create_online_venue, put_settings
 from tests.support.pricing import build_party_rule, set_rules
-from tests.support.promo_codes import create_promo_code, list_promo_codes
-from tests.support.reports import TODAY, get_dashboard, read_export_rows
+from tests.support.promo_codes import create_promo_code
+from tests.support.reports import get_takings_without_till
 from tests.support.resources import add_activity, create_resource, create_use
 from tests.support.sales import create_shop, get_target, sell_gift_card
 
@@ -74,46 +76,25 @@ async def run_season(venue, clock, seed):
     return simulation
 
 
-def assert_tenders_reconcile(all_takings, targets):
-    assert sum_by_key(
-        (row["method"], row["totalCents"]) for takings in all_takings for row in takings["tenders"]
-    ) == sum_by_key(
-        (payment["method"], payment["amountCents"])
-        for target in targets
-        for payment in target["payments"]
-        if payment["status"] == "succeeded" and payment["method"] != "prepaid"
-    )
-
-
-async def assert_reports_reconcile(venue, all_takings):
-    rows = await read_export_rows(venue, "transactions")
-    assert sum(int(row["Gross"].replace(".", "")) for row in rows) == sum(
-        takings["totalCents"] for takings in all_takings
-    )
-    assert (await get_dashboard(venue.owner))["revenueCents"] == sum(
-        takings["revenueCents"] for takings in all_takings
-    )
-
-
 @pytest.mark.parametrize("seed", range(SEED_COUNT))
-async def test_random_season_oversells_nothing_and_reconciles(venue, clock, seed):
+async def test_random_season_oversells_nothing_and_reconciles(venue, clock, seed, subtests):
     simulation = await run_season(venue, clock, seed)
 
     targets = [await get_target(venue, record) for record in simulation.records]
-    day = {"locationId": venue.location["id"], "date": TODAY}
-    all_takings = [
-        simulation.z_reports[0]["takings"],
-        await get_json(venue.owner, "/takings-without-till", **day),
-    ]
+    all_takings = [simulation.z_reports[0]["takings"], await get_takings_without_till(venue)]
     assert len(+simulation.success_counts) >= 14, "too few kinds of action succeeded"
-    assert_tenders_reconcile(all_takings, targets)
-    await assert_reports_reconcile(venue, all_takings)
-    for takings in all_takings:
-        assert_z_report_balances(takings)
-    for target in targets:
-        assert_target_is_consistent(target)
-    for row in await list_promo_codes(venue):
-        assert row["maxUseCount"] is None or row["useCount"] <= row["maxUseCount"]
-    assert await find_violations(venue) == []
-    job_errors = await venue.server.execute_sql(select(Job.last_error).where(Job.attempt_count > 0))
-    assert job_errors.all() == []
+    with subtests.test("takings match the payments by tender"):
+        assert_tenders_reconcile(all_takings, targets)
+    with subtests.test("takings match the export and the dashboard"):
+        await assert_reports_reconcile(venue, all_takings)
+    with subtests.test("each report of takings adds up"):
+        assert_takings_balance(all_takings)
+    with subtests.test("nothing is paid or refunded beyond its amount"):
+        assert_amounts_within_bounds(targets)
+    with subtests.test("no promo code exceeds its limit"):
+        await assert_promo_limits_hold(venue)
+    with subtests.test("the integrity checks pass"):
+        assert await find_violations(venue) == []
+    with subtests.test("no job failed"):
+        select_errors = select(Job.last_error).where(Job.attempt_count > 0)
+        assert (await venue.server.execute_sql(select_errors)).all() == []

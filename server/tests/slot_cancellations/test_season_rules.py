@@ -69,7 +69,7 @@ async def test_two_parties_cannot_move_into_one_private_slot(venue, next_slot):
     assert response.json()["code"] == "capacity_exceeded"
 
 
-async def test_move_to_a_dearer_slot_keeps_the_price(venue, next_slot):
+async def test_move_to_a_slot_with_a_higher_price_keeps_the_price(venue, next_slot):
     reservation = await create_reservation(venue, 2)
     await set_rules(venue, build_price_rule(venue.adult, 4000, weekdays=[7]))
 

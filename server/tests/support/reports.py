@@ -2,7 +2,11 @@
 
 import csv
 
-from tests.support.factories import get_json, post_json, read_json
+from tests.support.factories import (
+    get_json,
+    post_json,
+    read_json,
+)
 
 TODAY = "2027-07-10"
 
@@ -37,3 +41,8 @@ async def request_deletion(client, **values):
 async def complete_deletion(venue, deletion):
     await post_json(venue.owner, f"/data-requests/{deletion['id']}/confirm")
     await venue.server.run_due_jobs()
+
+
+async def get_takings_without_till(venue, business_date=TODAY):
+    parameters = {"locationId": venue.location["id"], "date": business_date}
+    return await get_json(venue.owner, "/takings-without-till", **parameters)

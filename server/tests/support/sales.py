@@ -14,7 +14,9 @@ from tests.support.factories import (
     read_json,
 )
 from tests.support.inventory import create_product
-from tests.support.tills import create_open_till
+from tests.support.tills import (
+    create_open_till,
+)
 
 
 @dataclass
@@ -150,3 +152,15 @@ async def sum_vat(venue):
         select(func.sum(Allocation.vat_cents)).where(Allocation.location_id == venue.location["id"])
     )
     return result.scalar_one()
+
+
+async def sell_mugs(shop, qty=1, method="cash"):
+    lines = [build_product_line(shop.mug, qty)]
+    return await create_sale(shop, lines, build_tender(method, 1200 * qty))
+
+
+async def discount_reservation(shop, reservation, discount, **values):
+    path = f"/reservations/{reservation['id']}/discount"
+    return await post_json(
+        shop.owner, path, version=reservation["version"], discount=discount, **values
+    )

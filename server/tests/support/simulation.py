@@ -11,8 +11,11 @@ from tests.support.factories import (
     get_json,
     get_reservation,
     patch_reservation,
+    patch_slot,
     post_json,
 )
+from tests.support.inventory import create_product
+from tests.support.pricing import build_party_rule, set_rules
 from tests.support.sales import (
     Shop,
     build_product_line,
@@ -26,10 +29,13 @@ from tests.support.sales import (
     post_sale,
     post_tender,
     resolve_payment,
+    sell_gift_card,
 )
 from tests.support.tills import open_cash_session
 
 METHODS = ["cash", "cheque", "card", "terminal", "voucher", "giftcard"]
+CASH_SESSION_COUNT = 3
+ACTIONS_PER_CASH_SESSION = 20
 
 
 @dataclass
@@ -195,3 +201,21 @@ class Simulation:
         actions = self.random.choices(list(weights), list(weights.values()), k=action_count)
         for action in [self.book_reservation, *actions]:
             await self.run_action(action)
+
+
+async def run_simulation(shop, seed):
+    await patch_slot(shop, capacity=1000)
+    await set_rules(shop, build_party_rule(shop.adult, {3: 2133, 5: 1777}))
+    products = [
+        shop.mug,
+        await create_product(shop, name="Postcard", priceCents=383, vatRate="5.5"),
+        await create_product(shop, name="Crêpe", priceCents=417, vatRate="10"),
+    ]
+    simulation = Simulation(shop, Random(seed), products, shop.till["cashSession"])
+    sale = await sell_gift_card(shop, 30_000)
+    simulation.records.append(sale)
+    simulation.gift_card_codes.append(sale["giftCards"][0]["code"])
+    for _ in range(CASH_SESSION_COUNT):
+        await simulation.run_actions(ACTIONS_PER_CASH_SESSION)
+        await simulation.close_cash_session()
+    return simulation
