@@ -44,7 +44,7 @@ test('an invalid reorder level is reported beside its field', async () => {
   await typeText('Reorder level', '2.5');
   await pressControl('Save');
 
-  await expectText('Enter a whole number from 0 to 1000000.');
+  await expectText('Enter a whole number from 0 to 1,000,000.');
 });
 
 test('a barcode that is in use names the other product', async () => {

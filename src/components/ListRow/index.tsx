@@ -6,7 +6,7 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { Icon, type IconName } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { DISABLED_OPACITY, Touchable } from '../Touchable';
 
 type ListRowProps = {
   title: string;
@@ -28,20 +28,24 @@ function getLineLimit(text: string): number | undefined {
 }
 
 export function ListRow(props: ListRowProps): ReactElement {
-  const { onPress, isDestructive, isChecked } = props;
-  const { trailing = onPress && <Icon name="chevron-right" color="textSecondary" /> } = props;
+  const { onPress, disabled, isDestructive, isChecked } = props;
+  const { trailing = onPress && !disabled && <Icon name="chevron-right" color="textSecondary" /> } =
+    props;
+  const titleColor = isDestructive ? 'errorText' : 'textHeading';
   const content = (
     <>
       {props.leading}
       {props.icon && (
-        <View style={[styles.icon, isDestructive && styles.destructiveIcon]}>
+        <View
+          style={[styles.icon, isDestructive && styles.destructiveIcon, disabled && styles.dimmed]}
+        >
           <Icon name={props.icon} size={18} color={isDestructive ? 'errorText' : 'priceText'} />
         </View>
       )}
       <Column gap="none" grow>
         <Text
           variant="label"
-          color={isDestructive ? 'errorText' : 'textHeading'}
+          color={disabled ? 'textSecondary' : titleColor}
           numberOfLines={getLineLimit(props.title)}
         >
           {props.title}
@@ -60,7 +64,8 @@ export function ListRow(props: ListRowProps): ReactElement {
     <Touchable
       role={isChecked === undefined ? 'button' : 'radio'}
       aria-checked={isChecked}
-      disabled={props.disabled}
+      disabled={disabled}
+      dimsWhenDisabled={false}
       onPress={() => onPress()}
       style={styles.row}
     >
@@ -100,5 +105,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.brandContainer,
   },
+  dimmed: { opacity: DISABLED_OPACITY },
   destructiveIcon: { backgroundColor: colors.errorContainer },
 });

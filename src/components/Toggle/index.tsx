@@ -6,7 +6,7 @@ import { colors, radii, sizes, spacing } from '@/constants/theme';
 
 import { Column } from '../Layout';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
+import { DISABLED_OPACITY, Touchable } from '../Touchable';
 
 type ToggleRowProps = {
   label: string;
@@ -32,6 +32,7 @@ export function ToggleRow({
       aria-label={label}
       aria-checked={value}
       disabled={disabled}
+      dimsWhenDisabled={false}
       onPress={() => onChange(!value)}
       style={styles.row}
     >
@@ -39,7 +40,7 @@ export function ToggleRow({
         <Text variant="bodyStrong">{label}</Text>
         {hint ? <Text variant="metadata">{hint}</Text> : null}
       </Column>
-      <View style={[styles.track, value && styles.activeTrack]}>
+      <View style={[styles.track, value && styles.activeTrack, disabled && styles.dimmed]}>
         <Animated.View
           style={[
             styles.thumb,
@@ -64,5 +65,6 @@ const styles = StyleSheet.create({
   },
   track: { width: 50, padding: 3, borderRadius: radii.pill, backgroundColor: colors.inputBorder },
   activeTrack: { backgroundColor: colors.success },
+  dimmed: { opacity: DISABLED_OPACITY },
   thumb: { width: 24, height: 24, borderRadius: radii.pill, backgroundColor: colors.surface },
 });

@@ -5,7 +5,7 @@ export const validation = {
   invalid: 'This value is not accepted. Please check it.',
   phone: 'Enter a full phone number, in digits.',
   checkFields: 'Check the fields marked in red.',
-  integer: 'Enter a whole number from {{min}} to {{max}}.',
+  integer: 'Enter a whole number from {{min}} to {{max, number}}.',
   percentage: 'Enter a percentage, such as 5.5.',
   time: 'Enter a time, such as 09:30.',
   required: 'This is required.',

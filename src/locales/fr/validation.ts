@@ -5,7 +5,7 @@ export const validation = {
   invalid: 'Cette valeur n’est pas acceptée. Vérifiez-la.',
   phone: 'Saisissez un numéro complet, en chiffres.',
   checkFields: 'Vérifiez les champs signalés en rouge.',
-  integer: 'Saisissez un nombre entier de {{min}} à {{max}}.',
+  integer: 'Saisissez un nombre entier de {{min}} à {{max, number}}.',
   percentage: 'Saisissez un pourcentage, par exemple 5,5.',
   time: 'Saisissez une heure, par exemple 09:30.',
   required: 'Ce champ est obligatoire.',
