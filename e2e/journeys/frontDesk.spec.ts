@@ -119,3 +119,37 @@ test('the drawer marks the section of a screen opened by its address', async ({ 
 
   await expect(page.locator('[aria-current="page"]')).toContainText('Settings');
 });
+
+/** Queues the page's animation frame callbacks, until the returned function is called. */
+async function pauseFrames(page) {
+  const resume = await page.evaluateHandle(() => {
+    const { requestAnimationFrame } = window;
+    const callbacks = [];
+    window.requestAnimationFrame = (callback) => callbacks.push(callback);
+    return () => {
+      window.requestAnimationFrame = requestAnimationFrame;
+      callbacks.forEach((callback) => requestAnimationFrame(callback));
+    };
+  });
+  return () => resume.evaluate((callback) => void setTimeout(callback, 300));
+}
+
+test('Checkout shows a balance that arrives before its first frame', async ({ browser }) => {
+  const venue = await createVenue();
+  const reservation = await createReservation(venue, { adultCount: 1 });
+  const page = await openDevice(browser, venue.owner, { path: `/reservations/${reservation.id}` });
+  // A live update would render the screen again.
+  await page.routeWebSocket(/\/live$/, (socket) =>
+    socket.onMessage(() => socket.send(JSON.stringify({ type: 'heartbeat', changes: [] }))),
+  );
+  await page.reload({ waitUntil: 'networkidle' });
+  const resumeFrames = await pauseFrames(page);
+  const response = page.waitForResponse(/payment-targets/);
+
+  await getControl(page, 'Take payment · €25.00').click();
+  await (await response).finished();
+  await resumeFrames();
+
+  // Shorter than the default, within which an unrelated render can hide the fault.
+  await expect(getControl(page, 'Confirm €25.00 in cash')).toBeVisible({ timeout: 10_000 });
+});

@@ -27,7 +27,9 @@ type SheetProps = {
  * A bottom sheet, or a dialog on a desktop. It is open while it is mounted.
  *
  * `children` render through a portal, one frame after the caller. Keep the state of text inputs
- * in a child component, or the caret jumps while typing.
+ * in a child component, or the caret jumps while typing. A query re-renders its caller only for
+ * the properties read so far: a caller that reads some, and leaves `data` to `children`, must set
+ * `notifyOnChangeProps: 'all'`, or it misses a response that arrives before that frame.
  */
 export function Sheet({
   title,

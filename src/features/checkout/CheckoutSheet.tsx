@@ -25,6 +25,7 @@ export function CheckoutSheet({ target, onClose }: CheckoutSheetProps): ReactEle
     }),
     // A balance from an earlier opening must never be shown.
     gcTime: 0,
+    notifyOnChangeProps: 'all',
   });
 
   function requestClose(): void {

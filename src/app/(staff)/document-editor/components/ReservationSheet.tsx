@@ -59,16 +59,20 @@ export function ReservationSheet(props: ReservationSheetProps): ReactElement {
   return (
     <Sheet title={t('documentEditor.addReservation')} onClose={props.onClose}>
       <QueryView query={query} skeleton={<Skeleton cardCount={2} lineCount={1} />}>
-        {({ pages }) => renderReservations(pages.flatMap(({ items }) => items).filter(isOffered))}
+        {({ pages }) => (
+          <>
+            {renderReservations(pages.flatMap(({ items }) => items).filter(isOffered))}
+            {query.hasNextPage && (
+              <Button
+                label={t('documentEditor.showMore')}
+                variant="secondary"
+                isBusy={query.isFetchingNextPage}
+                onPress={() => void query.fetchNextPage()}
+              />
+            )}
+          </>
+        )}
       </QueryView>
-      {query.hasNextPage && (
-        <Button
-          label={t('documentEditor.showMore')}
-          variant="secondary"
-          isBusy={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
     </Sheet>
   );
 }
