@@ -43,6 +43,15 @@ function waitForSocket<Result>(
     .finally(() => clearTimeout(timer));
 }
 
+const lastCallsByAddress = new Map<string, Promise<unknown>>();
+
+/** A printer may accept one connection at a time, and a sale opens the drawer as it prints. */
+function runSerially<Result>(address: string, runCall: () => Promise<Result>): Promise<Result> {
+  const call = (lastCallsByAddress.get(address) ?? Promise.resolve()).then(runCall, runCall);
+  lastCallsByAddress.set(address, call);
+  return call;
+}
+
 /** Sends ESC/POS to `address`, which is `host` or `host:port`, over one connection per call. */
 export function createTcpPrinter(address: string, createSocket: SocketFactory): PrinterService {
   const [host = '', port = DEFAULT_PORT] = address.trim().split(':');
@@ -55,25 +64,28 @@ export function createTcpPrinter(address: string, createSocket: SocketFactory): 
     return socket;
   }
 
-  return {
-    async getStatus() {
-      const socket = await openSocket().catch(() => null);
-      if (!socket) return 'offline';
-      // Some printers never answer the request; for them, accepting the connection is enough.
-      const statusByte = await waitForSocket<number>(socket, STATUS_TIMEOUT_MS, (resolve) => {
-        socket.on('data', (data) => resolve(Number(data[0])));
-        socket.write(STATUS_REQUEST);
-      }).catch(() => 0);
-      socket.destroy();
-      return statusByte & OFFLINE_BIT ? 'offline' : 'ready';
-    },
+  async function getStatus(): ReturnType<PrinterService['getStatus']> {
+    const socket = await openSocket().catch(() => null);
+    if (!socket) return 'offline';
+    // Some printers never answer the request; for them, accepting the connection is enough.
+    const statusByte = await waitForSocket<number>(socket, STATUS_TIMEOUT_MS, (resolve) => {
+      socket.on('data', (data) => resolve(Number(data[0])));
+      socket.write(STATUS_REQUEST);
+    }).catch(() => 0);
+    socket.destroy();
+    return statusByte & OFFLINE_BIT ? 'offline' : 'ready';
+  }
 
-    async printBytes(bytes) {
-      const socket = await openSocket();
-      await waitForSocket<void>(socket, WRITE_TIMEOUT_MS, (resolve, reject) =>
-        socket.write(bytes, undefined, (error) => (error ? reject(error) : resolve())),
-      );
-      socket.end();
-    },
+  async function printBytes(bytes: Uint8Array): Promise<void> {
+    const socket = await openSocket();
+    await waitForSocket<void>(socket, WRITE_TIMEOUT_MS, (resolve, reject) =>
+      socket.write(bytes, undefined, (error) => (error ? reject(error) : resolve())),
+    );
+    socket.end();
+  }
+
+  return {
+    getStatus: () => runSerially(address, getStatus),
+    printBytes: (bytes) => runSerially(address, () => printBytes(bytes)),
   };
 }

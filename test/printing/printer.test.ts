@@ -114,6 +114,21 @@ describe('TCP printer', () => {
     expect(await printer.getStatus()).toBe(expectedStatus);
   });
 
+  test('a call connects only after the previous call has ended', async () => {
+    await startListener((socket) => socket.resume());
+    const sockets = [];
+    const openSocketCounts = [];
+    const printer = createTcpPrinter(`127.0.0.1:${server.address().port}`, (endpoint) => {
+      openSocketCounts.push(sockets.filter((socket) => socket.writable).length);
+      sockets.push(createConnection(endpoint));
+      return sockets.at(-1);
+    });
+
+    await Promise.all([printer.printBytes(DRAWER_KICK_COMMAND), printer.getStatus()]);
+
+    expect(openSocketCounts).toEqual([0, 0]);
+  });
+
   test('a printer that ignores the status request is ready', async () => {
     const printer = await startListener((socket) => socket.resume());
 
