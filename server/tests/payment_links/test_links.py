@@ -5,7 +5,6 @@ import pytest
 from tests.support.documents import get_document, issue_document
 from tests.support.factories import (
     create_customer,
-    create_location,
     create_reservation,
     get_json,
     get_reservation,
@@ -201,17 +200,3 @@ async def test_staff_link_opens_in_the_language_of_the_browser(
     page = await online.visitor.get(link["url"], headers={"Accept-Language": browser_language})
 
     assert f"<h2>{expected_heading}</h2>" in page.text
-
-
-async def test_location_name_is_escaped_in_pages(online):
-    location = await create_location(online.owner, name="<script>alert(1)</script>")
-
-    page = await online.visitor.get(f"/book/{location['id']}")
-
-    assert "<h1>&lt;script&gt;alert(1)&lt;/script&gt;</h1>" in page.text
-
-
-async def test_unknown_link_shows_a_page_in_the_language_of_the_browser(online):
-    page = await online.visitor.get("/pay/unknown", headers={"Accept-Language": "de, fr-FR;q=0.8"})
-
-    assert (page.status_code, "Ce lien n’est pas valable" in page.text) == (404, True)

@@ -84,13 +84,20 @@ async def test_refunded_ticket_scans_as_void(shop, ticket_type, price_cents):
     assert (await scan_ticket(shop, sale["tickets"][0]["code"]))["result"] == "void"
 
 
-async def test_refund_voids_an_unused_ticket_first_and_frees_its_capacity(shop, reservation):
+async def test_refund_voids_an_unused_ticket_first(shop, reservation):
     await scan_ticket(shop, reservation["tickets"][0]["code"])
 
     read_json(await refund_line(shop, reservation, 1))
 
     tickets = (await get_reservation(shop, reservation))["tickets"]
     assert [ticket["status"] for ticket in tickets] == ["used", "void"]
+
+
+async def test_refund_frees_the_capacity_of_its_units(shop, reservation):
+    await scan_ticket(shop, reservation["tickets"][0]["code"])
+
+    read_json(await refund_line(shop, reservation, 1))
+
     assert (await get_slot(shop))["bookedCount"] == 1
 
 
