@@ -2,12 +2,12 @@
 import { expect, test } from '@playwright/test';
 
 import { createEscapeRoom } from '../../test/support/escapeRoom';
+import { generateEmail } from '../../test/support/mail';
 import { enableOnlineBooking } from '../../test/support/onlineBooking';
 import { buildPriceRule, setPriceRules } from '../../test/support/pricing';
-import { generateEmail, getInstantAt, waitForMail } from '../../test/support/venue';
 import { getControl } from '../support/device';
 import { findSeriousViolations } from '../support/screenshots';
-import { openWebsite, payAtProvider } from '../support/website';
+import { openMail, openWebsite, payAtProvider } from '../support/website';
 
 test.describe.configure({ mode: 'serial' });
 
@@ -19,10 +19,7 @@ let page;
 
 /** Games at 14:00 and 18:00. From 4 players each pays 25.00, or 28.00 in the evening. */
 test.beforeAll(async ({ browser }) => {
-  room = await createEscapeRoom({ isPrivate: true, minPartySize: 2 });
-  for (const hour of [14, 18]) {
-    await room.owner.post('/slots', { activityId: room.activity.id, startsAt: getInstantAt(hour) });
-  }
+  room = await createEscapeRoom([14, 18], { isPrivate: true, minPartySize: 2 });
   await setPriceRules(
     room,
     buildPriceRule('Evening', room.adult, { 4: 2800 }, { startTime: '17:00', endTime: '23:00' }),
@@ -88,8 +85,7 @@ test('another visitor finds the game taken, and the venue’s phone', async ({ p
 });
 
 test('from its e-mail, the team moves to the evening after seeing the difference', async () => {
-  const { id } = await waitForMail(email, /^Your tickets/);
-  await page.goto(`${process.env.TEST_API_URL}/dev/mailbox/${id}`);
+  await openMail(page, email, /^Your tickets/);
   await getControl(page, 'Manage my booking', 'link').click();
   await getControl(page, /^Change the date or time/).click();
   await getControl(page, /^18:00/).click();

@@ -1,12 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import {
-  createMember,
-  createReservation,
-  createVenue,
-  generateEmail,
-  waitForSignInCode,
-} from '../../test/support/venue';
+import { generateEmail, waitForSignInCode } from '../../test/support/mail';
+import { createMember, createReservation, createVenue } from '../../test/support/venue';
 import { getControl, openDevice, scanWithKeyboard } from '../support/device';
 
 test('a second device follows a booking, its payment and its scans', async ({ browser }) => {

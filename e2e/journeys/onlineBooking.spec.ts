@@ -1,14 +1,9 @@
 import { expect, test } from '@playwright/test';
 import { gzipSync } from 'node:zlib';
 
+import { generateEmail, waitForMail } from '../../test/support/mail';
 import { enableOnlineBooking, enableTestProvider } from '../../test/support/onlineBooking';
-import {
-  createMember,
-  createReservation,
-  createVenue,
-  generateEmail,
-  waitForMail,
-} from '../../test/support/venue';
+import { createMember, createReservation, createVenue } from '../../test/support/venue';
 import { getControl, openDevice } from '../support/device';
 import { findSeriousViolations } from '../support/screenshots';
 import { openWebsite, payAtProvider } from '../support/website';

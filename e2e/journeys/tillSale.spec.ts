@@ -3,8 +3,7 @@ import { expect, test } from '@playwright/test';
 import { createProduct } from '../../test/support/inventory';
 import { createOpenTill } from '../../test/support/tills';
 import { createMember, createVenue } from '../../test/support/venue';
-import { getControl, scanWithKeyboard, storeCredentials } from '../support/device';
-import { storeTill } from '../support/till';
+import { getControl, scanWithKeyboard, storeCredentials, storeTill } from '../support/device';
 
 async function openTill(page, venue, tillValues) {
   const till = await createOpenTill(venue, tillValues);

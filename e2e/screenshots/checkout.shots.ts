@@ -1,35 +1,22 @@
-import { sellGiftCard } from '../../test/support/giftCards';
 import { createProduct } from '../../test/support/inventory';
-import { createOpenTill } from '../../test/support/tills';
-import { createMember, createOrganization } from '../../test/support/venue';
-import { getControl } from '../support/device';
-import { test } from '../support/screenshots';
-import { storeTill } from '../support/till';
+import { createOpenTill, sellGiftCard } from '../../test/support/tills';
+import { createActivity, createMember, createSite } from '../../test/support/venue';
+import { getControl, storeTill } from '../support/device';
+import { DEMO_TIMEZONE, test } from '../support/screenshots';
 
 /** Opens Checkout on 42.50, in an organization of its own, so that the demo's figures stay fixed. */
 async function startCheckout(app, page) {
-  const owner = await createOrganization();
-  const location = await owner.post('/locations', {
-    name: 'Parc des Cimes',
-    timezone: 'Europe/Paris',
+  const venue = await createSite('Parc des Cimes', {
+    timezone: DEMO_TIMEZONE,
     address: '12 route des Chênes\n24200 Sarlat',
   });
-  const venue = { owner, location };
-  const gardens = await owner.post('/activities', {
-    locationId: location.id,
-    name: 'Gardens',
-    admission: 'open',
-    durationMin: 480,
-    capacity: 500,
-    onlineSellable: false,
-  });
-  const ticketType = { activityId: gardens.id, label: 'Adult', priceCents: 1250, vatRate: '10' };
-  await owner.post('/ticket-types', ticketType);
+  const gardens = { name: 'Gardens', admission: 'open', durationMin: 480, capacity: 500 };
+  await createActivity(venue, gardens, [], { Adult: 1250 });
   await createProduct(venue, { name: 'Guide book', priceCents: 1750, vatRate: '5.5' });
   const till = await createOpenTill(venue, { printerAddress: '192.0.2.10' });
   const giftCard = await sellGiftCard(venue, till, 1000);
   await storeTill(page.context(), till.id);
-  await app.openAs(await createMember(venue, 'cashier'), '/till', location.id);
+  await app.openAs(await createMember(venue, 'cashier'), '/till', venue.location.id);
   for (const name of [/^Gardens/, /^Gardens/, /^Guide book/]) await getControl(page, name).click();
   await app.press('selling.pay');
   return giftCard;

@@ -1,4 +1,4 @@
-import { createLocation, createOrganization } from '../../test/support/venue';
+import { createSite } from '../../test/support/venue';
 import { getControl } from '../support/device';
 import { test } from '../support/screenshots';
 
@@ -40,8 +40,8 @@ test('document list', async ({ app, page, context, viewport }) => {
 });
 
 test('document list without data', async ({ app, page }) => {
-  const owner = await createOrganization();
-  await app.openAs(owner, '/documents', (await createLocation(owner)).id);
+  const { owner, location } = await createSite();
+  await app.openAs(owner, '/documents', location.id);
   await app.capture('documents-empty');
   await page.route(/\/documents\?/, (route) => route.fulfill({ status: 500 }));
   await page.reload();

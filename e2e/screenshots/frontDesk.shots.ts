@@ -1,7 +1,6 @@
 import { createLocation, createOrganization } from '../../test/support/venue';
-import { getControl, scanWithKeyboard } from '../support/device';
+import { getControl, scanWithKeyboard, storeTill } from '../support/device';
 import { DEMO_DATE, test } from '../support/screenshots';
-import { storeTill } from '../support/till';
 
 async function findGroup(app) {
   const { items } = await app.owner.get('/reservations', {

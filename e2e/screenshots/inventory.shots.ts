@@ -1,4 +1,4 @@
-import { createLocation, createOrganization } from '../../test/support/venue';
+import { createSite } from '../../test/support/venue';
 import { getControl } from '../support/device';
 import { test } from '../support/screenshots';
 
@@ -39,8 +39,8 @@ test('inventory', async ({ app, page, viewport }) => {
 });
 
 test('inventory without data', async ({ app, context }) => {
-  const owner = await createOrganization();
-  await app.openAs(owner, '/inventory', (await createLocation(owner)).id);
+  const { owner, location } = await createSite();
+  await app.openAs(owner, '/inventory', location.id);
   await app.capture('inventory-empty');
   await app.press('inventory.tabs.suppliers', 'tab');
   await app.capture('inventory-suppliers-empty');

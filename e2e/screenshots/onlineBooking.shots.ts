@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { generateEmail } from '../../test/support/mail';
 import {
   createOnlineBooking,
   enableOnlineBooking,
@@ -11,19 +12,15 @@ import {
   createOrganization,
   createReservation,
   createVenue,
-  generateEmail,
-  waitForMail,
 } from '../../test/support/venue';
-import { CATALOGUES } from '../../widget/src/locales';
 import { getControl } from '../support/device';
 import { test } from '../support/screenshots';
-import { payAtProvider } from '../support/website';
+import { openMail, payAtProvider } from '../support/website';
 
-/** The clock of the demo server is shifted, so this venue gets a slot on its day. */
+
 async function createOnlineVenue(settings = {}) {
   const venue = await createVenue();
-  const startsAt = '2027-07-12T12:00:00Z';
-  venue.slot = await venue.owner.post('/slots', { activityId: venue.activity.id, startsAt });
+  
   await enableTestProvider(venue);
   return { ...venue, ...(await enableOnlineBooking(venue, settings)) };
 }
@@ -41,13 +38,11 @@ async function fillContact(page, messages, email) {
 }
 
 async function captureMail(app, page, email, subjectPattern, name) {
-  const { id } = await waitForMail(email, subjectPattern);
-  await page.goto(`${process.env.TEST_API_URL}/dev/mailbox/${id}`);
+  await openMail(page, email, subjectPattern);
   await app.capture(`mail-${name}`);
 }
 
-test('widget', async ({ app, page, context, locale }, testInfo) => {
-  const messages = CATALOGUES[locale.slice(0, 2)];
+test('widget', async ({ app, page, context, messages }, testInfo) => {
   const email = generateEmail();
   await context.setExtraHTTPHeaders({ 'X-Forwarded-For': `192.0.2.${testInfo.parallelIndex}` });
   await openShop(page, app.park.id);
@@ -92,8 +87,7 @@ test('widget', async ({ app, page, context, locale }, testInfo) => {
   await captureMail(app, page, email, /cancelled|annulée/, 'cancellation');
 });
 
-test('widget states', async ({ app, page, locale }) => {
-  const messages = CATALOGUES[locale.slice(0, 2)];
+test('widget states', async ({ app, page, messages }) => {
   const venue = await createOnlineVenue({ primaryColor: '#FFE600', accentColor: '#027A3A' });
   await openShop(page, venue.location.id);
   await getControl(page, /Treetop course/).click();
@@ -126,8 +120,7 @@ test('widget states', async ({ app, page, locale }) => {
   await app.capture('widget-disabled');
 });
 
-test('widget before it has loaded', async ({ app, page, locale }) => {
-  const messages = CATALOGUES[locale.slice(0, 2)];
+test('widget before it has loaded', async ({ app, page, messages }) => {
   const owner = await createOrganization();
   const location = await createLocation(owner);
   await enableOnlineBooking({ owner, location });
@@ -142,8 +135,7 @@ test('widget before it has loaded', async ({ app, page, locale }) => {
   await app.capture('widget-empty');
 });
 
-test('gift card shop', async ({ app, page, locale }) => {
-  const messages = CATALOGUES[locale.slice(0, 2)];
+test('gift card shop', async ({ app, page, messages }) => {
   const email = generateEmail();
   await openShop(page, (await createOnlineVenue()).location.id);
   await getControl(page, new RegExp(messages.giftCardTitle)).click();

@@ -7,9 +7,7 @@ test('overpayments', async ({ app, page }) => {
   await app.openAs(owner, '/overpayments', location.id);
   await app.capture('overpayments-empty');
 
-  const { id, version, totalCents } = await createReservation(venue);
-  const target = { targetType: 'reservation', targetId: id };
-  await owner.post('/payments', { ...target, method: 'cash', amountCents: totalCents });
+  const { id, version } = await createReservation(venue, { paymentMethod: 'cash' });
   await owner.post(`/reservations/${id}/cancel`, { version });
   await page.reload();
   await app.capture('overpayments');

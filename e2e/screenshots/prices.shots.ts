@@ -1,38 +1,16 @@
 import { enableOnlineBooking } from '../../test/support/onlineBooking';
 import { buildPriceRule, setPriceRules } from '../../test/support/pricing';
 import { createOpenTill } from '../../test/support/tills';
-import { createReservation, createVenue } from '../../test/support/venue';
-import { CATALOGUES } from '../../widget/src/locales';
-import { getControl } from '../support/device';
-import { DEMO_DATE, test } from '../support/screenshots';
-import { storeTill } from '../support/till';
+import { createActivity, createReservation, createSite } from '../../test/support/venue';
+import { getControl, storeTill } from '../support/device';
+import { DEMO_TIMEZONE, listDemoInstants, test } from '../support/screenshots';
 
-/** The clock of the demo server is shifted, so this venue gets slots on its day. */
+
 async function createPricedVenue() {
-  const venue = await createVenue();
-  const location = await venue.owner.post('/locations', {
-    name: 'Les Énigmes',
-    timezone: 'Europe/Paris',
-    address: 'Sarlat',
-  });
-  const activity = await venue.owner.post('/activities', {
-    locationId: location.id,
-    name: 'The Vault',
-    durationMin: 60,
-    capacity: 12,
-    onlineSellable: true,
-  });
-  const activityId = activity.id;
-  const createTicketType = (label, priceCents) =>
-    venue.owner.post('/ticket-types', { activityId, label, priceCents, vatRate: '10' });
-  const createSlot = (time) =>
-    venue.owner.post('/slots', { activityId, startsAt: `${DEMO_DATE}T${time}:00+02:00` });
-  const [adult, child] = [
-    await createTicketType('Adult', 2500),
-    await createTicketType('Child', 1750),
-  ];
-  const [slot] = await Promise.all(['15:00', '16:30', '19:00', '20:30'].map(createSlot));
-  const pricedVenue = { ...venue, location, activity, adult, child, slot };
+  const site = await createSite('Les Énigmes', { timezone: DEMO_TIMEZONE });
+  const startTimes = listDemoInstants('15:00', '16:30', '19:00', '20:30');
+  const pricedVenue = await createActivity(site, { name: 'The Vault', capacity: 12 }, startTimes);
+  const { adult, child } = pricedVenue;
   const evening = { weekdays: [5, 6], startTime: '18:00', endTime: '23:00' };
   const winter = { startDate: '2027-11-01', endDate: '2028-03-31', repeatsYearly: true };
   const eveningRule = buildPriceRule('Weekend evenings', adult, { 1: 3200, 3: 2800 }, evening);
@@ -104,8 +82,7 @@ test('prices at the till and in documents', async ({ app, page, context, viewpor
   await app.capture('prices-catalog');
 });
 
-test('prices in the widget', async ({ app, page, locale }) => {
-  const messages = CATALOGUES[locale.slice(0, 2)];
+test('prices in the widget', async ({ app, page, messages }) => {
   const venue = await createPricedVenue();
   await enableOnlineBooking(venue);
   await page.goto(`${process.env.TEST_API_URL}/book/${venue.location.id}`);

@@ -1,12 +1,10 @@
 import { expect } from '@playwright/test';
 
+import { generateEmail } from '../../test/support/mail';
 import { createOpenTill } from '../../test/support/tills';
-import { generateEmail, waitForMail } from '../../test/support/venue';
-import { CATALOGUES } from '../../widget/src/locales';
-import { getControl } from '../support/device';
+import { getControl, storeTill } from '../support/device';
 import { test } from '../support/screenshots';
-import { storeTill } from '../support/till';
-import { payAtProvider } from '../support/website';
+import { openMail, payAtProvider } from '../support/website';
 
 async function enterCode(app, text) {
   await app.fill('promoCodes.code', text);
@@ -76,8 +74,7 @@ test('promo code at the till', async ({ app, page, context, viewport }) => {
   await app.capture('promo-basket-applied');
 });
 
-test('promo code in the widget', async ({ app, page, context, locale }, testInfo) => {
-  const messages = CATALOGUES[locale.slice(0, 2)];
+test('promo code in the widget', async ({ app, page, context, messages }, testInfo) => {
   const email = generateEmail();
   const field = page.getByLabel(messages.promoCode, { exact: true });
   await context.setExtraHTTPHeaders({
@@ -110,7 +107,6 @@ test('promo code in the widget', async ({ app, page, context, locale }, testInfo
   await page.getByText(messages.confirmedTitle).waitFor();
   await expect(page.getByText(messages.namedPromoCode('SUMMER10'))).toBeVisible();
   await app.capture('promo-widget-confirmation');
-  const { id } = await waitForMail(email, /tickets|billets/);
-  await page.goto(`${process.env.TEST_API_URL}/dev/mailbox/${id}`);
+  await openMail(page, email, /tickets|billets/);
   await app.capture('promo-mail');
 });

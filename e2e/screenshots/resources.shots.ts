@@ -1,28 +1,23 @@
 import { enableOnlineBooking } from '../../test/support/onlineBooking';
-import { addActivity, createResource, createResourceUse } from '../../test/support/resources';
-import { createOrganization, createReservation } from '../../test/support/venue';
-import { CATALOGUES } from '../../widget/src/locales';
+import { createResource, createResourceUse } from '../../test/support/resources';
+import { createActivity, createReservation, createSite } from '../../test/support/venue';
 import { getControl } from '../support/device';
-import { DEMO_DATE, test } from '../support/screenshots';
-
-const toInstants = (...times) => times.map((time) => `${DEMO_DATE}T${time}:00+02:00`);
+import { DEMO_TIMEZONE, listDemoInstants, test } from '../support/screenshots';
 
 /** An escape room, two games in one arena, and departures that share eight canoes. */
-async function createSite() {
-  const owner = await createOrganization();
-  const values = { name: 'Base de loisirs', timezone: 'Europe/Paris', address: 'Sarlat' };
-  const site = { owner, location: await owner.post('/locations', values) };
-  const room = await addActivity(
+async function createLeisureBase() {
+  const site = await createSite('Base de loisirs', { timezone: DEMO_TIMEZONE });
+  const room = await createActivity(
     site,
     { name: 'The Vault', capacity: 6, isPrivate: true, minPartySize: 2 },
-    toInstants('13:00', '16:00'),
+    listDemoInstants('13:00', '16:00'),
   );
-  const laserTag = await addActivity(site, { name: 'Laser tag' }, toInstants('14:00'));
-  const archery = await addActivity(site, { name: 'Archery' }, toInstants('14:30'));
-  const river = await addActivity(
+  const laserTag = await createActivity(site, { name: 'Laser tag' }, listDemoInstants('14:00'));
+  const archery = await createActivity(site, { name: 'Archery' }, listDemoInstants('14:30'));
+  const river = await createActivity(
     site,
     { name: 'River trip', durationMin: 120 },
-    toInstants('13:00', '14:00'),
+    listDemoInstants('13:00', '14:00'),
   );
   const arena = await createResource(site, 'Arena');
   await createResourceUse(laserTag, arena, 'slot', { resetMin: 10 });
@@ -37,7 +32,7 @@ async function createSite() {
 }
 
 test('booking private sessions and resources', async ({ app, page }) => {
-  const { owner, location, room } = await createSite();
+  const { owner, location, room } = await createLeisureBase();
   await app.openAs(owner, '/', location.id);
   await getControl(page, /Archery.*0\/10/).scrollIntoViewIfNeeded();
   await app.capture('resources-today');
@@ -77,7 +72,7 @@ test('booking private sessions and resources', async ({ app, page }) => {
 });
 
 test('setting up private sessions and resources', async ({ app, page }) => {
-  const { owner, location, room, river } = await createSite();
+  const { owner, location, room, river } = await createLeisureBase();
   await app.openAs(owner, `/edit-activity?activityId=${room.activity.id}`, location.id);
   await app.capture('private-editor');
   await page.goto(`/activities/${river.activity.id}`);
@@ -90,9 +85,8 @@ test('setting up private sessions and resources', async ({ app, page }) => {
   await app.capture('resources-use-new');
 });
 
-test('private session in the widget', async ({ app, page, locale }) => {
-  const messages = CATALOGUES[locale.slice(0, 2)];
-  const site = await createSite();
+test('private session in the widget', async ({ app, page, messages }) => {
+  const site = await createLeisureBase();
   await enableOnlineBooking(site);
   await page.goto(`${process.env.TEST_API_URL}/book/${site.location.id}`);
   await getControl(page, /The Vault/).waitFor();

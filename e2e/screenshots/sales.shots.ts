@@ -1,6 +1,6 @@
-import { createLocation, createOrganization } from '../../test/support/venue';
+import { createSite } from '../../test/support/venue';
+import { storeTill } from '../support/device';
 import { DEMO_DATE, test } from '../support/screenshots';
-import { storeTill } from '../support/till';
 
 async function listSales(app, parameters = {}) {
   return (await app.owner.get('/sales', { locationId: app.park.id, ...parameters })).items;
@@ -47,8 +47,8 @@ test('sales history', async ({ app, page, context }) => {
 });
 
 test('empty sales history', async ({ app }) => {
-  const owner = await createOrganization();
-  await app.openAs(owner, '/sales', (await createLocation(owner)).id);
+  const { owner, location } = await createSite();
+  await app.openAs(owner, '/sales', location.id);
   await app.capture('sales-empty');
 });
 

@@ -1,4 +1,4 @@
-import { createLocation, createOrganization } from '../../test/support/venue';
+import { createSite } from '../../test/support/venue';
 import { getControl } from '../support/device';
 import { test } from '../support/screenshots';
 
@@ -48,8 +48,8 @@ test('own shifts', async ({ app }) => {
 });
 
 test('schedule without data', async ({ app }) => {
-  const owner = await createOrganization();
-  await app.openAs(owner, '/schedule', (await createLocation(owner)).id);
+  const { owner, location } = await createSite();
+  await app.openAs(owner, '/schedule', location.id);
   await app.press('schedule.tabs.resources', 'tab');
   await app.capture('schedule-resources-empty');
   await app.press('schedule.tabs.activities', 'tab');

@@ -1,20 +1,15 @@
+import { generateEmail } from '../../test/support/mail';
 import {
   createPaidBooking,
   enableOnlineBooking,
   enableTestProvider,
 } from '../../test/support/onlineBooking';
 import { buildPriceRule, setPriceRules } from '../../test/support/pricing';
-import {
-  createReservation,
-  createVenue,
-  generateEmail,
-  getInstantAt,
-  waitForMail,
-} from '../../test/support/venue';
-import { CATALOGUES } from '../../widget/src/locales';
+import { getInstantAt } from '../../test/support/time';
+import { createActivity, createReservation, createSite, payReservation } from '../../test/support/venue';
 import { getControl } from '../support/device';
 import { test } from '../support/screenshots';
-import { payAtProvider } from '../support/website';
+import { openMail, payAtProvider } from '../support/website';
 
 const SETTINGS = {
   deposit: { percent: 30, isRefundable: false },
@@ -23,31 +18,25 @@ const SETTINGS = {
   cancelCutoffHours: 72,
 };
 
-/** Three slots around 20 July: the second has one place left, and the third costs more. */
+/** Three slots on 20 July: the second has one place left, and the third costs more. */
 async function createDepositVenue(settings = {}) {
-  const venue = await createVenue();
-  const slots = [];
-  const dayCount = Math.round((Date.parse('2027-07-20') - Date.now()) / 86_400_000);
-  for (const hour of [11, 14, 17]) {
-    const startsAt = getInstantAt(dayCount * 24 + hour);
-    slots.push(await venue.owner.post('/slots', { activityId: venue.activity.id, startsAt }));
-  }
-  await createReservation(venue, { slot: slots[1], adultCount: 9 });
+  const startTimes = [11, 14, 17].map((hour) => getInstantAt(10 * 24 + hour));
+const venue = await createActivity(await createSite(), { name: 'Treetop course' }, startTimes);
+  await createReservation(venue, { slot: venue.slots[1], adultCount: 9 });
   const hours = { startTime: '16:00', endTime: '23:00' };
   await setPriceRules(venue, buildPriceRule('Evening', venue.adult, { 1: 3000 }, hours));
   const contact = { phone: '05 36 49 12 34', email: 'parc@example.org' };
   await venue.owner.patch(`/locations/${venue.location.id}`, { version: 1, ...contact });
   await enableTestProvider(venue);
   const { pageUrl } = await enableOnlineBooking(venue, { ...SETTINGS, ...settings });
-  return { ...venue, slot: slots[0], pageUrl };
+  return { ...venue,  pageUrl };
 }
 
 function scrollToCenter(locator) {
   return locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
-test('deposit, move and cancellation', async ({ app, page, locale }) => {
-  const messages = CATALOGUES[locale.slice(0, 2)];
+test('deposit, move and cancellation', async ({ app, page, messages }) => {
   const venue = await createDepositVenue();
   const email = generateEmail();
   const getTimes = () => page.getByRole('button', { name: /^\d\d:\d\d/ });
@@ -66,8 +55,7 @@ test('deposit, move and cancellation', async ({ app, page, locale }) => {
   await payAtProvider(page);
   await page.getByText(messages.confirmedTitle).waitFor();
 
-  const { id } = await waitForMail(email, /tickets|billets/);
-  await page.goto(`${process.env.TEST_API_URL}/dev/mailbox/${id}`);
+  await openMail(page, email, /tickets|billets/);
   await scrollToCenter(page.getByRole('link'));
   await app.capture('deposit-mail');
   await page.getByRole('link').click();
@@ -89,9 +77,8 @@ test('deposit, move and cancellation', async ({ app, page, locale }) => {
   await app.capture('self-service-cancelled');
 });
 
-test('cut-off and refund', async ({ app, page, locale }) => {
+test('cut-off and refund', async ({ app, page, locale, messages }) => {
   const language = locale.slice(0, 2);
-  const messages = CATALOGUES[language];
   const venue = await createDepositVenue({ moveCutoffHours: 336, deposit: null });
   await page.goto((await createPaidBooking(venue, 2, language)).pageUrl);
   await scrollToCenter(page.getByText(messages.pastCutoff));
@@ -103,8 +90,7 @@ test('cut-off and refund', async ({ app, page, locale }) => {
   await app.capture('self-service-cancelled-refund');
 
   const { id, version } = await createReservation(venue);
-  const target = { targetType: 'reservation', targetId: id };
-  await venue.owner.post('/payments', { ...target, method: 'cash', amountCents: 2000 });
+  await payReservation(venue, { id }, 'cash', 2000);
   await venue.owner.post(`/reservations/${id}/cancel`, { version });
   await app.openAs(venue.owner, '/', venue.location.id);
   await page.getByText(app.t('overpayments.waiting', { count: 1 })).waitFor();

@@ -1,8 +1,7 @@
 import { createOpenTill } from '../../test/support/tills';
 import { createLocation, createOrganization } from '../../test/support/venue';
-import { getControl, scanWithKeyboard } from '../support/device';
+import { getControl, scanWithKeyboard, storeTill } from '../support/device';
 import { test } from '../support/screenshots';
-import { storeTill } from '../support/till';
 
 const GLOVES_BARCODE = '3760000000116';
 

@@ -1,6 +1,6 @@
 import { PNG_BYTES } from '../../test/support/files';
-import { createLocation, createOrganization, generateEmail } from '../../test/support/venue';
-import { CATALOGUES } from '../../widget/src/locales';
+import { generateEmail } from '../../test/support/mail';
+import { createLocation, createOrganization } from '../../test/support/venue';
 import { getControl } from '../support/device';
 import { test } from '../support/screenshots';
 
@@ -12,7 +12,7 @@ async function chooseImage(app, page, buffer) {
   await (await chooser).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
 }
 
-test('first run', async ({ app, page, locale }) => {
+test('first run', async ({ app, page, messages }) => {
   await app.openAs(await createOrganization(), '/', null);
   await app.fill('settings.locations.name', 'Parc des Cimes');
   await app.capture('setup-first-location');
@@ -54,7 +54,6 @@ test('first run', async ({ app, page, locale }) => {
   await app.capture('setup-online-booking-open');
 
   await page.goto(await page.getByText(/\/book\//).innerText());
-  const messages = CATALOGUES[locale.slice(0, 2)];
   await getControl(page, /Laser tag/).click();
   await getControl(page, /^16:00/).click();
   await getControl(page, messages.increase('Adult')).click();

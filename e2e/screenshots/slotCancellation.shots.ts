@@ -1,27 +1,17 @@
-import { createBooking } from '../../test/support/slotCancellation';
-import { createLaterSlot, createOrganization, generateEmail } from '../../test/support/venue';
-import { DEMO_DATE, test } from '../support/screenshots';
+import { generateEmail } from '../../test/support/mail';
+import {
+  createActivity,
+  createLaterSlot,
+  createReservation,
+  createSite,
+} from '../../test/support/venue';
+import { DEMO_TIMEZONE, listDemoInstants, test } from '../support/screenshots';
 
 /** A venue of its own, with 12 places at 14:00 on the demo's day. */
 async function createCanoeVenue() {
-  const owner = await createOrganization();
-  const location = await owner.post('/locations', {
-    name: 'Base de Vitrac',
-    timezone: 'Europe/Paris',
-    address: 'Vitrac',
-  });
-  const activity = await owner.post('/activities', {
-    locationId: location.id,
-    name: 'Canoe descent',
-    durationMin: 60,
-    capacity: 12,
-    onlineSellable: true,
-  });
-  const activityId = activity.id;
-  const ticketType = { activityId, label: 'Adult', priceCents: 2500, vatRate: '10' };
-  const adult = await owner.post('/ticket-types', ticketType);
-  const slot = await owner.post('/slots', { activityId, startsAt: `${DEMO_DATE}T14:00:00+02:00` });
-  return { owner, location, activity, adult, slot };
+  const site = await createSite('Base de Vitrac', { timezone: DEMO_TIMEZONE, address: 'Vitrac' });
+  const values = { name: 'Canoe descent', capacity: 12 };
+  return createActivity(site, values, listDemoInstants('14:00'), { Adult: 2500 });
 }
 
 async function scrollDown(page) {
@@ -32,21 +22,27 @@ async function scrollDown(page) {
 test('cancel a session', async ({ app, page }) => {
   const venue = await createCanoeVenue();
   const { owner, location, slot } = venue;
-  await createBooking(venue, { name: 'Camille Roux', email: generateEmail() }, { method: 'cash' });
-  await createBooking(
-    venue,
-    { name: 'Yanis Perrin', phone: '06 39 98 12 34' },
-    { adultCount: 3, method: 'cheque' },
-  );
-  const school = await createBooking(
-    venue,
-    { name: 'École Jean Moulin', email: generateEmail() },
-    { adultCount: 5, method: 'voucher' },
-  );
-  const { tickets } = await createBooking(venue, { name: 'Hélène Lebœuf' }, { adultCount: 1 });
+  await createReservation(venue, {
+    name: 'Camille Roux',
+    email: generateEmail(),
+    paymentMethod: 'cash',
+  });
+  await createReservation(venue, {
+    name: 'Yanis Perrin',
+    phone: '06 39 98 12 34',
+    adultCount: 3,
+    paymentMethod: 'cheque',
+  });
+  const school = await createReservation(venue, {
+    name: 'École Jean Moulin',
+    email: generateEmail(),
+    adultCount: 5,
+    paymentMethod: 'voucher',
+  });
+  const { tickets } = await createReservation(venue, { name: 'Hélène Lebœuf', adultCount: 1 });
   await owner.post('/tickets/scan', { code: tickets[0].code, locationId: location.id });
   await createLaterSlot(venue, 1);
-  await createBooking(venue, { name: 'Noah Fabre' }, { slot: await createLaterSlot(venue, 4) });
+  await createReservation(venue, { name: 'Noah Fabre', slot: await createLaterSlot(venue, 4) });
 
   await app.openAs(owner, `/sessions/${slot.id}`, location.id);
   await app.capture('cancel-slot-entry');
@@ -91,7 +87,7 @@ test('cancel a session', async ({ app, page }) => {
 
 test('a session whose cancellation is blocked', async ({ app }) => {
   const venue = await createCanoeVenue();
-  await createBooking(venue, { name: 'Camille Roux' }, { method: 'terminal' });
+  await createReservation(venue, { name: 'Camille Roux', paymentMethod: 'terminal' });
   await app.openAs(venue.owner, `/sessions/${venue.slot.id}/cancellation`, venue.location.id);
   await app.capture('cancel-slot-blocked');
 });

@@ -1,4 +1,4 @@
-import { createLocation, createOrganization } from '../../test/support/venue';
+import { createSite } from '../../test/support/venue';
 import { getControl } from '../support/device';
 import { test } from '../support/screenshots';
 
@@ -41,7 +41,7 @@ test('permissions and audit log', async ({ app, page }) => {
 });
 
 test('team of a new organization', async ({ app }) => {
-  const owner = await createOrganization();
-  await app.openAs(owner, '/team', (await createLocation(owner)).id);
+  const { owner, location } = await createSite();
+  await app.openAs(owner, '/team', location.id);
   await app.capture('team-empty');
 });

@@ -21,6 +21,14 @@ export function storeCredentials(context, token, locationId) {
   );
 }
 
+/** Makes the browser context a device of the till. Call it before the first page opens. */
+export function storeTill(context, tillId) {
+  return context.addInitScript(
+    (value) => localStorage.setItem('gatehouse.till', value),
+    JSON.stringify({ state: { tillId }, version: 0 }),
+  );
+}
+
 /** The visible control with this name; when a sheet is open, the one in the sheet. */
 export function getControl(page, name, role = 'button') {
   return page.getByRole(role, { name, exact: true }).last();

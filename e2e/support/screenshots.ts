@@ -6,12 +6,19 @@ import { getControl, storeCredentials } from './device';
 import { ROOT_DIRECTORY } from '../../dev/scripts/processes';
 import * as en from '../../src/locales/en';
 import * as fr from '../../src/locales/fr';
-import { authenticateEmail } from '../../test/support/venue';
+import { authenticateEmail } from '../../test/support/api';
+import { CATALOGS } from '../../widget/src/locales';
 
 export const SCREENSHOT_DIRECTORY = `${ROOT_DIRECTORY}/.output/screenshots`;
 export const DEMO_DATE = '2027-07-10';
 
+export const DEMO_TIMEZONE = 'Europe/Paris';
 const ANIMATION_MS = 700;
+
+/** The instants of these local times on the demo's day. */
+export function listDemoInstants(...times) {
+  return times.map((time) => `${DEMO_DATE}T${time}:00+02:00`);
+}
 
 export async function findSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
@@ -22,6 +29,8 @@ export async function findSeriousViolations(page) {
 
 /** `app` drives the demo venue in the project's language, by the keys of its texts. */
 export const test = base.extend({
+  /** The widget's texts in the project's language. */
+  messages: ({ locale }, provide) => provide(CATALOGS[locale.slice(0, 2)]),
   app: async ({ page, context, locale }, provide, testInfo) => {
     const i18n = createInstance();
     await i18n.init({

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
+import { waitForMail } from '../../test/support/mail';
+
 // Rules that would wreck a widget that was not isolated.
 const HOSTILE_STYLES = `
   html { font-size: 6px }
@@ -39,4 +41,10 @@ export async function payAtProvider(page, outcomeLabel = 'Approve') {
   ]);
   await providerPage.getByRole('button', { name: outcomeLabel, exact: true }).click();
   return providerPage;
+}
+
+/** Waits for a message to `recipient` whose subject matches, and opens it in `page`. */
+export async function openMail(page, recipient, subjectPattern) {
+  const { id } = await waitForMail(recipient, subjectPattern);
+  await page.goto(`${process.env.TEST_API_URL}/dev/mailbox/${id}`);
 }

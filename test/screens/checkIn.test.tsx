@@ -1,16 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { colors } from '@/constants/theme';
 import { formatTime } from '@/lib/dates';
 
-import {
-  dropNextResponse,
-  expectText,
-  pressControl,
-  renderApp,
-  setNetworkState,
-  typeText,
-} from '../support/app';
+import { expectText, pressControl, renderApp, setNetworkState, typeText } from '../support/app';
+import { scanWithCamera, scanWithKeyboard } from '../support/flows';
+import { dropNextResponse } from '../support/requests';
 import { createLaterSlot, createMember, createReservation, createVenue } from '../support/venue';
 
 let mockWakeLockCount = 0;
@@ -31,15 +26,6 @@ beforeEach(async () => {
   await renderApp(await createMember(venue, 'cashier'), { path: 'check-in' });
   await screen.findByText('Point at the ticket’s QR code');
 });
-
-async function scanWithCamera(data) {
-  await act(async () => screen.UNSAFE_getByType('CameraView').props.onBarcodeScanned({ data }));
-}
-
-async function scanWithKeyboard(text) {
-  const input = screen.getByLabelText('Barcode scanner input');
-  await act(async () => fireEvent(input, 'submitEditing', { nativeEvent: { text } }));
-}
 
 async function expectVerdict(title, backgroundColor) {
   await expectText(title);

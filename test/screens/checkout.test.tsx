@@ -3,7 +3,9 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 import { formatCode } from '@/lib/text';
 import { errors } from '@/locales/en';
 
-import { dropNextResponse, expectText, pressControl, renderApp, typeText } from '../support/app';
+import { expectText, pressControl, renderApp, typeText } from '../support/app';
+import { payPartInCash } from '../support/flows';
+import { dropNextResponse } from '../support/requests';
 import { createOpenTill } from '../support/tills';
 import { createMember, createReservation, createVenue } from '../support/venue';
 
@@ -23,12 +25,6 @@ beforeEach(async () => {
 async function listPaidAmounts() {
   const { payments } = await venue.owner.get(`/reservations/${reservation.id}`);
   return payments.map((payment) => payment.amountCents);
-}
-
-async function payPartInCash(amountText) {
-  await pressControl('Pay only a part');
-  await typeText('Part to pay now', amountText);
-  await pressControl(/^Confirm .* in cash/);
 }
 
 test('50.00 tendered for 42.50 shows 7.50 of change (acceptance check 6)', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { expectNoText, expectText, pressControl, renderApp, typeText } from '../support/app';
-import { createMember, createReservation, createVenue } from '../support/venue';
+import { createMember, createReservation, createVenue, payReservation } from '../support/venue';
 
 let venue;
 let cashier;
@@ -14,12 +14,7 @@ beforeEach(async () => {
 test('a customer found by search shows their spend and history', async () => {
   await venue.owner.post('/customers', { name: 'Yanis Perrin' });
   const reservation = await createReservation(venue, { name: 'Hélène Lebœuf' });
-  await venue.owner.post('/payments', {
-    targetType: 'reservation',
-    targetId: reservation.id,
-    method: 'cash',
-    amountCents: 2000,
-  });
+  await payReservation(venue, reservation, 'cash', 2000);
   await renderApp(cashier, { path: 'customers' });
   await expectText('Yanis Perrin');
 

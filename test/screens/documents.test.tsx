@@ -2,13 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { expectNoText, expectText, pressControl, renderApp, typeText } from '../support/app';
 import { createFilePicker, PNG_BYTES } from '../support/files';
-import {
-  createMember,
-  createReservation,
-  createVenue,
-  generateEmail,
-  waitForMail,
-} from '../support/venue';
+import { generateEmail, waitForMail } from '../support/mail';
+import { createOpenTill } from '../support/tills';
+import { createMember, createReservation, createVenue } from '../support/venue';
 
 let venue;
 let manager;
@@ -222,9 +218,7 @@ test('refusing a quote offers to cancel its reservation', async () => {
 });
 
 test('a paid sale is invoiced to a customer chosen on request', async () => {
-  const locationId = venue.location.id;
-  const till = await venue.owner.post('/tills', { locationId, name: 'Desk', memberIds: [] });
-  await venue.owner.post(`/tills/${till.id}/cash-sessions`, { openingFloatCents: 0 });
+  const till = await createOpenTill(venue);
   const sale = await venue.owner.post('/sales', {
     tillId: till.id,
     lines: [{ ticketTypeId: venue.adult.id, slotId: venue.slot.id, qty: 1 }],
@@ -274,6 +268,19 @@ test('the list is filtered by type', async () => {
 
   await expectNoText(quote.number);
   await expectText(invoice.number);
+});
+
+test('the list is filtered by status', async () => {
+  const quote = await issueDocument('quote');
+  await createDraft('invoice');
+  await renderApp(manager, { path: 'documents' });
+  await expectText(quote.number);
+
+  await pressControl('Status', 'checkbox');
+  await pressControl('Draft', 'radio');
+
+  await expectNoText(quote.number);
+  await expectText(customer.name);
 });
 
 test('a cashier is offered no documents', async () => {

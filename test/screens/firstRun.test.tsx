@@ -1,5 +1,7 @@
 import { expectText, pressControl, renderApp, typeText } from '../support/app';
-import { createOrganization, getMorningTimezone as mockGetTimezone } from '../support/venue';
+import { bookNewCustomer } from '../support/flows';
+import { getMorningTimezone as mockGetTimezone } from '../support/time';
+import { createOrganization } from '../support/venue';
 
 // The form proposes the device's time zone; in this one, the day's slots are still to come.
 jest.mock('expo-localization', () => ({
@@ -34,16 +36,6 @@ async function addOpeningHours() {
   await pressControl('Save these hours');
 }
 
-async function bookTwoAdults() {
-  await pressControl('New booking');
-  await pressControl(/14:00/, 'radio');
-  await typeText('Adult', '2');
-  await pressControl('Continue');
-  await typeText('Name, phone or e-mail', 'Noah Fabre');
-  await pressControl(/Add “Noah Fabre”/);
-  await pressControl('Confirm booking');
-}
-
 test('an owner goes from an empty organization to a first booking', async () => {
   await renderApp(await createOrganization());
 
@@ -52,7 +44,7 @@ test('an owner goes from an empty organization to a first booking', async () => 
   await addPrice();
   await addOpeningHours();
   await pressControl('See today’s sessions');
-  await bookTwoAdults();
+  await bookNewCustomer(2);
 
   await expectText('Take payment · €49.00');
 }, 120_000);

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { dropNextResponse, expectText, pressControl, renderApp } from '../support/app';
+import { expectText, pressControl, renderApp } from '../support/app';
 import { createCsvPicker } from '../support/files';
+import { dropNextResponse } from '../support/requests';
 import { createVenue } from '../support/venue';
 
 async function chooseFile(kindPattern, ...contents) {

@@ -1,6 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { expectNoText, expectText, pressControl, renderApp, typeText } from '../support/app';
+import { scanWithKeyboard } from '../support/flows';
 import { createProduct } from '../support/inventory';
 import { createMember, createVenue } from '../support/venue';
 
@@ -16,11 +18,6 @@ function openInventory(path = 'inventory', apiClient = venue.owner) {
 
 async function listProducts() {
   return (await venue.owner.get('/products', { locationId: venue.location.id })).items;
-}
-
-async function scanWithKeyboard(text) {
-  const input = await screen.findByLabelText('Barcode scanner input');
-  await act(async () => fireEvent(input, 'submitEditing', { nativeEvent: { text } }));
 }
 
 test('the empty inventory offers "Add product", and lists the product once saved', async () => {
@@ -133,6 +130,17 @@ test('a new supplier is listed', async () => {
   await pressControl('Save');
 
   await expectText('Atelier Brive');
+});
+
+test('a supplier’s international number is dialled without its trunk prefix', async () => {
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
+  await venue.owner.post('/suppliers', { name: 'Atelier Brive', phone: '+33 (0)5 36 49 12 34' });
+  await openInventory();
+  await pressControl('Suppliers', 'tab');
+
+  await pressControl('+33 (0)5 36 49 12 34');
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+33536491234');
 });
 
 test('a cashier sees the stock and cannot change it', async () => {

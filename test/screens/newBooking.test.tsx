@@ -1,21 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { dropNextResponse, expectText, pressControl, renderApp, typeText } from '../support/app';
+import { expectText, pressControl, renderApp, typeText } from '../support/app';
+import { bookNewCustomer, chooseParticipants, continueWithNewCustomer } from '../support/flows';
+import { dropNextResponse } from '../support/requests';
 import { createMember, createReservation, createVenue } from '../support/venue';
-
-async function chooseParticipants(adultCount) {
-  await pressControl('New booking');
-  await pressControl(/14:00/, 'radio');
-  await typeText('Adult', String(adultCount));
-}
-
-async function bookNewCustomer(adultCount) {
-  await chooseParticipants(adultCount);
-  await pressControl('Continue');
-  await typeText('Name, phone or e-mail', 'Noah Fabre');
-  await pressControl(/Add “Noah Fabre”/);
-  await pressControl('Confirm booking');
-}
 
 async function listBookedCustomerIds(venue) {
   const { items } = await venue.owner.get('/reservations', { locationId: venue.location.id });
@@ -119,9 +107,7 @@ test('a group booking that waits for a quote is pending and holds its places', a
   const venue = await createVenue();
   await renderApp(await createMember(venue, 'manager'));
   await chooseParticipants(10);
-  await pressControl('Continue');
-  await typeText('Name, phone or e-mail', 'Noah Fabre');
-  await pressControl(/Add “Noah Fabre”/);
+  await continueWithNewCustomer();
 
   await pressControl('Wait for a quote', 'switch');
   await pressControl('Confirm booking');

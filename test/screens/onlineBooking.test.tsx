@@ -1,28 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
-import {
-  expectNoText,
-  expectText,
-  pressControl,
-  renderApp,
-  transformResponses,
-  typeText,
-} from '../support/app';
+import { createApiClient } from '../support/api';
+import { expectNoText, expectText, pressControl, renderApp, typeText } from '../support/app';
+import { generateEmail, waitForMail } from '../support/mail';
 import {
   createOnlineBooking,
   enableOnlineBooking,
   enableTestProvider,
   openProviderPage,
 } from '../support/onlineBooking';
-import {
-  createApiClient,
-  createMember,
-  createReservation,
-  createVenue,
-  generateEmail,
-  waitForMail,
-} from '../support/venue';
+import { transformResponses } from '../support/requests';
+import { createMember, createReservation, createVenue } from '../support/venue';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 

@@ -1,11 +1,10 @@
 import { expectText, pressControl, renderApp } from '../support/app';
-import { createReservation, createVenue } from '../support/venue';
+import { createReservation, createVenue, payReservation } from '../support/venue';
 
 test('Today leads a manager to a cancelled reservation’s cash, to refund it', async () => {
   const venue = await createVenue();
   const { id, version } = await createReservation(venue);
-  const target = { targetType: 'reservation', targetId: id };
-  await venue.owner.post('/payments', { ...target, method: 'cash', amountCents: 2000 });
+  await payReservation(venue, { id }, 'cash', 2000);
   await venue.owner.post(`/reservations/${id}/cancel`, { version });
   await renderApp(venue.owner);
   await pressControl(/1 overpayment to refund/);

@@ -3,15 +3,8 @@ import { AppState } from 'react-native';
 
 import { useTillStore } from '@/stores/tillStore';
 
-import {
-  expectNoText,
-  expectText,
-  pressControl,
-  renderApp,
-  setNetworkState,
-  typeText,
-} from '../support/app';
-import { enterPin } from '../support/pinPad';
+import { expectNoText, expectText, pressControl, renderApp, setNetworkState } from '../support/app';
+import { bookNewCustomer, enterPin } from '../support/flows';
 import { createOpenTill, createPinMember, PIN } from '../support/tills';
 import { createMember, createVenue } from '../support/venue';
 
@@ -23,6 +16,8 @@ async function renderSharedTill() {
   const cashier = await createPinMember(venue, 'cashier', 'Sofia Duarte');
   const manager = await createPinMember(venue, 'manager', 'Léa Morvan');
   const till = await createOpenTill(venue, { memberIds: [cashier.member.id, manager.member.id] });
+  // `returnFromBackground` must not reach the listeners of an earlier test's app.
+  jest.mocked(AppState.addEventListener).mockClear();
   await renderApp(cashier, { path: 'till', tillId: till.id });
   await screen.findByRole('button', { name: 'Lock the till' });
   return { venue, cashier, manager, till };
@@ -162,13 +157,7 @@ test('the PIN of a manager approves a booking above capacity', async () => {
   const venue = await createVenue();
   await createPinMember(venue, 'manager');
   await renderApp(await createMember(venue, 'cashier', 'Sofia Duarte'));
-  await pressControl('New booking');
-  await pressControl(/14:00/, 'radio');
-  await typeText('Adult', '11');
-  await pressControl('Continue');
-  await typeText('Name, phone or e-mail', 'Noah Fabre');
-  await pressControl(/Add “Noah Fabre”/);
-  await pressControl('Confirm booking');
+  await bookNewCustomer(11);
 
   await pressControl('Approve with a manager’s PIN');
   await enterPin(PIN, 'Approve');

@@ -1,18 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { useBasketStore } from '@/stores/basketStore';
-
-import {
-  blockResponses,
-  expectNoText,
-  expectText,
-  pressControl,
-  renderApp,
-  typeText,
-} from '../support/app';
+import { expectNoText, expectText, pressControl, renderApp, typeText } from '../support/app';
 import { buildPriceRule, setPriceRules } from '../support/pricing';
 import { createOpenTill } from '../support/tills';
 import { createLaterSlot, createReservation, createVenue } from '../support/venue';
+import { blockResponses } from '../support/requests';
 
 let venue;
 
@@ -31,7 +23,7 @@ function openActivity() {
 }
 
 async function openTill() {
-  useBasketStore.setState(useBasketStore.getInitialState(), true);
+  
   const till = await createOpenTill(venue);
   await renderApp(venue.owner, { path: 'till', tillId: till.id, width: 1000 });
 }
@@ -87,6 +79,8 @@ test('a rule is deleted after a confirmation', async () => {
 
   await pressControl('Delete this rule');
 
+  // The editor hides the list until the deletion has been saved.
+  await expectText('Team');
   await expectNoText('Evening');
   expect(await listRules()).toMatchObject([{ name: 'Team' }]);
 });

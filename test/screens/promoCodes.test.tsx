@@ -1,15 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { useBasketStore } from '@/stores/basketStore';
-
 import { expectNoText, expectText, pressControl, renderApp, typeText } from '../support/app';
+import { chooseParticipants, continueWithNewCustomer } from '../support/flows';
 import { createOpenTill, createPinMember } from '../support/tills';
 import { createMember, createVenue } from '../support/venue';
 
 let venue;
 
 beforeEach(async () => {
-  useBasketStore.setState(useBasketStore.getInitialState(), true);
   venue = await createVenue();
 });
 
@@ -20,12 +18,8 @@ function createPromoCode(values = {}) {
 
 async function openBookingSummary() {
   await renderApp(await createMember(venue, 'cashier'));
-  await pressControl('New booking');
-  await pressControl(/14:00/, 'radio');
-  await typeText('Adult', '2');
-  await pressControl('Continue');
-  await typeText('Name, phone or e-mail', 'Noah Fabre');
-  await pressControl(/Add “Noah Fabre”/);
+  await chooseParticipants(2);
+  await continueWithNewCustomer();
   await expectText('2 × Adult');
 }
 

@@ -1,8 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { expectText, pressControl, renderApp } from '../support/app';
-import { addSecondLocation, sellProduct } from '../support/reports';
-import { createMember, createVenue } from '../support/venue';
+import { createProduct } from '../support/inventory';
+import { createOpenTill } from '../support/tills';
+import { createLocation, createMember, createVenue } from '../support/venue';
+
+async function sellProduct(site, priceCents) {
+  const till = await createOpenTill(site);
+  const product = await createProduct(site, { priceCents });
+  await site.owner.post('/sales', {
+    tillId: till.id,
+    lines: [{ productId: product.id, qty: 1 }],
+    payments: [{ method: 'cash', amountCents: priceCents }],
+  });
+}
 
 async function switchLocation(name) {
   await pressControl(/Switch location/);
@@ -19,8 +30,9 @@ function expectRevenue(amountText) {
 
 test('the revenue of all locations is the sum of each location (acceptance check 12)', async () => {
   const park = await createVenue();
+  const castle = { ...park, location: await createLocation(park.owner, 'Château de Verlac') };
   await sellProduct(park, 1200);
-  await sellProduct(await addSecondLocation(park), 3050);
+  await sellProduct(castle, 3050);
   await renderApp(park.owner, { path: 'dashboard' });
   await pressControl(/Parc des Cimes/);
   await screen.findByText('By location');

@@ -1,20 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  expectNoText,
-  expectText,
-  pressControl,
-  renderApp,
-  transformResponses,
-  typeText,
-} from '../support/app';
+import { expectNoText, expectText, pressControl, renderApp, typeText } from '../support/app';
+import { pickDate } from '../support/flows';
+import { generateEmail, waitForMail } from '../support/mail';
+import { transformResponses } from '../support/requests';
 import {
   createLaterSlot,
   createMember,
   createReservation,
   createVenue,
-  generateEmail,
-  waitForMail,
+  payReservation,
 } from '../support/venue';
 
 let venue;
@@ -46,6 +41,19 @@ test('a filter without results differs from an empty list', async () => {
   await pressControl('Cancelled', 'checkbox');
 
   await expectText('Nothing matches');
+});
+
+test('the date chip narrows the list to one day', async () => {
+  const slot = await createLaterSlot(venue, 24);
+  await createReservation(venue, { name: 'Noah Fabre', slot });
+  await renderApp(venue.owner, { path: 'reservations' });
+  await expectText('Camille Roux');
+
+  await pressControl('Any date', 'checkbox');
+  await pickDate(slot.businessDate);
+
+  await expectNoText('Camille Roux');
+  await expectText('Noah Fabre');
 });
 
 test('staff see no amounts', async () => {
@@ -101,12 +109,7 @@ test('a cancellation is confirmed first', async () => {
 
 test('the main action of a cancelled, paid reservation is its refund', async () => {
   const path = `/reservations/${reservation.id}`;
-  await venue.owner.post('/payments', {
-    targetType: 'reservation',
-    targetId: reservation.id,
-    method: 'cash',
-    amountCents: 4250,
-  });
+  await payReservation(venue, reservation, 'cash');
   await venue.owner.post(`${path}/cancel`, { version: reservation.version });
 
   await openReservation();

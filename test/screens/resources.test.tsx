@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { expectNoText, expectText, pressControl, renderApp, typeText } from '../support/app';
+import { continueWithNewCustomer } from '../support/flows';
 import { createArenaVenue, createResource, createResourceUse } from '../support/resources';
 import { createReservation, createVenue } from '../support/venue';
 
@@ -78,9 +79,7 @@ describe('shared resources', () => {
     await renderApp(owner, { path: 'new-booking' });
     await pressControl(/Archery, 14:30/, 'radio');
     await pressControl('More: Adult');
-    await pressControl('Continue');
-    await typeText('Name, phone or e-mail', 'Noah Fabre');
-    await pressControl(/Add “Noah Fabre”/);
+    await continueWithNewCustomer();
     await pressControl('Confirm booking');
     await expectText(/^Arena: not available at this time\. You can book anyway/);
 

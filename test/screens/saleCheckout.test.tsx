@@ -3,18 +3,13 @@ import { act, screen } from '@testing-library/react-native';
 import { useBasketStore } from '@/stores/basketStore';
 
 import { useFakePrinterStore } from '../../dev/devices/fakePrinter';
-import {
-  dropNextResponse,
-  expectNoText,
-  expectText,
-  pressControl,
-  renderApp,
-  typeText,
-} from '../support/app';
-import { sellGiftCard } from '../support/giftCards';
+import { expectNoText, expectText, pressControl, renderApp, typeText } from '../support/app';
+import { payPartInCash } from '../support/flows';
+import { generateEmail, waitForMail } from '../support/mail';
 import { waitForPages } from '../support/printer';
-import { createOpenTill } from '../support/tills';
-import { createMember, createVenue, generateEmail, waitForMail } from '../support/venue';
+import { dropNextResponse } from '../support/requests';
+import { createOpenTill, sellGiftCard } from '../support/tills';
+import { createMember, createVenue } from '../support/venue';
 
 let venue;
 let till;
@@ -22,7 +17,6 @@ let saleId;
 
 /** Opens Checkout on a basket of 42.50. */
 async function startCheckout(tillValues = {}, services = {}) {
-  useBasketStore.setState(useBasketStore.getInitialState(), true);
   venue = await createVenue();
   till = await createOpenTill(venue, { printerAddress: '192.0.2.10', ...tillValues });
   const cashier = await createMember(venue, 'cashier');
@@ -38,13 +32,6 @@ const getSale = () => venue.owner.get(`/sales/${saleId}`);
 
 async function getGiftCardBalance({ code }) {
   return (await venue.owner.post('/gift-cards/lookup', { code })).balanceCents;
-}
-
-async function payPartInCash(amountText) {
-  await pressControl('Pay only a part');
-  await typeText('Part to pay now', amountText);
-  await pressControl(/^Confirm .* in cash/);
-  await screen.findByText('Set aside or cancel');
 }
 
 async function enterGiftCard({ code }) {
@@ -64,6 +51,7 @@ describe('tenders', () => {
     const giftCard = await sellGiftCard(venue, till, 3000);
 
     await payPartInCash('20');
+    await screen.findByText('Set aside or cancel');
     await enterGiftCard(giftCard);
     await expectText('€7.50');
     await pressControl('Confirm €22.50 by gift card');

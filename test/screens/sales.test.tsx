@@ -2,7 +2,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { useFakePrinterStore } from '../../dev/devices/fakePrinter';
 import {
-  dropNextResponse,
   expectNoText,
   expectText,
   openSection,
@@ -11,36 +10,22 @@ import {
   setNetworkState,
   typeText,
 } from '../support/app';
+import { enterPin } from '../support/flows';
+import { createProduct } from '../support/inventory';
+import { generateEmail, waitForMail } from '../support/mail';
 import { waitForPages } from '../support/printer';
-import {
-  createMember,
-  createReservation,
-  createVenue,
-  generateEmail,
-  waitForMail,
-} from '../support/venue';
+import { dropNextResponse } from '../support/requests';
+import { createOpenTill, createPinMember, PIN } from '../support/tills';
+import { createMember, createReservation, createVenue } from '../support/venue';
 
 let venue;
 let till;
 let mug;
 
-async function createOpenTill(name) {
-  const { owner, location } = venue;
-  const newTill = await owner.post('/tills', { locationId: location.id, name, memberIds: [] });
-  await owner.post(`/tills/${newTill.id}/cash-sessions`, { openingFloatCents: 10000 });
-  return newTill;
-}
-
 beforeEach(async () => {
   venue = await createVenue();
-  till = await createOpenTill('Welcome desk');
-  mug = await venue.owner.post('/products', {
-    locationId: venue.location.id,
-    name: 'Mug',
-    priceCents: 1200,
-    vatRate: '20',
-    stockQty: 5,
-  });
+  till = await createOpenTill(venue);
+  mug = await createProduct(venue, { stockQty: 5 });
 });
 
 function createSale(line, method, amountCents, tender = {}) {
@@ -144,19 +129,17 @@ test('a refund whose response was lost is not repeated', async () => {
 });
 
 test('a cashier’s refund needs a manager’s PIN', async () => {
-  const { member } = await createMember(venue, 'manager');
-  await venue.owner.put(`/members/${member.id}/pin`, { pin: '4827' });
+  await createPinMember(venue, 'manager');
   await openRefund(await sellMugs(1), await createMember(venue, 'cashier', 'Sofia Duarte'));
 
   await pressControl('Refund €12.00');
-  for (const digit of '4827') await pressControl(digit);
-  await pressControl('Approve');
+  await enterPin(PIN, 'Approve');
 
   await expectText('€12.00 refunded');
 });
 
 test('a refund asks which of several open tills gives the money', async () => {
-  const shopTill = await createOpenTill('Shop');
+  const shopTill = await createOpenTill(venue, { name: 'Shop' });
   const sale = await sellMugs(1);
   await openRefund(sale);
 
@@ -195,9 +178,7 @@ test('refunds are disabled offline', async () => {
 });
 
 test('a cancelled reservation offers to refund what was paid', async () => {
-  const { id } = await createReservation(venue);
-  const payment = { targetType: 'reservation', targetId: id, method: 'cheque', amountCents: 5000 };
-  await venue.owner.post('/payments', payment);
+  const { id } = await createReservation(venue, { paymentMethod: 'cheque' });
   await venue.owner.post(`/reservations/${id}/cancel`, { version: 1, keptCents: 1000 });
   await renderApp(venue.owner, { path: `reservations/${id}` });
 

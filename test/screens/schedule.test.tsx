@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { expectNoText, expectText, pressControl, renderApp, typeText } from '../support/app';
-import { createMember, createReservation, createVenue, getInstantAt } from '../support/venue';
+import { createResource } from '../support/resources';
+import { getInstantAt } from '../support/time';
+import { createMember, createReservation, createVenue } from '../support/venue';
 
 const HOURS_PER_WEEK = 168;
 
@@ -50,10 +52,7 @@ test('an overlap is explained, and editing the shift resolves it', async () => {
 });
 
 test('a double-booked resource is named', async () => {
-  const boat = await venue.owner.post('/resources', {
-    locationId: venue.location.id,
-    name: 'Boat',
-  });
+  const boat = await createResource(venue, 'Boat');
   await createShift(hugo.member, 9, 13, { resourceId: boat.id });
   await createShift((await createMember(venue, 'staff')).member, 12, 17, { resourceId: boat.id });
 
@@ -95,7 +94,7 @@ test('a new resource gets its row', async () => {
 });
 
 test('an edited resource shows its new name', async () => {
-  await venue.owner.post('/resources', { locationId: venue.location.id, name: 'Boat' });
+  await createResource(venue, 'Boat');
   await renderApp(venue.owner, { path: 'schedule' });
 
   await pressControl('Resources', 'tab');

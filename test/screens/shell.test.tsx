@@ -4,7 +4,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { client } from '@/api/generated/client.gen';
 import * as liveSocket from '@/api/liveSocket';
 
-import { expectText, pressControl, renderApp, transformResponses } from '../support/app';
+import { expectText, pressControl, renderApp } from '../support/app';
+import { transformResponses } from '../support/requests';
 import { createReservation, createVenue } from '../support/venue';
 
 const ROW_HEIGHT = 100;

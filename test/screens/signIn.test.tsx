@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { expectText, pressControl, renderApp, setNetworkState, typeText } from '../support/app';
-import {
-  createLocation,
-  createOrganization,
-  createVenue,
-  waitForSignInCode,
-} from '../support/venue';
+import { waitForSignInCode } from '../support/mail';
+import { createLocation, createOrganization, createVenue } from '../support/venue';
 
 async function requestCode(email) {
   await typeText('Work e-mail', email);

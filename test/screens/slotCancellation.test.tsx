@@ -1,16 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { dropNextResponse, expectText, pressControl, renderApp } from '../support/app';
-import { createBooking } from '../support/slotCancellation';
-import { createLaterSlot, createMember, createVenue } from '../support/venue';
+import { expectText, pressControl, renderApp } from '../support/app';
+import { confirmSlotCancellation } from '../support/flows';
+import { dropNextResponse } from '../support/requests';
+import { createLaterSlot, createMember, createReservation, createVenue } from '../support/venue';
 
 function openCancellation(venue) {
   return renderApp(venue.owner, { path: `sessions/${venue.slot.id}/cancellation` });
-}
-
-async function confirmCancellation() {
-  await pressControl('Cancel this session');
-  await pressControl('Yes, cancel the session');
 }
 
 test('a cashier is not offered to cancel a session', async () => {
@@ -24,7 +20,7 @@ test('a cashier is not offered to cancel a session', async () => {
 
 test('a pending card payment blocks the cancellation and says why', async () => {
   const venue = await createVenue();
-  await createBooking(venue, { name: 'Camille Roux' }, { method: 'terminal' });
+  await createReservation(venue, { name: 'Camille Roux', paymentMethod: 'terminal' });
 
   await openCancellation(venue);
 
@@ -36,7 +32,7 @@ test('a booking that arrives during the confirmation is shown, and nothing is ca
   const venue = await createVenue();
   await openCancellation(venue);
   await pressControl('Cancel this session');
-  await createBooking(venue, { name: 'Noah Fabre' });
+  await createReservation(venue, { name: 'Noah Fabre' });
 
   await pressControl('Yes, cancel the session');
 
@@ -47,9 +43,9 @@ test('a booking that arrives during the confirmation is shown, and nothing is ca
 
 test('a destination with too few places is flagged before confirming', async () => {
   const venue = await createVenue();
-  await createBooking(venue, { name: 'Camille Roux' }, { adultCount: 4 });
+  await createReservation(venue, { name: 'Camille Roux', adultCount: 4 });
   const slot = await createLaterSlot(venue, 2);
-  await createBooking(venue, { name: 'Noah Fabre' }, { adultCount: 7, slot });
+  await createReservation(venue, { name: 'Noah Fabre', adultCount: 7, slot });
   await openCancellation(venue);
 
   await pressControl('Move', 'radio');
@@ -60,11 +56,11 @@ test('a destination with too few places is flagged before confirming', async () 
 
 test('a lost response still leads to the result', async () => {
   const venue = await createVenue();
-  await createBooking(venue, { name: 'Camille Roux' }, { method: 'cash' });
+  await createReservation(venue, { name: 'Camille Roux', paymentMethod: 'cash' });
   await openCancellation(venue);
   dropNextResponse('/cancellation');
 
-  await confirmCancellation();
+  await confirmSlotCancellation();
 
   await expectText('Refunds to make (1)');
 });

@@ -8,7 +8,9 @@ import {
   renderApp,
   typeText,
 } from '../support/app';
-import { createMember, createVenue, generateEmail, waitForMail } from '../support/venue';
+import { enterPin } from '../support/flows';
+import { generateEmail, waitForMail } from '../support/mail';
+import { createMember, createVenue } from '../support/venue';
 
 let venue;
 
@@ -66,7 +68,8 @@ test('an owner sets a member’s PIN', async () => {
   await renderApp(venue.owner, { path: `team/${member.id}` });
   await pressControl(/Set a PIN/);
 
-  for (const name of [...'4821', 'Continue', ...'4821', 'Save']) await pressControl(name);
+  await enterPin('4821', 'Continue');
+  await enterPin('4821', 'Save');
 
   await expectText('Reset PIN');
 });
@@ -97,13 +100,13 @@ test('the drawer and buttons follow a permission change without a restart', asyn
   const staff = await createMember(venue, 'staff');
   await renderApp(staff, { path: `sessions/${venue.slot.id}` });
   await expectText('10 places');
-  const findCustomersLink = () => screen.queryByText('Customers', { includeHiddenElements: true });
-  expect([findCustomersLink(), screen.queryByRole('switch')]).toEqual([null, null]);
+  const queryCustomersLink = () => screen.queryByText('Customers', { includeHiddenElements: true });
+  expect([queryCustomersLink(), screen.queryByRole('switch')]).toEqual([null, null]);
 
   await grantPermissions(staff.member, ['slot.close', 'customer.view']);
 
   expect(await screen.findByRole('switch', { name: 'Open for booking' })).toBeOnTheScreen();
-  await waitFor(() => expect(findCustomersLink()).not.toBeNull());
+  await waitFor(() => expect(queryCustomersLink()).not.toBeNull());
 });
 
 test('the audit log puts changes into words, and filters them by subject', async () => {

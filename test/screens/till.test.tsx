@@ -2,7 +2,6 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { randomUUID } from 'node:crypto';
 
 import { Touchable } from '@/components/Touchable';
-import { useBasketStore } from '@/stores/basketStore';
 
 import {
   blockResponses,
@@ -12,11 +11,11 @@ import {
   pressControl,
   renderApp,
   setNetworkState,
-  transformResponses,
   typeText,
 } from '../support/app';
+import { enterPin } from '../support/flows';
 import { createProduct } from '../support/inventory';
-import { enterPin } from '../support/pinPad';
+import { blockResponses, transformResponses } from '../support/requests';
 import { createOpenTill, createPinMember, PIN } from '../support/tills';
 import { createLaterSlot, createReservation, createVenue } from '../support/venue';
 
@@ -34,7 +33,6 @@ let cashier;
 let till;
 
 beforeEach(async () => {
-  useBasketStore.setState(useBasketStore.getInitialState(), true);
   venue = await createVenue();
   cashier = await createPinMember(venue, 'cashier');
   till = await createOpenTill(venue, { memberIds: [cashier.member.id] });

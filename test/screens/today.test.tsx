@@ -10,6 +10,7 @@ import {
   typeText,
 } from '../support/app';
 import {
+  createActivity,
   createLocation,
   createMember,
   createOrganization,
@@ -39,13 +40,7 @@ test('a location without activities asks for the first one', async () => {
 test('a day without slots says so', async () => {
   const venue = await createVenue();
   const castle = await createLocation(venue.owner, 'Château de Verlac');
-  await venue.owner.post('/activities', {
-    locationId: castle.id,
-    name: 'Tour',
-    durationMin: 60,
-    capacity: 5,
-    onlineSellable: false,
-  });
+  await createActivity({ ...venue, location: castle }, { name: 'Tour' });
   await renderApp(venue.owner);
 
   await pressControl(/Château de Verlac/);

@@ -1,21 +1,43 @@
 // Renders the whole app against the test server, and drives it as a user does.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { Dimensions, Linking } from 'react-native';
 
-import { client } from '@/api/generated/client.gen';
 import { App } from '@/app/App';
 import { standaloneTerminal } from '@/services/standaloneTerminal';
 import { useAuthStore } from '@/stores/authStore';
+import { useBasketStore } from '@/stores/basketStore';
 import { useConnectionStore } from '@/stores/connectionStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 import { useTillStore } from '@/stores/tillStore';
 
+import { waitForPendingRequests } from './requests';
 import { fakePrinter, useFakePrinterStore } from '../../dev/devices/fakePrinter';
 
-const STORES = [useAuthStore, useConnectionStore, useFakePrinterStore, usePreferencesStore];
+const STORES = [
+  useBasketStore,
+  useAuthStore,
+  useConnectionStore,
+  useFakePrinterStore,
+  usePreferencesStore,
+];
+
+// A write outlives its screen. Its handlers would otherwise change the next test's stores, or import
+// a module after the environment's teardown, which fails the next file of the same Jest worker.
+afterEach(async () => {
+  await cleanupAsync();
+  await waitForPendingRequests();
+});
 
 function createTokenStorage(initialToken) {
   let token = initialToken ?? null;
@@ -72,7 +94,7 @@ export async function openSection(name) {
 }
 
 export async function expectText(text) {
-  expect((await screen.findAllByText(text)).at(-1)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getAllByText(text).at(-1)).toBeOnTheScreen());
 }
 
 export async function expectNoText(text) {
@@ -82,37 +104,4 @@ export async function expectNoText(text) {
 export async function setNetworkState(state) {
   const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
   await act(async () => listener(state));
-}
-
-/** Lets the next POST to `path` commit on the server, and then loses its response. */
-export function dropNextResponse(path) {
-  const interceptors = client.instance.interceptors.response;
-  const id = interceptors.use((response) => {
-    if (response.config.method !== 'post' || !response.config.url.endsWith(path)) return response;
-    interceptors.eject(id);
-    throw Object.assign(new Error('timeout'), { isAxiosError: true, config: response.config });
-  });
-}
-
-/**
- * Applies `transformBody` to the GET responses from `path` until the next `renderApp`, to simulate
- * states that depend on the server's clock or mailer.
- */
-export function transformResponses(path, transformBody) {
-  client.instance.interceptors.response.use((response) => {
-    const { method, url } = response.config;
-    if (method !== 'get' || !url.split('?')[0].endsWith(path)) return response;
-    return { ...response, data: transformBody(response.data) };
-  });
-}
-
-/** Delays the responses from `path` until the returned function is called. */
-export function blockResponses(path) {
-  let unblockResponses;
-  const unblocked = new Promise((resolve) => (unblockResponses = resolve));
-  client.instance.interceptors.response.use(async (response) => {
-    if (response.config.url.endsWith(path)) await unblocked;
-    return response;
-  });
-  return unblockResponses;
 }

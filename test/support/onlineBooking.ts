@@ -1,7 +1,8 @@
 // Sets up online booking, and plays the visitor and the test payment provider over HTTP.
 import axios from 'axios';
 
-import { createApiClient, generateEmail } from './venue';
+import { createApiClient, httpAgent, pollUntilFound } from './api';
+import { generateEmail } from './mail';
 
 export async function enableOnlineBooking(venue, values = {}) {
   const path = `/locations/${venue.location.id}/online-booking`;
@@ -24,6 +25,7 @@ export function createOnlineBooking(venue, adultCount = 2, language = 'en') {
 
 const REQUEST_OPTIONS = {
   proxy: false,
+httpAgent,
   maxRedirects: 0,
   validateStatus: (status) => status === 303,
 };
@@ -38,15 +40,12 @@ export async function openProviderPage(checkoutUrl) {
 /** Books and pays what is asked online, and returns the confirmed booking with its page's address. */
 export async function createPaidBooking(venue, adultCount = 2, language = 'en') {
   const { token, payment } = await createOnlineBooking(venue, adultCount, language);
-  await (
-    await openProviderPage(payment.checkoutUrl)
-  )();
+  const submitPayment = await openProviderPage(payment.checkoutUrl);
+  await submitPayment();
   // The provider's webhook arrives after its response.
-  for (let attempt = 0; attempt < 100; attempt += 1) {
-    const booking = await createApiClient().get(`/public/bookings/${token}`);
-    if (booking.status === 'confirmed')
-      return { ...booking, pageUrl: `${process.env.TEST_API_URL}/booking/${token}` };
-    await new Promise((resolve) => setTimeout(resolve, 100));
-  }
-  throw new Error(`no payment confirmed the booking with token=${token}`);
+  const booking = await pollUntilFound(`the confirmation of token=${token}`, async () => {
+    const current = await createApiClient().get(`/public/bookings/${token}`);
+    return current.status === 'confirmed' && current;
+  });
+  return { ...booking, pageUrl: `${process.env.TEST_API_URL}/booking/${token}` };
 }

@@ -3,7 +3,7 @@ import { useContext } from 'preact/hooks';
 
 import type { Language, PublicLocation } from './api/types';
 import { createFormatter, type Formatter } from './lib/formatter';
-import { CATALOGUES, type Messages } from './locales';
+import { CATALOGS, type Messages } from './locales';
 
 export const EnvironmentContext = createContext({ apiUrl: '', language: 'en' as Language });
 
@@ -14,7 +14,7 @@ export function useLanguage(): Language {
 }
 
 export function useMessages(): Messages {
-  return CATALOGUES[useLanguage()];
+  return CATALOGS[useLanguage()];
 }
 
 /** Returns a function that resolves a path of the public API. */

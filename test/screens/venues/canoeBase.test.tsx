@@ -2,15 +2,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { expectNoText, expectText, pressControl, renderApp, typeText } from '../../support/app';
-import { createBooking } from '../../support/slotCancellation';
-import {
-  createLocation,
-  createOrganization,
-  generateEmail,
-  getInstantAt,
-  waitForMail,
-} from '../../support/venue';
+import { confirmSlotCancellation } from '../../support/flows';
+import { generateEmail, waitForMail } from '../../support/mail';
+import { createResource, createResourceUse } from '../../support/resources';
+import { getInstantAt } from '../../support/time';
+import { createActivity, createReservation, createSite } from '../../support/venue';
 
+const HOURS = [13, 14, 15, 18];
 const STORM_MESSAGE = 'The river is closed until this evening.';
 const camilleEmail = generateEmail();
 const noahEmail = generateEmail();
@@ -20,43 +18,23 @@ let slots;
 
 /** Eight canoes serve two-hour descents at 25.00, which leave at 13:00, 14:00, 15:00 and 18:00. */
 beforeAll(async () => {
-  const owner = await createOrganization();
-  const location = await createLocation(owner, 'Base de Vitrac');
-  const activity = await owner.post('/activities', {
-    locationId: location.id,
-    name: 'Canoe descent',
-    durationMin: 120,
-    capacity: 12,
-    onlineSellable: true,
+  const values = { name: 'Canoe descent', durationMin: 120, capacity: 12 };
+  const site = await createSite('Base de Vitrac');
+  base = await createActivity(site, values, HOURS.map(getInstantAt), { Adult: 2500 });
+  slots = Object.fromEntries(HOURS.map((hour, index) => [hour, base.slots[index]]));
+  await createResourceUse(base, await createResource(base, 'Canoes', 8), 'person');
+  await createReservation(base, {
+    name: 'Camille Roux',
+    email: camilleEmail,
+    language: 'en',
+    paymentMethod: 'cash',
   });
-  const activityId = activity.id;
-  const adult = await owner.post('/ticket-types', {
-    activityId,
-    label: 'Adult',
-    priceCents: 2500,
-    vatRate: '10',
+  await createReservation(base, {
+    name: 'Yanis Perrin',
+    phone: '06 39 98 12 34',
+    adultCount: 3,
+    paymentMethod: 'cash',
   });
-  const canoes = await owner.post('/resources', {
-    locationId: location.id,
-    name: 'Canoes',
-    quantity: 8,
-  });
-  await owner.post('/resource-uses', { activityId, resourceId: canoes.id, basis: 'person' });
-  slots = {};
-  for (const hour of [13, 14, 15, 18]) {
-    slots[hour] = await owner.post('/slots', { activityId, startsAt: getInstantAt(hour) });
-  }
-  base = { owner, adult, slot: slots[13] };
-  await createBooking(
-    base,
-    { name: 'Camille Roux', email: camilleEmail, language: 'en' },
-    { method: 'cash' },
-  );
-  await createBooking(
-    base,
-    { name: 'Yanis Perrin', phone: '06 39 98 12 34' },
-    { adultCount: 3, method: 'cash' },
-  );
 });
 
 function openSlot(hour, suffix = '') {
@@ -66,12 +44,6 @@ function openSlot(hour, suffix = '') {
 async function readMail(recipient, subjectPattern) {
   const { id } = await waitForMail(recipient, subjectPattern);
   return base.owner.get(`/dev/mailbox/${id}`);
-}
-
-async function confirmCancellation() {
-  await pressControl('Cancel this session');
-  await pressControl('Yes, cancel the session');
-  await expectText('Session cancelled');
 }
 
 test('with five canoes out at 13:00, the 14:00 departure offers three', async () => {
@@ -87,8 +59,14 @@ test('the 15:00 departure offers all eight again', async () => {
 });
 
 test('the last three canoes at 14:00 leave none at 13:00', async () => {
-  const options = { adultCount: 3, method: 'cheque', slot: slots[14] };
-  await createBooking(base, { name: 'Noah Fabre', email: noahEmail, language: 'fr' }, options);
+  await createReservation(base, {
+    name: 'Noah Fabre',
+    email: noahEmail,
+    language: 'fr',
+    adultCount: 3,
+    paymentMethod: 'cheque',
+    slot: slots[14],
+  });
 
   await openSlot(13);
 
@@ -112,7 +90,8 @@ test('the manager moves 13:00 to the evening, and refunds the party that cannot 
   await pressControl(/a list of the refunds/, 'radio');
   await typeText('Message (optional)', STORM_MESSAGE);
 
-  await confirmCancellation();
+  await confirmSlotCancellation();
+  await expectText('Session cancelled');
 
   await expectText(/^Moved to .*18:00$/);
   await expectText('Cancelled · €75.00 to refund');
@@ -139,7 +118,8 @@ test('14:00 is cancelled next, with the same message and a gift card', async () 
   expect(await screen.findByDisplayValue(STORM_MESSAGE)).toBeOnTheScreen();
   await pressControl('Gift card', 'radio');
 
-  await confirmCancellation();
+  await confirmSlotCancellation();
+  await expectText('Session cancelled');
 
   await expectText(/^Gift card of €75.00/);
 });

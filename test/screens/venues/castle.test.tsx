@@ -1,10 +1,11 @@
 // A castle changes supplier in high season. Each test is a step, and continues from the previous one.
-import { useBasketStore } from '@/stores/basketStore';
-
 import { expectText, pressControl, renderApp, typeText } from '../../support/app';
 import { createCsvPicker } from '../../support/files';
+import { chooseParticipants, continueWithNewCustomer } from '../../support/flows';
+import { setPriceRules } from '../../support/pricing';
 import { createOpenTill } from '../../support/tills';
-import { createLocation, createOrganization, getInstantAt } from '../../support/venue';
+import { getInstantAt } from '../../support/time';
+import { createActivity, createSite } from '../../support/venue';
 
 const SHOP_CSV = `Boutique du château
 
@@ -19,21 +20,11 @@ let till;
 
 /** A tour at 14:00 costs 10.00, or 6.00 a pupil. Today is in the high season: 14.00 and 7.00. */
 beforeAll(async () => {
-  owner = await createOrganization();
-  location = await createLocation(owner, 'Château de Verlac');
-  const { id: activityId } = await owner.post('/activities', {
-    locationId: location.id,
-    name: 'Guided tour',
-    durationMin: 60,
-    capacity: 40,
-    onlineSellable: true,
-  });
-  const createTicketType = (label, priceCents) =>
-    owner.post('/ticket-types', { activityId, label, priceCents, vatRate: '10' });
-  const adult = await createTicketType('Adult', 1000);
-  const pupil = await createTicketType('Pupil', 600);
-  slot = await owner.post('/slots', { activityId, startsAt: getInstantAt(14) });
-  const priceListPath = `/activities/${activityId}/price-list`;
+  const site = await createSite('Château de Verlac');
+  const values = { name: 'Guided tour', capacity: 40 };
+  const tour = await createActivity(site, values, [getInstantAt(14)], { Adult: 1000, Pupil: 600 });
+  const { adult, child: pupil } = tour;
+  ({ owner, location, slot } = tour);
   const highSeason = {
     name: 'High season',
     startDate: slot.businessDate,
@@ -43,9 +34,8 @@ beforeAll(async () => {
       { ticketTypeId: pupil.id, priceCents: 700 },
     ],
   };
-  const { version } = await owner.get(priceListPath);
-  await owner.put(priceListPath, { version, rules: [highSeason] });
-  till = await createOpenTill({ owner, location });
+  await setPriceRules(tour, highSeason);
+  till = await createOpenTill(site);
 });
 
 async function previewImport(kindPattern, content) {
@@ -103,7 +93,6 @@ test('the imported booking pays only what is left of its agreed price', async ()
 });
 
 test('the former gift card pays for a sword and a high-season ticket', async () => {
-  useBasketStore.setState(useBasketStore.getInitialState(), true);
   await renderApp(owner, { path: 'till', tillId: till.id });
   await pressControl(/^Épée en bois/);
   await pressControl(/^Guided tour · Adult/);
@@ -120,12 +109,8 @@ test('the former gift card pays for a sword and a high-season ticket', async () 
 test('a class of 25 is booked at the high-season rate', async () => {
   await renderApp(owner);
 
-  await pressControl('New booking');
-  await pressControl(/14:00/, 'radio');
-  await typeText('Pupil', '25');
-  await pressControl('Continue');
-  await typeText('Name, phone or e-mail', 'École Jean Moulin');
-  await pressControl(/Add “École Jean Moulin”/);
+  await chooseParticipants(25, 'Pupil');
+  await continueWithNewCustomer('École Jean Moulin');
   await pressControl('Confirm booking');
 
   await expectText('Take payment · €175.00');

@@ -1,19 +1,18 @@
 // An escape room, from its setup to the door. Each test is a step that continues the previous one.
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { expectText, pressControl, renderApp, typeText } from '../../support/app';
 import { createEscapeRoom } from '../../support/escapeRoom';
+import { scanWithCamera } from '../../support/flows';
 import { createOnlineBooking, createPaidBooking } from '../../support/onlineBooking';
-import { createMember, getInstantAt } from '../../support/venue';
+import { createMember } from '../../support/venue';
 
 let room;
 let host;
 let booking;
 
 beforeAll(async () => {
-  room = await createEscapeRoom();
-  const startsAt = getInstantAt(14);
-  room.slot = await room.owner.post('/slots', { activityId: room.activity.id, startsAt });
+  room = await createEscapeRoom([14]);
   host = await createMember(room, 'cashier');
 });
 
@@ -70,9 +69,7 @@ test('another team cannot take the two free seats', async () => {
 test('at the door, a ticket shows the balance and the host takes it', async () => {
   await renderApp(host, { path: 'check-in' });
   await screen.findByText('Point at the ticket’s QR code');
-  const data = booking.tickets[0].code;
-
-  await act(async () => screen.UNSAFE_getByType('CameraView').props.onBarcodeScanned({ data }));
+  await scanWithCamera(booking.tickets[0].code);
   await expectText('Valid ticket');
   await pressControl('Take payment');
   await pressControl('Confirm €70.00 in cash');

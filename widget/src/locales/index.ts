@@ -5,12 +5,12 @@ import type { Language } from '../api/types';
 
 export type Messages = typeof en;
 
-export const CATALOGUES: Record<Language, Messages> = { en, fr };
+export const CATALOGS: Record<Language, Messages> = { en, fr };
 
 /** Returns the first supported language among the BCP 47 `tags`. */
 export function selectLanguage(tags: (string | undefined)[]): Language {
   const codes = tags.map((tag) => tag?.slice(0, 2).toLowerCase() ?? '');
-  return codes.find((code): code is Language => code in CATALOGUES) ?? 'en';
+  return codes.find((code): code is Language => code in CATALOGS) ?? 'en';
 }
 
 export function describeError({ problem }: RequestError, messages: Messages): string {
