@@ -32,6 +32,12 @@ export const moneySchema = string().test(
   (text) => parseMoney(text ?? '') !== null,
 );
 
+export const positiveMoneySchema = string().test(
+  'positiveMoney',
+  () => t('validation.amount'),
+  (text) => Boolean(parseMoney(text ?? '')),
+);
+
 export const percentageSchema = string().test(
   'percentage',
   () => t('validation.percentage'),

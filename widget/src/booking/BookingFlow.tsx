@@ -76,13 +76,10 @@ export function BookingFlow(props: BookingFlowProps): VNode {
     return true;
   }
 
-  const createBooking = useWrite<BookingCreate, PublicBooking>(
-    `locations/${location.id}/bookings`,
-    {
-      onSuccess: setBooking,
-      onError: handleRefusal,
-    },
-  );
+  const creation = useWrite<BookingCreate, PublicBooking>(`locations/${location.id}/bookings`, {
+    onSuccess: setBooking,
+    onError: handleRefusal,
+  });
 
   function selectActivity(nextActivity: PublicActivity): void {
     if (nextActivity !== activity) setSlot(undefined);
@@ -200,7 +197,7 @@ export function BookingFlow(props: BookingFlowProps): VNode {
     <Step progress={progress} title={messages.detailsTitle} onBack={() => showStep('participants')}>
       <Form
         isValid={isContactValid(props.contact, location)}
-        onSubmit={() => (promo.isUnchecked ? promo.checkCode() : createBooking.submit(body))}
+        onSubmit={() => (promo.isUnchecked ? promo.checkCode() : creation.submit(body))}
       >
         {(showsErrors) => (
           <>
@@ -215,16 +212,12 @@ export function BookingFlow(props: BookingFlowProps): VNode {
                 <BookingTerms />
               </div>
             </div>
-            <TotalBar
-              label={countLabel}
-              totalCents={selection.totalCents}
-              error={createBooking.error}
-            >
+            <TotalBar label={countLabel} totalCents={selection.totalCents} error={creation.error}>
               <SubmitButton
                 label={
                   hasAmountDue && location.paysOnline ? messages.continue : messages.confirmBooking
                 }
-                isBusy={createBooking.isPending || promo.isPending}
+                isBusy={creation.isPending || promo.isPending}
               />
             </TotalBar>
           </>

@@ -18,17 +18,17 @@ export type ConfirmationProps = {
 
 export function PayBalanceButton({ token }: { token: string }): VNode {
   const messages = useMessages();
-  const createLink = useWrite<object, PublicPayment>(`bookings/${token}/payment-link`, {
+  const linkCreation = useWrite<object, PublicPayment>(`bookings/${token}/payment-link`, {
     onSuccess: ({ checkoutUrl }) => window.location.assign(checkoutUrl),
   });
   return (
     <>
-      <ErrorAlert error={createLink.error} />
+      <ErrorAlert error={linkCreation.error} />
       <button
         type="button"
         className="button"
-        aria-busy={createLink.isPending}
-        onClick={() => createLink.submit({})}
+        aria-busy={linkCreation.isPending}
+        onClick={() => linkCreation.submit({})}
       >
         <Icon name="lock" />
         {messages.payBalance}

@@ -14,7 +14,7 @@ type GiftCardFormProps = { token: string; onApplied(booking: PublicBooking): voi
 export function GiftCardForm({ token, onApplied }: GiftCardFormProps): VNode {
   const messages = useMessages();
   const [code, setCode] = useState('');
-  const redeem = useWrite<GiftCardRedemption, PublicBooking>(`bookings/${token}/gift-card`, {
+  const redemption = useWrite<GiftCardRedemption, PublicBooking>(`bookings/${token}/gift-card`, {
     onSuccess: (booking) => {
       setCode('');
       onApplied(booking);
@@ -28,7 +28,7 @@ export function GiftCardForm({ token, onApplied }: GiftCardFormProps): VNode {
         <span className="grow">{messages.useGiftCard}</span>
         <Icon name="right" />
       </summary>
-      <Form isValid={isValid} onSubmit={() => redeem.submit({ code })}>
+      <Form isValid={isValid} onSubmit={() => redemption.submit({ code })}>
         {(showsErrors) => (
           <>
             <Field
@@ -40,8 +40,8 @@ export function GiftCardForm({ token, onApplied }: GiftCardFormProps): VNode {
               error={showsErrors && !isValid && messages.giftCardCodeError}
               onChange={setCode}
             />
-            <ErrorAlert error={redeem.error} />
-            <SubmitButton label={messages.apply} isBusy={redeem.isPending} />
+            <ErrorAlert error={redemption.error} />
+            <SubmitButton label={messages.apply} isBusy={redemption.isPending} />
           </>
         )}
       </Form>

@@ -30,7 +30,7 @@ export function GiftCardFlow(props: ContactProps & { onExit(): void }): VNode {
   const [recipientName, setRecipientName] = useState('');
   const [message, setMessage] = useState('');
   const [order, setOrder] = useState<PublicGiftCardOrder>();
-  const createOrder = useWrite<GiftCardOrderCreate, PublicGiftCardOrder>(
+  const creation = useWrite<GiftCardOrderCreate, PublicGiftCardOrder>(
     `locations/${location.id}/gift-card-orders`,
     { onSuccess: setOrder },
   );
@@ -94,7 +94,7 @@ export function GiftCardFlow(props: ContactProps & { onExit(): void }): VNode {
         onSubmit={() =>
           isAmountStep
             ? setStep('details')
-            : createOrder.submit({ amountCents, recipientName, message, buyer })
+            : creation.submit({ amountCents, recipientName, message, buyer })
         }
       >
         {(showsErrors) => (
@@ -107,8 +107,8 @@ export function GiftCardFlow(props: ContactProps & { onExit(): void }): VNode {
               )}
               <GiftCardPreview amountCents={amountCents} lines={[recipientName, message]} />
             </div>
-            <TotalBar label={messages.giftCard} totalCents={amountCents} error={createOrder.error}>
-              <SubmitButton label={messages.continue} isBusy={createOrder.isPending} />
+            <TotalBar label={messages.giftCard} totalCents={amountCents} error={creation.error}>
+              <SubmitButton label={messages.continue} isBusy={creation.isPending} />
             </TotalBar>
           </>
         )}

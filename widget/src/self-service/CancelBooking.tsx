@@ -18,7 +18,7 @@ export function CancelBooking({ booking, onCancelled, onBack }: CancelBookingPro
   const messages = useMessages();
   const path = `bookings/${booking.token}`;
   const resource = useResource<SelfServiceOptions>(`${path}/options`);
-  const cancel = useWrite<BookingCancellation, PublicBooking>(`${path}/cancel`, {
+  const cancellation = useWrite<BookingCancellation, PublicBooking>(`${path}/cancel`, {
     onSuccess: onCancelled,
     onError: ({ problem }) => {
       if (problem?.code === 'refund_amount_changed') resource.reload();
@@ -46,12 +46,12 @@ export function CancelBooking({ booking, onCancelled, onBack }: CancelBookingPro
           <p>
             {messages.cancelOutcomes[outcome]} {messages.cancelWarning}
           </p>
-          <ErrorAlert error={cancel.error} />
+          <ErrorAlert error={cancellation.error} />
           <button
             type="button"
             className="button danger"
-            aria-busy={cancel.isPending}
-            onClick={() => cancel.submit({ expectedRefundCents: refundCents })}
+            aria-busy={cancellation.isPending}
+            onClick={() => cancellation.submit({ expectedRefundCents: refundCents })}
           >
             {messages.confirmCancel}
           </button>

@@ -66,7 +66,7 @@ function ActivityForm(props: { activity?: ActivityResponse; onReload?(): void })
         isPrivate,
         minPartySize: isPrivate ? Number(values.minPartySize) : 1,
       };
-      if (!activity) return create.submit({ body: { ...body, locationId } });
+      if (!activity) return creation.submit({ body: { ...body, locationId } });
       const path = { activity_id: activity.id };
       update.submit({ path, body: { ...body, version: activity.version } });
     },
@@ -77,7 +77,7 @@ function ActivityForm(props: { activity?: ActivityResponse; onReload?(): void })
     form.setFieldError('admission', describeError(error));
     return false;
   }
-  const create = useWrite(createActivityMutation(), {
+  const creation = useWrite(createActivityMutation(), {
     onSuccess: (data) => setSaved(data),
     onError: showError,
   });
@@ -97,7 +97,7 @@ function ActivityForm(props: { activity?: ActivityResponse; onReload?(): void })
   return (
     <FormPage
       form={form}
-      isPending={create.isPending || update.isPending}
+      isPending={creation.isPending || update.isPending}
       isSaved={saved !== undefined}
       onSaved={leaveForm}
       submitLabel={activity ? undefined : t('common.continue')}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { listAuditEntriesInfiniteOptions } from '@/api';
 import { EmptyState, ListHeading, NoMatchState, PageHeader } from '@/components';
 import { PagedList, usePagedQuery } from '@/features/data';
+import { hasFilters } from '@/features/filters';
 import { DetailScreen } from '@/features/shell';
 import { useFormatter, useWorkspace } from '@/features/workspace';
 import { type LocalDate, shiftDate, toBusinessDate } from '@/lib/dates';
@@ -32,7 +33,7 @@ export function AuditLogPage({ route }: PageProps<'AuditLog'>): ReactElement {
     }),
   );
 
-  const emptyState = Object.values(filters).some(Boolean) ? (
+  const emptyState = hasFilters(filters) ? (
     <NoMatchState message={t('auditLog.noMatchMessage')} onClear={() => setFilters({})} />
   ) : (
     <EmptyState icon="list" title={t('auditLog.emptyTitle')} message={t('auditLog.hint')} />

@@ -30,7 +30,7 @@ export function ClosuresPage({ navigation }: PageProps<'Closures'>): ReactElemen
   );
   const activities = useActivitiesQuery().data;
   const [removedClosure, setRemovedClosure] = useState<ClosureResponse | null>(null);
-  const remove = useWrite(deleteClosureMutation(), {
+  const deletion = useWrite(deleteClosureMutation(), {
     onSuccess: () => {
       setRemovedClosure(null);
       showToast('success', t('openingHours.closures.removed'));
@@ -90,8 +90,8 @@ export function ClosuresPage({ navigation }: PageProps<'Closures'>): ReactElemen
           title={t('openingHours.closures.removeTitle')}
           message={t('openingHours.closures.removeMessage', { dates: formatDates(removedClosure) })}
           confirmLabel={t('openingHours.closures.remove')}
-          isBusy={remove.isPending}
-          onConfirm={() => remove.submit({ path: { closure_id: removedClosure.id } })}
+          isBusy={deletion.isPending}
+          onConfirm={() => deletion.submit({ path: { closure_id: removedClosure.id } })}
           onClose={() => setRemovedClosure(null)}
         />
       )}

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { type ReactElement, useReducer, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type CustomerResponse, getCustomerOptions } from '@/api';
@@ -10,7 +10,7 @@ import {
   DuplicateWarning,
   useCustomerForm,
 } from '@/features/customer-form';
-import { QueryPage } from '@/features/data';
+import { QueryPage, useReload } from '@/features/data';
 import { DetailScreen, FormPage } from '@/features/shell';
 import { LANGUAGES } from '@/lib/language';
 import { type PageProps, useStackNavigation } from '@/lib/navigation';
@@ -65,10 +65,10 @@ function CustomerForm(props: { customer?: CustomerResponse; onReload?(): void })
 
 function ExistingCustomerForm({ customerId }: { customerId: string }): ReactElement {
   const query = useQuery(getCustomerOptions({ path: { customer_id: customerId } }));
-  const [formKey, resetForm] = useReducer((key: number) => key + 1, 0);
+  const { key, reload } = useReload();
   return (
     <QueryPage query={query} skeleton={<FormSkeleton />}>
-      {(customer) => <CustomerForm key={formKey} customer={customer} onReload={resetForm} />}
+      {(customer) => <CustomerForm key={key} customer={customer} onReload={reload} />}
     </QueryPage>
   );
 }

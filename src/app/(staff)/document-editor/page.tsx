@@ -11,7 +11,7 @@ import {
   updateDocumentMutation,
 } from '@/api';
 import { EmptyState, FormSkeleton, ScrollPage } from '@/components';
-import { QueryPage, useWrite } from '@/features/data';
+import { QueryPage, useReload, useWrite } from '@/features/data';
 import { getDocumentKey, useDocumentQuery } from '@/features/documents';
 import { DetailScreen, FormPage } from '@/features/shell';
 import { useWorkspace } from '@/features/workspace';
@@ -116,16 +116,10 @@ function DraftForm(props: { draft: DocumentDetail; onReload(): void }): ReactEle
 }
 
 function DraftEditor({ documentId }: { documentId: string }): ReactElement {
-  const [reloadCount, setReloadCount] = useState(0);
+  const { key, reload } = useReload();
   return (
     <QueryPage query={useDocumentQuery(documentId)} skeleton={<FormSkeleton />}>
-      {(draft) => (
-        <DraftForm
-          key={reloadCount}
-          draft={draft}
-          onReload={() => setReloadCount(reloadCount + 1)}
-        />
-      )}
+      {(draft) => <DraftForm key={key} draft={draft} onReload={reload} />}
     </QueryPage>
   );
 }

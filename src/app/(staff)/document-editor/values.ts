@@ -56,13 +56,22 @@ export function toValues(draft: DocumentDetail): DocumentValues {
   );
   return {
     ...EMPTY_VALUES,
-    ...{ customer, pricesIncludeVat, serviceDate, validUntil, dueDate },
+    customer,
+    pricesIncludeVat,
+    serviceDate,
+    validUntil,
+    dueDate,
     customerReference: draft.customerReference,
     note: draft.note,
     lines: draft.lines
       .filter(({ isShared }) => !isShared)
       .map(({ label, qty, unitCents, vatRate, ticketTypeId, productId }) => ({
-        ...{ label, qty, unitCents, vatRate, ticketTypeId, productId },
+        label,
+        qty,
+        unitCents,
+        vatRate,
+        ticketTypeId,
+        productId,
       })),
     sale: saleId ? { id: saleId, lines: sharedLines } : null,
     reservations: (saleId ? [] : draft.reservations).map((reservation) => ({

@@ -10,7 +10,7 @@ import {
   getDocumentSettingsQueryKey,
   updateDocumentSettingsMutation,
 } from '@/api';
-import { Column, FormTextField, Notice, Section } from '@/components';
+import { FormSection, FormTextField, Notice } from '@/components';
 import { showFieldErrors, useWrite } from '@/features/data';
 import { type SettingsFormProps, SettingsScreen } from '@/features/settings-form';
 import { FormPage } from '@/features/shell';
@@ -56,45 +56,41 @@ function SettingsForm(props: SettingsFormProps<DocumentSettingsResponse>): React
   return (
     <FormPage form={form} isPending={write.isPending} isSaved={write.isSuccess}>
       <Notice message={t('documents.settings.scope')} />
-      <Section title={t('documents.lists.invoice')}>
-        <Column>
-          <FormTextField
-            name="paymentTermDays"
-            kind="integer"
-            unit={t('documents.settings.days')}
-            label={t('documents.settings.paymentTermDays')}
-          />
-          <FormTextField
-            name="invoiceTerms"
-            kind="multiline"
-            numberOfLines={8}
-            label={t('documents.settings.invoiceTerms')}
-            hint={t('documents.settings.termsHint')}
-          />
-          <FormTextField
-            name="vatExemptionText"
-            label={t('documents.settings.vatExemptionText')}
-            hint={t('documents.settings.vatExemptionHint')}
-          />
-        </Column>
-      </Section>
-      <Section title={t('documents.settings.offers')}>
-        <Column>
-          <FormTextField
-            name="quoteValidityDays"
-            kind="integer"
-            unit={t('documents.settings.days')}
-            label={t('documents.settings.quoteValidityDays')}
-          />
-          <FormTextField
-            name="quoteTerms"
-            kind="multiline"
-            numberOfLines={5}
-            label={t('documents.settings.quoteTerms')}
-            hint={t('documents.settings.termsHint')}
-          />
-        </Column>
-      </Section>
+      <FormSection title={t('documents.lists.invoice')}>
+        <FormTextField
+          name="paymentTermDays"
+          kind="integer"
+          unit={t('documents.settings.days')}
+          label={t('documents.settings.paymentTermDays')}
+        />
+        <FormTextField
+          name="invoiceTerms"
+          kind="multiline"
+          numberOfLines={8}
+          label={t('documents.settings.invoiceTerms')}
+          hint={t('documents.settings.termsHint')}
+        />
+        <FormTextField
+          name="vatExemptionText"
+          label={t('documents.settings.vatExemptionText')}
+          hint={t('documents.settings.vatExemptionHint')}
+        />
+      </FormSection>
+      <FormSection title={t('documents.settings.offers')}>
+        <FormTextField
+          name="quoteValidityDays"
+          kind="integer"
+          unit={t('documents.settings.days')}
+          label={t('documents.settings.quoteValidityDays')}
+        />
+        <FormTextField
+          name="quoteTerms"
+          kind="multiline"
+          numberOfLines={5}
+          label={t('documents.settings.quoteTerms')}
+          hint={t('documents.settings.termsHint')}
+        />
+      </FormSection>
     </FormPage>
   );
 }

@@ -20,7 +20,7 @@ import type { PageProps } from '@/lib/navigation';
 import { useBreakpoint } from '@/lib/useBreakpoint';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
-import { FilterChips, type Filters } from './components/FilterChips';
+import { DocumentFilterChips, type DocumentFilters } from './components/DocumentFilterChips';
 import { NewDocumentSheet } from './components/NewDocumentSheet';
 import { Receivables } from './components/Receivables';
 
@@ -29,7 +29,7 @@ export function DocumentsPage({ navigation }: PageProps<'Documents'>): ReactElem
   const { isTablet } = useBreakpoint();
   const locationId = useWorkspace().location.id;
   const [searchText, setSearchText] = useState('');
-  const [filters, setFilters] = useState<Filters>({});
+  const [filters, setFilters] = useState<DocumentFilters>({});
   const [isCreating, setIsCreating] = useState(false);
   const search = useDebouncedValue(searchText.trim());
   const { type, status } = filters;
@@ -86,7 +86,7 @@ export function DocumentsPage({ navigation }: PageProps<'Documents'>): ReactElem
               value={searchText}
               onChangeText={setSearchText}
             />
-            <FilterChips filters={filters} onChange={setFilters} />
+            <DocumentFilterChips filters={filters} onChange={setFilters} />
           </PageHeader>
         )}
         <PagedList

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { createDataRequestMutation, listDataRequestsInfiniteOptions } from '@/api';
 import {
   Button,
-  Column,
   EmptyState,
   Field,
   Footer,
-  Section,
+  FormSection,
   SegmentedControl,
   showToast,
 } from '@/components';
@@ -42,24 +41,22 @@ export function ExportsPage(): ReactElement {
       <PagedList
         query={query}
         header={
-          <Section title={t('dataRequests.exports.new')}>
-            <Column>
-              <PeriodFields period={period} onChange={setPeriod} />
-              <Field
-                label={t('dataRequests.exports.format')}
-                hint={t(`dataRequests.exports.formatHints.${language}`)}
-              >
-                <SegmentedControl
-                  options={LANGUAGES.map((value) => ({
-                    value,
-                    label: t(`shell.languages.${value}`),
-                  }))}
-                  value={language}
-                  onChange={setLanguage}
-                />
-              </Field>
-            </Column>
-          </Section>
+          <FormSection title={t('dataRequests.exports.new')}>
+            <PeriodFields period={period} onChange={setPeriod} />
+            <Field
+              label={t('dataRequests.exports.format')}
+              hint={t(`dataRequests.exports.formatHints.${language}`)}
+            >
+              <SegmentedControl
+                options={LANGUAGES.map((value) => ({
+                  value,
+                  label: t(`shell.languages.${value}`),
+                }))}
+                value={language}
+                onChange={setLanguage}
+              />
+            </Field>
+          </FormSection>
         }
         renderItem={(dataRequest) => <ExportCard key={dataRequest.id} dataRequest={dataRequest} />}
         emptyState={

@@ -9,7 +9,7 @@ import {
   type GiftCardSettingsResponse,
   updateGiftCardSettingsMutation,
 } from '@/api';
-import { Column, FormTextField, Notice, Section } from '@/components';
+import { FormSection, FormTextField, Notice } from '@/components';
 import { useWrite } from '@/features/data';
 import { type SettingsFormProps, SettingsScreen } from '@/features/settings-form';
 import { FormPage } from '@/features/shell';
@@ -35,18 +35,16 @@ function SettingsForm({
   });
   return (
     <FormPage form={form} isPending={write.isPending} isSaved={write.isSuccess}>
-      <Section title={t('giftCards.settings.validity')}>
-        <Column>
-          <FormTextField
-            name="validityMonths"
-            label={t('giftCards.settings.validFor')}
-            hint={t('giftCards.settings.validForHint')}
-            kind="integer"
-            unit={t('giftCards.settings.months')}
-          />
-          <Notice message={t('giftCards.settings.notice')} />
-        </Column>
-      </Section>
+      <FormSection title={t('giftCards.settings.validity')}>
+        <FormTextField
+          name="validityMonths"
+          label={t('giftCards.settings.validFor')}
+          hint={t('giftCards.settings.validForHint')}
+          kind="integer"
+          unit={t('giftCards.settings.months')}
+        />
+        <Notice message={t('giftCards.settings.notice')} />
+      </FormSection>
     </FormPage>
   );
 }

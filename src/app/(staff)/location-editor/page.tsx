@@ -30,7 +30,7 @@ function LocationForm(props: { location?: LocationResponse; onReload(): void }):
     },
     validationSchema: SCHEMA,
     onSubmit: async (body) => {
-      if (!location) return create.submit({ body });
+      if (!location) return creation.submit({ body });
       const path = { location_id: location.id };
       update.submit({ path, body: { ...body, version: location.version } });
     },
@@ -41,12 +41,12 @@ function LocationForm(props: { location?: LocationResponse; onReload(): void }):
     form.setFieldError('timezone', describeError(error));
     return true;
   }
-  const create = useWrite(createLocationMutation(), { onError: showError });
+  const creation = useWrite(createLocationMutation(), { onError: showError });
   const update = useWrite(updateLocationMutation(), {
     onError: showError,
     onReload: props.onReload,
   });
-  const write = location ? update : create;
+  const write = location ? update : creation;
   return (
     <FormPage form={form} isPending={write.isPending} isSaved={write.isSuccess}>
       <FormSection title={t('settings.locations.details')}>

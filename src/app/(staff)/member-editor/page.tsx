@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { type ReactElement, useReducer } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getMemberOptions } from '@/api';
 import { FormSkeleton } from '@/components';
-import { QueryPage } from '@/features/data';
+import { QueryPage, useReload } from '@/features/data';
 import { DetailScreen } from '@/features/shell';
 import type { PageProps } from '@/lib/navigation';
 
@@ -12,10 +12,10 @@ import { MemberForm } from './components/MemberForm';
 
 function ExistingMemberForm({ memberId }: { memberId: string }): ReactElement {
   const query = useQuery(getMemberOptions({ path: { member_id: memberId } }));
-  const [formKey, resetForm] = useReducer((key: number) => key + 1, 0);
+  const { key, reload } = useReload();
   return (
     <QueryPage query={query} skeleton={<FormSkeleton />}>
-      {(member) => <MemberForm key={formKey} member={member} onReload={resetForm} />}
+      {(member) => <MemberForm key={key} member={member} onReload={reload} />}
     </QueryPage>
   );
 }

@@ -1,9 +1,8 @@
-import { t } from 'i18next';
 import { string } from 'yup';
 
 import type { DepositRule, DepositRuleUpdate, Language } from '@/api';
 import { formatMoneyInput, parseMoney } from '@/lib/money';
-import { createIntegerSchema } from '@/lib/validation';
+import { createIntegerSchema, positiveMoneySchema } from '@/lib/validation';
 
 export const DEPOSIT_KINDS = ['none', 'percent', 'amount'] as const;
 
@@ -26,12 +25,7 @@ export const DEPOSIT_SCHEMAS = {
   }),
   depositAmount: string().when(['paymentMode', 'depositKind'], {
     is: matchKind('amount'),
-    then: (schema) =>
-      schema.test(
-        'positiveMoney',
-        () => t('validation.amount'),
-        (text) => Boolean(parseMoney(text ?? '')),
-      ),
+    then: () => positiveMoneySchema,
   }),
 };
 

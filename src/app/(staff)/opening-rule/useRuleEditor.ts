@@ -57,20 +57,20 @@ export function useRuleEditor(
     },
   });
   const options = { onSuccess: discardDraft, onReload };
-  const create = useWrite(createOpeningRuleMutation(), options);
-  const replace = useWrite(replaceOpeningRuleMutation(), options);
-  const remove = useWrite(deleteOpeningRuleMutation(), options);
-  const writes = [create, replace, remove];
+  const creation = useWrite(createOpeningRuleMutation(), options);
+  const replacement = useWrite(replaceOpeningRuleMutation(), options);
+  const deletion = useWrite(deleteOpeningRuleMutation(), options);
+  const writes = [creation, replacement, deletion];
 
   function confirmDraft(): void {
     const fields = draft?.fields;
     if (rule) {
       const { version } = rule;
       const path = { rule_id: rule.id };
-      if (fields) replace.submit({ path, body: { ...fields, version } });
-      else remove.submit({ path, query: { version } });
+      if (fields) replacement.submit({ path, body: { ...fields, version } });
+      else deletion.submit({ path, query: { version } });
     } else if (fields) {
-      create.submit({ body: { ...fields, activityId: activity.id } });
+      creation.submit({ body: { ...fields, activityId: activity.id } });
     }
   }
 

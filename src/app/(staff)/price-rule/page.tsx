@@ -48,14 +48,14 @@ function RuleForm({ activity, priceList, ruleIndex }: RuleFormProps): ReactEleme
   );
   const [isDeleting, setIsDeleting] = useState(false);
   const path = { activity_id: activity.id };
-  const replace = useWrite(replacePriceListMutation(), {
+  const replacement = useWrite(replacePriceListMutation(), {
     updatedQueryKey: getPriceListQueryKey({ path }),
     onSuccess: () => setIsDeleting(false),
     // After someone else's change, `ruleIndex` may name another rule.
     onReload: () => navigation.goBack(),
   });
   const saveRules = (newRules: PriceRule[]): void =>
-    replace.submit({ path, body: { version, rules: newRules } });
+    replacement.submit({ path, body: { version, rules: newRules } });
   const form = useFormik({
     initialValues: createRuleValues(rule, ticketTypes, useLanguage()),
     validationSchema: RULE_SCHEMA,
@@ -66,7 +66,7 @@ function RuleForm({ activity, priceList, ruleIndex }: RuleFormProps): ReactEleme
     },
   });
   return (
-    <FormPage form={form} isPending={replace.isPending} isSaved={replace.isSuccess}>
+    <FormPage form={form} isPending={replacement.isPending} isSaved={replacement.isSuccess}>
       <FormSection title={activity.name}>
         <FormTextField name="name" label={t('common.name')} hint={t('pricing.editor.nameHint')} />
         {rule && <Notice message={t('pricing.editor.soldNotice')} />}
@@ -90,7 +90,7 @@ function RuleForm({ activity, priceList, ruleIndex }: RuleFormProps): ReactEleme
           message={t('pricing.editor.deleteMessage')}
           confirmLabel={t('pricing.editor.delete')}
           isDestructive
-          isBusy={replace.isPending}
+          isBusy={replacement.isPending}
           onConfirm={() => saveRules(rules.filter((other) => other !== rule))}
           onClose={() => setIsDeleting(false)}
         />

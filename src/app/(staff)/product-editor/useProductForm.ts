@@ -96,8 +96,8 @@ export function useProductForm({ product, barcode, onReload }: ProductFormOption
     return true;
   }
 
-  const createProduct = useWrite(createProductMutation(), { onError: showError });
-  const updateProduct = useWrite(updateProductMutation(), {
+  const creation = useWrite(createProductMutation(), { onError: showError });
+  const update = useWrite(updateProductMutation(), {
     updatedQueryKey: product && getProductQueryKey({ path: { product_id: product.id } }),
     onError: showError,
     onReload,
@@ -109,13 +109,13 @@ export function useProductForm({ product, barcode, onReload }: ProductFormOption
       if (initialProduct) {
         const { id, version } = initialProduct;
         const body = { ...toRequest(values), archived: !values.isOnSale, version };
-        updateProduct.submit({ path: { product_id: id }, body });
+        update.submit({ path: { product_id: id }, body });
       } else {
         const stockQty = values.tracksStock ? Number(values.stockQty) : 0;
-        createProduct.submit({ body: { ...toRequest(values), locationId, stockQty } });
+        creation.submit({ body: { ...toRequest(values), locationId, stockQty } });
       }
     },
   });
-  const write = initialProduct ? updateProduct : createProduct;
+  const write = initialProduct ? update : creation;
   return { form, isPending: write.isPending, isSaved: write.isSuccess };
 }

@@ -5,7 +5,7 @@ import type { PromoCodeCreate, PromoCodeResponse } from '@/api';
 import { type LocalDate, shiftDate } from '@/lib/dates';
 import { parseMoney } from '@/lib/money';
 import { parsePercentage } from '@/lib/numbers';
-import { createIntegerSchema } from '@/lib/validation';
+import { createIntegerSchema, positiveMoneySchema } from '@/lib/validation';
 
 const MAX_USE_COUNT = 100_000;
 const DEFAULT_DAY_COUNT = 30;
@@ -60,11 +60,7 @@ export const NEW_CODE_SCHEMA = CONDITIONS_SCHEMA.shape({
             /^\d+(\.\d{1,2})?$/.test(parsePercentage(text) ?? '') &&
             Number(parsePercentage(text)) > 0,
         )
-      : schema.test(
-          'amount',
-          () => t('validation.amount'),
-          (text = '') => Boolean(parseMoney(text)),
-        ),
+      : positiveMoneySchema,
   ),
 });
 

@@ -11,6 +11,7 @@ import {
   SplitView,
 } from '@/components';
 import { DayHeading, PagedList, usePagedQuery } from '@/features/data';
+import { hasFilters } from '@/features/filters';
 import { ReservationDetail } from '@/features/reservation-detail';
 import { ReservationCard } from '@/features/reservations';
 import { PaneSkeleton, SectionScreen, usePaneSelection } from '@/features/shell';
@@ -19,7 +20,10 @@ import type { PageProps } from '@/lib/navigation';
 import { useBreakpoint } from '@/lib/useBreakpoint';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
-import { FilterChips, type Filters, hasFilters } from './components/FilterChips';
+import {
+  ReservationFilterChips,
+  type ReservationFilters,
+} from './components/ReservationFilterChips';
 
 export function ReservationsPage({ navigation }: PageProps<'Reservations'>): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +32,7 @@ export function ReservationsPage({ navigation }: PageProps<'Reservations'>): Rea
   const locationId = useWorkspace().location.id;
   const canBook = useHasPermission('reservation.create');
   const [searchText, setSearchText] = useState('');
-  const [filters, setFilters] = useState<Filters>({});
+  const [filters, setFilters] = useState<ReservationFilters>({});
   const search = useDebouncedValue(searchText.trim());
   const query = usePagedQuery(
     listReservationsInfiniteOptions({ query: { locationId, search, ...filters } }),
@@ -82,7 +86,7 @@ export function ReservationsPage({ navigation }: PageProps<'Reservations'>): Rea
             value={searchText}
             onChangeText={setSearchText}
           />
-          <FilterChips filters={filters} onChange={setFilters} />
+          <ReservationFilterChips filters={filters} onChange={setFilters} />
         </PageHeader>
         <PagedList
           query={query}

@@ -11,6 +11,7 @@ import {
   SplitView,
 } from '@/components';
 import { DayHeading, PagedList, usePagedQuery } from '@/features/data';
+import { hasFilters } from '@/features/filters';
 import { SaleDetail } from '@/features/sale-detail';
 import { CodeScannerSheet } from '@/features/scanner';
 import { PaneSkeleton, SectionScreen, usePaneSelection } from '@/features/shell';
@@ -21,7 +22,7 @@ import { useBreakpoint } from '@/lib/useBreakpoint';
 import { useDebouncedValue } from '@/lib/useDebouncedValue';
 
 import { SaleCard } from './components/SaleCard';
-import { type Filters, hasFilters, SaleFilters } from './components/SaleFilters';
+import { type SaleFilters, SaleFilterChips } from './components/SaleFilterChips';
 
 export function SalesPage({ navigation }: PageProps<'Sales'>): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +31,7 @@ export function SalesPage({ navigation }: PageProps<'Sales'>): ReactElement {
   const canSell = useHasPermission('sale.create');
   const { id: locationId, timezone } = useWorkspace().location;
   const [searchText, setSearchText] = useState('');
-  const [filters, setFilters] = useState<Filters>({});
+  const [filters, setFilters] = useState<SaleFilters>({});
   const [isScanning, setIsScanning] = useState(false);
   const search = useDebouncedValue(searchText.trim());
   const query = usePagedQuery(
@@ -88,7 +89,7 @@ export function SalesPage({ navigation }: PageProps<'Sales'>): ReactElement {
               />
             }
           />
-          <SaleFilters filters={filters} onChange={setFilters} />
+          <SaleFilterChips filters={filters} onChange={setFilters} />
         </PageHeader>
         <PagedList
           query={query}

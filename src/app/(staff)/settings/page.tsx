@@ -1,11 +1,10 @@
-import { CommonActions } from '@react-navigation/native';
+import { CommonActions, useNavigationState } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, Divider, ListRow, Row, ScrollPage, Section } from '@/components';
 import { LanguageField, SectionScreen } from '@/features/shell';
-import { useWorkspace } from '@/features/workspace';
 import { useStackNavigation } from '@/lib/navigation';
 import { useBreakpoint } from '@/lib/useBreakpoint';
 
@@ -26,7 +25,7 @@ function GroupSection({ name, entries }: Group): ReactElement {
             <ListRow
               icon={icon}
               title={t(title)}
-              subtitle={hint && t(hint)}
+              subtitle={t(hint)}
               onPress={() => navigation.dispatch(CommonActions.navigate(route))}
             />
           </Fragment>
@@ -38,11 +37,10 @@ function GroupSection({ name, entries }: Group): ReactElement {
 
 export function SettingsPage(): ReactElement {
   const { t } = useTranslation();
-  const { member } = useWorkspace();
+  // The navigator holds only the screens that the member may open.
+  const routeNames = useNavigationState((state) => state.routeNames);
   const { isTablet } = useBreakpoint();
-  const permittedEntries = SETTINGS_ENTRIES.filter(
-    ({ permissions }) => permissions?.some((name) => member.permissions.includes(name)) ?? true,
-  );
+  const permittedEntries = SETTINGS_ENTRIES.filter(({ route }) => routeNames.includes(route));
   const sections = SETTINGS_GROUPS.flatMap((name) => {
     const entries = permittedEntries.filter(({ group }) => group === name);
     return entries.length > 0 ? <GroupSection key={name} name={name} entries={entries} /> : [];

@@ -51,15 +51,15 @@ function TicketTypeForm(props: TicketTypeFormProps): ReactElement {
       const vatRate = parsePercentage(values.vatRate);
       if (priceCents === null || vatRate === null) return;
       const body = { ...values, priceCents, vatRate };
-      if (!ticketType) return create.submit({ body: { ...body, activityId: activity.id } });
+      if (!ticketType) return creation.submit({ body: { ...body, activityId: activity.id } });
       const path = { ticket_type_id: ticketType.id };
       update.submit({ path, body: { ...body, archived, version: ticketType.version } });
     },
   });
   const onError = (error: unknown): boolean => showFieldErrors(form, error);
-  const create = useWrite(createTicketTypeMutation(), { onError });
+  const creation = useWrite(createTicketTypeMutation(), { onError });
   const update = useWrite(updateTicketTypeMutation(), { onError, onReload: props.onReload });
-  const write = ticketType ? update : create;
+  const write = ticketType ? update : creation;
   return (
     <FormPage form={form} isPending={write.isPending} isSaved={write.isSuccess}>
       <FormSection title={activity.name}>

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getTillOptions } from '@/api';
 import { FormSkeleton } from '@/components';
-import { QueryPage } from '@/features/data';
+import { QueryPage, useReload } from '@/features/data';
 import { DetailScreen } from '@/features/shell';
 import { useRecordLocation } from '@/features/workspace';
 import type { PageProps } from '@/lib/navigation';
@@ -13,13 +13,11 @@ import { TillForm } from './components/TillForm';
 
 function ExistingTillForm({ tillId }: { tillId: string }): ReactElement {
   const query = useQuery({ ...getTillOptions({ path: { till_id: tillId } }), gcTime: 0 });
-  const [reloadCount, setReloadCount] = useState(0);
+  const { key, reload } = useReload();
   useRecordLocation(query.data?.locationId);
   return (
     <QueryPage query={query} skeleton={<FormSkeleton />}>
-      {(till) => (
-        <TillForm key={reloadCount} till={till} onReload={() => setReloadCount(reloadCount + 1)} />
-      )}
+      {(till) => <TillForm key={key} till={till} onReload={reload} />}
     </QueryPage>
   );
 }

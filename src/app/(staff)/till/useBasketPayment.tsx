@@ -19,7 +19,7 @@ type BasketPayment = {
 export function useBasketPayment(tillId: string): BasketPayment {
   const approval = useApproval();
   const capacity = useCapacityRefusal<{ body: SaleCreate; headers?: ApprovalHeaders }>();
-  const createSale = useWrite(createSaleMutation(), {
+  const creation = useWrite(createSaleMutation(), {
     onError: capacity.handleError,
     onSuccess: (sale) =>
       useBasketStore.setState({ checkout: { saleId: sale.id, isResumed: false } }),
@@ -34,20 +34,20 @@ export function useBasketPayment(tillId: string): BasketPayment {
       ...toSaleContent(basket),
     };
     if (!basket.discount && !basket.lines.some((line) => line.discount)) {
-      return createSale.submit({ body });
+      return creation.submit({ body });
     }
     approval.request('sale.discount', (approvalId) =>
-      createSale.submit({ body, headers: toApprovalHeaders(approvalId) }),
+      creation.submit({ body, headers: toApprovalHeaders(approvalId) }),
     );
   }
 
   return {
     startPayment,
-    isPending: createSale.isPending,
+    isPending: creation.isPending,
     sheets: (
       <>
         {approval.sheet}
-        <CapacityRefusalSheet {...capacity} onOverride={createSale.submit} />
+        <CapacityRefusalSheet {...capacity} onOverride={creation.submit} />
       </>
     ),
   };

@@ -65,7 +65,7 @@ function RuleList({ priceList }: { priceList: PriceListResponse }): ReactElement
   const navigation = useStackNavigation();
   const canEdit = useHasPermission('catalog.manage');
   const path = { activity_id: activityId };
-  const replace = useWrite(replacePriceListMutation(), {
+  const replacement = useWrite(replacePriceListMutation(), {
     updatedQueryKey: getPriceListQueryKey({ path }),
   });
   const openEditor = (ruleIndex?: number): void =>
@@ -74,7 +74,7 @@ function RuleList({ priceList }: { priceList: PriceListResponse }): ReactElement
   function moveRuleUp(rule: PriceRule, index: number): void {
     const reorderedRules = rules.filter((other) => other !== rule);
     reorderedRules.splice(index - 1, 0, rule);
-    replace.submit({ path, body: { version, rules: reorderedRules } });
+    replacement.submit({ path, body: { version, rules: reorderedRules } });
   }
 
   return (
@@ -108,7 +108,7 @@ function RuleList({ priceList }: { priceList: PriceListResponse }): ReactElement
               icon="arrow-up"
               label={t('pricing.moveUp', { name: rule.name })}
               color="primary"
-              disabled={replace.isPending}
+              disabled={replacement.isPending}
               requiresConnection
               onPress={() => moveRuleUp(rule, index)}
             />

@@ -101,7 +101,7 @@ function ResourceUseForm(props: ResourceUseSheetProps): ReactElement {
   };
   const creation = useWrite(createResourceUseMutation(), writeOptions);
   const update = useWrite(updateResourceUseMutation(), writeOptions);
-  const removal = useWrite(deleteResourceUseMutation(), { onSuccess: closeWithToast });
+  const deletion = useWrite(deleteResourceUseMutation(), { onSuccess: closeWithToast });
   const form = useFormik({
     initialValues: {
       resourceId: resourceUse?.resourceId ?? '',
@@ -192,8 +192,8 @@ function ResourceUseForm(props: ResourceUseSheetProps): ReactElement {
           message={t('resources.use.removeMessage')}
           confirmLabel={t('resources.use.removeConfirm')}
           isDestructive
-          isBusy={removal.isPending}
-          onConfirm={() => removal.submit({ path: { use_id: resourceUse.id } })}
+          isBusy={deletion.isPending}
+          onConfirm={() => deletion.submit({ path: { use_id: resourceUse.id } })}
           onClose={() => setIsConfirmingRemoval(false)}
         />
       )}

@@ -1,8 +1,7 @@
 import { type FormikProps, FormikProvider, useFormik } from 'formik';
-import { t as translate } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { object, string } from 'yup';
+import { object } from 'yup';
 
 import { type CashReport, createCashMovementMutation, getCashReportQueryKey } from '@/api';
 import { describeError, getProblem } from '@/api/errors';
@@ -20,7 +19,7 @@ import { showFieldErrors, useWrite } from '@/features/data';
 import { usePrinter } from '@/features/printing';
 import { useCurrentTill } from '@/features/till';
 import { parseMoney } from '@/lib/money';
-import { requiredTextSchema } from '@/lib/validation';
+import { positiveMoneySchema, requiredTextSchema } from '@/lib/validation';
 
 const DIRECTIONS = ['out', 'in'] as const;
 
@@ -28,11 +27,7 @@ type MovementValues = { direction: (typeof DIRECTIONS)[number]; amount: string; 
 
 const INITIAL_VALUES: MovementValues = { direction: 'out', amount: '', reason: '' };
 const SCHEMA = object({
-  amount: string().test(
-    'positiveMoney',
-    () => translate('validation.amount'),
-    (text) => Boolean(parseMoney(text ?? '')),
-  ),
+  amount: positiveMoneySchema,
   reason: requiredTextSchema,
 });
 

@@ -5,7 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getDocumentSettingsOptions } from '@/api';
-import { Column, FormDateField, FormTextField, Section, TextButton, ToggleRow } from '@/components';
+import {
+  FormDateField,
+  FormSection,
+  FormTextField,
+  Section,
+  TextButton,
+  ToggleRow,
+} from '@/components';
 import { spacing } from '@/constants/theme';
 
 import { type DocumentValues, hasSharedLines } from '../values';
@@ -58,27 +65,25 @@ export function DetailsSection({ isInvoice }: { isInvoice: boolean }): ReactElem
   const count = isInvoice ? settings?.paymentTermDays : settings?.quoteValidityDays;
   const deadlineName = isInvoice ? 'dueDate' : 'validUntil';
   return (
-    <Section title={t('documentEditor.details')}>
-      <Column>
-        <OptionalDateField
-          name={deadlineName}
-          label={t(`documentEditor.${deadlineName}`)}
-          hint={count === undefined ? undefined : t('documentEditor.deadlineHint', { count })}
-        />
-        <OptionalDateField name="serviceDate" label={t('documentEditor.serviceDate')} />
-        <FormTextField
-          name="customerReference"
-          label={t('documentEditor.customerReference')}
-          hint={t('documentEditor.customerReferenceHint')}
-        />
-        <FormTextField
-          name="note"
-          kind="multiline"
-          label={t('documentEditor.note')}
-          hint={t('documentEditor.noteHint')}
-        />
-      </Column>
-    </Section>
+    <FormSection title={t('documentEditor.details')}>
+      <OptionalDateField
+        name={deadlineName}
+        label={t(`documentEditor.${deadlineName}`)}
+        hint={count === undefined ? undefined : t('documentEditor.deadlineHint', { count })}
+      />
+      <OptionalDateField name="serviceDate" label={t('documentEditor.serviceDate')} />
+      <FormTextField
+        name="customerReference"
+        label={t('documentEditor.customerReference')}
+        hint={t('documentEditor.customerReferenceHint')}
+      />
+      <FormTextField
+        name="note"
+        kind="multiline"
+        label={t('documentEditor.note')}
+        hint={t('documentEditor.noteHint')}
+      />
+    </FormSection>
   );
 }
 

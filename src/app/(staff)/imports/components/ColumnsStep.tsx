@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { ImportField } from '@/api';
 import {
   Button,
-  Column,
   Footer,
+  FormSection,
   Notice,
   OptionSheet,
   PageHeader,
   PickerField,
   ScrollPage,
-  Section,
   Text,
 } from '@/components';
 import { joinDetails } from '@/lib/text';
@@ -55,24 +54,22 @@ export function ColumnsStep({ flow, draft }: { flow: ImportFlow; draft: Draft })
       )}
       <ScrollPage>
         <FileCard draft={draft} />
-        <Section title={t('imports.columns.title')}>
-          <Column>
-            <Text>{t('imports.columns.hint')}</Text>
-            {table.columns.map(
-              ({ heading, examples }, index) =>
-                (heading !== '' || examples.length > 0) && (
-                  <PickerField
-                    key={index}
-                    label={getHeading(index)}
-                    text={t(`imports.fields.${getField(index)}`)}
-                    icon={getField(index) === 'ignored' ? 'slash' : 'check'}
-                    hint={joinDetails(...examples) || t('imports.columns.empty')}
-                    onPress={() => setEditedIndex(index)}
-                  />
-                ),
-            )}
-          </Column>
-        </Section>
+        <FormSection title={t('imports.columns.title')}>
+          <Text>{t('imports.columns.hint')}</Text>
+          {table.columns.map(
+            ({ heading, examples }, index) =>
+              (heading !== '' || examples.length > 0) && (
+                <PickerField
+                  key={index}
+                  label={getHeading(index)}
+                  text={t(`imports.fields.${getField(index)}`)}
+                  icon={getField(index) === 'ignored' ? 'slash' : 'check'}
+                  hint={joinDetails(...examples) || t('imports.columns.empty')}
+                  onPress={() => setEditedIndex(index)}
+                />
+              ),
+          )}
+        </FormSection>
       </ScrollPage>
       <Footer>
         <Button

@@ -30,7 +30,7 @@ const SCHEMA = object({ name: requiredTextSchema, email: emailSchema, phone: pho
 function DeleteSupplierButton({ supplier, onClose }: Required<SupplierSheetProps>): ReactElement {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deleteSupplier = useWrite(deleteSupplierMutation(), { onSuccess: onClose });
+  const deletion = useWrite(deleteSupplierMutation(), { onSuccess: onClose });
   return (
     <>
       <TextButton
@@ -45,8 +45,8 @@ function DeleteSupplierButton({ supplier, onClose }: Required<SupplierSheetProps
           message={t('inventory.suppliers.deleteMessage')}
           confirmLabel={t('inventory.suppliers.delete')}
           isDestructive
-          isBusy={deleteSupplier.isPending}
-          onConfirm={() => deleteSupplier.submit({ path: { supplier_id: supplier.id } })}
+          isBusy={deletion.isPending}
+          onConfirm={() => deletion.submit({ path: { supplier_id: supplier.id } })}
           onClose={() => setIsConfirming(false)}
         />
       )}
@@ -64,8 +64,8 @@ function SupplierForm({ supplier, onClose }: SupplierSheetProps): ReactElement {
       onClose();
     },
   };
-  const createSupplier = useWrite(createSupplierMutation(), writeOptions);
-  const updateSupplier = useWrite(updateSupplierMutation(), writeOptions);
+  const creation = useWrite(createSupplierMutation(), writeOptions);
+  const update = useWrite(updateSupplierMutation(), writeOptions);
   const form = useFormik({
     initialValues: {
       name: supplier?.name ?? '',
@@ -75,8 +75,8 @@ function SupplierForm({ supplier, onClose }: SupplierSheetProps): ReactElement {
     validationSchema: SCHEMA,
     onSubmit: ({ name, email, phone }) => {
       const body = { name, email: email.trim() || null, phone: phone.trim() || null };
-      if (!supplier) return createSupplier.submit({ body });
-      updateSupplier.submit({
+      if (!supplier) return creation.submit({ body });
+      update.submit({
         path: { supplier_id: supplier.id },
         body: { ...body, version: supplier.version },
       });
@@ -93,7 +93,7 @@ function SupplierForm({ supplier, onClose }: SupplierSheetProps): ReactElement {
       <SheetFooter>
         <Button
           label={t('common.save')}
-          isBusy={createSupplier.isPending || updateSupplier.isPending}
+          isBusy={creation.isPending || update.isPending}
           requiresConnection
           onPress={form.submitForm}
         />

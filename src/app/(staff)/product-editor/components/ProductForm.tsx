@@ -7,6 +7,7 @@ import {
   Card,
   Chip,
   Column,
+  FormSection,
   FormSelect,
   FormTextField,
   FormToggle,
@@ -32,51 +33,49 @@ export function ProductForm(props: ProductFormOptions): ReactElement {
   const [isScanning, setIsScanning] = useState(false);
   return (
     <FormPage form={form} isPending={isPending} isSaved={isSaved}>
-      <Section title={t('inventory.product')}>
-        <Column>
-          <FormTextField name="name" label={t('common.name')} />
-          <Row gap="md" style={styles.fields}>
-            <Column grow>
-              <FormTextField
-                name="priceCents"
-                kind="decimal"
-                unit="€"
-                label={t('inventory.fields.price')}
+      <FormSection title={t('inventory.product')}>
+        <FormTextField name="name" label={t('common.name')} />
+        <Row gap="md" style={styles.fields}>
+          <Column grow>
+            <FormTextField
+              name="priceCents"
+              kind="decimal"
+              unit="€"
+              label={t('inventory.fields.price')}
+            />
+          </Column>
+          <Column grow>
+            <FormTextField
+              name="vatRate"
+              kind="decimal"
+              unit="%"
+              label={t('inventory.fields.vatRate')}
+            />
+          </Column>
+        </Row>
+        <FormTextField name="category" label={t('inventory.fields.category')} />
+        {categories.length > 0 && (
+          <Row style={styles.chips}>
+            {categories.map((category) => (
+              <Chip
+                key={category}
+                label={category}
+                isSelected={category === form.values.category}
+                onPress={() => void form.setFieldValue('category', category)}
               />
-            </Column>
-            <Column grow>
-              <FormTextField
-                name="vatRate"
-                kind="decimal"
-                unit="%"
-                label={t('inventory.fields.vatRate')}
-              />
-            </Column>
+            ))}
           </Row>
-          <FormTextField name="category" label={t('inventory.fields.category')} />
-          {categories.length > 0 && (
-            <Row style={styles.chips}>
-              {categories.map((category) => (
-                <Chip
-                  key={category}
-                  label={category}
-                  isSelected={category === form.values.category}
-                  onPress={() => void form.setFieldValue('category', category)}
-                />
-              ))}
-            </Row>
-          )}
-          <FormSelect
-            name="icon"
-            label={t('inventory.fields.icon')}
-            options={(Object.keys(PRODUCT_ICONS) as ProductIcon[]).map((value) => ({
-              value,
-              label: t(`inventory.icons.${value}`),
-              icon: PRODUCT_ICONS[value],
-            }))}
-          />
-        </Column>
-      </Section>
+        )}
+        <FormSelect
+          name="icon"
+          label={t('inventory.fields.icon')}
+          options={(Object.keys(PRODUCT_ICONS) as ProductIcon[]).map((value) => ({
+            value,
+            label: t(`inventory.icons.${value}`),
+            icon: PRODUCT_ICONS[value],
+          }))}
+        />
+      </FormSection>
       <Section
         title={t('inventory.supply')}
         action={<TextButton label={t('inventory.scan')} onPress={() => setIsScanning(true)} />}

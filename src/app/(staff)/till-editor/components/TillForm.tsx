@@ -6,7 +6,6 @@ import { object, string } from 'yup';
 
 import { createTillMutation, type TillResponse, updateTillMutation } from '@/api';
 import {
-  Column,
   Field,
   FormSection,
   FormTextField,
@@ -61,14 +60,14 @@ export function TillForm(props: { till?: TillResponse; onReload?(): void }): Rea
   // Saves against the version that was on screen when the form opened.
   const [till] = useState(props.till);
   const onError = (error: unknown): boolean => showFieldErrors(form, error);
-  const create = useWrite(createTillMutation(), { onError });
+  const creation = useWrite(createTillMutation(), { onError });
   const update = useWrite(updateTillMutation(), { onError, onReload: props.onReload });
   const form: FormikProps<TillValues> = useFormik({
     initialValues: getInitialValues(till, member.id),
     validationSchema: SCHEMA,
     onSubmit: ({ active, ...values }) => {
       const body = { ...values, printerAddress: values.printerAddress.trim() || null };
-      if (!till) return create.submit({ body: { ...body, locationId: location.id } });
+      if (!till) return creation.submit({ body: { ...body, locationId: location.id } });
       update.submit({
         path: { till_id: till.id },
         body: { ...body, active, version: till.version },
@@ -81,35 +80,33 @@ export function TillForm(props: { till?: TillResponse; onReload?(): void }): Rea
   return (
     <FormPage
       form={form}
-      isPending={create.isPending || update.isPending}
-      isSaved={create.isSuccess || update.isSuccess}
+      isPending={creation.isPending || update.isPending}
+      isSaved={creation.isSuccess || update.isSuccess}
     >
       <Section title={t('tills.editor.till')}>
         <FormTextField name="name" label={t('common.name')} hint={t('tills.editor.nameHint')} />
       </Section>
       <StaffSection />
-      <Section title={t('tills.editor.printer')}>
-        <Column>
-          <FormTextField
-            name="printerAddress"
-            label={t('tills.editor.address')}
-            hint={t('tills.editor.addressHint')}
-            kind="url"
+      <FormSection title={t('tills.editor.printer')}>
+        <FormTextField
+          name="printerAddress"
+          label={t('tills.editor.address')}
+          hint={t('tills.editor.addressHint')}
+          kind="url"
+        />
+        <Field label={t('tills.editor.paperWidth')}>
+          <SegmentedControl
+            options={PAPER_OPTIONS}
+            value={String(values.paperWidthMm)}
+            onChange={(width) => void form.setFieldValue('paperWidthMm', Number(width))}
           />
-          <Field label={t('tills.editor.paperWidth')}>
-            <SegmentedControl
-              options={PAPER_OPTIONS}
-              value={String(values.paperWidthMm)}
-              onChange={(width) => void form.setFieldValue('paperWidthMm', Number(width))}
-            />
-          </Field>
-          {!form.errors.printerAddress && (
-            <TestPrintButton
-              till={{ ...values, printerAddress: values.printerAddress.trim() || null }}
-            />
-          )}
-        </Column>
-      </Section>
+        </Field>
+        {!form.errors.printerAddress && (
+          <TestPrintButton
+            till={{ ...values, printerAddress: values.printerAddress.trim() || null }}
+          />
+        )}
+      </FormSection>
       <FormSection title={t('tills.editor.afterPayment')}>
         <FormToggle
           name="printsByDefault"

@@ -32,7 +32,7 @@ export function CatalogPane(props: CatalogPaneProps): ReactElement {
   const [search, setSearch] = useState('');
   const [selectedKey, setSelectedKey] = useState('favorites');
   const [isEditing, setIsEditing] = useState(false);
-  const setFavorite = useWrite(setFavoriteMutation(), { allowsConcurrency: true });
+  const favoriteUpdate = useWrite(setFavoriteMutation(), { allowsConcurrency: true });
 
   // The gift card is always among the favorites, so it cannot be edited.
   const listedItems = isEditing ? items.filter(({ kind }) => kind !== 'gift_card') : items;
@@ -54,7 +54,7 @@ export function CatalogPane(props: CatalogPaneProps): ReactElement {
   function toggleFavorite({ id, kind }: CatalogItem): void {
     if (kind === 'gift_card') return;
     const body = { itemType: kind, isFavorite: !favoriteIds.includes(id) };
-    setFavorite.submit({ path: { item_id: id }, body });
+    favoriteUpdate.submit({ path: { item_id: id }, body });
   }
 
   function selectGroup(key: string): void {

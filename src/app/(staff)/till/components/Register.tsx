@@ -12,7 +12,7 @@ import { BASKET_BAR_OVERLAP, BasketBar } from './BasketBar';
 import { BasketPanel, BasketSheet } from './BasketPanel';
 import { CatalogPane } from './CatalogPane';
 import { type CatalogItem, findNextSlot, toBasketItem } from '../catalog';
-import { OpenTillSheet } from '../sheets/OpenTillSheet';
+import { ActiveSheet } from '../sheets/ActiveSheet';
 import { SetAsideBanner } from '../sheets/SetAsideSheet';
 import type { TillSheet } from '../types';
 import { useBarcodeEntry } from '../useBarcodeEntry';
@@ -76,7 +76,7 @@ export function Register({ tillId, catalog }: { tillId: string; catalog: Catalog
         <BasketSheet {...basketProps} onClose={() => setIsBasketOpen(false)} />
       )}
       {sheet && (
-        <OpenTillSheet
+        <ActiveSheet
           sheet={sheet}
           tillId={tillId}
           onScan={addBarcode}

@@ -14,14 +14,14 @@ import { SlotSheet } from './SlotSheet';
 import { BasketCount } from '../components/BasketBar';
 import type { TillSheet } from '../types';
 
-type OpenTillSheetProps = {
+type ActiveSheetProps = {
   sheet: TillSheet;
   tillId: string;
   onScan(barcode: string): void;
   onClose(): void;
 };
 
-export function OpenTillSheet(props: OpenTillSheetProps): ReactElement {
+export function ActiveSheet(props: ActiveSheetProps): ReactElement {
   const { sheet, onClose } = props;
   const { t } = useTranslation();
   switch (sheet.name) {

@@ -1,0 +1,3 @@
+export * from './DateChip';
+export * from './OptionChip';
+export * from './values';
