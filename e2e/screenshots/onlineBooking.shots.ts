@@ -17,10 +17,9 @@ import { getControl } from '../support/device';
 import { test } from '../support/screenshots';
 import { openMail, payAtProvider } from '../support/website';
 
-
 async function createOnlineVenue(settings = {}) {
   const venue = await createVenue();
-  
+
   await enableTestProvider(venue);
   return { ...venue, ...(await enableOnlineBooking(venue, settings)) };
 }

@@ -5,7 +5,6 @@ import { createActivity, createReservation, createSite } from '../../test/suppor
 import { getControl, storeTill } from '../support/device';
 import { DEMO_TIMEZONE, listDemoInstants, test } from '../support/screenshots';
 
-
 async function createPricedVenue() {
   const site = await createSite('Les Énigmes', { timezone: DEMO_TIMEZONE });
   const startTimes = listDemoInstants('15:00', '16:30', '19:00', '20:30');

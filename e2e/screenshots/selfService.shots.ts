@@ -6,7 +6,12 @@ import {
 } from '../../test/support/onlineBooking';
 import { buildPriceRule, setPriceRules } from '../../test/support/pricing';
 import { getInstantAt } from '../../test/support/time';
-import { createActivity, createReservation, createSite, payReservation } from '../../test/support/venue';
+import {
+  createActivity,
+  createReservation,
+  createSite,
+  payReservation,
+} from '../../test/support/venue';
 import { getControl } from '../support/device';
 import { test } from '../support/screenshots';
 import { openMail, payAtProvider } from '../support/website';
@@ -21,7 +26,7 @@ const SETTINGS = {
 /** Three slots on 20 July: the second has one place left, and the third costs more. */
 async function createDepositVenue(settings = {}) {
   const startTimes = [11, 14, 17].map((hour) => getInstantAt(10 * 24 + hour));
-const venue = await createActivity(await createSite(), { name: 'Treetop course' }, startTimes);
+  const venue = await createActivity(await createSite(), { name: 'Treetop course' }, startTimes);
   await createReservation(venue, { slot: venue.slots[1], adultCount: 9 });
   const hours = { startTime: '16:00', endTime: '23:00' };
   await setPriceRules(venue, buildPriceRule('Evening', venue.adult, { 1: 3000 }, hours));
@@ -29,7 +34,7 @@ const venue = await createActivity(await createSite(), { name: 'Treetop course' 
   await venue.owner.patch(`/locations/${venue.location.id}`, { version: 1, ...contact });
   await enableTestProvider(venue);
   const { pageUrl } = await enableOnlineBooking(venue, { ...SETTINGS, ...settings });
-  return { ...venue,  pageUrl };
+  return { ...venue, pageUrl };
 }
 
 function scrollToCenter(locator) {

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { expectNoText, expectText, pressControl, renderApp, typeText } from '../support/app';
 import { buildPriceRule, setPriceRules } from '../support/pricing';
+import { blockResponses } from '../support/requests';
 import { createOpenTill } from '../support/tills';
 import { createLaterSlot, createReservation, createVenue } from '../support/venue';
-import { blockResponses } from '../support/requests';
 
 let venue;
 
@@ -23,7 +23,6 @@ function openActivity() {
 }
 
 async function openTill() {
-  
   const till = await createOpenTill(venue);
   await renderApp(venue.owner, { path: 'till', tillId: till.id, width: 1000 });
 }

@@ -4,7 +4,6 @@ import { randomUUID } from 'node:crypto';
 import { Touchable } from '@/components/Touchable';
 
 import {
-  blockResponses,
   expectNoText,
   expectText,
   openSection,

@@ -1,7 +1,7 @@
 // Calls the test server. Shared by Jest and Playwright.
 import axios from 'axios';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { Agent } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 200;
 const POLL_TIMEOUT_MS = 40_000;
@@ -26,7 +26,7 @@ export function createApiClient(token?: string) {
     baseURL: process.env.TEST_API_URL,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     proxy: false,
-httpAgent,
+    httpAgent,
   });
   const sendRequest = (method, url, config) =>
     http.request({ method, url, ...config }).then(({ data }) => data, throwPlainError);
@@ -36,7 +36,7 @@ httpAgent,
     post: (url, data = {}) => sendRequest('POST', url, { data }),
     put: (url, data) => sendRequest('PUT', url, { data }),
     patch: (url, data) => sendRequest('PATCH', url, { data }),
-delete: (url) => sendRequest('DELETE', url, {}),
+    delete: (url) => sendRequest('DELETE', url, {}),
   };
 }
 

@@ -25,7 +25,7 @@ export function createOnlineBooking(venue, adultCount = 2, language = 'en') {
 
 const REQUEST_OPTIONS = {
   proxy: false,
-httpAgent,
+  httpAgent,
   maxRedirects: 0,
   validateStatus: (status) => status === 303,
 };

@@ -3,6 +3,7 @@ import { getAdapter } from 'axios';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { client } from '@/api/generated/client.gen';
+
 import { httpAgent } from './api';
 
 const pendingRequests = new Set();
@@ -10,7 +11,7 @@ const pendingRequests = new Set();
 client.instance.interceptors.request.use((config) => {
   const sendRequest = getAdapter(config.adapter);
   config.httpAgent = httpAgent;
-config.adapter =  (adapterConfig) => {
+  config.adapter = (adapterConfig) => {
     const request = sendRequest(adapterConfig).finally(() => pendingRequests.delete(request));
     pendingRequests.add(request);
     return request;
