@@ -71,6 +71,7 @@ from gatehouse.reservations.integrity import check_booked_counts
 from gatehouse.reservations.router import router as reservations_router
 from gatehouse.resources.integrity import check_resource_flags
 from gatehouse.resources.router import router as resources_router
+from gatehouse.resources.slot_router import router as slot_creation_router
 from gatehouse.sales.aggregate import EXPIRE_SALE_JOB, expire_sale, schedule_sale_expiries
 from gatehouse.sales.router import router as sales_router
 from gatehouse.shifts.router import router as shifts_router
@@ -97,6 +98,7 @@ ROUTERS = [
     audit_log_router,
     shifts_router,
     resources_router,
+    slot_creation_router,
     customers_router,
     customer_history_router,
     catalog_router,

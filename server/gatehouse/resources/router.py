@@ -8,9 +8,7 @@ from gatehouse.core.context import Context
 from gatehouse.core.pagination import Page
 from gatehouse.core.permissions import Permission
 from gatehouse.core.routing import create_router
-from gatehouse.daily_plan.schemas import SlotResponse
-from gatehouse.daily_plan.service import get_slot
-from gatehouse.resources import queries, service, slots, uses
+from gatehouse.resources import queries, service, uses
 from gatehouse.resources.schemas import (
     ResourceCreate,
     ResourceDay,
@@ -21,7 +19,6 @@ from gatehouse.resources.schemas import (
     ResourceUseUpdate,
     ResourceWithUses,
 )
-from gatehouse.scheduling.schemas import SlotCreate
 from gatehouse.shifts.schemas import ResourceResponse, Week
 
 router = create_router("schedule")
@@ -81,11 +78,3 @@ async def list_resource_days(
 ) -> Page[ResourceDay]:
     """What bookings take of each resource, on the days when they take any."""
     return Page(items=await queries.list_resource_days(context, week))
-
-
-@router.post("/slots", status_code=201)
-async def create_slot(
-    body: SlotCreate, context: Annotated[Context, require_permission(Permission.SLOT_MANAGE)]
-) -> SlotResponse:
-    slot = await slots.create_slot(context, body)
-    return await get_slot(context, slot.id)
